@@ -1,0 +1,133 @@
+// Activities: what a host sends, and what a viewer gets.
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import {
+  ACTIVITY_STATUSES,
+  AGE_GROUPS,
+  CATEGORIES,
+  RESTRICTABLE_GENDERS,
+  VIEWER_STATES,
+} from '../vocabulary';
+import {
+  idSchema,
+  instantSchema,
+  languagesSchema,
+  latSchema,
+  lineSchema,
+  lonSchema,
+  oneOf,
+  pageOf,
+  pageQuerySchema,
+  paragraphSchema,
+  queryFlag,
+  queryNumber,
+  setOf,
+  wholeBetween,
+} from './common';
+import { photoUrlSchema } from './media';
+import { publicUserSchema } from './people';
+
+const { spots, durationMin } = LIMITS;
+
+/** The rules on `startAt` need the present time, so they are `startProblem`. */
+export const activityFieldsSchema = z.object({
+  category: oneOf('category', CATEGORIES),
+  title: lineSchema('title', LIMITS.title),
+  description: paragraphSchema('description', LIMITS.description),
+  startAt: instantSchema,
+  durationMin: wholeBetween(
+    `An activity lasts from ${durationMin.min} minutes to ${durationMin.max / 1440} days.`,
+    durationMin.min,
+    durationMin.max,
+  ),
+  placeName: lineSchema('place name', LIMITS.placeName),
+  address: lineSchema('address', LIMITS.address),
+  lat: latSchema,
+  lon: lonSchema,
+  spots: wholeBetween(
+    `An activity has ${spots.min} to ${spots.max} spots, counting the host.`,
+    spots.min,
+    spots.max,
+  ),
+  ageGroups: setOf('age groups', oneOf('age group', AGE_GROUPS)),
+  genders: setOf('genders', oneOf('gender limit', RESTRICTABLE_GENDERS)),
+  languages: languagesSchema,
+  photoUrl: photoUrlSchema.nullable(),
+});
+export type ActivityFields = z.output<typeof activityFieldsSchema>;
+
+const fields = activityFieldsSchema.shape;
+
+export const newActivitySchema = activityFieldsSchema.extend({
+  description: fields.description.default(''),
+  ageGroups: fields.ageGroups.default([]),
+  genders: fields.genders.default([]),
+  languages: fields.languages.default([]),
+  photoUrl: fields.photoUrl.default(null),
+});
+export type NewActivity = z.input<typeof newActivitySchema>;
+
+export const activityEditSchema = activityFieldsSchema.partial();
+export type ActivityEdit = z.output<typeof activityEditSchema>;
+
+export const activitySchema = z.object({
+  id: z.string(),
+  hostId: z.string(),
+  category: z.enum(CATEGORIES),
+  title: z.string(),
+  description: z.string(),
+  photoUrl: z.string().nullable(),
+  startAt: z.string(),
+  durationMin: z.number(),
+  timezone: z.string(),
+  placeName: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  geohash5: z.string(),
+  spots: z.number(),
+  joinedCount: z.number(),
+  ageGroups: z.array(z.enum(AGE_GROUPS)),
+  genders: z.array(z.enum(RESTRICTABLE_GENDERS)),
+  languages: z.array(z.string()),
+  status: z.enum(ACTIVITY_STATUSES),
+  updatedAt: z.string(),
+  host: publicUserSchema,
+  distanceKm: z.number().optional(),
+  viewer: z.object({
+    state: z.enum(VIEWER_STATES),
+    joinRefusal: z.object({ code: z.string(), message: z.string() }).nullable(),
+    /** From 1, while `state` is waiting. */
+    waitlistPosition: z.number().nullable(),
+    /** People whom the viewer can still review; 0 outside the window. */
+    reviewsPending: z.number(),
+  }),
+});
+export type Activity = z.output<typeof activitySchema>;
+
+export const activityPageSchema = pageOf(activitySchema);
+
+/** The answer to reading one activity, and to every change of one. */
+export const activityDetailSchema = activitySchema.extend({
+  /** The host first. Shorter than `joinedCount` when someone is not visible to the viewer. */
+  participants: z.array(publicUserSchema),
+  waitlistCount: z.number(),
+  hostMeetsRestrictions: z.boolean(),
+  blockedPersonGoing: z.boolean(),
+});
+export type ActivityDetail = z.output<typeof activityDetailSchema>;
+
+/** Where the viewer is, for `distanceKm`. */
+export const positionQuerySchema = z.object({
+  lat: queryNumber(latSchema).optional(),
+  lon: queryNumber(lonSchema).optional(),
+});
+
+/** An activity is upcoming until it ends. Upcoming is soonest first; past is latest first. */
+export const myActivitiesQuerySchema = pageQuerySchema.extend({
+  when: oneOf('when parameter', ['upcoming', 'past']).default('upcoming'),
+  hosting: queryFlag('hosting').default(false),
+});
+export type MyActivitiesQuery = z.output<typeof myActivitiesQuerySchema>;
+
+export const participantParamsSchema = z.object({ id: idSchema, userId: idSchema });

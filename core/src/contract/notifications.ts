@@ -1,0 +1,52 @@
+// The inbox, devices, and the socket's events.
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { NOTIFICATION_TYPES } from '../vocabulary';
+import { idSchema, oneOf, pageOf } from './common';
+
+export const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  type: z.enum(NOTIFICATION_TYPES),
+  activityId: z.string(),
+  activityTitle: z.string(),
+  /** What happened, in a sentence. */
+  message: z.string(),
+  read: z.boolean(),
+  createdAt: z.string(),
+});
+export type Notification = z.output<typeof notificationSchema>;
+
+export const unreadSchema = z.object({ unreadCount: z.number() });
+
+export const inboxPageSchema = pageOf(notificationSchema).extend(unreadSchema.shape);
+export type InboxPage = z.output<typeof inboxPageSchema>;
+
+/** Without `ids`, everything is marked. */
+export const markReadSchema = z.object({
+  ids: z
+    .array(idSchema, 'Give the ids as a list.')
+    .max(LIMITS.page.max, `Mark at most ${LIMITS.page.max} at once.`)
+    .optional(),
+});
+
+const TOKEN_MESSAGE = 'The device token must be 1 to 200 printable ASCII characters.';
+
+export const deviceSchema = z.object({
+  token: z.string(TOKEN_MESSAGE).regex(/^[\x21-\x7E]{1,200}$/, TOKEN_MESSAGE),
+  platform: oneOf('platform', ['ios', 'android', 'web']),
+});
+export type Device = z.output<typeof deviceSchema>;
+
+export interface ServerEvents {
+  'notification.created': (notification: Notification) => void;
+  'activity.updated': (event: { activityId: string }) => void;
+  /** Sent just before the server closes the socket for good. */
+  'session.ended': (event: { reason: 'signed_out' | 'expired' | 'suspended' | 'deleted' }) => void;
+}
+
+/** Participants always hear of their activities; an open detail screen watches any other. */
+export interface ClientEvents {
+  'activity.watch': (event: { activityId: string }) => void;
+  'activity.unwatch': (event: { activityId: string }) => void;
+}

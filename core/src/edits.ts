@@ -1,0 +1,44 @@
+// What an edit changes, and which changes the people who joined must hear about.
+import type { ActivityFields } from './contract/activities';
+import { toMs } from './zonedTime';
+
+export type EditableField = keyof ActivityFields;
+
+const TOPIC_OF = {
+  startAt: 'time',
+  durationMin: 'time',
+  placeName: 'place',
+  address: 'place',
+  lat: 'place',
+  lon: 'place',
+  description: 'description',
+  title: 'title',
+  category: 'category',
+  spots: 'spots',
+  ageGroups: 'restrictions',
+  genders: 'restrictions',
+  languages: 'restrictions',
+  photoUrl: 'photo',
+} as const satisfies Record<EditableField, string>;
+
+export type EditTopic = (typeof TOPIC_OF)[EditableField];
+
+const ANNOUNCED: readonly EditTopic[] = ['time', 'place', 'description'];
+
+function comparable(fields: Partial<ActivityFields>, field: EditableField) {
+  const value = fields[field];
+  if (field === 'startAt' && typeof value === 'string') return toMs(value);
+  return Array.isArray(value) ? [...value].sort().join() : value;
+}
+
+/** A field that is sent again with its old value has not changed. */
+export const changedFields = (before: ActivityFields, edit: Partial<ActivityFields>) =>
+  (Object.keys(TOPIC_OF) as EditableField[]).filter(
+    (field) => edit[field] !== undefined && comparable(edit, field) !== comparable(before, field),
+  );
+
+export const topicsOf = (fields: readonly EditableField[]): EditTopic[] => [
+  ...new Set(fields.map((field) => TOPIC_OF[field])),
+];
+
+export const isAnnounced = (topic: EditTopic) => ANNOUNCED.includes(topic);

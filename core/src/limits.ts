@@ -1,0 +1,37 @@
+// Every policy figure, in one place.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const LIMITS = {
+  adultAge: 18,
+  oldestAge: 120,
+  displayName: { min: 2, max: 40 },
+  title: { min: 3, max: 80 },
+  description: { max: 1000 },
+  placeName: { min: 1, max: 120 },
+  address: { max: 300 },
+  placeQuery: { max: 120 },
+  reportNote: { max: 500 },
+  languages: { max: 20 },
+  spots: { min: 2, max: 50 },
+  durationMin: { min: 15, max: 7 * 24 * 60 },
+  startLeadMin: 30,
+  startAheadYears: 2,
+  upcomingHosted: 10,
+  waitlistClosesHours: 2,
+  reviewWindowDays: 7,
+  tagsPerReview: 4,
+  radiusKm: { min: 5, max: 100, default: 25 },
+  page: { default: 20, max: 100 },
+  jsonBodyBytes: 64 * 1024,
+  photo: { bytes: 10 * 1024 * 1024, pixels: 50_000_000, longestSide: 1600 },
+  code: { length: 6, validMin: 10, resendSec: 60, wrongTries: 5, lockMin: 15 },
+  codesSent: { perNumberHour: 5, perNumberDay: 10, perAddressHour: 30 },
+  sessionIdleDays: 30,
+  perAccount: { requestsPerMinute: 600, photosPerDay: 60, reportsPerDay: 30 },
+} as const;
+
+export const REMINDER_LEADS_MIN = [15, 60, 1440] as const;
+export type ReminderLeadMin = (typeof REMINDER_LEADS_MIN)[number];

@@ -1,0 +1,81 @@
+// Words for dates, times and lengths. Times show in the activity's zone.
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { countOf } from './text';
+import { addDays, dateIn, offsetMinutes, toWallTime, type Instant } from './zonedTime';
+
+/** Who is reading: their present moment, their zone and their clock's style. */
+export interface Reader {
+  now: Instant;
+  timeZone: string;
+  uses24Hours: boolean;
+}
+
+/** Noon exists on every date in every device zone. */
+const formatDate = (date: string, pattern: string) => format(parseISO(`${date}T12:00`), pattern);
+
+const yearUnlessCurrent = (date: string, today: string) =>
+  date.slice(0, 4) === today.slice(0, 4) ? '' : ' yyyy';
+
+/** "Thursday 7 January". */
+export const formatLongDate = (date: string, today: string) =>
+  formatDate(date, `EEEE d MMMM${yearUnlessCurrent(date, today)}`);
+
+/** "Sat 9 Jan". */
+export const formatShortDate = (date: string, today: string) =>
+  formatDate(date, `EEE d MMM${yearUnlessCurrent(date, today)}`);
+
+/** "Today", "Tomorrow", "Yesterday", or the short date. */
+export function formatDay(date: string, today: string) {
+  if (date === today) return 'Today';
+  if (date === addDays(today, 1)) return 'Tomorrow';
+  return date === addDays(today, -1) ? 'Yesterday' : formatShortDate(date, today);
+}
+
+/** From "HH:mm". */
+export function formatClock(time: string, uses24Hours: boolean) {
+  if (uses24Hours) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** "New York time". */
+export function zoneName(timeZone: string) {
+  const name = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  if (!timeZone.startsWith('Etc/')) return `${name} time`;
+  // The Etc/GMT zones, which cover the open sea, have their sign inverted.
+  return name.replace(/^GMT([+-])/, (_match, sign) => (sign === '+' ? 'UTC−' : 'UTC+'));
+}
+
+/** The zone's name when its offset differs from the reader's, else null. */
+export const foreignZoneName = (instant: Instant, timeZone: string, reader: Reader) =>
+  offsetMinutes(instant, timeZone) === offsetMinutes(instant, reader.timeZone)
+    ? null
+    : zoneName(timeZone);
+
+/** "Tomorrow, 07:30", or "Sat 9 Jan, 19:00 New York time". */
+export function formatStart(instant: Instant, timeZone: string, reader: Reader) {
+  const [date = '', time = ''] = toWallTime(instant, timeZone).split('T');
+  const today = dateIn(reader.now, timeZone);
+  // "Tomorrow" would mislead where the reader and the place are on different dates.
+  const sameDate = today === dateIn(reader.now, reader.timeZone);
+  const day = sameDate ? formatDay(date, today) : formatShortDate(date, today);
+  const zone = foreignZoneName(instant, timeZone, reader);
+  return `${day}, ${formatClock(time, reader.uses24Hours)}${zone ? ` ${zone}` : ''}`;
+}
+
+/** "Sat 9 Jan 2027, 19:00 Lisbon time": for text that is stored, or whose reader is unknown. */
+export function formatFixedStart(instant: Instant, timeZone: string) {
+  const [date = '', time = ''] = toWallTime(instant, timeZone).split('T');
+  return `${formatDate(date, 'EEE d MMM yyyy')}, ${time} ${zoneName(timeZone)}`;
+}
+
+/** "45 min", "2 h", "1 h 30 min", "2 days 3 h". */
+export function formatDuration(durationMin: number) {
+  const days = Math.floor(durationMin / 1440);
+  const hours = Math.floor((durationMin % 1440) / 60);
+  const minutes = durationMin % 60;
+  return [days && countOf(days, 'day'), hours && `${hours} h`, minutes && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
+}
