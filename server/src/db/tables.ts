@@ -1,0 +1,106 @@
+// The data model's rows, as Kysely sees them. Areas with tables of their own extend `Tables`.
+import type {
+  ActivityFields,
+  ActivityStatus,
+  Device,
+  Gender,
+  NewReport,
+  NotificationType,
+  OwnUser,
+  ReviewTag,
+  ViewerState,
+} from '@nearby/core';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export interface UsersTable {
+  id: string;
+  phone: string | null;
+  phoneVerified: Generated<boolean>;
+  /** Null until the profile is saved, and after deletion. */
+  displayName: string | null;
+  birthDate: string | null;
+  gender: Gender | null;
+  languages: Generated<string[]>;
+  photoUrl: string | null;
+  trustScore: Generated<number>;
+  ratingAvg: Generated<number>;
+  ratingCount: Generated<number>;
+  reviewerCount: Generated<number>;
+  positiveCount: Generated<number>;
+  negativeCount: Generated<number>;
+  tagCounts: Generated<Partial<Record<ReviewTag, number>>>;
+  activitiesAttended: Generated<number>;
+  activitiesHosted: Generated<number>;
+  status: Generated<OwnUser['status']>;
+  isModerator: Generated<boolean>;
+  createdAt: Date;
+}
+
+export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
+  id: string;
+  hostId: string;
+  startAt: Date;
+  endAt: GeneratedAlways<Date>;
+  timezone: string;
+  geohash5: string;
+  joinedCount: number;
+  /** Stays `published` from the end until the sweep: read it through `statusAt`. */
+  status: Generated<ActivityStatus>;
+  idempotencyKey: string | null;
+  createdAt: Date;
+  updatedAt: Date;
+}
+
+export interface ParticipationsTable {
+  activityId: string;
+  userId: string;
+  role: 'host' | 'guest';
+  state: Exclude<ViewerState, 'none'>;
+  /** Order of arrival within the activity, which timestamps could tie. The host's is 0. */
+  turn: number;
+  joinedAt: Date;
+}
+
+export interface Tables {
+  users: UsersTable;
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    createdAt: Date;
+    lastUsedAt: Date;
+    revokedAt: Date | null;
+  };
+  media: { url: string; ownerId: string; createdAt: Date };
+  activities: ActivitiesTable;
+  participations: ParticipationsTable;
+  reviews: {
+    id: string;
+    activityId: string;
+    /** Null once the author's account is deleted. */
+    reviewerId: string | null;
+    revieweeId: string;
+    stars: number;
+    tags: ReviewTag[];
+    createdAt: Date;
+  };
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  reports: NewReport & {
+    id: string;
+    reporterId: string | null;
+    state: Generated<'open' | 'dismissed' | 'actioned'>;
+    createdAt: Date;
+  };
+  notifications: {
+    id: string;
+    sequence: Generated<number>;
+    userId: string;
+    type: NotificationType;
+    activityId: string;
+    /** Named when the entry is read, so that no name outlives its account. */
+    actorId: string | null;
+    detail: string;
+    read: Generated<boolean>;
+    createdAt: Date;
+  };
+  devices: Device & { userId: string; registeredAt: Date };
+}

@@ -1,0 +1,43 @@
+// The one filter for what a viewer may see. Every query that returns people or activities uses it.
+import { sql, type Expression } from 'kysely';
+
+/** A user's id, or SQL that yields one. */
+export type UserRef = string | Expression<unknown>;
+
+export const blockBetween = (one: UserRef, other: UserRef) => sql<boolean>`(
+  exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
+  or exists (select from blocks where blocker_id = ${other} and blocked_id = ${one}))`;
+
+/** For the `users` row named `alias`: active, with a profile, and no block either way. */
+export function personVisible(alias: string, viewer: UserRef) {
+  const person = sql.raw(alias);
+  return sql<boolean>`(${person}.status = 'active' and ${person}.display_name is not null
+    and not ${blockBetween(viewer, sql`${person}.id`)})`;
+}
+
+/**
+ * For the `activities` row named `alias`. People who have joined keep seeing it, whatever becomes
+ * of its host; a hidden one is gone for everybody.
+ */
+export function activityVisible(alias: string, viewer: UserRef) {
+  const activity = sql.raw(alias);
+  return sql<boolean>`(${activity}.status <> 'hidden' and (
+    exists (select from users visible_host
+      where visible_host.id = ${activity}.host_id and ${personVisible('visible_host', viewer)})
+    or exists (select from participations own
+      where own.activity_id = ${activity}.id and own.user_id = ${viewer} and own.state = 'joined')))`;
+}
+
+/**
+ * For a `participations` row and its `users` row. A blocked pair still see each other only where
+ * both had joined before the block, so joining an activity never reveals who is avoiding you.
+ */
+export function participantVisible(participation: string, user: string, viewer: UserRef) {
+  const [entry, person] = [sql.raw(participation), sql.raw(user)];
+  return sql<boolean>`(${personVisible(user, viewer)} or (${person}.status = 'active' and exists (
+    select from participations own
+    where own.activity_id = ${entry}.activity_id and own.user_id = ${viewer} and own.state = 'joined'
+      and not exists (select from blocks
+        where (blocker_id, blocked_id) in ((own.user_id, ${person}.id), (${person}.id, own.user_id))
+          and created_at < greatest(own.joined_at, ${entry}.joined_at)))))`;
+}
