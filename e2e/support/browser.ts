@@ -1,0 +1,29 @@
+// Finds a Chromium or Chrome on this machine, and sets it up as a phone.
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+
+const candidates = [
+  process.env.CHROME_PATH ?? '',
+  ...(process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder) => NAMES.map((name) => path.join(folder, name))),
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+export const launchOptions = {
+  executablePath: candidates.find((file) => existsSync(file)),
+  // The map needs WebGL, also on a machine without a graphics card.
+  args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+};
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/Lisbon',
+};
