@@ -1,0 +1,5 @@
+import { Header } from '@/components';
+
+export default function Route() {
+  return <Header title="My activities" />;
+}

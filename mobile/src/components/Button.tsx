@@ -1,0 +1,69 @@
+// A labelled button. `busy` shows a spinner and ignores taps.
+import { LinearGradient } from 'expo-linear-gradient';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, gradients, radii, shadows, sizes, space, type IconName } from '@/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const LOOKS = {
+  primary: { fill: 'rose', ink: 'white' },
+  tinted: { fill: 'tint', ink: 'crimson' },
+  danger: { fill: 'dangerSoft', ink: 'danger' },
+  plain: { fill: 'transparent', ink: 'crimson' },
+  disabled: { fill: 'disabled', ink: 'muted' },
+} as const;
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: Exclude<keyof typeof LOOKS, 'disabled'>;
+  icon?: IconName;
+  busy?: boolean;
+  /** 44 points high instead of 52, for cards and rows. */
+  compact?: boolean;
+}
+
+export function Button(props: Props) {
+  const { label, variant = 'primary', icon, busy, compact, disabled, style, ...rest } = props;
+  const look = LOOKS[disabled ? 'disabled' : variant];
+  const raised = look === LOOKS.primary;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[
+        styles.button,
+        { backgroundColor: colors[look.fill] },
+        compact && styles.compact,
+        raised && shadows.button,
+        style,
+      ]}
+      {...rest}
+    >
+      {raised && <LinearGradient {...gradients.button} style={styles.gradient} />}
+      {busy && <ActivityIndicator aria-hidden color={colors[look.ink]} />}
+      {icon && !busy && <Icon name={icon} size={18} color={look.ink} />}
+      <Text variant={compact ? 'strong' : 'heading'} color={look.ink} center style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    borderRadius: radii.control,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  compact: { minHeight: sizes.touch, minWidth: 72 },
+  gradient: { ...StyleSheet.absoluteFillObject, borderRadius: radii.control },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,60 @@
+// The gradient header of a screen. It reaches under the status bar.
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gradients, radii, sizes, space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Goes back, or to Discover from a screen that a link opened. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  back?: boolean;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Header({ title, subtitle, back, actions, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <LinearGradient {...gradients.header} style={[styles.header, { paddingTop: top + space.lg }]}>
+      <View style={styles.bar}>
+        {back && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" color="white" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="chip" color="white" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: radii.header,
+    borderBottomRightRadius: radii.header,
+    gap: space.md,
+  },
+  bar: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titles: { flex: 1 },
+});

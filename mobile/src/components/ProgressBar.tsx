@@ -1,0 +1,25 @@
+// A pill filled to a fraction between 0 and 1.
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space } from '@/theme';
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.filled, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: space.sm, borderRadius: radii.round, backgroundColor: colors.blush },
+  filled: { height: '100%', borderRadius: radii.round, backgroundColor: colors.rose },
+});

@@ -1,0 +1,128 @@
+// A bottom sheet as tall as its content, with a title, a scrolling body and a pinned footer.
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/device/backButton';
+import { colors, radii, space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  /** Sits beside the title, such as a Reset button. */
+  action?: ReactNode;
+  /** Stays above the scrolling body, such as a search field. */
+  pinned?: ReactNode;
+  footer?: ReactNode;
+  /** Takes the full height, for content that changes length as one types. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+
+// The library's own background announces itself as a slider.
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, styles.sheet]} />
+);
+
+export function Sheet({ open, onClose, title, action, pinned, footer, tall, children }: Props) {
+  const modal = useRef<BottomSheetModal>(null);
+  const presented = useRef(false);
+  const insets = useSafeAreaInsets();
+  const limit = useWindowDimensions().height - insets.top - space.xl;
+  const [heights, setHeights] = useState({ head: 72, body: 240, foot: 0 });
+  const measure = (part: keyof typeof heights, height: number) =>
+    setHeights((known) => ({ ...known, [part]: Math.ceil(height) }));
+  const duration = useReducedMotion() ? 1 : 250;
+
+  useEffect(() => {
+    if (open === presented.current) return;
+    presented.current = open;
+    Keyboard.dismiss();
+    if (open) modal.current?.present();
+    else modal.current?.dismiss();
+  }, [open]);
+  useBackButton(open ? onClose : undefined);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      snapPoints={[tall ? limit : Math.min(limit, heights.head + heights.body + heights.foot)]}
+      enableDynamicSizing={false}
+      topInset={insets.top}
+      // Left to follow the system's reduced motion, the sheet never opens.
+      overrideReduceMotion={ReduceMotion.Never}
+      animationConfigs={{ duration }}
+      keyboardBlurBehavior="restore"
+      // Otherwise iOS reads the whole sheet as one element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      onDismiss={() => {
+        if (!presented.current) return;
+        presented.current = false;
+        onClose();
+      }}
+    >
+      <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+        <View style={styles.head} onLayout={(e) => measure('head', e.nativeEvent.layout.height)}>
+          <View style={styles.handle} />
+          <View style={styles.bar}>
+            <Text role="heading" variant="title" style={styles.fill}>
+              {title}
+            </Text>
+            {action}
+            <IconButton icon="close" label="Close" variant="tinted" onPress={onClose} />
+          </View>
+          {pinned}
+        </View>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.body} onLayout={(e) => measure('body', e.nativeEvent.layout.height)}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        <View
+          style={{ paddingBottom: insets.bottom }}
+          onLayout={(e) => measure('foot', e.nativeEvent.layout.height)}
+        >
+          {footer && <View style={styles.body}>{footer}</View>}
+        </View>
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.header,
+    borderTopRightRadius: radii.header,
+  },
+  head: { paddingHorizontal: space.gutter, paddingTop: space.sm, gap: space.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.outline,
+  },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  body: { paddingHorizontal: space.gutter, paddingVertical: space.lg, gap: space.lg },
+});

@@ -1,0 +1,47 @@
+// Stand-ins for content that is loading: a pulsing block, and a spinner.
+import { useEffect } from 'react';
+import { ActivityIndicator, StyleSheet, type DimensionValue } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { colors, space } from '@/theme';
+
+interface Props {
+  height: number;
+  width?: DimensionValue;
+  radius?: number;
+}
+
+export function Skeleton({ height, width = '100%', radius = space.sm }: Props) {
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+  }, [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.block, { height, width, borderRadius: radius }, pulse]}
+    />
+  );
+}
+
+export function Spinner() {
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.crimson}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { backgroundColor: colors.skeleton },
+  spinner: { flexGrow: 1, padding: space.xl },
+});

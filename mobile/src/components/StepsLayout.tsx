@@ -1,0 +1,97 @@
+// One step of a longer form: a white card on the brand page, with Back and Next pinned below.
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/device/backButton';
+import { colors, gradients, radii, space } from '@/theme';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** Counted from 1. */
+  step: number;
+  stepCount: number;
+  question: string;
+  onClose: () => void;
+  closeLabel?: string;
+  /** Left out on the first step. Android's Back button calls it too. */
+  onBack?: () => void;
+  next: { label?: string; onPress: () => void; busy?: boolean; disabled?: boolean };
+  children: ReactNode;
+}
+
+export function StepsLayout(props: Props) {
+  const { title, step, stepCount, question, onClose, onBack, next, children } = props;
+  const { top, bottom } = useSafeAreaInsets();
+  useBackButton(onBack ?? onClose);
+
+  return (
+    <LinearGradient {...gradients.header} style={[styles.fill, { paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.bar, { marginTop: top }]}>
+          <View style={styles.side}>
+            <IconButton icon="close" label={props.closeLabel ?? 'Close'} onPress={onClose} />
+          </View>
+          <Text
+            variant="cardTitle"
+            color="white"
+            center
+            maxFontSizeMultiplier={1.3}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          <Text variant="chip" color="white" style={[styles.side, styles.count]}>
+            {step} of {stepCount}
+          </Text>
+        </View>
+        <View style={styles.card}>
+          <ScrollView
+            key={step}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <ProgressBar label="Progress" fraction={step / stepCount} />
+            <Text role="heading" variant="title">
+              {question}
+            </Text>
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>
+            {onBack && (
+              <Button label="Back" variant="tinted" onPress={onBack} style={styles.fill} />
+            )}
+            <Button {...next} label={next.label ?? 'Next'} style={styles.next} />
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.lg,
+  },
+  side: { minWidth: 52 },
+  count: { textAlign: 'right' },
+  card: {
+    flex: 1,
+    margin: space.md,
+    marginTop: 0,
+    borderRadius: radii.photo,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  content: { flexGrow: 1, padding: space.gutter, gap: 14 },
+  buttons: { flexDirection: 'row', gap: space.md, padding: space.gutter, paddingTop: space.sm },
+  next: { flex: 2 },
+});

@@ -1,0 +1,66 @@
+// Asks before something that is hard to undo. Alert.alert would do nothing in a browser.
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { colors, sizes, space } from '@/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+const useAsked = create<{ asked?: Question & { resolve: (agreed: boolean) => void } }>(() => ({}));
+
+export function answerConfirm(agreed: boolean) {
+  useAsked.getState().asked?.resolve(agreed);
+  useAsked.setState({ asked: undefined });
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  answerConfirm(false);
+  return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
+}
+
+export function ConfirmHost() {
+  const { asked } = useAsked();
+  if (!asked) return null;
+  const decline = () => answerConfirm(false);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={asked.title}
+      onRequestClose={decline}
+    >
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
+        <Card style={styles.dialog}>
+          <Text role="heading" variant="cardTitle">
+            {asked.title}
+          </Text>
+          {asked.message && <Text color="muted">{asked.message}</Text>}
+          <Button
+            label={asked.confirmLabel}
+            variant={asked.destructive ? 'danger' : 'primary'}
+            onPress={() => answerConfirm(true)}
+            style={styles.first}
+          />
+          <Button label={asked.cancelLabel ?? 'Cancel'} variant="plain" onPress={decline} />
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  dialog: { width: '100%', maxWidth: sizes.dialog, padding: 20, paddingBottom: space.md },
+  first: { marginTop: space.sm },
+});

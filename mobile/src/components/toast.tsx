@@ -1,0 +1,50 @@
+// Short messages at the top of the screen, which screen readers speak too.
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { colors, shadows, space } from '@/theme';
+import { Notice, type NoticeProps } from './Notice';
+
+type Action = NoticeProps['action'];
+
+const useToast = create<NoticeProps>(() => ({ message: '' }));
+
+const show = (tone: NoticeProps['tone']) => (message: string, action?: Action) => {
+  useToast.setState({ message, tone, action });
+  showMessage({ message, duration: action ? 8000 : 4000 });
+  AccessibilityInfo.announceForAccessibility(message);
+};
+
+export const toast = {
+  success: show('success'),
+  info: show('info'),
+  error: show('danger'),
+  retry: (message: string, onPress: () => void) =>
+    show('danger')(message, { label: 'Retry', onPress }),
+};
+
+function Toast() {
+  const { message, tone, action } = useToast();
+  const { top } = useSafeAreaInsets();
+  const act = () => {
+    hideMessage();
+    action?.onPress();
+  };
+  return (
+    <Notice
+      message={message}
+      tone={tone}
+      action={action && { label: action.label, onPress: act }}
+      style={[styles.toast, { marginTop: top + space.sm }]}
+    />
+  );
+}
+
+export function ToastHost() {
+  return <FlashMessage position="top" MessageComponent={Toast} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { marginHorizontal: space.lg, backgroundColor: colors.card, ...shadows.floating },
+});

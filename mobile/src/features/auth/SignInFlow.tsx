@@ -1,0 +1,70 @@
+// The sign-in page: the logo over one card, which asks for the number and then for the code.
+import { LinearGradient } from 'expo-linear-gradient';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card, Icon, Text } from '@/components';
+import { colors, gradients, radii, shadows, sizes, space } from '@/theme';
+import { CodeForm } from './CodeForm';
+import { PhoneForm } from './PhoneForm';
+import { useSignIn } from './useSignIn';
+
+export function SignInFlow() {
+  const signIn = useSignIn();
+  const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <View style={styles.page}>
+      <View style={[styles.circle, styles.upperCircle]} />
+      <View style={[styles.circle, styles.lowerCircle]} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { marginTop: top }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
+        >
+          <View style={styles.brand}>
+            <LinearGradient {...gradients.button} style={styles.logo}>
+              <Icon name="location" size={40} color="white" />
+            </LinearGradient>
+            <Text variant="display" color="crimson">
+              Nearby
+            </Text>
+            <Text color="muted" center>
+              Real activities with real people, close to you.
+            </Text>
+          </View>
+          <Card style={styles.card}>
+            {signIn.challenge ? (
+              <CodeForm signIn={signIn} challenge={signIn.challenge} />
+            ) : (
+              <PhoneForm signIn={signIn} />
+            )}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.white },
+  fill: { flex: 1 },
+  circle: {
+    position: 'absolute',
+    width: 260,
+    height: 260,
+    borderRadius: radii.round,
+    backgroundColor: colors.blush,
+  },
+  upperCircle: { top: -90, right: -100 },
+  lowerCircle: { bottom: -120, left: -110, opacity: 0.6 },
+  content: { flexGrow: 1, justifyContent: 'center', padding: space.gutter, gap: space.xl },
+  brand: { alignItems: 'center', gap: space.xs },
+  logo: { padding: 18, marginBottom: space.sm, borderRadius: radii.photo, ...shadows.button },
+  card: {
+    width: '100%',
+    maxWidth: sizes.dialog,
+    alignSelf: 'center',
+    padding: space.gutter,
+    gap: 14,
+  },
+});

@@ -1,0 +1,87 @@
+// The profile's fields. Setup shows one a step, and the edit screen all of them.
+import { GENDER_LABELS, GENDERS, LIMITS } from '@nearby/core';
+import { ChipGroup, Field, LanguagePicker, PhotoField, TextField } from '@/components';
+import { DateTimeField } from '@/device/DateTimeField';
+import type { ProfileForm } from './useProfileForm';
+
+interface Props {
+  form: ProfileForm;
+  /** In a step, the question above already names the field. */
+  hideLabel?: boolean;
+  onSubmit?: () => void;
+}
+
+const GENDER_OPTIONS = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));
+
+export function NameField({ form, hideLabel, onSubmit }: Props) {
+  return (
+    <TextField
+      label="Display name"
+      hint="A first name is enough."
+      limit={LIMITS.displayName.max}
+      error={form.errors.displayName}
+      autoFocus={hideLabel}
+      autoCapitalize="words"
+      autoComplete="given-name"
+      value={form.draft.displayName}
+      onChangeText={(name) => form.change('displayName', name)}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+export function BirthDateField({ form }: Props) {
+  const yearsAgo = (years: number) => `${Number(form.today.slice(0, 4)) - years}-01-01`;
+  return (
+    <DateTimeField
+      mode="date"
+      label="Birth date"
+      hint={`Nearby is for people aged ${LIMITS.adultAge} or over. Others see only your age group.`}
+      error={form.errors.birthDate}
+      yearFirst
+      min={yearsAgo(LIMITS.oldestAge)}
+      max={form.today}
+      openAt={yearsAgo(25)}
+      value={form.draft.birthDate}
+      onChange={(date) => form.change('birthDate', date)}
+    />
+  );
+}
+
+export function GenderField({ form, hideLabel }: Props) {
+  const hint =
+    form.draft.gender === 'prefer_not_to_say'
+      ? 'With this choice you cannot join activities that are limited by gender.'
+      : 'Not shown on your profile. Some hosts limit their activity by gender.';
+  return (
+    <Field label="Gender" hideLabel={hideLabel} hint={hint} error={form.errors.gender}>
+      <ChipGroup
+        label="Gender"
+        options={GENDER_OPTIONS}
+        selected={form.draft.gender}
+        onPress={(gender) => form.change('gender', gender)}
+      />
+    </Field>
+  );
+}
+
+export function LanguagesField({ form, hideLabel }: Props) {
+  return (
+    <LanguagePicker
+      label="Languages"
+      hideLabel={hideLabel}
+      hint="Choose every language that you can chat in."
+      error={form.errors.languages}
+      value={form.draft.languages}
+      onChange={(codes) => form.change('languages', codes)}
+    />
+  );
+}
+
+export function ProfilePhotoField({ form }: Props) {
+  return (
+    <Field label="Photo" hideLabel error={form.errors.photoUrl}>
+      <PhotoField round photo={form.photo} />
+    </Field>
+  );
+}

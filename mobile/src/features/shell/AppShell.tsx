@@ -1,0 +1,36 @@
+// The providers around every screen, and the gate in front of them.
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { watchConnection } from '@/api/connection';
+import { queryClient } from '@/api/queryClient';
+import { ConfirmHost } from '@/components/confirm';
+import { ToastHost } from '@/components/toast';
+import { watchClock } from '@/device/clock';
+import { restoreSession } from '@/store/session';
+import { colors } from '@/theme';
+import { Gate } from './Gate';
+
+export function AppShell() {
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchClock(), []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <QueryClientProvider client={queryClient}>
+        <BottomSheetModalProvider>
+          <Gate />
+        </BottomSheetModalProvider>
+        <ConfirmHost />
+        <ToastHost />
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+});

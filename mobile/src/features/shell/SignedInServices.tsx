@@ -1,0 +1,8 @@
+// Work that runs, with no screen of its own, for as long as someone is signed in.
+import { useEffect } from 'react';
+import { openSocket } from '@/api/socket';
+
+export function SignedInServices() {
+  useEffect(() => openSocket(), []);
+  return null;
+}

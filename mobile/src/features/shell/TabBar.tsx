@@ -1,0 +1,101 @@
+// The crimson bar of tiles. Create is not a tab: it opens the steps over the current one.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '@/api/connection';
+import { CountBadge } from '@/components/CountBadge';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { Touchable } from '@/components/Touchable';
+import { useUnreadCount } from '@/features/inbox/useUnreadCount';
+import { colors, radii, space } from '@/theme';
+
+const TILES = [
+  { name: 'index', label: 'Discover', icon: 'compass' },
+  { name: 'mine', label: 'My activities', icon: 'calendar' },
+  { name: 'create', label: 'Create', icon: 'add-circle' },
+  { name: 'inbox', label: 'Inbox', icon: 'notifications' },
+  { name: 'profile', label: 'Profile', icon: 'person' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const unread = useUnreadCount();
+  const online = useOnline();
+
+  function open(name: string) {
+    if (name === 'create') {
+      if (online) router.push('/host/new');
+      else toast.info('You are offline. Creating an activity needs a connection.');
+      return;
+    }
+    // Lists listen for this, to scroll to their top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+      {TILES.map(({ name, label, icon }) => {
+        const selected = state.routes[state.index]?.name === name;
+        const count = name === 'inbox' ? unread : 0;
+        return (
+          <Touchable
+            key={name}
+            haptic
+            role="tab"
+            aria-selected={selected}
+            aria-label={count ? `${label}, ${count} unread` : label}
+            onPress={() => open(name)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.tile,
+                selected && styles.selected,
+                name === 'create' && !online && styles.dimmed,
+              ]}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} size={23} color="white" />
+              <CountBadge count={count} />
+            </View>
+            <Text
+              variant="label"
+              color="white"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingTop: space.sm,
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.crimson,
+  },
+  // On narrow phones the longest label takes room from the others.
+  tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: space.xs },
+  tile: {
+    width: 50,
+    height: 44,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+    backgroundColor: colors.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: { backgroundColor: colors.rose, borderColor: colors.blush },
+  dimmed: { opacity: 0.45 },
+  label: { fontSize: 11 },
+});
