@@ -1,0 +1,36 @@
+// A place to choose, with what tells it from its namesakes.
+import { formatDistance, type Place } from '@nearby/core';
+import { Row } from '@/components';
+import type { IconName } from '@/theme';
+
+const ICONS: Record<Place['kind'], IconName> = {
+  town: 'business',
+  venue: 'location',
+  street: 'trail-sign',
+  address: 'home',
+};
+
+interface Props {
+  place: Pick<Place, 'placeName' | 'address' | 'kind' | 'distanceKm'>;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+export function PlaceRow({
+  place: { placeName, address, kind, distanceKm },
+  icon,
+  onPress,
+}: Props) {
+  const details = [address, distanceKm !== undefined && formatDistance(distanceKm)].filter(Boolean);
+  return (
+    <Row
+      haptic
+      icon={icon ?? ICONS[kind]}
+      title={placeName}
+      subtitle={details.join(' · ')}
+      aria-label={[placeName, ...details].join(', ')}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
