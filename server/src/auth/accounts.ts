@@ -1,0 +1,25 @@
+// The account behind a verified phone number.
+import { randomUUID } from 'node:crypto';
+import type { Tx } from '../db/database';
+
+const ACCOUNT = ['id', 'status', 'displayName'] as const;
+
+async function createAccount({ db }: Tx, phone: string, now: Date) {
+  const account = await db
+    .insertInto('users')
+    .values({ id: randomUUID(), phone, createdAt: now })
+    .returning(ACCOUNT)
+    .executeTakeFirstOrThrow();
+  return account;
+}
+
+/** Holds the row, so that a suspension or deletion cannot miss the session about to be opened. */
+export async function accountFor(tx: Tx, phone: string, now: Date) {
+  const existing = await tx.db
+    .selectFrom('users')
+    .select(ACCOUNT)
+    .where('phone', '=', phone)
+    .forShare()
+    .executeTakeFirst();
+  return existing ?? createAccount(tx, phone, now);
+}

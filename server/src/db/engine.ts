@@ -1,0 +1,24 @@
+// What an engine provides, and how values are read from either one.
+import pg from 'pg';
+
+export interface QueryResult {
+  command: string;
+  rowCount: number | null;
+  rows: Record<string, unknown>[];
+}
+
+export interface Connection {
+  /** With a `name`, the statement is prepared on first use and reused after that. */
+  query(text: string, values: readonly unknown[], name?: string): Promise<QueryResult>;
+  release(): void;
+}
+
+export interface Engine {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
+}
+
+export const columnTypes = new pg.TypeOverrides();
+// A date is a day on the calendar; as a Date it would shift with the server's zone.
+columnTypes.setTypeParser(pg.types.builtins.DATE, (day) => day);
+columnTypes.setTypeParser(pg.types.builtins.INT8, Number);

@@ -1,0 +1,2 @@
+// Tables and indexes for places.
+export default [] as string[];

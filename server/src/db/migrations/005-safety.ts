@@ -1,0 +1,2 @@
+// Tables and indexes for safety.
+export default [] as string[];

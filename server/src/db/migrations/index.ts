@@ -1,0 +1,16 @@
+// Every migration, in order. One that has been released is never edited: add another.
+import dataModel from './001-data-model';
+import places from './002-places';
+import signIn from './003-sign-in';
+import discovery from './004-discovery';
+import safety from './005-safety';
+import completions from './006-completions';
+
+export const migrations: Record<string, readonly string[]> = {
+  '001-data-model': dataModel,
+  '002-places': places,
+  '003-sign-in': signIn,
+  '004-discovery': discovery,
+  '005-safety': safety,
+  '006-completions': completions,
+};

@@ -1,0 +1,39 @@
+// Routes about the server itself.
+import { metaSchema } from '@nearby/core';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Settings } from '../settings';
+import type { Routes } from './app';
+
+/** The address that links to this server start with. */
+export const publicUrlOf = (request: FastifyRequest, { publicUrl }: Settings) =>
+  publicUrl ?? `${request.protocol}://${request.host}`;
+
+export const serviceRoutes: Routes = (app, { database, settings }) => {
+  const config = { access: 'public' } as const;
+
+  app.get(
+    '/health',
+    {
+      config,
+      schema: {
+        summary: '200 while requests can be served, else 503',
+        response: { 200: z.object({ status: z.string() }) },
+      },
+    },
+    () => database.prepared('select 1', []).then(() => ({ status: 'ok' })),
+  );
+
+  app.get(
+    '/meta',
+    { config, schema: { summary: 'Read the public settings', response: { 200: metaSchema } } },
+    (request) => ({
+      contactEmail: settings.contactEmail ?? null,
+      publicUrl: publicUrlOf(request, settings),
+    }),
+  );
+
+  app.get('/openapi.json', { config, schema: { summary: 'Read this document' } }, () =>
+    app.swagger(),
+  );
+};

@@ -1,0 +1,4 @@
+// Routes for public profiles.
+import type { Routes } from '../http/app';
+
+export const profileRoutes: Routes = () => {};

@@ -1,0 +1,79 @@
+// The WebSocket server: who may connect, and for how long.
+import type { Server as HttpServer } from 'node:http';
+import { Server } from 'socket.io';
+import { authenticate, endedSessions } from '../auth/sessions';
+import type { Context } from '../context';
+import { memberOf } from '../http/access';
+import { toHttpError } from '../http/errorAnswers';
+import { localModeRefusal } from '../http/localMode';
+import { requestLimit } from '../http/requestLimit';
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { liveEventsOn, sessionRoom, type SocketServer, userRoom } from './liveEvents';
+import { allowWatching } from './watching';
+
+function admitMembers(io: SocketServer, context: Context): void {
+  const countRequest = requestLimit(context.clock);
+  io.use(async (socket, next) => {
+    try {
+      socket.data = await authenticate(context, socket.handshake.auth.token);
+      countRequest(memberOf(socket.data).id);
+      next();
+    } catch (error) {
+      const { status, code, message } = toHttpError(error, context.log);
+      next(Object.assign(new Error(message), { data: { status, code } }));
+    }
+  });
+  io.on('connection', (socket) => {
+    const { userId, tokenHash } = socket.data;
+    void socket.join([userRoom(userId), sessionRoom(tokenHash)]);
+    allowWatching(context, socket, () => countRequest(userId));
+  });
+}
+
+export async function createSockets(settings: Settings, log: Log) {
+  const cluster = settings.databaseUrl
+    ? (await import('./clusterAdapter')).clusterAdapter(settings.databaseUrl, log)
+    : undefined;
+  const io: SocketServer = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    connectTimeout: 10_000,
+    adapter: cluster?.adapter,
+    allowRequest(request, decide) {
+      const refusal = localModeRefusal(request, settings);
+      decide(refusal?.message, !refusal);
+    },
+  });
+  let isAttached = false;
+
+  return {
+    live: liveEventsOn(io),
+
+    attach(httpServer: HttpServer, context: Context): void {
+      admitMembers(io, context);
+      io.attach(httpServer);
+      isAttached = true;
+    },
+
+    /** For tokens that ran out, and for a revocation that this process did not hear of. */
+    async closeEnded(context: Context): Promise<void> {
+      const open = new Set([...io.sockets.sockets.values()].map(({ data }) => data.tokenHash));
+      if (open.size === 0) return;
+      for (const tokenHash of await endedSessions(context, [...open])) {
+        context.live.disconnectSession(tokenHash, 'expired');
+      }
+    },
+
+    /** Drops the connections without ending their sessions, so that apps connect again. */
+    dropConnections(): void {
+      if (isAttached) io.engine.close();
+    },
+
+    async close(): Promise<void> {
+      await io.sockets.adapter.close();
+      await cluster?.close();
+    },
+  };
+}

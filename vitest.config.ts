@@ -1,0 +1,23 @@
+// The server's tests run on the embedded database, and again on PostgreSQL with TEST_DATABASE_URL.
+import { defineConfig } from 'vitest/config';
+
+const serverProject = (name: string) => ({
+  test: {
+    name,
+    include: ['server/test/**/*.test.ts'],
+    globalSetup: ['server/test/support/globalSetup.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000, interval: 20 } },
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 30_000 } },
+      serverProject('server'),
+      ...(process.env.TEST_DATABASE_URL ? [serverProject('server-postgres')] : []),
+    ],
+  },
+});
