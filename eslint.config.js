@@ -1,3 +1,4 @@
+import javascript from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -20,6 +21,7 @@ const keepApart = (workspace, others) => ({
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/{ios,android}/', 'data/', 'data-demo/']),
+  javascript.configs.recommended,
   { files: ['{mobile,console}/**'], extends: [expo] },
   {
     files: ['**/*.{ts,tsx}'],
@@ -42,6 +44,8 @@ export default defineConfig(
     files: ['**/test/**', 'e2e/**'],
     languageOptions: { globals: globals.jest },
     rules: {
+      // Playwright reads a fixture's needs from its first parameter, even an empty one.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
