@@ -1,6 +1,8 @@
 // What an edit changes, and which changes the people who joined must hear about.
 import type { ActivityFields } from './contract/activities';
-import { toMs } from './zonedTime';
+import { cancelledRefusal, type Joinable, type Refusal } from './eligibility';
+import { hasEnded, hasStarted, type Span } from './lifecycle';
+import { toMs, type Instant } from './zonedTime';
 
 export type EditableField = keyof ActivityFields;
 
@@ -42,3 +44,24 @@ export const topicsOf = (fields: readonly EditableField[]): EditTopic[] => [
 ];
 
 export const isAnnounced = (topic: EditTopic) => ANNOUNCED.includes(topic);
+
+/** Why these changes cannot be made, or null. `changes` holds only fields that really change. */
+export function editRefusal(
+  activity: Span & Pick<Joinable, 'status' | 'joinedCount'>,
+  changes: Partial<ActivityFields>,
+  now: Instant,
+): Refusal | null {
+  const cancelled = cancelledRefusal(activity);
+  if (cancelled) return cancelled;
+  if (hasEnded(activity, now)) {
+    return { code: 'ended', message: 'This activity has ended, so it can no longer be changed' };
+  }
+  if (hasStarted(activity, now) && Object.keys(changes).some((field) => field !== 'description')) {
+    const message = 'This activity has started, so only its description can change';
+    return { code: 'started', message };
+  }
+  const { joinedCount } = activity;
+  if (changes.spots === undefined || changes.spots >= joinedCount) return null;
+  const message = `${joinedCount} people have joined, so it needs at least ${joinedCount} spots`;
+  return { code: 'spots_taken', message };
+}

@@ -21,6 +21,9 @@ export const REFUSAL_STATUS = {
   not_full: 409,
   already_joined: 409,
   waitlist_closed: 409,
+  hosting: 409,
+  ended: 409,
+  spots_taken: 409,
 } as const;
 
 export interface Refusal {
@@ -39,15 +42,30 @@ export interface Joiner extends Traits {
   state: ViewerState;
 }
 
+export const HOST_STAYS: Refusal = {
+  code: 'hosting',
+  message: 'The host cannot leave. Cancel the activity instead',
+};
+
+type Timed = Pick<Joinable, 'status' | 'startAt'>;
+
+export const cancelledRefusal = ({ status }: Pick<Joinable, 'status'>): Refusal | null =>
+  status === 'cancelled' || status === 'hidden'
+    ? { code: 'cancelled', message: 'This activity was cancelled' }
+    : null;
+
+/** From the start nobody joins, leaves or is removed: otherwise people could dodge reviews. */
+export const frozenRefusal = (activity: Timed, now: Instant): Refusal | null =>
+  cancelledRefusal(activity) ??
+  (hasStarted(activity, now)
+    ? { code: 'started', message: 'This activity has already started' }
+    : null);
+
 /** What Join would answer: null for success, which includes joining twice. */
 export function joinRefusal(activity: Joinable, person: Joiner, now: Instant): Refusal | null {
-  if (activity.status === 'cancelled' || activity.status === 'hidden') {
-    return { code: 'cancelled', message: 'This activity was cancelled' };
-  }
-  if (person.state === 'joined') return null;
-  if (hasStarted(activity, now)) {
-    return { code: 'started', message: 'This activity has already started' };
-  }
+  if (person.state === 'joined') return cancelledRefusal(activity);
+  const frozen = frozenRefusal(activity, now);
+  if (frozen) return frozen;
   if (person.state === 'removed') {
     return { code: 'removed', message: 'The host removed you from this activity' };
   }

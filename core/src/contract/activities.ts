@@ -131,3 +131,8 @@ export const myActivitiesQuerySchema = pageQuerySchema.extend({
 export type MyActivitiesQuery = z.output<typeof myActivitiesQuerySchema>;
 
 export const participantParamsSchema = z.object({ id: idSchema, userId: idSchema });
+
+const KEY_MESSAGE = 'The Idempotency-Key must be 1 to 200 printable ASCII characters.';
+
+/** Names one attempt to publish, so that sending it again makes no second activity. */
+export const publishKeySchema = z.string(KEY_MESSAGE).regex(/^[\x20-\x7E]{1,200}$/, KEY_MESSAGE);

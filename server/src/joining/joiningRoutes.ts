@@ -1,4 +1,22 @@
 // Routes for joining, leaving and the waitlist.
+import { answerChange, changeSchema } from '../activities/changeRoute';
 import type { Routes } from '../http/app';
+import { enterWaitlist, join, leave, leaveWaitlist } from './joiningService';
 
-export const joiningRoutes: Routes = () => {};
+const CHANGES = [
+  ['POST', 'join', 'Take a spot', join],
+  ['POST', 'leave', 'Give up your spot', leave],
+  ['POST', 'waitlist', 'Wait for a spot in a full activity', enterWaitlist],
+  ['DELETE', 'waitlist', 'Stop waiting for a spot', leaveWaitlist],
+] as const;
+
+export const joiningRoutes: Routes = (app, context) => {
+  for (const [method, action, summary, change] of CHANGES) {
+    app.route({
+      method,
+      url: `/activities/:id/${action}`,
+      schema: changeSchema(summary),
+      handler: (request) => answerChange(context, request, change),
+    });
+  }
+};

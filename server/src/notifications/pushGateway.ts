@@ -1,10 +1,11 @@
 // How people are told of things. The local gateway is the only writer of notifications.
 import { randomUUID } from 'node:crypto';
 import type { Device, NotificationType } from '@nearby/core';
+import { holdCaller } from '../activities/activityAccess';
 import type { Clock } from '../clock';
 import type { Database, Tx } from '../db/database';
 import type { LiveEvents } from '../realtime/liveEvents';
-import { selectNotifications, toNotification } from './notificationQueries';
+import { saveNotifications, toNotification } from './notificationQueries';
 
 export interface PushPayload {
   type: NotificationType;
@@ -15,10 +16,12 @@ export interface PushPayload {
   detail?: string;
 }
 
+type OneOrMore<Item> = Item | readonly Item[];
+
 export interface PushGateway {
   registerDevice(token: string, platform: Device['platform'], userId: string): Promise<void>;
-  /** Takes effect only if `tx` commits. Several people cost as many statements as one. */
-  send(userId: string | readonly string[], payload: PushPayload, tx: Tx): Promise<void>;
+  /** Takes effect only if `tx` commits. Several people or payloads cost as many statements as one. */
+  send(userId: OneOrMore<string>, payload: OneOrMore<PushPayload>, tx: Tx): Promise<void>;
 }
 
 interface Parts {
@@ -27,27 +30,40 @@ interface Parts {
   live: LiveEvents;
 }
 
-export const localPushGateway = ({ database, clock, live }: Parts): PushGateway => ({
-  async registerDevice(token, platform, userId) {
-    const owner = { platform, userId, registeredAt: clock.now() };
-    await database.db
-      .insertInto('devices')
-      .values({ token, ...owner })
-      .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
-      .execute();
-  },
+/** Past this, an account's longest-unused installation is forgotten. */
+const DEVICES_PER_ACCOUNT = 10;
 
-  async send(userId, { type, activityId, actorId, detail = '' }, tx) {
-    const shared = { type, activityId, actorId, detail, createdAt: clock.now() };
-    const rows = [userId]
-      .flat()
-      .filter((recipient) => recipient !== actorId)
-      .map((recipient) => ({ id: randomUUID(), userId: recipient, ...shared }));
+export const localPushGateway = ({ database, clock, live }: Parts): PushGateway => ({
+  registerDevice: (token, platform, userId) =>
+    database.transact(async (tx) => {
+      await holdCaller(tx, userId, 'sole');
+      const owner = { platform, userId, registeredAt: clock.now() };
+      await tx.db
+        .insertInto('devices')
+        .values({ token, ...owner })
+        .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
+        .execute();
+      const surplus = tx.db
+        .selectFrom('devices')
+        .select('token')
+        .where('userId', '=', userId)
+        .where('token', '<>', token)
+        .orderBy('registeredAt', 'desc')
+        .offset(DEVICES_PER_ACCOUNT - 1);
+      await tx.db.deleteFrom('devices').where('token', 'in', surplus).execute();
+    }),
+
+  async send(userId, payload, tx) {
+    const createdAt = clock.now();
+    const rows = [payload].flat().flatMap(({ detail = '', ...news }) =>
+      [userId]
+        .flat()
+        .filter((recipient) => recipient !== news.actorId)
+        .map((recipient) => ({ ...news, id: randomUUID(), userId: recipient, detail, createdAt })),
+    );
     if (rows.length === 0) return;
 
-    await tx.db.insertInto('notifications').values(rows).execute();
-    const ids = rows.map((row) => row.id);
-    const saved = await selectNotifications(tx.db).where('n.id', 'in', ids).execute();
+    const saved = await saveNotifications(tx.db, rows);
     tx.afterCommit(() => {
       for (const row of saved) live.notificationCreated(row.userId, toNotification(row));
     });

@@ -1,0 +1,61 @@
+// Blocking and unblocking. No answer depends on whether the other person has blocked you.
+import type { PageQuery } from '@nearby/core';
+import { sql } from 'kysely';
+import { signInRequired } from '../auth/sessions';
+import type { Context } from '../context';
+import { invalidField, notFound } from '../http/errors';
+import { toPage } from '../http/paging';
+import { readTimeCursor } from '../http/timeCursor';
+import { holdAccounts } from '../joining/heldActivity';
+import { leaveWaitlistsOf } from '../joining/releaseSpots';
+import { personJson, toPublicUser } from '../people/publicUser';
+
+export async function block(context: Context, blockerId: string, blockedId: string) {
+  if (blockerId === blockedId) throw invalidField('userId', 'You cannot block yourself.');
+  await context.database.transact(async (tx) => {
+    // With both held, neither can join or wait for the other's activity until the block stands.
+    const pair = [blockerId, blockedId];
+    const accounts = await holdAccounts(tx.db, pair, 'sole');
+    const [blocker, blocked] = pair.map((id) => accounts.find((account) => account.id === id));
+    if (blocker?.status !== 'active') throw signInRequired();
+    // Without a birth date there is no profile: the account is new, or deleted.
+    if (!blocked?.birthDate) throw notFound('That person could not be found.');
+
+    await tx.db
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: context.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await leaveWaitlistsOf(context, tx, pair);
+  });
+}
+
+export async function unblock({ database }: Context, blockerId: string, blockedId: string) {
+  await database.db
+    .deleteFrom('blocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .execute();
+}
+
+/** The latest block first. */
+export async function listBlocked(context: Context, blockerId: string, query: PageQuery) {
+  const after = readTimeCursor(query.cursor);
+  const rows = await context.database.db
+    .selectFrom('blocks as b')
+    .innerJoin('users as u', 'u.id', 'b.blockedId')
+    .select(['b.createdAt', personJson('u').as('person')])
+    .where('b.blockerId', '=', blockerId)
+    .where('u.displayName', 'is not', null)
+    .where(after ? sql<boolean>`(b.created_at, u.id) < (${after[0]}, ${after[1]})` : sql.lit(true))
+    .orderBy('b.createdAt', 'desc')
+    .orderBy('u.id', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  const now = context.clock.now();
+  return toPage(rows, {
+    limit: query.limit,
+    keyOf: (row) => [row.createdAt, row.person.id],
+    toItem: (row) => toPublicUser(row.person, now),
+  });
+}
