@@ -25,9 +25,11 @@ export const describeCountry = (code: CountryCode) => ({
   keywords: `${code} ${OTHER_NAMES[code] ?? ''}`,
 });
 
-export const COUNTRIES = Object.keys(names).filter(isSupportedCountry).map(describeCountry);
+export const COUNTRIES = Object.keys(names)
+  .filter((code) => isSupportedCountry(code))
+  .map(describeCountry);
 
 export const deviceCountry = (): CountryCode =>
   getLocales()
     .map((locale) => locale.regionCode ?? '')
-    .find(isSupportedCountry) ?? 'US';
+    .find((code) => isSupportedCountry(code)) ?? 'US';
