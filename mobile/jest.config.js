@@ -1,0 +1,37 @@
+// Screen tests run under the iOS and the Android preset, against one real server.
+const PUBLISHED_AS_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@sentry',
+  '@rnmapbox',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/app', '<rootDir>/../core/src'],
+  testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  setupFiles: ['<rootDir>/test/support/loadFakes.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/lifecycle.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`],
+  moduleNameMapper: {
+    // There is no XMLHttpRequest or WebSocket here, so these two use their builds for Node.
+    '^axios$': require.resolve('axios'),
+    '^socket.io-client$': require.resolve('socket.io-client'),
+    '^engine.io-client$': require.resolve('engine.io-client'),
+    '^ws$': require.resolve('ws', { paths: [require.resolve('engine.io-client')] }),
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/support/startServer.js',
+  globalTeardown: '<rootDir>/test/support/stopServer.js',
+  testTimeout: 60_000,
+};

@@ -1,0 +1,78 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { useSession } from '@/store/session';
+import { tap, type } from '../support/actions';
+import { locale } from '../support/fakes/localization';
+import { keychain } from '../support/fakes/secureStore';
+import { renderApp } from '../support/renderApp';
+import { newPerson, newPhone } from '../support/server';
+
+async function requestCode(phone: string) {
+  await type('Phone number', phone);
+  await tap('Send code');
+  await screen.findByText('Enter your code');
+}
+
+test('the country follows the device, and a pasted number is never cut', async () => {
+  locale.regionCode = 'PT';
+  renderApp();
+  await tap('Country: Portugal (+351)');
+  await type('Search countries', 'usa');
+  await tap(/United States/, 'radio');
+  await screen.findByRole('button', { name: 'Country: United States (+1)' });
+
+  await type('Phone number', '+1 (201) 555-0123');
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+1 201 555 0123');
+});
+
+test('a landline is refused beside the field, which keeps what was typed', async () => {
+  renderApp();
+  await type('Phone number', '+44 20 7946 0018');
+  await tap('Send code');
+  await screen.findByText(/landline/);
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+44 20 7946 0018');
+});
+
+test('a code in Arabic digits signs in, and the link that opened the app survives', async () => {
+  const person = await newPerson();
+  const app = renderApp('/profile-edit');
+  await requestCode(person.phone);
+  expect(screen.getByRole('button', { name: /^Resend code in (1:00|0:\d\d)$/ })).toBeDisabled();
+  await type('6-digit code', '١٢٣٤٥٦');
+
+  await screen.findByText('Edit profile');
+  expect(app.getPathname()).toBe('/profile-edit');
+  expect(keychain.items.get('nearby.token')).toBe(useSession.getState().token);
+});
+
+test('changing the number and sending it again returns to the code that was sent', async () => {
+  renderApp();
+  await requestCode(newPhone());
+  await tap('Change number');
+  await tap('Send code');
+  await type('6-digit code', '123456');
+  await screen.findByText('What should people call you?');
+});
+
+test('the fifth wrong code shows the 15-minute lock', async () => {
+  renderApp();
+  await requestCode(newPhone());
+  for (const digit of '1234') {
+    await type('6-digit code', digit.repeat(6));
+    await screen.findByRole('alert');
+  }
+  await type('6-digit code', '555555');
+  await screen.findByText('Try again in 15 minutes.');
+  expect(screen.queryByLabelText('6-digit code')).toBeNull();
+});
+
+test('a keychain that cannot be read leads to sign-in', async () => {
+  keychain.broken = true;
+  renderApp();
+  await screen.findByText('Sign in or join');
+});
+
+test('a token that the server does not know leads to sign-in, and is forgotten', async () => {
+  renderApp('/', { as: { token: 'a-token-from-long-ago' } });
+  await screen.findByText('Please sign in again.');
+  await waitFor(() => expect(keychain.items.size).toBe(0));
+});

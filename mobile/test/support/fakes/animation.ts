@@ -1,0 +1,9 @@
+// Reanimated's and the gesture handler's own mocks, with what they leave out.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));

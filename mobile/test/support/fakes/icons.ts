@@ -1,0 +1,2 @@
+// Icons draw from a font that only a phone can load.
+jest.mock('@expo/vector-icons/Ionicons', () => require('react-native').View);

@@ -1,0 +1,23 @@
+// Gives every test a phone on which nobody is signed in.
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Answers from a real server arrive whenever they do, which React would report as outside act().
+const reportError = console.error;
+console.error = (...details) => {
+  if (!String(details[0]).includes('not wrapped in act')) reportError(...details);
+};
+
+afterEach(async () => {
+  const { onlineManager } = require('@tanstack/react-query');
+  const { endSession, useSession } = require('@/store/session');
+  cleanup();
+  await act(() => endSession());
+  useSession.setState(useSession.getInitialState(), true);
+  onlineManager.setOnline(true);
+  const folder = path.join(__dirname, 'fakes');
+  for (const file of readdirSync(folder)) require(path.join(folder, file)).reset?.();
+});

@@ -1,0 +1,24 @@
+// Uses a date or time field as a person would, on either platform.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { dialogs } from './fakes/dateTimePicker';
+
+/** `value` is "YYYY-MM-DD" or "HH:mm"; null backs out. Resolves to the picker's props. */
+export async function pick(label: string, value: string | null) {
+  const field = await screen.findByRole('button', { name: new RegExp(`^${label}:`) });
+  fireEvent.press(field);
+  const picker = Platform.OS === 'android' ? dialogs.at(-1)! : screen.getByTestId(/-picker$/).props;
+
+  if (value === null) {
+    if (Platform.OS === 'android') act(() => picker.onChange({ type: 'dismissed' }, picker.value));
+    else fireEvent.press(field);
+    return picker;
+  }
+  const picked = new Date(picker.mode === 'date' ? `${value}T12:00` : `2019-01-16T${value}`);
+  if (picked < picker.minimumDate || picked > picker.maximumDate) {
+    throw new Error(`The picker does not offer ${value}.`);
+  }
+  act(() => picker.onChange({ type: 'set' }, picked));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  return picker;
+}
