@@ -24,3 +24,6 @@ export function formatDistance(km: number) {
   if (metres < 1000) return `${metres} m`;
   return `${km < 10 ? Number(km.toFixed(1)) : Math.round(km).toLocaleString('en-US')} km`;
 }
+
+/** A distance over the surface as the straight line through a sphere of radius 1. */
+export const unitChord = (km: number) => 2 * Math.sin(km / EARTH_RADIUS_KM / 2);

@@ -1,5 +1,6 @@
 // Rules and contract shared by the app, the server and the console.
 export * from './age';
+export * from './cellCover';
 export * from './distance';
 export * from './edits';
 export * from './eligibility';

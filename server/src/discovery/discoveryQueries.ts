@@ -1,0 +1,59 @@
+// One prepared statement a page: candidates in order, read and checked until the page is full.
+import { sql, type RawBuilder } from 'kysely';
+import { activityColumns, activityJoins, type ActivityRow } from '../activities/activityView';
+import type { Database } from '../db/database';
+import { activityVisible } from '../safety/visibility';
+import { soonestAnywhere, type Candidates } from './candidates';
+import { searchRow, searchValues, type Search } from './search';
+
+export interface FoundRow extends ActivityRow {
+  /** In distance order only. */
+  chord?: number;
+}
+
+const viewer = sql`q.viewer`;
+
+/** Core's `joinRefusal` for a published future activity. A property test keeps the two equal. */
+const joinableIfAsked = sql`(q.gender is null or mine.state = 'joined' or (
+  mine.state is distinct from 'removed' and a.joined_count < a.spots
+  and (a.age_groups = '{}' or q.age_group = any (a.age_groups))
+  and (a.genders = '{}' or q.gender = any (a.genders))
+  and (a.languages = '{}' or a.languages && q.languages)))`;
+
+function page({ orderedBy, rows }: Candidates) {
+  const shown = sql`
+    from (${rows()}) c join activities a on a.id = c.id ${activityJoins(viewer)}
+    where ${activityVisible('a', viewer)} and ${joinableIfAsked}`;
+  if (!orderedBy) {
+    return sql`select ${activityColumns} ${shown} order by c.start_at, c.id limit q.size`;
+  }
+  // The index knows no order among equal distances, so all of the last one's ties are read.
+  const key = sql.ref(orderedBy);
+  return sql`
+    select * from (
+      select ${activityColumns}, c.${key} ${shown}
+      order by c.${key} fetch first (q.size) rows with ties) nearest
+    order by ${key}, id limit q.size`;
+}
+
+const statements = new Map<string, string>();
+
+function run<Row>(database: Database, name: string, body: () => RawBuilder<Row>, search: Search) {
+  const text =
+    statements.get(name) ??
+    sql`select found.* from ${searchRow}, lateral (${body()}) found`.compile(database.db).sql;
+  statements.set(name, text);
+  return database.prepared<Row>(text, searchValues(search));
+}
+
+export const findActivities = (database: Database, candidates: Candidates, search: Search) =>
+  run(database, candidates.name, () => sql<FoundRow>`${page(candidates)}`, search);
+
+/** Whether fewer than `search.size` activities in the world match in time and category. */
+export async function areMatchesFew(database: Database, search: Search) {
+  const count = () => sql<{ isFew: boolean }>`
+    select count(*) < q.size as is_few
+    from (select from (${soonestAnywhere.rows()}) matches limit q.size) first_matches`;
+  const [row] = await run(database, 'count', count, search);
+  return row?.isFew ?? true;
+}

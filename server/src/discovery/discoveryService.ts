@@ -1,0 +1,92 @@
+// Finding activities: a page of them, or how far away the closest one is.
+import type { Activity, ClosestActivity, DiscoverQuery, Page } from '@nearby/core';
+import { toActivity, traitsOf, type PrivateTraits } from '../activities/activityView';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { invalidField } from '../http/errors';
+import { toPage } from '../http/paging';
+import { nearestFirst, nearestOfFew, soonestAnywhere, soonestAround } from './candidates';
+import { cursorKey, lastSeen } from './discoveryCursor';
+import { areMatchesFew, findActivities, type FoundRow } from './discoveryQueries';
+import { HIGHEST_ID, LOWEST_ID, type Search } from './search';
+
+type Seeker = PrivateTraits & { id: string };
+export type Finder = (
+  database: Database,
+  search: Search,
+  query: DiscoverQuery,
+) => Promise<FoundRow[]>;
+
+const FEW_MATCHES = 500;
+
+const positionOf = ({ lat, lon }: DiscoverQuery) =>
+  lat === undefined || lon === undefined ? undefined : { lat, lon };
+
+const isByDistance = ({ scope, sort }: DiscoverQuery) => scope === 'nearby' && sort === 'nearest';
+
+/** An activity that starts exactly now has started; one that starts exactly at `from` is in. */
+function firstPage(seeker: Seeker, query: DiscoverQuery, now: Date): Search {
+  const fromMs = query.from ? Date.parse(query.from) : 0;
+  return {
+    viewerId: seeker.id,
+    joinableBy: query.joinable ? traitsOf(seeker, now) : undefined,
+    categories: query.category,
+    after:
+      fromMs > now.getTime()
+        ? { startMs: fromMs, id: LOWEST_ID }
+        : { startMs: now.getTime(), id: HIGHEST_ID },
+    before: query.to ? new Date(query.to) : undefined,
+    centre: positionOf(query),
+    size: query.limit + 1,
+  };
+}
+
+function requestedPage(seeker: Seeker, query: DiscoverQuery, now: Date): Search {
+  const search = firstPage(seeker, query, now);
+  const last = lastSeen(query);
+  if (query.scope === 'nearby') search.radiusKm = query.radiusKm;
+  if (!last) return search;
+  if (isByDistance(query)) return { ...search, beyond: { chord: last.sortKey, id: last.id } };
+  const { startMs, id } = search.after;
+  const isAhead = last.sortKey > startMs || (last.sortKey === startMs && last.id > id);
+  return isAhead ? { ...search, after: { startMs: last.sortKey, id: last.id } } : search;
+}
+
+export const findByIndex: Finder = (database, search, query) => {
+  const { centre, radiusKm } = search;
+  if (!centre || !radiusKm) return findActivities(database, soonestAnywhere, search);
+  if (isByDistance(query)) return findActivities(database, nearestFirst, search);
+  const { cells, candidates } = soonestAround(centre, radiusKm);
+  return findActivities(database, candidates, { ...search, cells });
+};
+
+export async function discover(
+  { database, clock }: Pick<Context, 'database' | 'clock'>,
+  seeker: Seeker,
+  query: DiscoverQuery,
+  find = findByIndex,
+): Promise<Page<Activity>> {
+  const now = clock.now();
+  const search = requestedPage(seeker, query, now);
+  const viewpoint = { traits: traitsOf(seeker, now), now, position: search.centre };
+  return toPage(await find(database, search, query), {
+    limit: query.limit,
+    keyOf: (row) => cursorKey(query, row.chord ?? row.startAt.getTime(), row.id),
+    toItem: (row) => toActivity(row, viewpoint),
+  });
+}
+
+export async function closestActivity(
+  { database, clock }: Pick<Context, 'database' | 'clock'>,
+  seeker: Seeker,
+  query: DiscoverQuery,
+): Promise<ClosestActivity> {
+  const now = clock.now();
+  const search = firstPage(seeker, query, now);
+  if (!search.centre) throw invalidField('lat', 'Give lat and lon.');
+  const isFew = await areMatchesFew(database, { ...search, size: FEW_MATCHES });
+  const candidates = isFew ? nearestOfFew : nearestFirst;
+  const [row] = await findActivities(database, candidates, { ...search, size: 1 });
+  const viewpoint = { traits: traitsOf(seeker, now), now, position: search.centre };
+  return { distanceKm: (row && toActivity(row, viewpoint).distanceKm) ?? null };
+}

@@ -1,0 +1,53 @@
+// One search, and its values as SQL sees them: a single row named `q`.
+import { unitChord, type Category, type Point, type Traits } from '@nearby/core';
+import { sql } from 'kysely';
+
+export interface Search {
+  viewerId: string;
+  /** Set to keep only what a person with these traits can join. */
+  joinableBy?: Traits;
+  categories?: readonly Category[];
+  /** Results start after this time and id, and before `before`. */
+  after: { startMs: number; id: string };
+  before?: Date;
+  centre?: Point;
+  radiusKm?: number;
+  /** In distance order, results lie beyond this chord and id. */
+  beyond?: { chord: number; id: string };
+  cells?: readonly string[];
+  size: number;
+}
+
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+export const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+const LONGER_THAN_ANY_CHORD = 3;
+
+/**
+ * `offset 0` hides the values from the planner. It then sees no gain in planning each search
+ * afresh, which would take longer than running it.
+ */
+export const searchRow = sql`(select
+  $1::uuid as viewer, $2::text as age_group, $3::text as gender, $4::text[] as languages,
+  $5::text[] as categories, $6::timestamptz as after_start, $7::uuid as after_id,
+  $8::timestamptz as before, unit_vector($9, $10) as centre, $11::float8 as max_chord,
+  $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::text[] as cells, $15::integer as size
+  offset 0) q`;
+
+export const searchValues = ({ joinableBy, after, centre, radiusKm, beyond, ...rest }: Search) => [
+  rest.viewerId,
+  joinableBy?.ageGroup,
+  joinableBy?.gender,
+  joinableBy?.languages,
+  rest.categories?.length ? rest.categories : null,
+  new Date(after.startMs).toISOString(),
+  after.id,
+  rest.before?.toISOString() ?? 'infinity',
+  centre?.lat,
+  centre?.lon,
+  radiusKm === undefined ? LONGER_THAN_ANY_CHORD : unitChord(radiusKm),
+  beyond?.chord ?? -1,
+  beyond?.id ?? LOWEST_ID,
+  rest.cells,
+  rest.size,
+];
