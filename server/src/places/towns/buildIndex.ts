@@ -1,0 +1,90 @@
+// Turns the GeoNames list into the towns index.
+import { at, type PackedLists, packTexts, startsOf } from '../packed';
+import { nameForms, wordsOf } from '../words';
+import { areaRegister } from './areas';
+import { type GeoNamesTown, readRegionNames, readTowns } from './geonames';
+import { type TownIndex, unitVector } from './townIndex';
+
+/** Many seats of a district are listed with no population. */
+const SMALLEST_POPULATION = 300;
+const FEATURE_BONUS: Record<string, number> = { PPLC: 0.5, PPLA: 0.15, PPLX: -0.2 };
+const WELL_KNOWN_POPULATION = 100_000;
+
+const prominenceOf = ({ population, feature }: GeoNamesTown) =>
+  Math.log10(Math.max(population, SMALLEST_POPULATION)) + (FEATURE_BONUS[feature] ?? 0);
+
+/** The main name comes first. */
+function formsOf({ name, otherNames, population }: GeoNamesTown) {
+  const names = new Set([name, ...otherNames.split(',')]);
+  if (population >= WELL_KNOWN_POPULATION) names.add(name.replace(/[ -]/g, ''));
+  names.delete('');
+  return nameForms(names);
+}
+
+function invert({ items, starts }: PackedLists, wordCount: number): PackedLists {
+  const counts = new Uint32Array(wordCount);
+  for (const word of items) counts[word] = at(counts, word) + 1;
+  const inverse = { items: new Uint32Array(items.length), starts: startsOf(counts) };
+  const next = inverse.starts.slice();
+  for (let name = 0; name < starts.length - 1; name++) {
+    for (let item = at(starts, name); item < at(starts, name + 1); item++) {
+      const word = at(items, item);
+      inverse.items[at(next, word)] = name;
+      next[word] = at(next, word) + 1;
+    }
+  }
+  return inverse;
+}
+
+function indexNames(towns: GeoNamesTown[]) {
+  const firstSeen = new Map<string, number>();
+  const townOfName: number[] = [];
+  const lengths: number[] = [];
+  const items: number[] = [];
+  function addName(town: number, form: string) {
+    const words = wordsOf(form);
+    townOfName.push(town);
+    lengths.push(words.length);
+    for (const word of words) {
+      const id = firstSeen.get(word) ?? firstSeen.size;
+      if (id === firstSeen.size) firstSeen.set(word, id);
+      items.push(id);
+    }
+  }
+  const forms = towns.map(formsOf);
+  forms.forEach(([main = ''], town) => addName(town, main));
+  forms.forEach(([, ...others], town) => others.forEach((form) => addName(town, form)));
+
+  const sorted = [...firstSeen.keys()].sort();
+  const position = new Uint32Array(sorted.length);
+  sorted.forEach((word, index) => (position[firstSeen.get(word) ?? 0] = index));
+  const wordsOfName = {
+    items: new Uint32Array(items).map((id) => at(position, id)),
+    starts: startsOf(lengths),
+  };
+  return {
+    vocabulary: packTexts(sorted),
+    townOfName: new Uint32Array(townOfName),
+    wordsOfName,
+    namesOfWord: invert(wordsOfName, sorted.length),
+  };
+}
+
+export async function buildTownIndex(): Promise<TownIndex> {
+  const towns = (await readTowns()).sort((a, b) => a.lat - b.lat);
+  const { areas, idOf } = areaRegister(await readRegionNames());
+  return {
+    count: towns.length,
+    names: packTexts(towns.map(({ name }) => name)),
+    lat: new Float64Array(towns.map(({ lat }) => lat)),
+    lon: new Float64Array(towns.map(({ lon }) => lon)),
+    vectors: new Float32Array(towns.flatMap(unitVector)),
+    population: new Uint32Array(towns.map(({ population }) => population)),
+    prominence: new Float32Array(towns.map(prominenceOf)),
+    isQuarter: new Uint8Array(towns.map(({ feature }) => Number(feature === 'PPLX'))),
+    divisions: packTexts(towns.map(({ divisions }) => divisions)),
+    areaOf: new Uint16Array(towns.map(({ country, region }) => idOf(country, region))),
+    areas,
+    ...indexNames(towns),
+  };
+}

@@ -1,0 +1,71 @@
+// The shape of the towns index. A town's id is its position, from south to north.
+import { EARTH_RADIUS_KM, type Point, toRadians } from '@nearby/core';
+import { at, type PackedLists, type PackedTexts } from '../packed';
+
+/** Raise this when the shape or the words of the index change, so that old files are rebuilt. */
+export const INDEX_VERSION = 1;
+
+export interface Area {
+  region: string | null;
+  country: string;
+  /** Folded names and codes of both, as someone might type them after a town. */
+  words: string[];
+}
+
+export interface TownIndex {
+  count: number;
+  names: PackedTexts;
+  lat: Float64Array;
+  lon: Float64Array;
+  /** Three numbers a town: its point on the unit sphere. */
+  vectors: Float32Array;
+  population: Uint32Array;
+  prominence: Float32Array;
+  /** 1 where GeoNames lists it as a part of a town. */
+  isQuarter: Uint8Array;
+  /** Codes from the country down, such as "US.NY.047.". */
+  divisions: PackedTexts;
+  areaOf: Uint16Array;
+  areas: Area[];
+  /** Every word of every name, sorted. A word's id is its position. */
+  vocabulary: PackedTexts;
+  /** The first `count` names are the towns' main names. */
+  townOfName: Uint32Array;
+  wordsOfName: PackedLists;
+  namesOfWord: PackedLists;
+}
+
+export function unitVector({ lat, lon }: Point): [number, number, number] {
+  const width = Math.cos(toRadians(lat));
+  return [
+    width * Math.cos(toRadians(lon)),
+    width * Math.sin(toRadians(lon)),
+    Math.sin(toRadians(lat)),
+  ];
+}
+
+/** Measures straight through the earth: quick, in the right order, and exact for near towns. */
+export function chordsFrom({ vectors }: TownIndex, point: Point): (town: number) => number {
+  const [x, y, z] = unitVector(point);
+  return (town) => {
+    const dx = at(vectors, town * 3) - x;
+    const dy = at(vectors, town * 3 + 1) - y;
+    const dz = at(vectors, town * 3 + 2) - z;
+    return EARTH_RADIUS_KM * Math.sqrt(dx * dx + dy * dy + dz * dz);
+  };
+}
+
+export const pointOf = (index: TownIndex, town: number): Point => ({
+  lat: at(index.lat, town),
+  lon: at(index.lon, town),
+});
+
+const PEOPLE_PER_SQUARE_KM = 5000;
+const SMALLEST_RADIUS_KM = 0.7;
+
+/** GeoNames has no boundaries, so a town counts as a disc that would hold its people. */
+export const radiusKm = (index: TownIndex, town: number) =>
+  Math.max(
+    SMALLEST_RADIUS_KM,
+    Math.sqrt(at(index.population, town) / PEOPLE_PER_SQUARE_KM / Math.PI),
+  );
