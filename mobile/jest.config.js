@@ -9,6 +9,8 @@ const PUBLISHED_AS_MODULES = [
   '@gorhom',
   '@shopify/flash-list',
   'standard-navigation',
+  'supercluster',
+  'kdbush',
 ];
 
 const project = (platform) => ({

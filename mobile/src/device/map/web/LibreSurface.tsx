@@ -1,0 +1,83 @@
+// A MapLibre map, driven by the same props as the phone's.
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { Map as LibreMap, ScaleControl } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { config } from '@/config';
+import { fromLonLat, toLonLat } from '../geometry';
+import { MapNotice } from '../MapNotice';
+import { MOVE_MS, ZOOM, type SurfaceProps } from '../surface';
+import { LibreMarker } from './LibreMarker';
+import { drawOutlineMap, OUTLINE_STYLE } from './outlineMap';
+import { tileStyle } from './tileStyle';
+
+/** Throws where the browser has no WebGL. */
+function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
+  const map = new LibreMap({
+    container,
+    style: config.mapboxToken ? tileStyle(config.mapboxToken) : OUTLINE_STYLE,
+    center: toLonLat(camera.center),
+    zoom: camera.zoom,
+    minZoom: ZOOM.min,
+    maxZoom: ZOOM.max,
+    interactive: !still,
+    dragRotate: false,
+    touchPitch: false,
+    attributionControl: { compact: false },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  if (!still) map.addControl(new ScaleControl({ maxWidth: 64 }), 'top-left');
+  if (!config.mapboxToken) map.once('style.load', () => drawOutlineMap(map));
+  return map;
+}
+
+export function LibreSurface(props: SurfaceProps) {
+  const { camera, markers, still, bottomInset = 0, onTap, onRest } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LibreMap | 'unsupported'>();
+  const ready = typeof map === 'object' ? map : undefined;
+
+  const open = useEffectEvent((element: HTMLElement) => {
+    try {
+      const opened = createMap(element, props);
+      setMap(opened);
+      return () => opened.remove();
+    } catch {
+      setMap('unsupported');
+    }
+  });
+  useEffect(() => (container.current ? open(container.current) : undefined), []);
+
+  useEffect(() => {
+    const duration = still ? 0 : MOVE_MS;
+    ready?.easeTo({ center: toLonLat(camera.center), zoom: camera.zoom, duration });
+  }, [ready, camera, still]);
+
+  useEffect(() => {
+    const corner = container.current?.querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');
+    corner?.style.setProperty('bottom', `${bottomInset}px`);
+  }, [ready, bottomInset]);
+
+  useEffect(() => {
+    if (!ready) return;
+    const subscriptions = [
+      ready.on('click', ({ lngLat, originalEvent }) => {
+        // Clicks on markers bubble up to the map.
+        if (originalEvent.target === ready.getCanvas()) onTap?.(fromLonLat(lngLat.toArray()));
+      }),
+      ready.on('moveend', ({ originalEvent }) => {
+        const center = fromLonLat(ready.getCenter().toArray());
+        onRest?.({ center, zoom: ready.getZoom() }, originalEvent !== undefined);
+      }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [ready, onTap, onRest]);
+
+  if (map === 'unsupported') return <MapNotice message="This browser cannot draw the map." />;
+  return (
+    <div ref={container} inert={still} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
+      {ready &&
+        markers?.map((marker) => <LibreMarker key={marker.key} map={ready} marker={marker} />)}
+    </div>
+  );
+}

@@ -1,0 +1,99 @@
+// The map without a token: bundled coastlines and our own town names, with no outside request.
+import type { Bounds, Page, TownLabel } from '@nearby/core';
+import type { GeoJSONSource, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
+import { api } from '@/api/client';
+import { colors } from '@/theme';
+import { mapColors } from '@/theme/map';
+import { toLonLat, wrapLon } from '../geometry';
+
+const GRID_SIZE = 64;
+
+const NOTHING: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
+
+export const OUTLINE_STYLE: StyleSpecification = {
+  version: 8,
+  sources: {
+    land: { type: 'geojson', data: NOTHING, maxzoom: 10, attribution: 'Natural Earth' },
+    towns: { type: 'geojson', data: NOTHING, attribution: '© GeoNames' },
+  },
+  layers: [
+    { id: 'ground', type: 'background', paint: { 'background-color': mapColors.land } },
+    { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': mapColors.land } },
+    {
+      id: 'towns',
+      type: 'symbol',
+      source: 'towns',
+      layout: {
+        'text-field': ['get', 'name'],
+        // Without a glyph server, MapLibre draws text in the device's own font.
+        'text-font': ['system-ui', 'sans-serif'],
+        'text-size': ['step', ['get', 'rank'], 15, 1, 12],
+        'text-padding': 10,
+        'symbol-sort-key': ['get', 'rank'],
+      },
+      paint: {
+        'text-color': colors.muted,
+        'text-halo-color': mapColors.land,
+        'text-halo-width': 1.5,
+      },
+    },
+  ],
+};
+
+export function drawOutlineMap(map: LibreMap) {
+  drawGrid(map);
+  // Whatever fails to load leaves plain ground, on which the pins still work.
+  const ignore = () => undefined;
+  drawCoasts(map).catch(ignore);
+
+  let request: AbortController | undefined;
+  const nameTowns = () => {
+    request?.abort();
+    request = new AbortController();
+    drawTowns(map, request.signal).catch(ignore);
+  };
+  map.on('moveend', nameTowns);
+  nameTowns();
+}
+
+/** Squared paper shows that the map is moving where there is nothing else to see. */
+function drawGrid(map: LibreMap) {
+  const pen = new OffscreenCanvas(GRID_SIZE, GRID_SIZE).getContext('2d');
+  if (!pen) return;
+  pen.fillStyle = mapColors.grid;
+  pen.fillRect(0, 0, GRID_SIZE, 1);
+  pen.fillRect(0, 1, 1, GRID_SIZE);
+  map.addImage('grid', pen.getImageData(0, 0, GRID_SIZE, GRID_SIZE));
+  map.addLayer(
+    { id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } },
+    'towns',
+  );
+}
+
+async function drawCoasts(map: LibreMap) {
+  const { land } = await import('./land');
+  await map.getSource<GeoJSONSource>('land')?.setData(land, true);
+  // The coast is right to about a kilometre, so close up it fades rather than drown a harbour.
+  const { water, land: ground } = mapColors;
+  const fading = ['interpolate', ['linear'], ['zoom'], 11.5, water, 13.5, ground];
+  map.setPaintProperty('ground', 'background-color', fading);
+}
+
+function boundsInView(map: LibreMap): Bounds {
+  const [[west, south], [east, north]] = map.getBounds().toArray();
+  if (east - west >= 360) return { south, north, west: -180, east: 180 };
+  return { south, north, west: wrapLon(west), east: wrapLon(east) };
+}
+
+async function drawTowns(map: LibreMap, signal: AbortSignal) {
+  const params = boundsInView(map);
+  const { items } = await api.get<Page<TownLabel>>('/places/towns', { params, signal });
+  map.getSource<GeoJSONSource>('towns')?.setData({
+    type: 'FeatureCollection',
+    features: items.map((town, rank) => ({
+      type: 'Feature',
+      properties: { name: town.name, rank },
+      geometry: { type: 'Point', coordinates: toLonLat(town) },
+    })),
+  });
+}
