@@ -1,6 +1,7 @@
 // Words for dates, times and lengths. Times show in the activity's zone.
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { endOf, type Span } from './lifecycle';
 import { countOf } from './text';
 import { addDays, dateIn, offsetMinutes, toWallTime, type Instant } from './zonedTime';
 
@@ -53,15 +54,36 @@ export const foreignZoneName = (instant: Instant, timeZone: string, reader: Read
     ? null
     : zoneName(timeZone);
 
-/** "Tomorrow, 07:30", or "Sat 9 Jan, 19:00 New York time". */
-export function formatStart(instant: Instant, timeZone: string, reader: Reader) {
+function wallWords(instant: Instant, timeZone: string, reader: Reader) {
   const [date = '', time = ''] = toWallTime(instant, timeZone).split('T');
   const today = dateIn(reader.now, timeZone);
   // "Tomorrow" would mislead where the reader and the place are on different dates.
   const sameDate = today === dateIn(reader.now, reader.timeZone);
   const day = sameDate ? formatDay(date, today) : formatShortDate(date, today);
+  return { date, today, day, clock: formatClock(time, reader.uses24Hours) };
+}
+
+/** "Tomorrow, 07:30", or "Sat 9 Jan, 19:00 New York time". */
+export function formatStart(instant: Instant, timeZone: string, reader: Reader) {
+  const { day, clock } = wallWords(instant, timeZone, reader);
   const zone = foreignZoneName(instant, timeZone, reader);
-  return `${day}, ${formatClock(time, reader.uses24Hours)}${zone ? ` ${zone}` : ''}`;
+  return `${day}, ${clock}${zone ? ` ${zone}` : ''}`;
+}
+
+/** "Tomorrow, 07:30 to 09:30" over "Thursday 7 January · 2 h", and the zone where it differs. */
+export function formatSpan(span: Span, timeZone: string, reader: Reader) {
+  const start = wallWords(span.startAt, timeZone, reader);
+  const end = wallWords(endOf(span), timeZone, reader);
+  const endDay = end.date === start.date ? '' : `${formatShortDate(end.date, end.today)}, `;
+  const zone =
+    foreignZoneName(span.startAt, timeZone, reader) ??
+    foreignZoneName(endOf(span), timeZone, reader);
+  return {
+    headline: `${start.day}, ${start.clock} to ${endDay}${end.clock}`,
+    detail: [formatLongDate(start.date, start.today), formatDuration(span.durationMin), zone]
+      .filter(Boolean)
+      .join(' · '),
+  };
 }
 
 /** "Sat 9 Jan 2027, 19:00 Lisbon time": for text that is stored, or whose reader is unknown. */

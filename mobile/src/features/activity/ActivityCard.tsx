@@ -1,0 +1,170 @@
+// An activity in a list. It keeps no state of its own, so a list can recycle it.
+import {
+  CATEGORY_LABELS,
+  formatDistance,
+  formatDuration,
+  formatStart,
+  type Activity,
+  type Reader,
+} from '@nearby/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Skeleton, Tag, Text, Touchable, TrustBadge } from '@/components';
+import { useReader } from '@/device/clock';
+import { JoinButton } from '@/features/joining/JoinButton';
+import { colors, radii, shadows, sizes, space } from '@/theme';
+import { ActivityArt, CategoryTag, type Pictured } from './ActivityArt';
+import { isCancelled, isOpen, spotsLeftInWords, type Occupancy } from './activityWords';
+
+const ART_HEIGHT = 132;
+
+type CardFacts = Pictured &
+  Occupancy &
+  Pick<Activity, 'durationMin' | 'timezone' | 'distanceKm'> & {
+    host: Pick<Activity['host'], 'displayName' | 'photoUrl' | 'trustScore' | 'ratingCount'>;
+  };
+
+function wordsFor(activity: CardFacts, reader: Reader) {
+  const { startAt, timezone, durationMin, distanceKm, joinedCount } = activity;
+  const attendance = isCancelled(activity) ? null : `${joinedCount} joined`;
+  return {
+    when: `${formatStart(startAt, timezone, reader)} · ${formatDuration(durationMin)}`,
+    distance: distanceKm === undefined ? null : formatDistance(distanceKm),
+    spots: isOpen(activity, reader.now) ? spotsLeftInWords(activity) : attendance,
+  };
+}
+
+interface Props {
+  activity: Activity;
+  /** Takes the place of Join, such as a review badge. */
+  action?: ReactNode;
+}
+
+export function ActivityCard({ activity, action }: Props) {
+  const { id, title, category } = activity;
+  const words = wordsFor(activity, useReader());
+  const summary = [title, CATEGORY_LABELS[category], words.when, words.distance, words.spots];
+
+  // Join sits beside the card's own button, not inside it, so screen readers reach both.
+  return (
+    <View role="article" style={styles.card}>
+      <Touchable
+        role="link"
+        aria-label={[...summary, isCancelled(activity) && 'Cancelled'].filter(Boolean).join(', ')}
+        onPress={() => router.navigate(`/activity/${id}`)}
+      >
+        <Summary activity={activity} words={words} />
+      </Touchable>
+      <Foot host={activity.host}>{action ?? <JoinButton activity={activity} />}</Foot>
+    </View>
+  );
+}
+
+/** The card as others will see it, with nothing to tap. */
+export function ActivityCardPreview({ activity }: { activity: CardFacts }) {
+  return (
+    <View role="article" style={styles.card}>
+      <Summary activity={activity} words={wordsFor(activity, useReader())} />
+      <Foot host={activity.host} />
+    </View>
+  );
+}
+
+export function ActivityCardSkeleton() {
+  return (
+    <View aria-hidden style={styles.card}>
+      <View style={styles.art}>
+        <Skeleton height={ART_HEIGHT} radius={0} />
+      </View>
+      <View style={styles.line}>
+        <Skeleton height={18} width="55%" />
+      </View>
+      <View style={styles.foot}>
+        <Skeleton height={32} width={120} radius={radii.round} />
+        <Skeleton height={sizes.touch} width={72} radius={radii.control} />
+      </View>
+    </View>
+  );
+}
+
+function Summary({ activity, words }: { activity: CardFacts; words: ReturnType<typeof wordsFor> }) {
+  const cancelled = isCancelled(activity);
+  return (
+    <>
+      <ActivityArt
+        activity={activity}
+        style={styles.art}
+        top={
+          <>
+            <CategoryTag category={activity.category} />
+            {words.distance && <Tag tone="glass" icon="navigate" label={words.distance} />}
+          </>
+        }
+      />
+      <View style={styles.line}>
+        <Text
+          variant="strong"
+          color={cancelled ? 'muted' : 'crimson'}
+          style={[styles.shrink, cancelled && styles.struck]}
+        >
+          {words.when}
+        </Text>
+        {words.spots && <Text variant="caption">{words.spots}</Text>}
+      </View>
+    </>
+  );
+}
+
+function Foot({ host, children }: { host: CardFacts['host']; children?: ReactNode }) {
+  return (
+    <View style={styles.foot}>
+      <View style={styles.host}>
+        <Avatar person={host} size={32} />
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          aria-label={`Hosted by ${host.displayName}`}
+          style={styles.shrink}
+        >
+          {host.displayName}
+        </Text>
+        <TrustBadge person={host} />
+      </View>
+      {children && <View style={styles.action}>{children}</View>}
+    </View>
+  );
+}
+
+const row = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  paddingHorizontal: 14,
+  columnGap: space.sm,
+} as const;
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.card, borderRadius: radii.photo, ...shadows.card },
+  art: {
+    minHeight: ART_HEIGHT,
+    borderTopLeftRadius: radii.photo,
+    borderTopRightRadius: radii.photo,
+    overflow: 'hidden',
+  },
+  line: { ...row, paddingTop: space.lg, paddingBottom: space.sm },
+  foot: { ...row, paddingBottom: space.lg, rowGap: space.xs },
+  host: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 164,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  action: { marginStart: 'auto', maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

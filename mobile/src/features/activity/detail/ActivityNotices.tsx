@@ -1,0 +1,53 @@
+// What someone must know before they read the rest of an activity.
+import type { ActivityDetail } from '@nearby/core';
+import { useOnline } from '@/api/connection';
+import { Notice, OfflineBanner } from '@/components';
+import type { Standing } from '@/features/joining/standing';
+
+interface Props {
+  standing: Standing | null;
+  detail: ActivityDetail | undefined;
+  onRetry?: () => void;
+}
+
+export function ActivityNotices({ standing, detail, onRetry }: Props) {
+  const online = useOnline();
+  const isOver = standing?.kind === 'cancelled' || standing?.kind === 'ended';
+
+  return (
+    <>
+      <OfflineBanner message="This may be out of date. Joining and leaving need a connection." />
+      {online && onRetry && (
+        <Notice
+          tone="warning"
+          message="The latest details did not load."
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      )}
+      {standing?.kind === 'cancelled' && (
+        <Notice
+          tone="danger"
+          icon="close-circle"
+          title="Cancelled"
+          message="This activity will not take place."
+        />
+      )}
+      {standing?.kind === 'underway' && (
+        <Notice
+          tone={standing.attending ? 'success' : 'info'}
+          icon="time"
+          title="Happening now"
+          message={
+            standing.attending
+              ? 'Enjoy it. You can review each other when it ends.'
+              : 'It has started, so nobody else can join.'
+          }
+        />
+      )}
+      {standing?.kind === 'ended' && <Notice icon="flag" message="This activity has ended." />}
+      {detail?.blockedPersonGoing && !isOver && (
+        <Notice tone="warning" icon="ban" message="Someone you blocked is going" />
+      )}
+    </>
+  );
+}

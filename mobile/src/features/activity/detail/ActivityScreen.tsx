@@ -1,0 +1,36 @@
+// The detail screen, or why there is no activity to show.
+import { router } from 'expo-router';
+import { ApiError } from '@/api/errors';
+import { EmptyState, Header, QueryState, Screen } from '@/components';
+import { useActivity } from '../useActivity';
+import { useWatchActivity } from '../useActivityUpdates';
+import { ActivityView } from './ActivityView';
+
+export function ActivityScreen({ id }: { id: string }) {
+  const query = useActivity(id);
+  useWatchActivity(id);
+  const { data, error, isFetching, refetch } = query;
+  const isGone = error instanceof ApiError && error.status === 404;
+
+  if (data && !isGone) {
+    const retry = error && !isFetching ? () => void refetch() : undefined;
+    return <ActivityView activity={data} detail={query.detail} onRetry={retry} />;
+  }
+  return (
+    <Screen header={<Header back title="Activity" />}>
+      <QueryState
+        query={query}
+        notFound={
+          <EmptyState
+            icon="compass"
+            title="This activity is not available"
+            message="It may have been taken down, or the link may be wrong."
+            action={{ label: 'Find something else', onPress: () => router.dismissTo('/') }}
+          />
+        }
+      >
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+// The detail screen's layout. What only the detail knows fills in when it arrives.
+import type { Activity, ActivityDetail } from '@nearby/core';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card, Screen, Text } from '@/components';
+import { hasJoinBar, JoinBar } from '@/features/joining/JoinBar';
+import { useStanding } from '@/features/joining/standing';
+import { space } from '@/theme';
+import { ActivityArt, CategoryTag } from '../ActivityArt';
+import { ActivityNotices } from './ActivityNotices';
+import { HostCard } from './HostCard';
+import { ParticipantsCard } from './ParticipantsCard';
+import { RestrictionsCard } from './RestrictionsCard';
+import { TopBar } from './TopBar';
+import { WhenWhereCard } from './WhenWhereCard';
+
+const ART_HEIGHT = 212;
+const TITLE_PASSES_AT = 90;
+
+interface Props {
+  activity: Activity;
+  detail: ActivityDetail | undefined;
+  /** Given while the last refresh has failed. */
+  onRetry?: () => void;
+}
+
+export function ActivityView({ activity, detail, onRetry }: Props) {
+  const standing = useStanding(activity);
+  const { top } = useSafeAreaInsets();
+  const [scrolled, setScrolled] = useState(false);
+
+  return (
+    <Screen
+      header={<TopBar activity={activity} solid={scrolled} />}
+      footer={hasJoinBar(standing) && <JoinBar activity={activity} standing={standing} />}
+      scroll={false}
+    >
+      <ScrollView
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TITLE_PASSES_AT)}
+      >
+        <ActivityArt
+          large
+          activity={activity}
+          style={{ minHeight: ART_HEIGHT + top, paddingTop: top + space.xl }}
+          overline={
+            <View style={styles.overline}>
+              <CategoryTag category={activity.category} />
+            </View>
+          }
+        />
+        <View style={styles.cards}>
+          <ActivityNotices standing={standing} detail={detail} onRetry={onRetry} />
+          <WhenWhereCard activity={activity} />
+          <ParticipantsCard activity={activity} detail={detail} />
+          <HostCard host={activity.host} />
+          {activity.description !== '' && (
+            <Card title="About">
+              <Text selectable color="muted">
+                {activity.description}
+              </Text>
+            </Card>
+          )}
+          <RestrictionsCard activity={activity} hostMeetsThem={detail?.hostMeetsRestrictions} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { padding: space.gutter, gap: space.lg },
+  overline: { flexDirection: 'row' },
+});

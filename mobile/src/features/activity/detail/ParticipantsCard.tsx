@@ -1,0 +1,111 @@
+// Who is going, and a dashed ring for each spot that is still free.
+import { countOf, type Activity, type ActivityDetail, type PublicUser } from '@nearby/core';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Card, Icon, Text, Touchable } from '@/components';
+import { useReader } from '@/device/clock';
+import { useMe } from '@/store/session';
+import { colors, radii, sizes, space } from '@/theme';
+import { isOpen, spotsLeftInWords } from '../activityWords';
+
+/** Past this many, one ring counts the rest, so that 50 spots do not bury the page. */
+const MOST_RINGS = 9;
+
+const times = (count: number) => Array.from({ length: count }, (_, index) => index);
+
+interface Props {
+  activity: Activity;
+  detail: ActivityDetail | undefined;
+}
+
+export function ParticipantsCard({ activity, detail }: Props) {
+  const { spots, joinedCount, host } = activity;
+  const open = isOpen(
+    activity,
+    useReader((reader) => reader.now),
+  );
+  const people = detail?.participants ?? [host];
+  const free = open ? spots - joinedCount : 0;
+  const rings = free > MOST_RINGS ? MOST_RINGS - 1 : free;
+  const waiting = open && detail?.waitlistCount ? ` · ${detail.waitlistCount} waiting` : '';
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Text role="heading" variant="strong">
+          {`${joinedCount} ${open ? 'going' : 'joined'}`}
+        </Text>
+        <Text variant="caption">
+          {open ? spotsLeftInWords(activity) + waiting : countOf(spots, 'spot')}
+        </Text>
+      </View>
+      <View style={styles.seats}>
+        {people.map((person) => (
+          <Participant key={person.id} person={person} />
+        ))}
+        {/* Those who have not loaded yet, or whom the viewer may not see. */}
+        {times(joinedCount - people.length).map((index) => (
+          <View key={`taken ${index}`} aria-hidden style={styles.seat}>
+            <View style={[styles.circle, styles.taken]}>
+              <Icon name="person" color="placeholder" />
+            </View>
+          </View>
+        ))}
+        {times(Math.min(free, MOST_RINGS)).map((index) => (
+          <View key={`free ${index}`} aria-hidden style={styles.seat}>
+            <View style={[styles.circle, styles.free]}>
+              {index === rings && (
+                <Text
+                  variant="label"
+                  color="muted"
+                  allowFontScaling={false}
+                >{`+${free - rings}`}</Text>
+              )}
+            </View>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function Participant({ person }: { person: PublicUser }) {
+  const isMe = useMe()?.id === person.id;
+  const isDeleted = person.ageGroup === null;
+  return (
+    <Touchable
+      role="link"
+      aria-label={isMe ? `You, ${person.displayName}` : person.displayName}
+      disabled={isDeleted}
+      onPress={() => router.push(`/user/${person.id}`)}
+      style={styles.seat}
+    >
+      <Avatar person={person} />
+      <Text variant="label" color="muted" numberOfLines={1} style={styles.name}>
+        {isMe ? 'You' : person.displayName.split(' ')[0]}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  seats: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs, rowGap: space.sm },
+  seat: { width: '20%', maxWidth: 72, alignItems: 'center', gap: space.xs },
+  name: { maxWidth: '94%' },
+  circle: {
+    width: sizes.touch,
+    height: sizes.touch,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  taken: { backgroundColor: colors.skeleton },
+  free: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.placeholder },
+});

@@ -1,0 +1,20 @@
+// Who can join, in a sentence.
+import { describeRestrictions, type Restrictions } from '@nearby/core';
+import { Card, Notice, Text } from '@/components';
+
+interface Props {
+  activity: Restrictions;
+  /** Unknown until the detail has loaded. */
+  hostMeetsThem: boolean | undefined;
+}
+
+export function RestrictionsCard({ activity, hostMeetsThem }: Props) {
+  return (
+    <Card title="Who can join">
+      <Text color="muted">{describeRestrictions(activity)}</Text>
+      {hostMeetsThem === false && (
+        <Notice tone="warning" message="The host does not meet these restrictions." />
+      )}
+    </Card>
+  );
+}

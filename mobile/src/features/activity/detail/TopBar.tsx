@@ -1,0 +1,43 @@
+// Back and the activity's actions. They float on the photo, and on a solid bar once it has gone by.
+import type { Activity } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack, IconButton, Text } from '@/components';
+import { colors, space } from '@/theme';
+
+export function TopBar({ activity, solid }: { activity: Activity; solid: boolean }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingTop: top + space.md }, solid ? styles.solid : styles.clear]}>
+      {/* The status bar's white text needs it on a pale photo. */}
+      {!solid && activity.photoUrl && <View style={[styles.shade, { height: top }]} />}
+      <IconButton icon="chevron-back" label="Back" variant="photo" onPress={goBack} />
+      <View aria-hidden style={styles.title}>
+        {solid && (
+          <Text variant="heading" color="white" numberOfLines={1}>
+            {activity.title}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.md,
+    gap: space.sm,
+  },
+  clear: { pointerEvents: 'box-none' },
+  solid: { backgroundColor: colors.crimson },
+  shade: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.backdrop },
+  title: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,29 @@
+// The time and the place, with a still map and the way there.
+import { formatDistance, formatSpan, type Activity } from '@nearby/core';
+import { Button, Card, Row, toast } from '@/components';
+import { useReader } from '@/device/clock';
+import { openDirections } from '@/device/directions';
+import { isMapAvailable, MapPreview } from '@/device/map';
+import { useDistanceTo } from './useDistanceTo';
+
+export function WhenWhereCard({ activity }: { activity: Activity }) {
+  const { placeName, address, timezone, category, lat, lon } = activity;
+  const { headline, detail } = formatSpan(activity, timezone, useReader());
+  const distanceKm = useDistanceTo(activity);
+  const away = distanceKm !== undefined && `${formatDistance(distanceKm)} away`;
+  const showTheWay = () =>
+    void openDirections(activity).catch(() => toast.error('This device has no maps app.'));
+
+  return (
+    <Card>
+      <Row icon="calendar" title={headline} subtitle={detail} />
+      <Row
+        icon="location"
+        title={placeName}
+        subtitle={[address !== placeName && address, away].filter(Boolean).join(' · ')}
+      />
+      {isMapAvailable && <MapPreview point={{ lat, lon }} category={category} label={placeName} />}
+      <Button compact variant="tinted" icon="navigate" label="Directions" onPress={showTheWay} />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+// Follows what other people do to activities, through the socket.
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { queryClient } from '@/api/queryClient';
+import { socket, useSocketEvent } from '@/api/socket';
+import { activityOptions, refreshActivity } from './activityCache';
+import { activityKeys } from './activityKeys';
+
+/** Mounted once, for as long as someone is signed in. */
+export function useActivityUpdates() {
+  useSocketEvent('activity.updated', ({ activityId }) => void refreshActivity(activityId));
+  // Events that were sent while the socket was down are lost.
+  useSocketEvent('connect', () => {
+    void queryClient.invalidateQueries({ queryKey: activityKeys.all }, { cancelRefetch: false });
+  });
+}
+
+/** Hears of an activity that the person is not part of, while its screen is in front. */
+export function useWatchActivity(activityId: string) {
+  useFocusEffect(
+    useCallback(() => {
+      const watch = () => void socket.emit('activity.watch', { activityId });
+      if (socket.connected) watch();
+      // The server forgets what a socket watched when it drops.
+      socket.on('connect', watch);
+      void queryClient.prefetchQuery(activityOptions(activityId));
+
+      return () => {
+        socket.off('connect', watch);
+        if (socket.connected) socket.emit('activity.unwatch', { activityId });
+      };
+    }, [activityId]),
+  );
+}

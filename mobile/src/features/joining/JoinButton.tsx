@@ -1,0 +1,73 @@
+// A card's Join button, or in a few words why there is none.
+import type { Activity } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
+import { Button, Tag } from '@/components';
+import { space } from '@/theme';
+import { useStanding } from './standing';
+import { useJoining } from './useJoining';
+
+export function JoinButton({ activity }: { activity: Activity }) {
+  const standing = useStanding(activity);
+  const { join, wait } = useJoining(activity);
+  const joinProps = {
+    compact: true,
+    label: 'Join',
+    'aria-label': `Join ${activity.title}`,
+    ...join,
+  };
+
+  switch (standing?.kind) {
+    case 'open':
+      return <Button {...joinProps} />;
+    case 'full':
+      return (
+        <View style={styles.pair}>
+          {standing.waitlistOpen && (
+            <Button
+              compact
+              variant="tinted"
+              label="Waitlist"
+              aria-label={`Waitlist for ${activity.title}`}
+              {...wait}
+            />
+          )}
+          <Button variant="tinted" {...joinProps} />
+        </View>
+      );
+    case 'refused':
+      return (
+        <Button
+          compact
+          disabled
+          label={standing.brief}
+          aria-label={`Join ${activity.title}. ${standing.reason}`}
+        />
+      );
+    case 'waiting':
+      return standing.waitlistOpen ? (
+        <Tag
+          tone="warning"
+          icon="hourglass"
+          label={`Waitlist #${activity.viewer.waitlistPosition}`}
+        />
+      ) : (
+        <Tag tone="neutral" label="Waitlist closed" />
+      );
+    case 'joined':
+      return <Tag tone="success" icon="checkmark-circle" label="Joined" />;
+    case 'hosting':
+      return <Tag icon="star" label="Hosting" />;
+    case 'underway':
+      return <Tag tone={standing.attending ? 'success' : 'neutral'} label="Happening now" />;
+    case 'ended':
+      return <Tag tone="neutral" label="Ended" />;
+    case 'cancelled':
+      return <Tag tone="danger" icon="close-circle" label="Cancelled" />;
+    case undefined:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,19 @@
+// Tells someone that they are in, and whether it clashes with another of their activities.
+import { overlaps, type Activity } from '@nearby/core';
+import { queryClient } from '@/api/queryClient';
+import { toast } from '@/components';
+import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
+
+export async function announceJoin(joined: Activity) {
+  const plans = await queryClient.fetchQuery(upcomingActivitiesQuery).catch(() => []);
+  const clash = plans.find(
+    (other) =>
+      other.id !== joined.id &&
+      other.status === 'published' &&
+      other.viewer.state === 'joined' &&
+      overlaps(other, joined),
+  );
+
+  if (clash) toast.info(`You're in, but it overlaps with “${clash.title}”.`);
+  else toast.success(`You're in. See you at “${joined.title}”.`);
+}

@@ -1,0 +1,50 @@
+// Where the signed-in person stands with an activity, and so what they can do about it.
+import {
+  hasEnded,
+  hasStarted,
+  isWaitlistOpen,
+  joinRefusal,
+  restrictionPhrase,
+  unmetRestriction,
+  type Activity,
+  type Instant,
+  type Traits,
+} from '@nearby/core';
+import { useReader } from '@/device/clock';
+import { useMe } from '@/store/session';
+
+export type Standing =
+  | { kind: 'cancelled' | 'ended' | 'open' }
+  | { kind: 'underway'; attending: boolean }
+  | { kind: 'hosting' | 'joined' }
+  | { kind: 'refused'; brief: string; reason: string }
+  | { kind: 'full' | 'waiting'; waitlistOpen: boolean };
+
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+function standingOf(activity: Activity, me: Traits & { id: string }, now: Instant): Standing {
+  const { state } = activity.viewer;
+  const refusal = joinRefusal(activity, { ...me, state }, now);
+
+  if (refusal?.code === 'cancelled') return { kind: 'cancelled' };
+  if (hasEnded(activity, now)) return { kind: 'ended' };
+  if (hasStarted(activity, now)) return { kind: 'underway', attending: state === 'joined' };
+  if (state === 'joined') return { kind: activity.hostId === me.id ? 'hosting' : 'joined' };
+  if (!refusal) return { kind: 'open' };
+  if (refusal.code === 'full') {
+    const waitlistOpen = isWaitlistOpen(activity, now);
+    return { kind: state === 'waiting' ? 'waiting' : 'full', waitlistOpen };
+  }
+  const unmet = refusal.code === 'restricted' && unmetRestriction(activity, me);
+  const brief = unmet ? `${capitalised(restrictionPhrase(activity, unmet))} only` : 'Removed';
+  return { kind: 'refused', brief, reason: refusal.message };
+}
+
+/** Worked out on the device, so a saved card follows the clock and a changed profile. */
+export function useStanding(activity: Activity) {
+  const me = useMe();
+  const now = useReader((reader) => reader.now);
+  if (!me?.ageGroup || !me.gender) return null;
+  const { id, ageGroup, gender, languages } = me;
+  return standingOf(activity, { id, ageGroup, gender, languages }, now);
+}
