@@ -1,5 +1,7 @@
-import { Header } from '@/components';
+import { ProfileScreen } from '@/features/profile/ProfileScreen';
+import { useProfile } from '@/features/profile/useProfile';
+import { useMe } from '@/store/session';
 
-export default function Route() {
-  return <Header title="Profile" />;
+export default function OwnProfileRoute() {
+  return <ProfileScreen profile={useProfile(useMe()?.id ?? '')} />;
 }

@@ -9,7 +9,7 @@ import { creditAttendance, markCompleted, selectDue } from './sweepQueries';
 const BATCH_SIZE = 25;
 
 /** Resolves to how many were due. The status, counts and prompts commit together or not at all. */
-async function sweepBatch({ database, clock, push }: Context) {
+async function sweepBatch({ database, clock, push, live }: Context) {
   const now = clock.now();
   const due = await selectDue(database.db, now, BATCH_SIZE);
   if (due.length === 0) return 0;
@@ -24,6 +24,7 @@ async function sweepBatch({ database, clock, push }: Context) {
 
     for (const activity of due.filter(({ id }) => completedIds.includes(id))) {
       const group = activity.userIds.filter((id) => credited.has(id));
+      tx.afterCommit(() => live.activityUpdated(activity.id, group));
       if (group.length < 2 || now >= reviewsCloseAt(activity)) continue;
       await push.send(group, { type: 'reviewPrompt', activityId: activity.id }, tx);
     }

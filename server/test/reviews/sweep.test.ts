@@ -49,6 +49,7 @@ test('from the end, those who took part are counted, and the sweep prompts them 
     [],
   ]);
   expect(await socket.waitFor('notification.created')).toMatchObject([{ type: 'reviewPrompt' }]);
+  expect(await socket.waitFor('activity.updated')).toEqual([{ activityId: activity.id }]);
   socket.socket.close();
 });
 

@@ -1,5 +1,0 @@
-import { Header } from '@/components';
-
-export default function Route() {
-  return <Header title="My activities" />;
-}

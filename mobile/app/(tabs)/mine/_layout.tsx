@@ -1,0 +1,1 @@
+export { MyActivitiesTabs as default } from '@/features/myActivities/MyActivitiesTabs';

@@ -1,0 +1,120 @@
+// One activity in My activities: when and where, how full it is, and the person's part in it.
+import {
+  foreignZoneName,
+  formatClock,
+  formatDuration,
+  hasEnded,
+  hasStarted,
+  toWallTime,
+  type Activity,
+  type Reader,
+} from '@nearby/core';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { mediaUri } from '@/api/media';
+import { Card, Icon, Tag, Text, Touchable } from '@/components';
+import { useReader } from '@/device/clock';
+import { ReviewBadge } from '@/features/review/ReviewBadge';
+import { useMe } from '@/store/session';
+import { categoryLooks, radii, space } from '@/theme';
+
+function whenInWords({ startAt, timezone, durationMin }: Activity, reader: Reader) {
+  const clock = formatClock(toWallTime(startAt, timezone).slice(11), reader.uses24Hours);
+  const zone = foreignZoneName(startAt, timezone, reader);
+  return `${zone ? `${clock} ${zone}` : clock} · ${formatDuration(durationMin)}`;
+}
+
+function Thumbnail({ activity: { category, photoUrl, status } }: { activity: Activity }) {
+  const { icon, gradient } = categoryLooks[category];
+  return (
+    <LinearGradient
+      colors={gradient}
+      style={[styles.thumbnail, status === 'cancelled' && styles.faded]}
+    >
+      <Icon name={icon} size={30} color="white" />
+      {photoUrl && (
+        <Image
+          source={mediaUri(photoUrl, 'small')}
+          recyclingKey={photoUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </LinearGradient>
+  );
+}
+
+export function AgendaEntry({ activity }: { activity: Activity }) {
+  const reader = useReader();
+  const hosting = useMe()?.id === activity.hostId;
+  const { id, title, viewer, joinedCount, spots } = activity;
+  const cancelled = activity.status === 'cancelled';
+  const ended = hasEnded(activity, reader.now);
+  const underWay = hasStarted(activity, reader.now) && !ended;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable role="link" onPress={() => router.push(`/activity/${id}`)} style={styles.row}>
+        <Thumbnail activity={activity} />
+        <View style={styles.texts}>
+          <Text variant="chip" color={cancelled || ended ? 'muted' : 'crimson'}>
+            {whenInWords(activity, reader)}
+          </Text>
+          <Text
+            variant="heading"
+            color={cancelled ? 'muted' : 'ink'}
+            numberOfLines={2}
+            style={cancelled && styles.struck}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {activity.placeName}
+          </Text>
+          <View style={styles.marks}>
+            {cancelled ? (
+              <Tag tone="danger" icon="close-circle" label="Cancelled" />
+            ) : (
+              <Text variant="caption">{`${joinedCount} of ${spots} spots taken`}</Text>
+            )}
+            {hosting && <Tag icon="megaphone" label="Host" />}
+            {!cancelled && viewer.state === 'waiting' && (
+              <Tag
+                tone="warning"
+                icon="hourglass"
+                label={`Waitlist, no. ${viewer.waitlistPosition}`}
+              />
+            )}
+            {!cancelled && underWay && <Tag tone="success" icon="radio" label="Happening now" />}
+          </View>
+        </View>
+      </Touchable>
+      <ReviewBadge activity={activity} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.md, padding: space.lg },
+  row: { flexDirection: 'row', gap: space.lg },
+  thumbnail: {
+    width: 76,
+    minHeight: 84,
+    borderRadius: radii.icon,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  faded: { opacity: 0.45 },
+  texts: { flex: 1, gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+});

@@ -1,0 +1,53 @@
+// The two lists of My activities. An activity moves to Past at its end, offline too.
+import { hasEnded, type Activity } from '@nearby/core';
+import { createContext, use } from 'react';
+import { useReader } from '@/device/clock';
+import { awaitsReviews } from '@/features/review/reviewWindow';
+import { useMe } from '@/store/session';
+import { usePastActivities } from './usePastActivities';
+import { useUpcomingActivities } from './useUpcomingActivities';
+
+export const HostingFilter = createContext(false);
+
+function useFilter() {
+  const hosting = use(HostingFilter);
+  const myId = useMe()?.id;
+  return { hosting, passes: (activity: Activity) => !hosting || activity.hostId === myId };
+}
+
+export function useUpcomingList() {
+  const { hosting, passes } = useFilter();
+  const { now } = useReader();
+  const { data, error, isFetching, refetch } = useUpcomingActivities();
+  const past = usePastActivities({ hosting: false }).data ?? [];
+  const shown = data?.filter((activity) => passes(activity) && !hasEnded(activity, now));
+
+  return {
+    hosting,
+    query: { data: shown, error, isFetching, refetch },
+    toReview: past.filter((activity) => awaitsReviews(activity, now)),
+  };
+}
+
+export function usePastList() {
+  const { hosting, passes } = useFilter();
+  const { now } = useReader();
+  const past = usePastActivities({ hosting });
+  const unfiltered = usePastActivities({ hosting: false }).data?.filter(passes);
+  const upcoming = useUpcomingActivities().data ?? [];
+
+  const loaded = past.data ?? (unfiltered?.length ? unfiltered : undefined);
+  const justEnded = upcoming
+    .filter((activity) => passes(activity) && hasEnded(activity, now))
+    .filter(({ id, viewer }) => viewer.state === 'joined' && !loaded?.some((old) => old.id === id))
+    .reverse();
+  const { error, isFetching, refetch } = past;
+
+  return {
+    hosting,
+    query: { data: loaded && [...justEnded, ...loaded], error, isFetching, refetch },
+    loadingMore: past.isFetchingNextPage,
+    moreFailed: past.isFetchNextPageError,
+    loadMore: () => void (past.hasNextPage && past.fetchNextPage({ cancelRefetch: false })),
+  };
+}

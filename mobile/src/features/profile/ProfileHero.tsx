@@ -1,0 +1,54 @@
+// Who a person is, on a glass card in the profile's header.
+import { AGE_GROUP_LABELS, languageName, type PublicUser } from '@nearby/core';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Icon, IconButton, Text } from '@/components';
+import { colors, radii, space } from '@/theme';
+
+export function ProfileHero({ person, own }: { person: PublicUser; own: boolean }) {
+  const { ageGroup, languages } = person;
+  const facts = [ageGroup && AGE_GROUP_LABELS[ageGroup], languages.map(languageName).join(', ')];
+
+  return (
+    <View style={styles.hero}>
+      <Avatar person={person} size={76} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="cardTitle" color="white">
+          {person.displayName}
+        </Text>
+        <Text variant="chip" color="white">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        {person.phoneVerified && (
+          <View style={styles.verified}>
+            <Icon name="checkmark-circle" size={14} color="white" />
+            <Text variant="chip" color="white" style={styles.texts}>
+              Phone verified
+            </Text>
+          </View>
+        )}
+      </View>
+      {own && (
+        <IconButton
+          icon="pencil"
+          label="Edit profile"
+          onPress={() => router.push('/profile-edit')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: 14,
+    marginBottom: space.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.glass,
+  },
+  texts: { flex: 1, gap: 3 },
+  verified: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

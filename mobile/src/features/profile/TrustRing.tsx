@@ -1,0 +1,61 @@
+// The trust score as a ring, in the colours of the badge that stands for it elsewhere.
+import { TRUST, type PublicUser } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Text } from '@/components';
+import { colors } from '@/theme';
+
+const SIZE = 104;
+const STROKE = 10;
+const RADIUS = (SIZE - STROKE) / 2;
+const LENGTH = 2 * Math.PI * RADIUS;
+
+function colorOf({ trustScore, ratingCount }: PublicUser) {
+  if (ratingCount === 0) return colors.placeholder;
+  return trustScore >= TRUST.start ? colors.success : colors.star;
+}
+
+export function TrustRing({ person }: { person: PublicUser }) {
+  const score = person.trustScore;
+  const circle = {
+    cx: SIZE / 2,
+    cy: SIZE / 2,
+    r: RADIUS,
+    fill: 'none',
+    stroke: colorOf(person),
+    strokeWidth: STROKE,
+  };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Trust score ${score} of ${TRUST.max}`}
+      style={styles.ring}
+    >
+      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+        <Circle {...circle} strokeOpacity={0.15} />
+        {score > 0 && (
+          <Circle
+            {...circle}
+            strokeLinecap="round"
+            strokeDasharray={[(LENGTH * score) / TRUST.max, LENGTH]}
+          />
+        )}
+      </Svg>
+      <Text variant="display" maxFontSizeMultiplier={1.2}>
+        {score}
+      </Text>
+      <Text variant="label" color="muted" maxFontSizeMultiplier={1.2} style={styles.scale}>
+        {`of ${TRUST.max}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  // A circle's stroke starts at three o'clock.
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  scale: { marginTop: -3 },
+});

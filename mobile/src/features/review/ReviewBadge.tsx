@@ -1,0 +1,54 @@
+// Leads to the review screen, until everyone is reviewed or the window closes.
+import { reviewsCloseAt, type Activity } from '@nearby/core';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components';
+import { useReader } from '@/device/clock';
+import { colors, radii, sizes, space } from '@/theme';
+import { awaitsReviews, timeLeft } from './reviewWindow';
+
+export function ReviewBadge({ activity }: { activity: Activity }) {
+  const { now } = useReader();
+  if (!awaitsReviews(activity, now)) return null;
+  const left = timeLeft(reviewsCloseAt(activity), now);
+
+  return (
+    <Touchable
+      aria-label={`Review participants of ${activity.title}, ${left}`}
+      onPress={() => router.push(`/activity/${activity.id}/review`)}
+      style={styles.badge}
+    >
+      <Icon name="star" size={16} />
+      <View style={styles.texts}>
+        <Text variant="strong" color="crimson">
+          Review participants
+        </Text>
+        <Text variant="caption" color="crimson">
+          {left}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radii.icon,
+    backgroundColor: colors.tint,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

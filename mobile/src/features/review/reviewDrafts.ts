@@ -1,0 +1,35 @@
+// Choices on the review screen, kept on the device until their activity's window closes.
+import { toMs, type Review } from '@nearby/core';
+import { createAccountStore } from '@/store/accountStorage';
+
+/** No stars means that the person is skipped. */
+export type Choice = Pick<Review, 'stars' | 'tags'>;
+
+export interface Draft {
+  /** Given to everyone who has no stars of their own. */
+  groupStars: number;
+  people: Record<string, Partial<Choice>>;
+}
+
+const BLANK: Draft = { groupStars: 0, people: {} };
+
+const useDrafts = createAccountStore<{ drafts: Record<string, Draft & { closesAt: string }> }>(
+  'reviewDrafts',
+  () => ({ drafts: {} }),
+);
+
+export const useDraft = (activityId: string): Draft =>
+  useDrafts(({ drafts }) => drafts[activityId] ?? BLANK);
+
+export const choiceFor = ({ groupStars, people }: Draft, personId: string): Choice => ({
+  stars: people[personId]?.stars ?? groupStars,
+  tags: people[personId]?.tags ?? [],
+});
+
+export function changeDraft(activityId: string, closesAt: string, change: (draft: Draft) => Draft) {
+  useDrafts.setState(({ drafts }) => {
+    const open = Object.entries(drafts).filter(([, draft]) => toMs(draft.closesAt) > Date.now());
+    const changed = { ...change(drafts[activityId] ?? BLANK), closesAt };
+    return { drafts: { ...Object.fromEntries(open), [activityId]: changed } };
+  });
+}
