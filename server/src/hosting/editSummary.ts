@@ -2,7 +2,6 @@
 import { formatDuration, formatFixedStart, topicsOf, type EditableField } from '@nearby/core';
 import type { HeldActivity } from '../joining/heldActivity';
 
-/** Empty when the guests need not hear of the edit. */
 export function summariseEdit(after: HeldActivity['activity'], changed: readonly EditableField[]) {
   const has = (field: EditableField) => changed.includes(field);
   const place = [...new Set([after.placeName, after.address])].filter(Boolean).join(', ');

@@ -4,6 +4,7 @@ import {
   editRefusal,
   frozenRefusal,
   HOST_STAYS,
+  isAnnounced,
   topicsOf,
   type ActivityEdit,
 } from '@nearby/core';
@@ -26,9 +27,10 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
     if (changed.length === 0) return;
     await checkFields(tx.db, activity.hostId, changes, now);
 
+    const topics = topicsOf(changed);
     const columns = {
       ...changes,
-      ...(topicsOf(changed).includes('place') && placeColumns({ ...activity, ...changes })),
+      ...(topics.includes('place') && placeColumns({ ...activity, ...changes })),
       startAt: new Date(changes.startAt ?? activity.startAt),
       updatedAt: now,
     };
@@ -39,8 +41,8 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    const detail = summariseEdit(held.activity, changed);
-    if (detail) {
+    if (topics.some(isAnnounced)) {
+      const detail = summariseEdit(held.activity, changed);
       const joined = (await rosterOf(held)).filter((entry) => entry.state === 'joined');
       await context.push.send(
         joined.map((entry) => entry.userId),

@@ -1,0 +1,113 @@
+// The inbox, devices, and the events that reach open apps.
+import { DAY_MS } from '@nearby/core';
+import { describe, expect, test } from 'vitest';
+import { cancelActivity } from '../../src/hosting/cancelling';
+import { holdActivity } from '../../src/joining/heldActivity';
+import { testServer, type Person } from '../support';
+import { allPages, inboxOf, inboxTypes, outcome, scene, signUpMany } from '../support/scene';
+
+const server = await testServer();
+const { context } = server;
+
+describe('the inbox', () => {
+  test('is newest first, and counts what is unread', async () => {
+    const { path, host, guests } = await scene(server, { guests: 2 });
+    const [guest, other] = guests;
+    for (const durationMin of [15, 20, 25, 30, 35]) await host.patch(path, { durationMin });
+    const entries = await allPages(guest, '/notifications');
+    expect(entries.map((entry) => entry.message)).toEqual(
+      [35, 30, 25, 20, 15].map((length) => `It now lasts ${length} min.`),
+    );
+
+    const markRead = async (person: Person, body?: object) =>
+      (await person.post('/notifications/read', body)).body.unreadCount;
+    expect(await markRead(other, { ids: [entries[0].id] })).toBe(5);
+    expect(await markRead(guest, { ids: [] })).toBe(5);
+    expect(await markRead(guest, { ids: [entries[1].id] })).toBe(4);
+    expect((await guest.get('/notifications?limit=2')).body).toMatchObject({
+      unreadCount: 4,
+      items: [{ read: false }, { read: true }],
+    });
+    expect(await markRead(guest)).toBe(0);
+    expect((await other.get('/notifications')).body.unreadCount).toBe(5);
+    expect(await outcome(guest.get('/notifications?cursor=abc'))).toBe('400 invalid');
+  });
+
+  test('tells the host of one person’s joins once a day', async () => {
+    const { path, host, guests } = await scene(server, {
+      guests: 1,
+      startAt: server.clock.in(3 * DAY_MS),
+    });
+    async function comeAndGo() {
+      for (const action of ['leave', 'join', 'leave', 'join'])
+        await guests[0].post(`${path}/${action}`);
+      return inboxTypes(host);
+    }
+    expect(await comeAndGo()).toEqual(['joined']);
+    server.clock.advance(DAY_MS);
+    expect(await comeAndGo()).toEqual(['joined', 'joined']);
+  });
+});
+
+test('an account keeps its ten latest devices, and a device follows who signs in on it', async () => {
+  const [person, next] = await signUpMany(server, 2);
+  const register = (owner: Person, token: string) =>
+    outcome(owner.post('/devices', { token, platform: 'ios' }));
+  const tokensOf = async ({ id }: Person) => {
+    const devices = server.db.selectFrom('devices').select('token').where('userId', '=', id);
+    return (await devices.orderBy('token').execute()).map((device) => device.token).join('');
+  };
+  for (const token of 'abcdefghijkll') {
+    server.clock.advance(1000);
+    expect(await register(person, token)).toBe('204');
+  }
+  expect(await tokensOf(person)).toBe('cdefghijkl');
+  await register(next, 'c');
+  expect([await tokensOf(person), await tokensOf(next)]).toEqual(['defghijkl', 'c']);
+  expect(await register(person, '')).toBe('400 invalid');
+});
+
+describe('events', () => {
+  test('an edit reaches guests, waiting people and watchers, and nobody else', async () => {
+    const { path, host, guests, waiting, activity } = await scene(server, {
+      guests: 1,
+      waiting: 1,
+    });
+    const people = [guests[0], waiting[0], ...(await signUpMany(server, 2))];
+    const [guest, waiter, watcher, stranger] = await Promise.all(people.map(server.connect));
+    await watcher.watch(activity.id);
+
+    await host.patch(path, { description: 'Bring water' });
+
+    for (const socket of [guest, waiter, watcher]) {
+      expect(await socket.waitFor('activity.updated')).toEqual([{ activityId: activity.id }]);
+    }
+    expect(await guest.waitFor('notification.created')).toEqual(await inboxOf(guests[0]));
+    const own = await server.publish(people[3]);
+    expect(await stranger.waitFor('activity.updated')).toEqual([{ activityId: own.id }]);
+  });
+
+  test('someone who is removed hears of it', async () => {
+    const { path, host, guests, activity } = await scene(server, { guests: 1 });
+    const guest = await server.connect(guests[0]);
+    await host.delete(`${path}/participants/${guests[0].id}`);
+    expect(await guest.waitFor('activity.updated')).toEqual([{ activityId: activity.id }]);
+    expect(guest.received('notification.created')).toMatchObject([{ type: 'removed' }]);
+  });
+
+  test('nothing is sent or kept of a change that rolls back', async () => {
+    const { path, host, guests, activity } = await scene(server, { guests: 1 });
+    const guest = await server.connect(guests[0]);
+    const doomed = context.database.transact(async (tx) => {
+      await cancelActivity((await holdActivity(context, tx, activity.id))!);
+      throw new Error('Rolled back');
+    });
+    await expect(doomed).rejects.toThrow('Rolled back');
+
+    // A socket's events keep their order, so this one shows that none came before it.
+    await host.patch(path, { description: 'Still on' });
+    expect(await guest.waitFor('activity.updated')).toHaveLength(1);
+    expect(guest.received('notification.created')).toMatchObject([{ type: 'edited' }]);
+    expect(await inboxTypes(guests[0])).toEqual(['edited']);
+  });
+});
