@@ -25,3 +25,8 @@ export * from './contract/people';
 export * from './contract/places';
 export * from './contract/reviews';
 export * from './contract/safety';
+export * from './activityDraft';
+export * from './coordinates';
+export * from './draftPlace';
+export * from './draftStart';
+export * from './mapLinks';

@@ -1,0 +1,92 @@
+// An activity as its host fills it in, and the check that turns it into what the server takes.
+import { activityFieldsSchema, type Activity, type ActivityFields } from './contract/activities';
+import { fieldMessages } from './contract/common';
+import { NO_PLACE, placeChosen, type DraftPlace } from './draftPlace';
+import { resolveStart, type DraftStart } from './draftStart';
+import { changedFields, editRefusal, type EditableField } from './edits';
+import type { Reader } from './timeWords';
+import { toWallTime } from './zonedTime';
+
+type AsSent = 'title' | 'description' | 'ageGroups' | 'genders' | 'languages' | 'photoUrl';
+
+export interface ActivityDraft extends DraftStart, DraftPlace, Pick<ActivityFields, AsSent> {
+  category: ActivityFields['category'] | null;
+  /** Null while what is typed is not a number. */
+  durationMin: number | null;
+  spots: number | null;
+}
+
+export type DraftProblems = Partial<Record<EditableField, string>>;
+
+export const EMPTY_DRAFT: ActivityDraft = {
+  ...NO_PLACE,
+  category: null,
+  title: '',
+  description: '',
+  date: '',
+  time: '',
+  chosenStart: null,
+  durationMin: 120,
+  spots: 4,
+  ageGroups: [],
+  genders: [],
+  languages: [],
+  photoUrl: null,
+};
+
+export function draftOf(activity: Activity): ActivityDraft {
+  const { category, title, description, startAt, timezone, durationMin, spots } = activity;
+  const { ageGroups, genders, languages, photoUrl } = activity;
+  const [date = '', time = ''] = toWallTime(startAt, timezone).split('T');
+  return {
+    ...{ category, title, description, date, time, durationMin, spots },
+    ...{ ageGroups, genders, languages, photoUrl },
+    ...placeChosen({ ...activity, kind: 'venue' }),
+    chosenStart: { startAt, timezone },
+  };
+}
+
+/** Everything but the date. */
+export const draftToRepeat = (activity: Activity): ActivityDraft => ({
+  ...draftOf(activity),
+  date: '',
+  chosenStart: null,
+});
+
+function pointProblem({ point, middleOf, timezone }: DraftPlace) {
+  if (!point) return 'Choose where you meet.';
+  if (middleOf) return `That is only the middle of ${middleOf}. Set the exact meeting point.`;
+  return timezone ? undefined : 'The address and time zone of the pin are not known yet.';
+}
+
+/** `saved` is the activity being edited. `fields` is there when nothing is wrong. */
+export function checkDraft(draft: ActivityDraft, reader: Reader, saved?: Activity) {
+  const start = resolveStart(draft, reader, saved?.startAt);
+  const parsed = activityFieldsSchema.safeParse({
+    ...draft,
+    ...draft.point,
+    startAt: start.startAt,
+  });
+  const problems: DraftProblems = fieldMessages(parsed.error?.issues ?? []);
+
+  if (!draft.category) problems.category = 'Choose a category.';
+  if (start.problem) problems.startAt = start.problem;
+  const noPoint = pointProblem(draft);
+  if (noPoint) Object.assign(problems, { lat: noPoint, lon: undefined, placeName: undefined });
+  const refusal = saved && editRefusal(saved, { spots: draft.spots ?? undefined }, reader.now);
+  if (refusal?.code === 'spots_taken') problems.spots ??= `${refusal.message}.`;
+  const fields = Object.values(problems).some(Boolean) ? undefined : parsed.data;
+  return { start, problems, fields };
+}
+
+export type DraftCheck = ReturnType<typeof checkDraft>;
+
+/** Only what changed. A point is sent whole. */
+export function editBetween(
+  saved: ActivityFields,
+  fields: ActivityFields,
+): Partial<ActivityFields> {
+  const changed = changedFields(saved, fields);
+  if (changed.includes('lat') || changed.includes('lon')) changed.push('lat', 'lon');
+  return Object.fromEntries(changed.map((field) => [field, fields[field]]));
+}
