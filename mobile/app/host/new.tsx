@@ -1,0 +1,1 @@
+export { NewActivity as default } from '@/features/hosting/NewActivity';

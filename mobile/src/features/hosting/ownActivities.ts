@@ -1,0 +1,46 @@
+// What the host's other activities tell the steps: plans to clash with, and places to go back to.
+import {
+  foldForSearch,
+  haversineKm,
+  type Activity,
+  type ActivityDetail,
+  type ChosenPlace,
+} from '@nearby/core';
+import { queryClient } from '@/api/queryClient';
+import { storeActivity } from '@/features/activity/activityCache';
+import { activityKeys } from '@/features/activity/activityKeys';
+import { usePastActivities } from '@/features/myActivities/usePastActivities';
+import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
+import { useMe } from '@/store/session';
+
+const RECENT_PLACES = 3;
+const SAME_PLACE_KM = 0.1;
+
+export const useOwnUpcoming = () => useUpcomingActivities().data ?? [];
+
+/** Only the server knows which lists a new activity belongs in. */
+export function storePublished(activity: ActivityDetail) {
+  storeActivity(activity);
+  void queryClient.invalidateQueries({ queryKey: activityKeys.all });
+}
+
+const isSamePlace = (a: Activity, b: Activity) =>
+  foldForSearch(a.placeName) === foldForSearch(b.placeName) && haversineKm(a, b) < SAME_PLACE_KM;
+
+export function useRecentPlaces(): ChosenPlace[] {
+  const me = useMe();
+  const past = usePastActivities({ hosting: true }).data ?? [];
+  return [...useOwnUpcoming(), ...past]
+    .filter((activity) => activity.hostId === me?.id)
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+    .filter((activity, at, all) => all.findIndex((other) => isSamePlace(activity, other)) === at)
+    .slice(0, RECENT_PLACES)
+    .map(({ placeName, address, lat, lon, timezone }) => ({
+      placeName,
+      address,
+      lat,
+      lon,
+      timezone,
+      kind: 'venue',
+    }));
+}

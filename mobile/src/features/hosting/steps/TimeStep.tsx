@@ -1,0 +1,87 @@
+// The date, the start and the length, all as clocks at the place will show them.
+import {
+  addDays,
+  couldStartElsewhere,
+  dateIn,
+  earliestDate,
+  formatClock,
+  formatDay,
+  formatLongDate,
+  LIMITS,
+  quickDates,
+} from '@nearby/core';
+import { Button, ChipGroup } from '@/components';
+import { DateTimeField } from '@/device/DateTimeField';
+import type { StepProps } from '../useHostingForm';
+import { DurationField } from './DurationField';
+import { EndNotice, OverlapNotice } from './timeNotices';
+
+const dayName = (date: string, today: string) =>
+  date <= addDays(today, 1)
+    ? formatDay(date, today)
+    : formatLongDate(date, today).replace(/ .*/, '');
+
+export function TimeStep({ form }: StepProps) {
+  const { draft, check, reader, change } = form;
+  const { date, time } = draft;
+  const { timezone, choices } = check.start;
+  const today = dateIn(reader.now, timezone);
+  // A complete time is judged at once; a missing part only after Next.
+  const error = (date && time ? form.problems : form.errors).startAt;
+  const clock = formatClock(time, reader.uses24Hours);
+
+  return (
+    <>
+      <ChipGroup
+        label="Day"
+        options={quickDates(today).map((value) => ({ value, label: dayName(value, today) }))}
+        selected={date}
+        onPress={(day) => change({ date: day })}
+      />
+      <DateTimeField
+        mode="date"
+        label="Date"
+        value={date}
+        onChange={(day) => change({ date: day })}
+        min={draft.timezone ? today : earliestDate(reader.now)}
+        max={addDays(today, 366 * LIMITS.startAheadYears)}
+        openAt={today}
+        error={date ? undefined : error}
+      />
+      <DateTimeField
+        mode="time"
+        label="Starts"
+        value={time}
+        onChange={(start) => change({ time: start })}
+        openAt="18:00"
+        hint={`At least ${LIMITS.startLeadMin} minutes from now, so that people can join.`}
+        error={date ? error : undefined}
+      />
+      {choices.length > 0 && (
+        <ChipGroup
+          label={`Which ${clock}`}
+          options={choices.map((value, index) => ({
+            value,
+            label: index
+              ? `Second ${clock}, after the change`
+              : `First ${clock}, before the change`,
+          }))}
+          selected={check.start.startAt}
+          onPress={(startAt) => change({ chosenStart: { startAt, timezone } })}
+        />
+      )}
+      {error && couldStartElsewhere(draft, reader.now) && (
+        <Button
+          label="The place is in another time zone"
+          icon="globe-outline"
+          variant="tinted"
+          compact
+          onPress={() => form.skipTo('place')}
+        />
+      )}
+      <DurationField form={form} />
+      <EndNotice form={form} />
+      <OverlapNotice form={form} />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+// Drives the steps for a new or an edited activity: the draft, its errors and the way through.
+import {
+  checkDraft,
+  type ActivityDetail,
+  type ActivityDraft,
+  type DraftProblems,
+} from '@nearby/core';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
+import { ApiError, isRetryable } from '@/api/errors';
+import { currentReader, useReader } from '@/device/clock';
+import { usePhotoUpload } from '@/device/usePhotoUpload';
+import { usePinLookUp } from './place/usePinLookUp';
+import { afterNext, problemOn, stepBeside, STEPS, type Progress, type StepName } from './stepOrder';
+
+/** Takes the latest draft, so that a late answer cannot undo what was typed meanwhile. */
+export type DraftUpdate = (change: (draft: ActivityDraft) => Partial<ActivityDraft>) => void;
+
+interface Source {
+  draft: ActivityDraft;
+  update: DraftUpdate;
+  progress: Progress;
+  setProgress: (progress: Progress) => void;
+  /** The activity being edited. */
+  saved?: ActivityDetail;
+}
+
+interface Refused {
+  fields: DraftProblems;
+  /** A refusal that concerns no one field. */
+  message?: string;
+}
+
+const NOT_REFUSED: Refused = { fields: {} };
+
+export function useHostingForm({ draft, update, progress, setProgress, saved }: Source) {
+  const { step, returnTo } = progress;
+  const reader = useReader();
+  const [showsProblems, setShowsProblems] = useState(false);
+  const [refused, setRefused] = useState(NOT_REFUSED);
+  const [touched, setTouched] = useState(false);
+  const check = checkDraft(draft, reader, saved);
+  const problems = { ...check.problems, ...refused.fields };
+
+  function change(patch: Partial<ActivityDraft> | Parameters<DraftUpdate>[0]) {
+    setRefused(NOT_REFUSED);
+    setTouched(true);
+    update(typeof patch === 'function' ? patch : () => patch);
+  }
+
+  function go(to: Progress, blocked = false) {
+    Keyboard.dismiss();
+    // A Retry toast would send the draft as it was before the jump.
+    hideMessage();
+    setTouched(true);
+    setShowsProblems(blocked);
+    setProgress(to);
+  }
+
+  /** Checks by the clock of this very moment. Answers the fields when all is well. */
+  function next() {
+    const now = currentReader();
+    useReader.setState(now);
+    const fresh = checkDraft(draft, now, saved);
+    const { progress: to, blocked } = afterNext(progress, fresh.problems);
+    setRefused(NOT_REFUSED);
+    go(to, blocked);
+    return fresh.fields;
+  }
+
+  function showRefusal(error: Error) {
+    const isSpots = error instanceof ApiError && error.code === 'spots_taken';
+    const fields = isSpots
+      ? { spots: error.message }
+      : error instanceof ApiError
+        ? error.fields
+        : {};
+    const wrong = STEPS.find((other) => problemOn(other, fields));
+    const kept = isRetryable(error) ? ' Nothing that you entered is lost.' : '';
+    setRefused(wrong ? { fields } : { fields: {}, message: error.message + kept });
+    if (wrong) go({ step: wrong, returnTo: 'preview' }, true);
+  }
+
+  const previous = returnTo === 'preview' ? returnTo : stepBeside(step, -1);
+  const opensOnPreview = saved !== undefined && step === 'preview';
+  const errors: DraftProblems = showsProblems ? problems : {};
+
+  return {
+    draft,
+    saved,
+    step,
+    reader,
+    check,
+    /** Everything that is wrong; `errors` is the same, once Next has been refused. */
+    problems,
+    errors,
+    refusal: refused.message,
+    touched,
+    returnsToPreview: returnTo === 'preview',
+    photo: usePhotoUpload(draft.photoUrl, (photoUrl) => change({ photoUrl })),
+    lookUp: usePinLookUp(draft, update),
+    change,
+    next,
+    back: previous && !opensOnPreview ? () => go({ step: previous, returnTo: null }) : undefined,
+    jumpTo: (to: StepName) => go({ step: to, returnTo: 'preview' }, true),
+    skipTo: (to: StepName) => go({ step: to, returnTo }),
+    showRefusal,
+  };
+}
+
+export type HostingForm = ReturnType<typeof useHostingForm>;
+
+export interface StepProps {
+  form: HostingForm;
+}
