@@ -1,6 +1,6 @@
 // What every form field shares: its label, its box and the error or hint beneath it.
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space, typography } from '@/theme';
 import { Text } from './Text';
 
@@ -35,9 +35,12 @@ export function Field({ label, hideLabel, error, hint, counter, children }: Prop
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+    <Text role="alert" variant="caption" color="danger">
       {message}
     </Text>
   );

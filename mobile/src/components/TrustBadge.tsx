@@ -1,9 +1,10 @@
 // A person's trust score. Without reviews it is only the starting score, so it says "New".
+import { TRUST } from '@nearby/core';
 import { View } from 'react-native';
 import { Tag } from './Chip';
 
 /** Below the starting score, a green shield would vouch for someone whom reviews do not. */
-const REASSURING_FROM = 50;
+const REASSURING_FROM = TRUST.start;
 
 export function TrustBadge({ person }: { person: { trustScore: number; ratingCount: number } }) {
   const { trustScore, ratingCount } = person;

@@ -1,6 +1,7 @@
 // Asks before something that is hard to undo. Alert.alert would do nothing in a browser.
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { onSignOut } from '@/store/accountStorage';
 import { colors, sizes, space } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -16,10 +17,12 @@ interface Question {
 
 const useAsked = create<{ asked?: Question & { resolve: (agreed: boolean) => void } }>(() => ({}));
 
-export function answerConfirm(agreed: boolean) {
+function answerConfirm(agreed: boolean) {
   useAsked.getState().asked?.resolve(agreed);
   useAsked.setState({ asked: undefined });
 }
+
+onSignOut(() => answerConfirm(false));
 
 export function confirm(question: Question): Promise<boolean> {
   answerConfirm(false);

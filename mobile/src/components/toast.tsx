@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { colors, shadows, space } from '@/theme';
+import { colors, shadows, sizes, space } from '@/theme';
 import { Notice, type NoticeProps } from './Notice';
 
 type Action = NoticeProps['action'];
@@ -26,7 +26,6 @@ export const toast = {
 
 function Toast() {
   const { message, tone, action } = useToast();
-  const { top } = useSafeAreaInsets();
   const act = () => {
     hideMessage();
     action?.onPress();
@@ -36,13 +35,15 @@ function Toast() {
       message={message}
       tone={tone}
       action={action && { label: action.label, onPress: act }}
-      style={[styles.toast, { marginTop: top + space.sm }]}
+      style={styles.toast}
     />
   );
 }
 
 export function ToastHost() {
-  return <FlashMessage position="top" MessageComponent={Toast} />;
+  // Below the title bar, so that a toast never covers Back.
+  const top = useSafeAreaInsets().top + sizes.touch + space.gutter;
+  return <FlashMessage position={{ top, left: 0, right: 0 }} MessageComponent={Toast} />;
 }
 
 const styles = StyleSheet.create({

@@ -41,8 +41,9 @@ export function usePhotoUpload(
 
   async function send(photo: Promise<string>) {
     running.current?.abort();
-    running.current = new AbortController();
-    const { signal } = running.current;
+    const controller = new AbortController();
+    const { signal } = controller;
+    running.current = controller;
     const update = (attempt: Attempt) => {
       if (!signal.aborted) setAttempt(attempt);
     };
@@ -60,6 +61,8 @@ export function usePhotoUpload(
       const message = cause instanceof ApiError ? cause.message : UNREADABLE;
       update({ localUri: isRetryable(cause) ? uri : undefined, error: message });
     }
+    // Progress reports are throttled, so one can still arrive after the outcome.
+    controller.abort();
   }
 
   return {

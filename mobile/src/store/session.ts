@@ -27,6 +27,7 @@ const ignore = () => undefined;
 
 export async function setMe(me: OwnUser) {
   const before = useSession.getState();
+  if (!before.token) return;
   if (before.me?.id !== me.id) await openSavedQueries(me.id);
   if (useSession.getState().token !== before.token) return;
   useSession.setState({ me });
@@ -47,7 +48,8 @@ export async function restoreSession() {
 }
 
 export async function beginSession(token: string) {
-  // The last session may have been lost without a sign-out.
+  // The last session may have been lost without a sign-out, or got an answer after it.
+  closeSavedQueries();
   await eraseAccountData().catch(ignore);
   await tokenStore.write(token).catch(ignore);
   useSession.setState({ token, me: null, endedBecause: undefined });

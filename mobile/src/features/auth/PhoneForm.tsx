@@ -44,7 +44,7 @@ export function PhoneForm({ signIn }: { signIn: SignIn }) {
       <TextField
         label="Phone number"
         icon="call-outline"
-        hint="We text you a code. Other people never see your number."
+        hint="Other people never see your number."
         error={signIn.error}
         inputMode="tel"
         autoComplete="tel"

@@ -29,7 +29,7 @@ export function SignInFlow() {
               Nearby
             </Text>
             <Text color="muted" center>
-              Real activities with real people, close to you.
+              Real activities with real people.
             </Text>
           </View>
           <Card style={styles.card}>

@@ -70,7 +70,7 @@ export function LanguagesField({ form, hideLabel }: Props) {
     <LanguagePicker
       label="Languages"
       hideLabel={hideLabel}
-      hint="Choose every language that you can chat in."
+      hint="Choose all that you can chat in."
       error={form.errors.languages}
       value={form.draft.languages}
       onChange={(codes) => form.change('languages', codes)}

@@ -10,7 +10,7 @@ import { ConfirmHost } from '@/components/confirm';
 import { ToastHost } from '@/components/toast';
 import { watchClock } from '@/device/clock';
 import { restoreSession } from '@/store/session';
-import { colors } from '@/theme';
+import { colors, sizes } from '@/theme';
 import { Gate } from './Gate';
 
 export function AppShell() {
@@ -32,5 +32,13 @@ export function AppShell() {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  // In a wide window the app stays a column.
+  root: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
 });
