@@ -1,10 +1,12 @@
 // The server's tests run on the embedded database, and again on PostgreSQL with TEST_DATABASE_URL.
 import { defineConfig } from 'vitest/config';
 
-const serverProject = (name: string) => ({
+/** A file named `*.embedded.test.ts` or `*.postgres.test.ts` is about that engine alone. */
+const serverProject = (name: string, otherEngine: string) => ({
   test: {
     name,
     include: ['server/test/**/*.test.ts'],
+    exclude: [`**/*.${otherEngine}.test.ts`],
     globalSetup: ['server/test/support/globalSetup.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
@@ -16,8 +18,8 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 30_000 } },
-      serverProject('server'),
-      ...(process.env.TEST_DATABASE_URL ? [serverProject('server-postgres')] : []),
+      serverProject('server', 'postgres'),
+      ...(process.env.TEST_DATABASE_URL ? [serverProject('server-postgres', 'embedded')] : []),
     ],
   },
 });

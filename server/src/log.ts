@@ -1,5 +1,5 @@
 // Structured logs that hold no tokens, phone numbers or coordinates.
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { type DestinationStream, type Logger, type LoggerOptions, pino } from 'pino';
 
 export type Log = Logger;
 
@@ -19,6 +19,17 @@ function describeError(error: unknown): object {
 }
 
 export function createLog(level: string, destination?: DestinationStream): Log {
-  const options = { level, timestamp: pino.stdTimeFunctions.isoTime };
-  return pino({ ...options, serializers: { err: describeError } }, destination);
+  const options: LoggerOptions = {
+    level,
+    timestamp: pino.stdTimeFunctions.isoTime,
+    serializers: { err: describeError },
+    hooks: {
+      // Given no message, pino would copy the error's own, unfiltered.
+      logMethod(args, write) {
+        if (args.length === 1 && typeof args[0] === 'object') write.call(this, args[0], '');
+        else write.apply(this, args);
+      },
+    },
+  };
+  return pino(options, destination);
 }

@@ -53,12 +53,8 @@ function addRequestLog(app: App, { log, settings }: Context): void {
   const level = settings.local ? 'debug' : 'info';
   if (!log.isLevelEnabled(level)) return;
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log[level]({
-      method,
-      route: routeOptions.url,
-      status: statusCode,
-      ms: Math.round(elapsedTime),
-    });
+    const ms = Math.round(elapsedTime);
+    log[level]({ method, route: routeOptions.url, status: statusCode, ms }, 'Request');
     done();
   });
 }

@@ -1,0 +1,26 @@
+// Stands between a server and PostgreSQL, so that a test can take the database away.
+import { once } from 'node:events';
+import net from 'node:net';
+
+export async function databaseRelay(databaseUrl: string) {
+  const target = new URL(databaseUrl);
+  const sockets = new Set<net.Socket>();
+  let isUp = true;
+  const relay = net.createServer((near) => {
+    if (!isUp) return void near.destroy();
+    const far = net.connect(Number(target.port || 5432), target.hostname);
+    near.pipe(far).pipe(near);
+    for (const socket of [near, far]) sockets.add(socket.on('error', () => socket.destroy()));
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  const url = new URL(target);
+  url.host = `127.0.0.1:${(relay.address() as net.AddressInfo).port}`;
+  return {
+    url: url.href,
+    cut() {
+      isUp = false;
+      sockets.forEach((socket) => socket.destroy());
+    },
+    restore: () => void (isUp = true),
+  };
+}
