@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '@/api/account';
 import { useSession } from '@/store/session';
 import { tap, type } from '../support/actions';
 import { locale } from '../support/fakes/localization';
@@ -75,4 +76,19 @@ test('a token that the server does not know leads to sign-in, and is forgotten',
   renderApp('/', { as: { token: 'a-token-from-long-ago' } });
   await screen.findByText('Please sign in again.');
   await waitFor(() => expect(keychain.items.size).toBe(0));
+});
+
+test('signing out ends the session on the server, and the next person starts at Discover', async () => {
+  const person = await newPerson();
+  const app = renderApp('/profile-edit', { as: person });
+  await screen.findByText('Edit profile');
+
+  await act(signOut);
+
+  await screen.findByText('Sign in or join');
+  await waitFor(() => expect(person.call('GET', '/me')).rejects.toThrow('401'));
+  await requestCode((await newPerson()).phone);
+  await type('6-digit code', '123456');
+  await screen.findByRole('tab', { name: 'Discover', selected: true });
+  expect(app.getPathname()).toBe('/');
 });

@@ -1,0 +1,41 @@
+// Signing in and setting up a profile, through the screens.
+import type { Page } from '@playwright/test';
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+export async function signInThroughScreens(page: Page, phone: string) {
+  await page.getByLabel('Phone number').fill(phone);
+  await press(page, 'Send code');
+  await page.getByLabel('6-digit code').fill('123456');
+}
+
+export async function enterNameAndBirthDate(page: Page, name: string, birthDate: string) {
+  await page.getByLabel('Display name').fill(name);
+  await press(page, 'Next');
+  await page.getByLabel('Birth date').fill(birthDate);
+  await press(page, 'Next');
+}
+
+/** `photo` is a JPEG; without one that step is skipped. */
+export async function setUpProfileThroughScreens(page: Page, name: string, photo?: Buffer) {
+  await enterNameAndBirthDate(page, name, '1990-05-01');
+  await page.getByRole('radio', { name: 'Woman' }).click();
+  await press(page, 'Next');
+  await page.getByRole('checkbox', { name: 'English' }).click();
+  await press(page, 'Next');
+  if (photo) await addPhoto(page, photo);
+  await press(page, photo ? 'Next' : 'Skip');
+  await press(page, 'Save profile');
+}
+
+async function addPhoto(page: Page, buffer: Buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Add a photo'),
+  ]);
+  await Promise.all([
+    page.waitForResponse('**/media'),
+    chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }),
+  ]);
+  await page.getByRole('progressbar', { name: 'Uploading the photo' }).waitFor({ state: 'hidden' });
+}

@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import { refreshMe } from '@/api/account';
+import { queryClient } from '@/api/queryClient';
+import { openSavedQueries } from '@/api/savedQueries';
+import { accountKey, createAccountStore, onSignOut } from '@/store/accountStorage';
+import { beginSession, endSession } from '@/store/session';
+import { newPerson } from '../support/server';
+
+const QUERIES = accountKey('queries');
+
+/** Signs in, loads a list whose refetch then fails, and resolves to what the device saved. */
+async function saveList() {
+  const person = await newPerson();
+  await beginSession(person.token);
+  await refreshMe();
+  const list = { queryKey: ['list'], meta: { persist: true }, staleTime: 0 };
+  await queryClient.fetchQuery({ queryKey: ['search'], queryFn: () => 'passing' });
+  await queryClient.fetchQuery({ ...list, queryFn: () => 'Sunrise hike' });
+  await queryClient.prefetchQuery({ ...list, queryFn: () => Promise.reject(new Error('Down')) });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(QUERIES)).toContain('"errorUpdateCount":1'),
+  );
+  return { person, saved: (await AsyncStorage.getItem(QUERIES))! };
+}
+
+test('saved lists outlast a failed refetch, and open only for their own account', async () => {
+  const { person, saved } = await saveList();
+  expect(saved).not.toContain('passing');
+
+  for (const [accountId, expected] of [
+    [person.id, 'Sunrise hike'],
+    ['someone-else', undefined],
+  ]) {
+    await endSession();
+    await AsyncStorage.setItem(QUERIES, saved);
+    await openSavedQueries(accountId!);
+    expect(queryClient.getQueryData(['list'])).toBe(expected);
+  }
+});
+
+test('sign-out runs the cleanups, even after one throws, and then erases the account', async () => {
+  await saveList();
+  const useDraft = createAccountStore('draft', () => ({ title: '' }));
+  await waitFor(() => expect(useDraft.persist.hasHydrated()).toBe(true));
+  useDraft.setState({ title: 'Picnic' });
+  const seen: string[] = [];
+  onSignOut(() => Promise.reject(new Error('Denied')));
+  onSignOut(() => seen.push(useDraft.getState().title));
+
+  await endSession();
+
+  expect(seen).toEqual(['Picnic']);
+  expect(useDraft.getState().title).toBe('');
+  expect(queryClient.getQueryData(['list'])).toBeUndefined();
+  const left = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(left).not.toMatch(/Picnic|Sunrise|Ana/);
+});
