@@ -11,15 +11,13 @@ import {
   type Traits,
   type ViewerState,
 } from '@nearby/core';
-import { sql, type Selectable } from 'kysely';
-import type { ActivitiesTable } from '../db/tables';
+import { sql } from 'kysely';
 import { personJson, toPublicUser, type PersonRow } from '../people/publicUser';
 import type { UserRef } from '../safety/visibility';
 
-export interface ActivityRow extends Omit<
-  Selectable<ActivitiesTable>,
-  'endAt' | 'idempotencyKey' | 'createdAt'
-> {
+export interface CardRow {
+  /** From `as_json`, which a trigger keeps up to date. */
+  fields: Omit<Activity, 'host' | 'distanceKm' | 'viewer'>;
   host: PersonRow;
   viewerState: ViewerState;
   waitlistPosition: number | null;
@@ -28,14 +26,18 @@ export interface ActivityRow extends Omit<
 }
 
 /** Over `activities a` followed by `activityJoins`. */
-export const activityColumns = sql`
-  a.id, a.host_id, a.category, a.title, a.description, a.photo_url, a.start_at, a.duration_min,
-  a.timezone, a.place_name, a.address, a.lat, a.lon, a.geohash5, a.spots, a.joined_count,
-  a.age_groups, a.genders, a.languages, a.status, a.updated_at, ${personJson('host')} as host,
-  coalesce(mine.state, 'none') as viewer_state,
+export const cardColumns = sql`
+  a.as_json as fields, ${personJson('host')} as host,
+  coalesce(mine.state, 'none') as "viewerState",
   case when mine.state = 'waiting' then (select count(*) from participations ahead
     where ahead.activity_id = a.id and ahead.state = 'waiting' and ahead.turn <= mine.turn)
-  end as waitlist_position`;
+  end as "waitlistPosition"`;
+
+export type ActivityRow = CardRow &
+  Pick<Activity, 'id' | 'status' | 'ageGroups' | 'genders' | 'languages'> & { startAt: Date };
+
+export const activityColumns = sql`
+  ${cardColumns}, a.id, a.status, a.start_at, a.age_groups, a.genders, a.languages`;
 
 export const activityJoins = (viewer: UserRef) => sql`
   join users host on host.id = a.host_id
@@ -59,34 +61,14 @@ export interface Viewpoint {
   position?: Point;
 }
 
-export const toActivity = (row: ActivityRow, { traits, now, position }: Viewpoint): Activity => ({
-  id: row.id,
-  hostId: row.hostId,
-  category: row.category,
-  title: row.title,
-  description: row.description,
-  photoUrl: row.photoUrl,
-  startAt: row.startAt.toISOString(),
-  durationMin: row.durationMin,
-  timezone: row.timezone,
-  placeName: row.placeName,
-  address: row.address,
-  lat: row.lat,
-  lon: row.lon,
-  geohash5: row.geohash5,
-  spots: row.spots,
-  joinedCount: row.joinedCount,
-  ageGroups: row.ageGroups,
-  genders: row.genders,
-  languages: row.languages,
-  status: statusAt(row, now),
-  updatedAt: row.updatedAt.toISOString(),
-  host: toPublicUser(row.host, now),
-  distanceKm: position && Math.round(haversineKm(position, row) * 1000) / 1000,
-  viewer: {
-    state: row.viewerState,
-    joinRefusal: joinRefusal(row, { ...traits, state: row.viewerState }, now),
-    waitlistPosition: row.waitlistPosition,
-    reviewsPending: row.reviewsPending ?? 0,
-  },
-});
+export function toActivity(row: CardRow, { traits, now, position }: Viewpoint): Activity {
+  const { fields, viewerState: state, waitlistPosition, reviewsPending = 0 } = row;
+  const refusal = joinRefusal(fields, { ...traits, state }, now);
+  return {
+    ...fields,
+    status: statusAt(fields, now),
+    host: toPublicUser(row.host, now),
+    distanceKm: position && Math.round(haversineKm(position, fields) * 1000) / 1000,
+    viewer: { state, joinRefusal: refusal, waitlistPosition, reviewsPending },
+  };
+}

@@ -1,12 +1,12 @@
 // One prepared statement a page: candidates in order, read and checked until the page is full.
 import { sql, type RawBuilder } from 'kysely';
-import { activityColumns, activityJoins, type ActivityRow } from '../activities/activityView';
+import { cardColumns, activityJoins, type CardRow } from '../activities/activityView';
 import type { Database } from '../db/database';
-import { activityVisible } from '../safety/visibility';
+import { cardVisible } from '../safety/visibility';
 import { soonestAnywhere, type Candidates } from './candidates';
 import { searchRow, searchValues, type Search } from './search';
 
-export interface FoundRow extends ActivityRow {
+export interface FoundRow extends CardRow {
   /** In distance order only. */
   chord?: number;
 }
@@ -21,17 +21,19 @@ const joinableIfAsked = sql`(q.gender is null or mine.state = 'joined' or (
   and (a.languages = '{}' or a.languages && q.languages)))`;
 
 function page({ orderedBy, rows }: Candidates) {
+  // `offset 0` keeps the candidates in the lead, even while a young table has no statistics.
   const shown = sql`
-    from (${rows()}) c join activities a on a.id = c.id ${activityJoins(viewer)}
-    where ${activityVisible('a', viewer)} and ${joinableIfAsked}`;
+    from (${rows()}) c
+    cross join lateral (select * from activities where id = c.id offset 0) a ${activityJoins(viewer)}
+    where ${cardVisible(viewer)} and ${joinableIfAsked}`;
   if (!orderedBy) {
-    return sql`select ${activityColumns} ${shown} order by c.start_at, c.id limit q.size`;
+    return sql`select ${cardColumns} ${shown} order by c.start_at, c.id limit q.size`;
   }
   // The index knows no order among equal distances, so all of the last one's ties are read.
   const key = sql.ref(orderedBy);
   return sql`
     select * from (
-      select ${activityColumns}, c.${key} ${shown}
+      select ${cardColumns}, c.id, c.${key} ${shown}
       order by c.${key} fetch first (q.size) rows with ties) nearest
     order by ${key}, id limit q.size`;
 }

@@ -71,7 +71,7 @@ export async function discover(
   const viewpoint = { traits: traitsOf(seeker, now), now, position: search.centre };
   return toPage(await find(database, search, query), {
     limit: query.limit,
-    keyOf: (row) => cursorKey(query, row.chord ?? row.startAt.getTime(), row.id),
+    keyOf: ({ chord, fields }) => cursorKey(query, chord ?? Date.parse(fields.startAt), fields.id),
     toItem: (row) => toActivity(row, viewpoint),
   });
 }

@@ -3,32 +3,14 @@ import { ageGroupOn, utcDate, type PublicUser } from '@nearby/core';
 import { sql, type Selectable } from 'kysely';
 import type { UsersTable } from '../db/tables';
 
-const COLUMNS = {
-  id: 'id',
-  displayName: 'display_name',
-  photoUrl: 'photo_url',
-  birthDate: 'birth_date',
-  languages: 'languages',
-  phoneVerified: 'phone_verified',
-  trustScore: 'trust_score',
-  ratingAvg: 'rating_avg',
-  ratingCount: 'rating_count',
-  reviewerCount: 'reviewer_count',
-  positiveCount: 'positive_count',
-  negativeCount: 'negative_count',
-  tagCounts: 'tag_counts',
-  activitiesAttended: 'activities_attended',
-  activitiesHosted: 'activities_hosted',
-} as const;
-
 /** Holds the birth date, so it must pass through `toPublicUser` before it leaves the server. */
-export type PersonRow = Pick<Selectable<UsersTable>, keyof typeof COLUMNS>;
+export type PersonRow = Pick<
+  Selectable<UsersTable>,
+  Exclude<keyof PublicUser, 'ageGroup'> | 'birthDate'
+>;
 
-/** The `users` row named `alias` as one JSON column. */
-export function personJson(alias: string) {
-  const pairs = Object.entries(COLUMNS).map(([key, column]) => `'${key}', ${alias}.${column}`);
-  return sql<PersonRow>`json_build_object(${sql.raw(pairs.join(', '))})`;
-}
+/** The `users` row named `alias` as one JSON column, which a trigger keeps up to date. */
+export const personJson = (alias: string) => sql<PersonRow>`${sql.raw(alias)}.as_json`;
 
 export const DELETED_NAME = 'Deleted account';
 

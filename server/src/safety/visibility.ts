@@ -4,29 +4,42 @@ import { sql, type Expression } from 'kysely';
 /** A user's id, or SQL that yields one. */
 export type UserRef = string | Expression<unknown>;
 
-export const blockBetween = (one: UserRef, other: UserRef) => sql<boolean>`(
-  exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
-  or exists (select from blocks where blocker_id = ${other} and blocked_id = ${one}))`;
+type Condition = Expression<boolean>;
+
+/** Read once for a whole list, not once for each of its rows. */
+const blockedEitherWay = (viewer: UserRef) => sql`array(
+  select blocked_id from blocks where blocker_id = ${viewer}
+  union all select blocker_id from blocks where blocked_id = ${viewer})`;
 
 /** For the `users` row named `alias`: active, with a profile, and no block either way. */
 export function personVisible(alias: string, viewer: UserRef) {
   const person = sql.raw(alias);
   return sql<boolean>`(${person}.status = 'active' and ${person}.display_name is not null
-    and not ${blockBetween(viewer, sql`${person}.id`)})`;
+    and ${person}.id <> all (${blockedEitherWay(viewer)}))`;
 }
 
 /**
- * For the `activities` row named `alias`. People who have joined keep seeing it, whatever becomes
- * of its host; a hidden one is gone for everybody.
+ * People who have joined keep seeing an activity, whatever becomes of its host; a hidden one is
+ * gone for everybody.
  */
+const activityRule = (alias: string, hostVisible: Condition, viewerJoined: Condition) =>
+  sql<boolean>`(${sql.raw(alias)}.status <> 'hidden' and (${hostVisible} or ${viewerJoined}))`;
+
+/** For the `activities` row named `alias`. */
 export function activityVisible(alias: string, viewer: UserRef) {
   const activity = sql.raw(alias);
-  return sql<boolean>`(${activity}.status <> 'hidden' and (
-    exists (select from users visible_host
-      where visible_host.id = ${activity}.host_id and ${personVisible('visible_host', viewer)})
-    or exists (select from participations own
-      where own.activity_id = ${activity}.id and own.user_id = ${viewer} and own.state = 'joined')))`;
+  return activityRule(
+    alias,
+    sql`exists (select from users visible_host
+      where visible_host.id = ${activity}.host_id and ${personVisible('visible_host', viewer)})`,
+    sql`exists (select from participations own
+      where own.activity_id = ${activity}.id and own.user_id = ${viewer} and own.state = 'joined')`,
+  );
 }
+
+/** The same over `activities a` and `activityJoins`, which have already read the rows it needs. */
+export const cardVisible = (viewer: UserRef) =>
+  activityRule('a', personVisible('host', viewer), sql`mine.state is not distinct from 'joined'`);
 
 /**
  * For a `participations` row and its `users` row. A blocked pair still see each other only where

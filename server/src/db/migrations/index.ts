@@ -5,6 +5,7 @@ import signIn from './003-sign-in';
 import discovery from './004-discovery';
 import safety from './005-safety';
 import completions from './006-completions';
+import storedJson from './007-stored-json';
 
 export const migrations: Record<string, readonly string[]> = {
   '001-data-model': dataModel,
@@ -13,4 +14,5 @@ export const migrations: Record<string, readonly string[]> = {
   '004-discovery': discovery,
   '005-safety': safety,
   '006-completions': completions,
+  '007-stored-json': storedJson,
 };
