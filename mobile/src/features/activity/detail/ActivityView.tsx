@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Screen, Text } from '@/components';
+import { HostTools } from '@/features/hosting/HostTools';
 import { hasJoinBar, JoinBar } from '@/features/joining/JoinBar';
 import { useStanding } from '@/features/joining/standing';
+import { ReviewCallout } from '@/features/review/ReviewCallout';
 import { space } from '@/theme';
 import { ActivityArt, CategoryTag } from '../ActivityArt';
 import { ActivityNotices } from './ActivityNotices';
@@ -52,12 +54,14 @@ export function ActivityView({ activity, detail, onRetry }: Props) {
         />
         <View style={styles.cards}>
           <ActivityNotices standing={standing} detail={detail} onRetry={onRetry} />
+          <ReviewCallout activity={activity} />
           <WhenWhereCard activity={activity} />
+          {detail && <HostTools activity={detail} />}
           <ParticipantsCard activity={activity} detail={detail} />
           <HostCard host={activity.host} />
           {activity.description !== '' && (
             <Card title="About">
-              <Text selectable color="muted">
+              <Text selectable variant="caption">
                 {activity.description}
               </Text>
             </Card>

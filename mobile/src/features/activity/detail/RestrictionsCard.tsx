@@ -11,7 +11,7 @@ interface Props {
 export function RestrictionsCard({ activity, hostMeetsThem }: Props) {
   return (
     <Card title="Who can join">
-      <Text color="muted">{describeRestrictions(activity)}</Text>
+      <Text variant="caption">{describeRestrictions(activity)}</Text>
       {hostMeetsThem === false && (
         <Notice tone="warning" message="The host does not meet these restrictions." />
       )}
