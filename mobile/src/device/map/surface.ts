@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { config } from '@/config';
 
 /** `place` shows one spot: among its streets with tiles, and among its towns without. */
-export const ZOOM = { min: 0, place: config.mapboxToken ? 14.5 : 11, max: 18 };
+export const ZOOM = { min: 0, place: config.mapboxToken ? 14.5 : 10, max: 18 };
 
 export const MOVE_MS = 400;
 

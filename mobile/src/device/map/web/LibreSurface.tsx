@@ -1,5 +1,6 @@
 // A MapLibre map, driven by the same props as the phone's.
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './ornaments.css';
 import { Map as LibreMap, ScaleControl } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { config } from '@/config';
@@ -27,7 +28,8 @@ function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   if (!still) map.addControl(new ScaleControl({ maxWidth: 64 }), 'top-left');
-  if (!config.mapboxToken) map.once('style.load', () => drawOutlineMap(map));
+  if (!config.mapboxToken)
+    map.once('style.load', () => drawOutlineMap(map, { hasCentralPin: still }));
   return map;
 }
 

@@ -7,6 +7,7 @@ import { mapColors } from '@/theme/map';
 import { toLonLat, wrapLon } from '../geometry';
 
 const GRID_SIZE = 64;
+const PIN_SIZE = 36;
 
 const NOTHING: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
 
@@ -28,7 +29,10 @@ export const OUTLINE_STYLE: StyleSpecification = {
         // Without a glyph server, MapLibre draws text in the device's own font.
         'text-font': ['system-ui', 'sans-serif'],
         'text-size': ['step', ['get', 'rank'], 15, 1, 12],
-        'text-padding': 10,
+        'text-padding': 6,
+        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 2.4,
+        'icon-image': ['case', ['has', 'name'], '', 'clearing'],
         'symbol-sort-key': ['get', 'rank'],
       },
       paint: {
@@ -40,8 +44,9 @@ export const OUTLINE_STYLE: StyleSpecification = {
   ],
 };
 
-export function drawOutlineMap(map: LibreMap) {
+export function drawOutlineMap(map: LibreMap, { hasCentralPin = false }) {
   drawGrid(map);
+  map.addImage('clearing', new ImageData(PIN_SIZE, PIN_SIZE));
   // Whatever fails to load leaves plain ground, on which the pins still work.
   const ignore = () => undefined;
   drawCoasts(map).catch(ignore);
@@ -50,7 +55,7 @@ export function drawOutlineMap(map: LibreMap) {
   const nameTowns = () => {
     request?.abort();
     request = new AbortController();
-    drawTowns(map, request.signal).catch(ignore);
+    drawTowns(map, hasCentralPin, request.signal).catch(ignore);
   };
   map.on('moveend', nameTowns);
   nameTowns();
@@ -85,15 +90,20 @@ function boundsInView(map: LibreMap): Bounds {
   return { south, north, west: wrapLon(west), east: wrapLon(east) };
 }
 
-async function drawTowns(map: LibreMap, signal: AbortSignal) {
+async function drawTowns(map: LibreMap, hasCentralPin: boolean, signal: AbortSignal) {
   const params = boundsInView(map);
   const { items } = await api.get<Page<TownLabel>>('/places/towns', { params, signal });
-  map.getSource<GeoJSONSource>('towns')?.setData({
-    type: 'FeatureCollection',
-    features: items.map((town, rank) => ({
-      type: 'Feature',
-      properties: { name: town.name, rank },
-      geometry: { type: 'Point', coordinates: toLonLat(town) },
-    })),
-  });
+  const features = items.map((town, rank) => featureAt(toLonLat(town), { name: town.name, rank }));
+  // An invisible symbol that is placed first makes the names step out from under the pin.
+  if (hasCentralPin) features.push(featureAt(map.getCenter().toArray(), { rank: -1 }));
+  map.getSource<GeoJSONSource>('towns')?.setData({ type: 'FeatureCollection', features });
 }
+
+const featureAt = (
+  coordinates: number[],
+  properties: GeoJSON.GeoJsonProperties,
+): GeoJSON.Feature => ({
+  type: 'Feature',
+  properties,
+  geometry: { type: 'Point', coordinates },
+});
