@@ -7,7 +7,7 @@ const VARIANTS = [
   { key: 'production', name: 'Nearby', id: 'app.nearby.meetup' },
 ];
 
-const { APP_VARIANT = 'production', SERVER_URL, MAPBOX_TOKEN, SENTRY_DSN } = process.env;
+const APP_VARIANT = process.env.APP_VARIANT ?? 'production';
 const variant = VARIANTS.find(({ key }) => key === APP_VARIANT);
 if (!variant) {
   throw new Error(`APP_VARIANT must be development, preview or production, not "${APP_VARIANT}".`);
@@ -41,9 +41,9 @@ const config: ExpoConfig = {
   ],
   extra: {
     variant: variant.key,
-    serverUrl: SERVER_URL,
-    mapboxToken: MAPBOX_TOKEN,
-    sentryDsn: SENTRY_DSN,
+    serverUrl: process.env.SERVER_URL,
+    mapboxToken: process.env.MAPBOX_TOKEN,
+    sentryDsn: process.env.SENTRY_DSN,
   },
 };
 

@@ -1,8 +1,9 @@
 // The one socket, which reconnects with backoff for as long as someone is signed in.
 import type { ClientEvents, ServerEvents } from '@nearby/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { io, type Socket } from 'socket.io-client';
+import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
 import { useSession } from '@/store/session';
 import { refreshMe } from './account';
@@ -46,7 +47,7 @@ export function useSocketEvent<Name extends keyof Events>(
   name: Name,
   handler: (payload: Parameters<Events[Name]>[0]) => void,
 ) {
-  const handle = useEffectEvent(handler);
+  const handle = useLatestCallback(handler);
   useEffect(() => {
     // Socket.IO's types cannot follow a generic event name.
     const untyped: Socket = socket;
@@ -54,5 +55,5 @@ export function useSocketEvent<Name extends keyof Events>(
     const listener: typeof handler = (payload) => handle(payload);
     untyped.on(event, listener);
     return () => void untyped.off(event, listener);
-  }, [name]);
+  }, [name, handle]);
 }
