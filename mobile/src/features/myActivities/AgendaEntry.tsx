@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.lg },
   thumbnail: {
     width: 76,
-    minHeight: 84,
+    height: 84,
     borderRadius: radii.icon,
     overflow: 'hidden',
     alignItems: 'center',

@@ -33,10 +33,12 @@ export function usePastList() {
   const { hosting, passes } = useFilter();
   const { now } = useReader();
   const past = usePastActivities({ hosting });
-  const unfiltered = usePastActivities({ hosting: false }).data?.filter(passes);
+  const all = usePastActivities({ hosting: false });
   const upcoming = useUpcomingActivities().data ?? [];
 
-  const loaded = past.data ?? (unfiltered?.length ? unfiltered : undefined);
+  // Until the server has filtered, the pages at hand answer, unless they might wrongly say "none".
+  const atHand = all.data?.filter(passes);
+  const loaded = past.data ?? (atHand?.length || !all.hasNextPage ? atHand : undefined);
   const justEnded = upcoming
     .filter((activity) => passes(activity) && hasEnded(activity, now))
     .filter(({ id, viewer }) => viewer.state === 'joined' && !loaded?.some((old) => old.id === id))

@@ -35,13 +35,7 @@ export function TrustRing({ person }: { person: PublicUser }) {
     >
       <Svg width={SIZE} height={SIZE} style={styles.drawing}>
         <Circle {...circle} strokeOpacity={0.15} />
-        {score > 0 && (
-          <Circle
-            {...circle}
-            strokeLinecap="round"
-            strokeDasharray={[(LENGTH * score) / TRUST.max, LENGTH]}
-          />
-        )}
+        <Circle {...circle} strokeDasharray={[(LENGTH * score) / TRUST.max, LENGTH]} />
       </Svg>
       <Text variant="display" maxFontSizeMultiplier={1.2}>
         {score}

@@ -30,19 +30,28 @@ function People({ review }: { review: ReviewController }) {
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [done.length]);
 
   const intro = (
-    <View style={styles.intro}>
-      <OfflineBanner message="Your choices are kept. Submit them when you are back online." />
+    <>
+      <OfflineBanner
+        message="Your choices are kept. Submit them when you are back online."
+        style={styles.spaced}
+      />
       {waiting.length === 0 && (
-        <Notice tone="success" message="You have reviewed everyone. Thank you." />
-      )}
-      {(waiting.length >= GROUP_FROM || (waiting.length > 0 && draft.groupStars > 0)) && (
-        <GroupCard
-          stars={draft.groupStars}
-          disabled={submitting}
-          onChange={review.chooseForGroup}
+        <Notice
+          tone="success"
+          message="You have reviewed everyone. Thank you."
+          style={styles.spaced}
         />
       )}
-    </View>
+      {waiting.length >= (draft.groupStars ? 1 : GROUP_FROM) && (
+        <View style={styles.spaced}>
+          <GroupCard
+            stars={draft.groupStars}
+            disabled={submitting}
+            onChange={review.chooseForGroup}
+          />
+        </View>
+      )}
+    </>
   );
 
   return (
@@ -132,5 +141,5 @@ export function ReviewScreen({ review }: { review: ReviewController }) {
 
 const styles = StyleSheet.create({
   list: { padding: space.gutter, paddingTop: space.xs, gap: space.lg },
-  intro: { gap: space.lg },
+  spaced: { marginTop: space.lg },
 });

@@ -31,11 +31,10 @@ export function RatingCard({ person, choice: { stars, tags }, disabled, onChange
   const skip = stars > 0 && !disabled && (
     <Button
       compact
-      variant="plain"
+      variant="tinted"
       label="Skip"
       aria-label={`Skip ${name} for now`}
       onPress={() => onChange({ stars: 0 })}
-      style={styles.skip}
     />
   );
 
@@ -75,11 +74,10 @@ export function GroupCard(picker: GroupProps) {
   const clear = picker.stars > 0 && !picker.disabled && (
     <Button
       compact
-      variant="plain"
+      variant="tinted"
       label="Clear"
       aria-label="Clear the stars for everyone"
       onPress={() => picker.onChange(0)}
-      style={styles.skip}
     />
   );
   return (
@@ -114,5 +112,4 @@ export function ReviewedCard({ person }: { person: Reviewee }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  skip: { marginEnd: -space.gutter + 2 },
 });

@@ -1,5 +1,5 @@
 // Choices on the review screen, kept on the device until their activity's window closes.
-import { toMs, type Review } from '@nearby/core';
+import { toMs, type Review, type ReviewSheet } from '@nearby/core';
 import { createAccountStore } from '@/store/accountStorage';
 
 /** No stars means that the person is skipped. */
@@ -32,4 +32,23 @@ export function changeDraft(activityId: string, closesAt: string, change: (draft
     const changed = { ...change(drafts[activityId] ?? BLANK), closesAt };
     return { drafts: { ...Object.fromEntries(open), [activityId]: changed } };
   });
+}
+
+/** The reviews that a submit would send. */
+export const chosenReviews = (draft: Draft, { items }: ReviewSheet): Review[] =>
+  items
+    .filter((person) => !person.reviewed)
+    .map(({ id }) => ({ revieweeId: id, ...choiceFor(draft, id) }))
+    .filter(({ stars }) => stars > 0);
+
+/** Pins what is sent to each person, so that those who were skipped start afresh next time. */
+export function pinChosenReviews(activityId: string, sheet: ReviewSheet) {
+  const draft = useDrafts.getState().drafts[activityId] ?? BLANK;
+  const reviews = chosenReviews(draft, sheet);
+  const people = Object.fromEntries([
+    ...Object.entries(draft.people).filter(([, { stars }]) => stars !== 0),
+    ...reviews.map(({ revieweeId, ...choice }) => [revieweeId, choice] as const),
+  ]);
+  changeDraft(activityId, sheet.closesAt, () => ({ groupStars: 0, people }));
+  return reviews;
 }

@@ -1,0 +1,73 @@
+// Reviewing after an activity, and what it does to a profile.
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { publishEnded, signUp } from './support/api';
+import { expect, test } from './support/fixtures';
+
+const cardOf = (page: Page, name: string) => page.getByRole('group', { name: `Review of ${name}` });
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+}
+
+test('Acceptance check 10: five stars with Punctual take a trust score from 50 to 53', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, tom] = [await signUp(server), await signUp(server, { displayName: 'Tom' })];
+  await publishEnded(tom, [ana]);
+  const tomsPhone = await openApp({ as: tom, path: '/profile' });
+  await expect(tomsPhone.getByRole('img', { name: 'Trust score 50 of 100' })).toBeVisible();
+  await expect(tomsPhone.getByText('No tags yet')).toBeVisible();
+
+  const page = await openApp({ as: ana, path: '/mine' });
+  await page.getByRole('tab', { name: 'Past' }).click();
+  const badge = page.getByRole('button', { name: /^Review participants.*6 days left/ });
+  await expect(badge).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await badge.click();
+  await cardOf(page, 'Tom').getByRole('radio', { name: '5 stars, Great' }).click();
+  await cardOf(page, 'Tom').getByRole('checkbox', { name: 'Punctual' }).click();
+  await page.getByRole('button', { name: 'Submit 1 review' }).click();
+  await page.getByRole('link', { name: /Tom.*Reviewed/ }).click();
+
+  await expect(page.getByRole('img', { name: 'Trust score 53 of 100' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Punctual: 1' })).toBeVisible();
+  await expect(page.getByText('1 review from 1 person')).toBeVisible();
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('link', { name: /Sunrise hike/ })).toBeInViewport();
+  await expect(badge).toBeHidden();
+
+  await tomsPhone.getByRole('tab', { name: 'My activities' }).click();
+  await tomsPhone.getByRole('tab', { name: 'Profile' }).click();
+  await expect(tomsPhone.getByRole('img', { name: 'Trust score 53 of 100' })).toBeVisible();
+  await expectAccessible(tomsPhone);
+  await tomsPhone.getByRole('button', { name: 'How it works' }).click();
+  await expect(tomsPhone.getByRole('dialog').getByText('+3')).toBeInViewport();
+});
+
+test('unsent choices survive a closed app, and the detail screen shows the new score', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, tom] = [await signUp(server), await signUp(server, { displayName: 'Tom' })];
+  const { id } = await publishEnded(tom, [ana]);
+  const page = await openApp({ as: ana, path: `/activity/${id}/review` });
+  await cardOf(page, 'Tom').getByRole('radio', { name: '4 stars, Good' }).click();
+  await cardOf(page, 'Tom').getByRole('checkbox', { name: 'Fun' }).click();
+
+  await page.goto(`/app/activity/${id}`);
+  await expect(page.getByRole('img', { name: 'Trust score 50, new' }).first()).toBeVisible();
+  await page.getByRole('button', { name: /^Review participants/ }).click();
+  await expect(cardOf(page, 'Tom').getByRole('radio', { name: '4 stars, Good' })).toBeChecked();
+  await expect(cardOf(page, 'Tom').getByRole('checkbox', { name: 'Fun' })).toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Submit 1 review' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByRole('img', { name: 'Trust score 53' }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Review participants/ })).toBeHidden();
+});

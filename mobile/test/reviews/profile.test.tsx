@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { tap } from '../support/actions';
+import { renderApp } from '../support/renderApp';
+import { newPerson, publishEnded } from '../support/server';
+
+test('a profile shows its totals, and explains the score with them', async () => {
+  const [me, mei] = await Promise.all([newPerson(), newPerson()]);
+  const tom = await newPerson({ displayName: 'Tom', languages: ['en', 'pt'] });
+  const [first, second] = [await publishEnded(tom, [me, mei]), await publishEnded(me, [tom])];
+  for (const [author, { id }, stars] of [
+    [me, first, 5],
+    [me, second, 4],
+    [mei, first, 2],
+  ] as const) {
+    const reviews = [{ revieweeId: tom.id, stars, tags: ['punctual'] }];
+    await author.call('POST', `/activities/${id}/reviews`, { reviews });
+  }
+  renderApp(`/user/${tom.id}`, { as: me });
+
+  await screen.findByText('3 reviews from 2 people');
+  for (const text of ['25–34 · English, Portuguese', 'Phone verified', '3.7 average stars']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  for (const label of [
+    'Trust score 51 of 100',
+    'Punctual: 3',
+    'Activities attended: 2',
+    'Activities hosted: 1',
+  ]) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+  expect(screen.queryByLabelText('Edit profile')).toBeNull();
+
+  await tap('How it works');
+  for (const text of ['2 reviews of 4 or 5 stars', '+6', '1 review of 1 or 2 stars', '−5']) {
+    await screen.findByText(text);
+  }
+});
+
+test('someone without reviews is new beside their 50, and can edit their own profile', async () => {
+  const app = renderApp('/profile', { as: await newPerson() });
+
+  await screen.findByLabelText('Trust score 50 of 100');
+  expect(screen.getByText('New')).toBeOnTheScreen();
+  await tap('Edit profile');
+  expect(app.getPathname()).toBe('/profile-edit');
+});
+
+test('the profile of someone who blocked you is not available', async () => {
+  const [me, tom] = await Promise.all([newPerson(), newPerson()]);
+  await tom.call('POST', '/blocks', { userId: me.id });
+  renderApp(`/user/${tom.id}`, { as: me });
+
+  await screen.findByText('Profile not available');
+});
