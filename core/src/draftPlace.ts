@@ -34,11 +34,9 @@ export const NO_PLACE: DraftPlace = {
 };
 
 /** Keeps the street or house number that the host typed and the index lacks. */
-function wordsFor({ kind, placeName, address, unmatched }: ChosenPlace) {
-  if (!unmatched) return { placeName, address };
-  if (kind !== 'town') return { placeName: `${placeName} ${unmatched}`, address };
-  const townAddress = [...new Set([placeName, ...address.split(', ')])].join(', ');
-  return { placeName: unmatched, address: townAddress };
+function nameOf({ kind, placeName, unmatched }: ChosenPlace) {
+  if (!unmatched) return placeName;
+  return kind === 'town' ? unmatched : `${placeName} ${unmatched}`;
 }
 
 export function placeChosen(place: ChosenPlace): DraftPlace {
@@ -47,7 +45,12 @@ export function placeChosen(place: ChosenPlace): DraftPlace {
   const found = { ...NO_PLACE, point: { lat, lon }, timezone, middleOf };
   // A town alone names no meeting point, so the words wait for the pin.
   if (kind === 'town' && !unmatched) return found;
-  return { ...found, ...wordsFor(place), namedWithin: { lat, lon, km: REACH_KM[kind] } };
+  return {
+    ...found,
+    placeName: nameOf(place),
+    address: place.address,
+    namedWithin: { lat, lon, km: REACH_KM[kind] },
+  };
 }
 
 export function pinMoved(draft: DraftPlace, to: Point): DraftPlace {

@@ -18,8 +18,8 @@ const patterns = (sources: string[]) => sources.map((source) => new RegExp(sourc
 /** Where a link names its marked point, the surest first. */
 const PINS = patterns([
   // Google lists places that were looked at earlier before the chosen one.
-  `.*!3d${LAT}!4d${LON}`,
-  `(?=.*[?&]mlat=${LAT})(?=.*[?&]mlon=${LON})`,
+  `^.*!3d${LAT}!4d${LON}`,
+  `^(?=.*[?&]mlat=${LAT})(?=.*[?&]mlon=${LON})`,
   ...['coordinate', 'destination', 'daddr', 'query', 'q'].map(parameter),
   `apple.*${parameter('ll')}`,
   '/maps/(?:place|search)/(?<pair>[^/?]+)',
@@ -33,7 +33,7 @@ const PINS = patterns([
 const VIEWS = patterns([
   `@${LAT},${LON}`,
   `map=[\\d.]+/${LAT}/${LON}`,
-  `(?=.*[?&]lat=${LAT})(?=.*[?&]lon=${LON})`,
+  `^(?=.*[?&]lat=${LAT})(?=.*[?&]lon=${LON})`,
   ...['ll', 'center', 'sll'].map(parameter),
 ]);
 

@@ -20,8 +20,10 @@ export function PlaceStep({ form }: StepProps) {
   const { draft, errors, lookUp } = form;
   const { point, middleOf } = draft;
   const place = usePlaceStep(form);
-  const { text, own, near, recent } = place;
+  const { text, pasted, own, near, recent } = place;
   const searching = text.trim() !== '';
+  // The request for the exact point has a notice of its own, which a search hides.
+  const pointError = middleOf && !searching ? undefined : errors.lat;
   const centre = point ?? near;
   const spinner = <ActivityIndicator aria-hidden color={colors.crimson} />;
 
@@ -37,13 +39,7 @@ export function PlaceStep({ form }: StepProps) {
         value={text}
         onChangeText={place.setText}
         onSubmitEditing={place.pinPasted}
-        error={
-          place.pasted && 'problem' in place.pasted
-            ? place.pasted.problem
-            : middleOf
-              ? undefined
-              : errors.lat
-        }
+        error={pasted && 'problem' in pasted ? pasted.problem : pointError}
         trailing={
           searching && (
             <IconButton

@@ -72,7 +72,7 @@ export function TimeStep({ form }: StepProps) {
       )}
       {error && couldStartElsewhere(draft, reader.now) && (
         <Button
-          label="The place is in another time zone"
+          label="It is in another time zone"
           icon="globe-outline"
           variant="tinted"
           compact
