@@ -29,6 +29,9 @@ import { publicUserSchema } from './people';
 
 const { spots, durationMin } = LIMITS;
 
+/** Far less than a millimetre from zero is zero: the database's trigonometry would underflow. */
+const withoutDust = (degrees: number) => (Math.abs(degrees) < 1e-12 ? 0 : degrees);
+
 /** The rules on `startAt` need the present time, so they are `startProblem`. */
 export const activityFieldsSchema = z.object({
   category: oneOf('category', CATEGORIES),
@@ -42,8 +45,8 @@ export const activityFieldsSchema = z.object({
   ),
   placeName: lineSchema('place name', LIMITS.placeName),
   address: lineSchema('address', LIMITS.address),
-  lat: latSchema,
-  lon: lonSchema,
+  lat: latSchema.overwrite(withoutDust),
+  lon: lonSchema.overwrite(withoutDust),
   spots: wholeBetween(
     `An activity has ${spots.min} to ${spots.max} spots, counting the host.`,
     spots.min,

@@ -21,13 +21,17 @@ const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
 
 type NewNotification = Insertable<Tables['notifications']>;
 
-/** The rows travel as one value, so a long waitlist cannot run out of parameters. */
+/**
+ * The rows travel as one value, so a long waitlist cannot run out of parameters. A deleted account
+ * stays listed on an activity that has started, but is told nothing more.
+ */
 export async function saveNotifications(db: Db, entries: readonly NewNotification[]) {
   const { rows } = await sql<NotificationRow>`
     with saved as (
       insert into notifications (id, user_id, type, activity_id, actor_id, detail, created_at)
       select * from json_to_recordset(${JSON.stringify(entries)}) entry (id uuid, "userId" uuid,
         type text, "activityId" uuid, "actorId" uuid, detail text, "createdAt" timestamptz)
+      where (select status from users where id = entry."userId") <> 'deleted'
       returning *)
     ${withNames(sql`saved`)} order by n.sequence`.execute(db);
   return rows;

@@ -68,7 +68,8 @@ const TEMPLATE = `<!doctype html>
 <section>
 <div><span class="chip">{{category}}</span> {{#notice}}<span class="chip notice">{{notice}}</span>{{/notice}}</div>
 <h1 dir="auto"{{#isCancelled}} class="cancelled"{{/isCancelled}}>{{title}}</h1>
-<p>{{when}}{{#town}}<br>{{town}}{{/town}}</p>
+<p>{{when}}</p>
+{{#town}}<p>In {{town}}</p>{{/town}}
 <a class="main" href="nearby://activity/{{id}}">Open in the app</a>
 <a href="/app/activity/{{id}}">Continue in the browser</a>
 </section>

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, type Activity } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
 import { succeeded, testServer, type Person } from '../support';
-import { allPages, idsOf, outcome, scene } from '../support/scene';
+import { allPages, idsOf, markDeleted, outcome, scene } from '../support/scene';
 
 const server = await testServer();
 const { clock, db } = server;
@@ -110,12 +110,7 @@ test('reviews are pending for the others who took part, while the window is open
 
   const reviews = [{ revieweeId: guests[1].id, stars: 5, tags: [] }];
   await succeeded(host.post(`${path}/reviews`, { reviews }));
-  const erased = { phone: null, displayName: null, birthDate: null, gender: null, languages: [] };
-  await db
-    .updateTable('users')
-    .set({ ...erased, status: 'deleted' })
-    .where('id', '=', guests[2].id)
-    .execute();
+  await markDeleted(server, guests[2]);
   clock.set(end + 7 * DAY_MS - 1);
   expect([await pending(host), await pending(guests[1])]).toEqual([1, 2]);
   expect((await host.get('/me/activities?when=past')).body.items[0].viewer.reviewsPending).toBe(1);

@@ -30,6 +30,19 @@ test('the host takes the first spot, and the zone comes from the place', async (
   });
 });
 
+test.each([
+  [
+    { lat: -90, lon: 180 },
+    { lat: -90, lon: 180 },
+  ],
+  [
+    { lat: 5e-324, lon: -1e-310 },
+    { lat: 0, lon: 0 },
+  ],
+])('a place at the edge of the range is taken: %j', async (place, stored) => {
+  expect(await server.publish(await server.signUp(), place)).toMatchObject(stored);
+});
+
 describe('bad input names its cause and changes nothing', async () => {
   const host = await server.signUp();
   const activity = await server.publish(host);

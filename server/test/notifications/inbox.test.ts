@@ -4,7 +4,15 @@ import { describe, expect, test } from 'vitest';
 import { cancelActivity } from '../../src/hosting/cancelling';
 import { holdActivity } from '../../src/joining/heldActivity';
 import { testServer, type Person } from '../support';
-import { allPages, inboxOf, inboxTypes, outcome, scene, signUpMany } from '../support/scene';
+import {
+  allPages,
+  inboxOf,
+  inboxTypes,
+  markDeleted,
+  outcome,
+  scene,
+  signUpMany,
+} from '../support/scene';
 
 const server = await testServer();
 const { context } = server;
@@ -31,6 +39,20 @@ describe('the inbox', () => {
     expect(await markRead(guest)).toBe(0);
     expect((await other.get('/notifications')).body.unreadCount).toBe(5);
     expect(await outcome(guest.get('/notifications?cursor=abc'))).toBe('400 invalid');
+  });
+
+  test('takes nothing more once the account is deleted', async () => {
+    const { path, host, guests, activity } = await scene(server, { guests: 2 });
+    server.clock.set(activity.startAt);
+    await markDeleted(server, guests[0]);
+    await host.patch(path, { description: 'We moved inside' });
+    const edits = server.db
+      .selectFrom('notifications')
+      .select('userId')
+      .where('type', '=', 'edited');
+    expect(await edits.where('activityId', '=', activity.id).execute()).toEqual([
+      { userId: guests[1].id },
+    ]);
   });
 
   test('tells the host of one person’s joins once a day', async () => {
@@ -68,13 +90,23 @@ test('an account keeps its ten latest devices, and a device follows who signs in
 });
 
 describe('events', () => {
+  /** Events keep their order, so once a marker has arrived, the set-up's own are past. */
+  async function connectQuietly(person: Person) {
+    const probe = await server.connect(person);
+    context.live.activityUpdated('marker', [person.id]);
+    await expect
+      .poll(() => probe.received('activity.updated'))
+      .toContainEqual({ activityId: 'marker' });
+    return server.connect(person);
+  }
+
   test('an edit reaches guests, waiting people and watchers, and nobody else', async () => {
     const { path, host, guests, waiting, activity } = await scene(server, {
       guests: 1,
       waiting: 1,
     });
     const people = [guests[0], waiting[0], ...(await signUpMany(server, 2))];
-    const [guest, waiter, watcher, stranger] = await Promise.all(people.map(server.connect));
+    const [guest, waiter, watcher, stranger] = await Promise.all(people.map(connectQuietly));
     await watcher.watch(activity.id);
 
     await host.patch(path, { description: 'Bring water' });
@@ -89,7 +121,7 @@ describe('events', () => {
 
   test('someone who is removed hears of it', async () => {
     const { path, host, guests, activity } = await scene(server, { guests: 1 });
-    const guest = await server.connect(guests[0]);
+    const guest = await connectQuietly(guests[0]);
     await host.delete(`${path}/participants/${guests[0].id}`);
     expect(await guest.waitFor('activity.updated')).toEqual([{ activityId: activity.id }]);
     expect(guest.received('notification.created')).toMatchObject([{ type: 'removed' }]);
@@ -97,7 +129,7 @@ describe('events', () => {
 
   test('nothing is sent or kept of a change that rolls back', async () => {
     const { path, host, guests, activity } = await scene(server, { guests: 1 });
-    const guest = await server.connect(guests[0]);
+    const guest = await connectQuietly(guests[0]);
     const doomed = context.database.transact(async (tx) => {
       await cancelActivity((await holdActivity(context, tx, activity.id))!);
       throw new Error('Rolled back');

@@ -67,3 +67,13 @@ export async function allPages(person: Client, path: string) {
   } while (cursor);
   return items;
 }
+
+/** Only the account's own row, as deletion leaves it. */
+export function markDeleted({ db }: TestServer, { id }: { id: string }) {
+  const erased = { phone: null, displayName: null, birthDate: null, gender: null, languages: [] };
+  return db
+    .updateTable('users')
+    .set({ ...erased, status: 'deleted' })
+    .where('id', '=', id)
+    .execute();
+}
