@@ -2,7 +2,7 @@
 import type { Category, Point } from '@nearby/core';
 import Supercluster from 'supercluster';
 import { fromLonLat, pointBeside, toLonLat } from './geometry';
-import type { Camera } from './surface';
+import { ZOOM, type Camera } from './surface';
 
 export interface MapPin extends Point {
   id: string;
@@ -14,14 +14,12 @@ type PinGroup =
   | { key: string; point: Point; pin: MapPin }
   | { key: string; point: Point; members: MapPin[]; opensAtZoom: number };
 
-/** From here on clusters fan out, since no zoom would part activities at the same address. */
-const FAN_ZOOM = 15;
 const CLUSTER_RADIUS = 48;
 const FAN_SPACING = 34;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 export const indexPins = (pins: readonly MapPin[]) =>
-  new Supercluster<{ pin: MapPin }>({ radius: CLUSTER_RADIUS, maxZoom: FAN_ZOOM }).load(
+  new Supercluster<{ pin: MapPin }>({ radius: CLUSTER_RADIUS, maxZoom: ZOOM.max }).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: { pin },
@@ -41,7 +39,7 @@ const fanOut = (members: MapPin[], around: Camera) =>
 /** The groups within `reach` points of the camera's centre. */
 export function groupPins(index: ReturnType<typeof indexPins>, camera: Camera, reach: number) {
   // An engine may come to rest a hair short of the zoom that it was sent to.
-  const level = Math.min(FAN_ZOOM, Math.floor(camera.zoom + 0.01));
+  const level = Math.floor(camera.zoom + 0.01);
   const southWest = toLonLat(pointBeside(camera, -reach, -reach));
   const northEast = toLonLat(pointBeside(camera, reach, reach));
 
@@ -54,8 +52,8 @@ export function groupPins(index: ReturnType<typeof indexPins>, camera: Camera, r
       const { cluster_id: id } = properties;
       const point = fromLonLat(geometry.coordinates);
       const members = index.getLeaves(id, Infinity).map((leaf) => leaf.properties.pin);
-      if (level === FAN_ZOOM) return fanOut(members, { center: point, zoom: camera.zoom });
-      const opensAtZoom = Math.min(FAN_ZOOM, index.getClusterExpansionZoom(id));
+      if (level >= ZOOM.fan) return fanOut(members, { center: point, zoom: camera.zoom });
+      const opensAtZoom = Math.min(ZOOM.fan, index.getClusterExpansionZoom(id));
       return [{ key: `cluster ${id}`, point, members, opensAtZoom }];
     });
 }

@@ -3,8 +3,15 @@ import type { Point } from '@nearby/core';
 import type { ReactElement } from 'react';
 import { config } from '@/config';
 
-/** `place` shows one spot: among its streets with tiles, and among its towns without. */
-export const ZOOM = { min: 0, place: config.mapboxToken ? 14.5 : 10, max: 18 };
+/**
+ * `place` shows one spot. From `fan` on, clusters fan out, since no zoom would part activities at
+ * the same address. Without tiles there are no streets to see, so both stay among the towns.
+ */
+export const ZOOM = {
+  min: 0,
+  max: 18,
+  ...(config.mapboxToken ? { place: 14.5, fan: 15 } : { place: 10, fan: 12 }),
+};
 
 export const MOVE_MS = 400;
 

@@ -8,8 +8,7 @@ import {
   type Reader,
 } from '@nearby/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Avatar, Skeleton, Tag, Text, Touchable, TrustBadge } from '@/components';
 import { useReader } from '@/device/clock';
 import { JoinButton } from '@/features/joining/JoinButton';
@@ -35,15 +34,10 @@ function wordsFor(activity: CardFacts, reader: Reader) {
   };
 }
 
-interface Props {
-  activity: Activity;
-  /** Takes the place of Join, such as a review badge. */
-  action?: ReactNode;
-}
-
-export function ActivityCard({ activity, action }: Props) {
+export function ActivityCard({ activity }: { activity: Activity }) {
   const { id, title, category } = activity;
   const words = wordsFor(activity, useReader());
+  const open = () => router.navigate(`/activity/${id}`);
   const summary = [title, CATEGORY_LABELS[category], words.when, words.distance, words.spots];
 
   // Join sits beside the card's own button, not inside it, so screen readers reach both.
@@ -52,11 +46,18 @@ export function ActivityCard({ activity, action }: Props) {
       <Touchable
         role="link"
         aria-label={[...summary, isCancelled(activity) && 'Cancelled'].filter(Boolean).join(', ')}
-        onPress={() => router.navigate(`/activity/${id}`)}
+        onPress={open}
       >
         <Summary activity={activity} words={words} />
       </Touchable>
-      <Foot host={activity.host}>{action ?? <JoinButton activity={activity} />}</Foot>
+      <View style={styles.foot}>
+        <Pressable accessible={false} tabIndex={-1} onPress={open} style={styles.host}>
+          <Host host={activity.host} />
+        </Pressable>
+        <View style={styles.action}>
+          <JoinButton activity={activity} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -66,7 +67,11 @@ export function ActivityCardPreview({ activity }: { activity: CardFacts }) {
   return (
     <View role="article" style={styles.card}>
       <Summary activity={activity} words={wordsFor(activity, useReader())} />
-      <Foot host={activity.host} />
+      <View style={styles.foot}>
+        <View style={styles.host}>
+          <Host host={activity.host} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -116,23 +121,20 @@ function Summary({ activity, words }: { activity: CardFacts; words: ReturnType<t
   );
 }
 
-function Foot({ host, children }: { host: CardFacts['host']; children?: ReactNode }) {
+function Host({ host }: Pick<CardFacts, 'host'>) {
   return (
-    <View style={styles.foot}>
-      <View style={styles.host}>
-        <Avatar person={host} size={32} />
-        <Text
-          variant="strong"
-          numberOfLines={1}
-          aria-label={`Hosted by ${host.displayName}`}
-          style={styles.shrink}
-        >
-          {host.displayName}
-        </Text>
-        <TrustBadge person={host} />
-      </View>
-      {children && <View style={styles.action}>{children}</View>}
-    </View>
+    <>
+      <Avatar person={host} size={32} />
+      <Text
+        variant="strong"
+        numberOfLines={1}
+        aria-label={`Hosted by ${host.displayName}`}
+        style={styles.shrink}
+      >
+        {host.displayName}
+      </Text>
+      <TrustBadge person={host} />
+    </>
   );
 }
 
@@ -158,7 +160,7 @@ const styles = StyleSheet.create({
   host: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 164,
+    flexBasis: 178,
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',

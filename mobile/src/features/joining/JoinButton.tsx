@@ -1,8 +1,8 @@
 // A card's Join button, or in a few words why there is none.
 import type { Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
-import { Button, Tag } from '@/components';
-import { space } from '@/theme';
+import { Button, Tag, Text, Touchable } from '@/components';
+import { colors, radii, sizes, space } from '@/theme';
 import { useStanding } from './standing';
 import { useJoining } from './useJoining';
 
@@ -36,12 +36,15 @@ export function JoinButton({ activity }: { activity: Activity }) {
       );
     case 'refused':
       return (
-        <Button
-          compact
+        <Touchable
           disabled
-          label={standing.brief}
           aria-label={`Join ${activity.title}. ${standing.reason}`}
-        />
+          style={styles.refused}
+        >
+          <Text variant="chip" color="muted" center numberOfLines={2}>
+            {standing.brief}
+          </Text>
+        </Touchable>
       );
     case 'waiting':
       return standing.waitlistOpen ? (
@@ -69,5 +72,13 @@ export function JoinButton({ activity }: { activity: Activity }) {
 }
 
 const styles = StyleSheet.create({
+  refused: {
+    minHeight: sizes.touch,
+    maxWidth: 140,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.disabled,
+  },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -30,9 +30,6 @@ export const OUTLINE_STYLE: StyleSpecification = {
         'text-font': ['system-ui', 'sans-serif'],
         'text-size': ['step', ['get', 'rank'], 15, 1, 12],
         'text-padding': 6,
-        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
-        'text-radial-offset': 2.4,
-        'icon-image': ['case', ['has', 'name'], '', 'clearing'],
         'symbol-sort-key': ['get', 'rank'],
       },
       paint: {
@@ -46,7 +43,7 @@ export const OUTLINE_STYLE: StyleSpecification = {
 
 export function drawOutlineMap(map: LibreMap, { hasCentralPin = false }) {
   drawGrid(map);
-  map.addImage('clearing', new ImageData(PIN_SIZE, PIN_SIZE));
+  if (hasCentralPin) makeRoomForPin(map);
   // Whatever fails to load leaves plain ground, on which the pins still work.
   const ignore = () => undefined;
   drawCoasts(map).catch(ignore);
@@ -75,12 +72,20 @@ function drawGrid(map: LibreMap) {
   );
 }
 
+/** Names step aside for an invisible symbol, which is placed first and has no name itself. */
+function makeRoomForPin(map: LibreMap) {
+  map.addImage('clearing', new ImageData(PIN_SIZE, PIN_SIZE));
+  map.setLayoutProperty('towns', 'icon-image', ['case', ['has', 'name'], '', 'clearing']);
+  map.setLayoutProperty('towns', 'text-variable-anchor', ['center', 'top', 'bottom']);
+  map.setLayoutProperty('towns', 'text-radial-offset', 2.4);
+}
+
 async function drawCoasts(map: LibreMap) {
   const { land } = await import('./land');
   await map.getSource<GeoJSONSource>('land')?.setData(land, true);
   // The coast is right to about a kilometre, so close up it fades rather than drown a harbour.
   const { water, land: ground } = mapColors;
-  const fading = ['interpolate', ['linear'], ['zoom'], 11.5, water, 13.5, ground];
+  const fading = ['interpolate', ['linear'], ['zoom'], 12, water, 13.5, ground];
   map.setPaintProperty('ground', 'background-color', fading);
 }
 
@@ -94,7 +99,6 @@ async function drawTowns(map: LibreMap, hasCentralPin: boolean, signal: AbortSig
   const params = boundsInView(map);
   const { items } = await api.get<Page<TownLabel>>('/places/towns', { params, signal });
   const features = items.map((town, rank) => featureAt(toLonLat(town), { name: town.name, rank }));
-  // An invisible symbol that is placed first makes the names step out from under the pin.
   if (hasCentralPin) features.push(featureAt(map.getCenter().toArray(), { rank: -1 }));
   map.getSource<GeoJSONSource>('towns')?.setData({ type: 'FeatureCollection', features });
 }
