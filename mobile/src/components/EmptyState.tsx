@@ -46,7 +46,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   halo: {
-    padding: 22,
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
     marginBottom: space.sm,
     borderRadius: radii.round,
     backgroundColor: colors.tint,

@@ -59,7 +59,15 @@ const styles = StyleSheet.create({
   lowerCircle: { bottom: -120, left: -110, opacity: 0.6 },
   content: { flexGrow: 1, justifyContent: 'center', padding: space.gutter, gap: space.xl },
   brand: { alignItems: 'center', gap: space.xs },
-  logo: { padding: 18, marginBottom: space.sm, borderRadius: radii.photo, ...shadows.button },
+  logo: {
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.sm,
+    borderRadius: radii.photo,
+    ...shadows.button,
+  },
   card: {
     width: '100%',
     maxWidth: sizes.dialog,
