@@ -6,15 +6,10 @@ import { readPrepared } from '../db/readPrepared';
 import type { TimeCursor } from '../http/timeCursor';
 import { personJson, type PersonRow } from '../people/publicUser';
 import { activityVisible, participantVisible } from '../safety/visibility';
-import {
-  activityColumns,
-  activityJoins,
-  type ActivityRow,
-  type PrivateTraits,
-} from './activityView';
+import { cardColumns, activityJoins, type CardRow, type PrivateTraits } from './activityView';
 import { reviewsPending } from './reviewsPending';
 
-interface DetailRow extends ActivityRow {
+interface DetailRow extends CardRow {
   visible: boolean;
   participants: PersonRow[];
   waitlistCount: number;
@@ -28,7 +23,7 @@ const viewer = sql`q.viewer`;
 const askedBy = (viewerId: string, now: Date) =>
   sql`(select ${viewerId}::uuid as viewer, ${now}::timestamptz as now) q`;
 
-const columns = sql`${activityColumns}, ${reviewsPending(viewer, sql`q.now`)} as reviews_pending`;
+const columns = sql`${cardColumns}, ${reviewsPending(viewer, sql`q.now`)} as reviews_pending`;
 
 // No block hides a guest from the host, who answers for who comes and may need to remove them.
 const participants = sql`
@@ -80,7 +75,7 @@ interface OwnList extends Omit<MyActivitiesQuery, 'cursor'> {
 export function findOwnActivities(database: Database, list: OwnList) {
   const { viewerId, now, after, hosting, limit } = list;
   const { holds, beyond, order } = LISTS[list.when];
-  const query = sql<ActivityRow>`
+  const query = sql<CardRow>`
     select ${columns}
     from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
     where ${holds} and ${activityVisible('a', viewer)}

@@ -17,13 +17,14 @@ import { toActivity, traitsOf } from './activityView';
 async function describe(context: Context, viewer: Viewer, id: string, position?: Point) {
   const now = context.clock.now();
   const row = await findDetail(context.database, id, viewer.id, now);
-  if (!row || row.status === 'hidden') throw activityNotFound();
+  if (!row || row.fields.status === 'hidden') throw activityNotFound();
 
   const detail: ActivityDetail = {
     ...toActivity(row, { traits: traitsOf(viewer, now), now, position }),
     participants: row.participants.map((person) => toPublicUser(person, now)),
     waitlistCount: row.waitlistCount,
-    hostMeetsRestrictions: !row.hostTraits || !unmetRestriction(row, traitsOf(row.hostTraits, now)),
+    hostMeetsRestrictions:
+      !row.hostTraits || !unmetRestriction(row.fields, traitsOf(row.hostTraits, now)),
     blockedPersonGoing: row.blockedPersonGoing,
   };
   return { detail, visible: row.visible };
@@ -59,7 +60,7 @@ export async function listOwnActivities(
   const traits = traitsOf(viewer, now);
   return toPage(rows, {
     limit: query.limit,
-    keyOf: (row) => [row.startAt, row.id],
+    keyOf: ({ fields }) => [fields.startAt, fields.id],
     toItem: (row) => toActivity(row, { traits, now }),
   });
 }
