@@ -1,9 +1,9 @@
 // One prepared statement a page: candidates in order, read and checked until the page is full.
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { cardColumns, activityJoins, type CardRow } from '../activities/activityView';
 import type { Database } from '../db/database';
 import { cardVisible } from '../safety/visibility';
-import { soonestAnywhere, type Candidates } from './candidates';
+import type { Candidates } from './candidates';
 import { searchRow, searchValues, type Search } from './search';
 
 export interface FoundRow extends CardRow {
@@ -40,22 +40,11 @@ function page({ orderedBy, rows }: Candidates) {
 
 const statements = new Map<string, string>();
 
-function run<Row>(database: Database, name: string, body: () => RawBuilder<Row>, search: Search) {
+export function findActivities(database: Database, candidates: Candidates, search: Search) {
   const text =
-    statements.get(name) ??
-    sql`select found.* from ${searchRow}, lateral (${body()}) found`.compile(database.db).sql;
-  statements.set(name, text);
-  return database.prepared<Row>(text, searchValues(search));
-}
-
-export const findActivities = (database: Database, candidates: Candidates, search: Search) =>
-  run(database, candidates.name, () => sql<FoundRow>`${page(candidates)}`, search);
-
-/** Whether fewer than `search.size` activities in the world match in time and category. */
-export async function areMatchesFew(database: Database, search: Search) {
-  const count = () => sql<{ isFew: boolean }>`
-    select count(*) < q.size as is_few
-    from (select from (${soonestAnywhere.rows()}) matches limit q.size) first_matches`;
-  const [row] = await run(database, 'count', count, search);
-  return row?.isFew ?? true;
+    statements.get(candidates.name) ??
+    sql`select page.* from ${searchRow}, lateral (${page(candidates)}) page`.compile(database.db)
+      .sql;
+  statements.set(candidates.name, text);
+  return database.prepared<FoundRow>(text, searchValues(search));
 }

@@ -5,9 +5,10 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { invalidField } from '../http/errors';
 import { toPage } from '../http/paging';
-import { nearestFirst, nearestOfFew, soonestAnywhere, soonestAround } from './candidates';
+import { nearestFirst, soonestFirst } from './candidates';
+import { coverCircle, WHOLE_WORLD } from './cover';
 import { cursorKey, lastSeen } from './discoveryCursor';
-import { areMatchesFew, findActivities, type FoundRow } from './discoveryQueries';
+import { findActivities, type FoundRow } from './discoveryQueries';
 import { HIGHEST_ID, LOWEST_ID, type Search } from './search';
 
 type Seeker = PrivateTraits & { id: string };
@@ -17,7 +18,8 @@ export type Finder = (
   query: DiscoverQuery,
 ) => Promise<FoundRow[]>;
 
-const FEW_MATCHES = 500;
+/** A merged cell costs a scan of its own; in distance order, all cells share one. */
+const MOST_FINE_CELLS = { soonest: 4, nearest: 24 };
 
 const positionOf = ({ lat, lon }: DiscoverQuery) =>
   lat === undefined || lon === undefined ? undefined : { lat, lon };
@@ -54,10 +56,10 @@ function requestedPage(seeker: Seeker, query: DiscoverQuery, now: Date): Search 
 
 export const findByIndex: Finder = (database, search, query) => {
   const { centre, radiusKm } = search;
-  if (!centre || !radiusKm) return findActivities(database, soonestAnywhere, search);
-  if (isByDistance(query)) return findActivities(database, nearestFirst, search);
-  const { cells, candidates } = soonestAround(centre, radiusKm);
-  return findActivities(database, candidates, { ...search, cells });
+  const cover =
+    centre && radiusKm ? coverCircle(centre, radiusKm, MOST_FINE_CELLS[query.sort]) : WHOLE_WORLD;
+  const candidates = isByDistance(query) ? nearestFirst(cover) : soonestFirst(cover);
+  return findActivities(database, candidates, { ...search, cells: cover.cells });
 };
 
 export async function discover(
@@ -84,9 +86,8 @@ export async function closestActivity(
   const now = clock.now();
   const search = firstPage(seeker, query, now);
   if (!search.centre) throw invalidField('lat', 'Give lat and lon.');
-  const isFew = await areMatchesFew(database, { ...search, size: FEW_MATCHES });
-  const candidates = isFew ? nearestOfFew : nearestFirst;
-  const [row] = await findActivities(database, candidates, { ...search, size: 1 });
+  const anywhere = { ...search, cells: WHOLE_WORLD.cells, size: 1 };
+  const [row] = await findActivities(database, nearestFirst(WHOLE_WORLD), anywhere);
   const viewpoint = { traits: traitsOf(seeker, now), now, position: search.centre };
   return { distanceKm: (row && toActivity(row, viewpoint).distanceKm) ?? null };
 }

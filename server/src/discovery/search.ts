@@ -31,7 +31,8 @@ export const searchRow = sql`(select
   $1::uuid as viewer, $2::text as age_group, $3::text as gender, $4::text[] as languages,
   $5::text[] as categories, $6::timestamptz as after_start, $7::uuid as after_id,
   $8::timestamptz as before, unit_vector($9, $10) as centre, $11::float8 as max_chord,
-  $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::text[] as cells, $15::integer as size
+  $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::text[] as cells, $15::bigint as size,
+  null::bigint as no_limit
   offset 0) q`;
 
 export const searchValues = ({ joinableBy, after, centre, radiusKm, beyond, ...rest }: Search) => [

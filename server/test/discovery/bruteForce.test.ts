@@ -27,14 +27,14 @@ const searches = fc.record({
   ),
   sort: fc.constantFrom('soonest', 'nearest'),
   category: fc.subarray(categories),
-  limit: fc.integer({ min: 7, max: 60 }),
+  limit: fc.integer({ min: 7, max: 100 }),
 });
 
-/** 200 activities at 150 venues and 6 times, so that both orders have ties. */
-async function scatterAround(region: { lat: number; lon: number }) {
+/** Activities share venues and times, so that both orders have ties. */
+async function scatterAround(region: { lat: number; lon: number }, count: number) {
   await clearActivities(server);
-  const points = fc.sample(venues, { seed: 1, numRuns: 150 });
-  const list = fc.sample(events, { seed: 2, numRuns: 200 }).map(({ hours, ...event }, index) => {
+  const points = fc.sample(venues, { seed: 1, numRuns: count * 0.75 });
+  const list = fc.sample(events, { seed: 2, numRuns: count }).map(({ hours, ...event }, index) => {
     const { km, bearing } = points[index % points.length]!;
     const startAt = new Date(server.clock.in(1000 * HOUR_MS + hours * HOUR_MS));
     return { ...event, ...destination(region, km, bearing), startAt };
@@ -43,14 +43,16 @@ async function scatterAround(region: { lat: number; lon: number }) {
 }
 
 test.each([
-  ['the equator and the prime meridian', 0, 0],
-  ['Berlin', 52.52, 13.405],
-  ['78°N', 78.22, 15.65],
-  ['the North Pole', 90, 0],
-  ['just off the South Pole', -89.8, 120],
-  ['the 180th meridian', -16.8, 180],
-])('around %s, Nearby equals brute-force haversine', async (_, lat, lon) => {
-  const all = await scatterAround({ lat, lon });
+  ['the equator and the prime meridian', 0, 0, 200],
+  ['Berlin', 52.52, 13.405, 200],
+  ['78°N', 78.22, 15.65, 200],
+  ['the North Pole', 90, 0, 200],
+  ['just off the South Pole', -89.8, 120, 200],
+  ['the 180th meridian', -16.8, 180, 200],
+  // Past 500 matches, distance order is found another way.
+  ['a crowded 180th meridian', 65, -180, 1200],
+])('around %s, Nearby equals brute-force haversine', async (_, lat, lon, count) => {
+  const all = await scatterAround({ lat, lon }, count);
   let compared = 0;
 
   const property = fc.asyncProperty(searches, async ({ offset, category, ...query }) => {

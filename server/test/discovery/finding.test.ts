@@ -126,7 +126,10 @@ test.each([1, 600])(
   async (count) => {
     expect(await closest(BERLIN)).toEqual({ distanceKm: null });
     await plant(server, host.id, [{ category: 'food' }]);
-    const southwards = (_: unknown, step: number) => ({ ...SYDNEY, lat: SYDNEY.lat - step / 100 });
+    const southwards = (_: unknown, step: number) => ({
+      ...SYDNEY,
+      lat: SYDNEY.lat - ((step * 173) % 600) / 100,
+    });
     await plant(server, host.id, Array.from({ length: count }, southwards));
     expect(await closest({ ...BERLIN, category: 'outdoors' })).toEqual({
       distanceKm: expect.closeTo(16_095, -1),
