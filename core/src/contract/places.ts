@@ -16,9 +16,10 @@ export const placeSchema = z.object({
   timezone: z.string(),
   /** A town's or street's point is only its middle, never a meeting point. */
   kind: z.enum(PLACE_KINDS),
+  /** In a big city, the city and not the borough. Null far from every town. */
   town: z.string().nullable(),
   distanceKm: z.number().optional(),
-  /** The words that were not found, when only their town was: ask for the pin. */
+  /** The words that were not found, when only their town or street was: ask for the pin. */
   unmatched: z.string().optional(),
 });
 export type Place = z.output<typeof placeSchema>;

@@ -31,7 +31,8 @@ export const textAt = ({ text, starts }: PackedTexts, index: number) =>
 
 /** The first index from `from` up to `to` that passes, where all later ones pass too. */
 export function firstPassing(from: number, to: number, passes: (index: number) => boolean) {
-  let [low, high] = [from, to];
+  let low = from;
+  let high = to;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (passes(middle)) high = middle;

@@ -30,13 +30,18 @@ export function namePenalty(
   fitOf: (typedAt: number, nameAt: number) => number,
 ): number {
   if (typedCount > nameCount) return Infinity;
-  let [penalty, taken, previous, typos] = [0, 0, -1, 0];
+  let penalty = 0;
+  let taken = 0;
+  let previous = -1;
+  let typos = 0;
   for (let typedAt = 0; typedAt < typedCount; typedAt++) {
     let best: number = FIT.none;
     let bestAt = 0;
     for (let nameAt = 0; nameAt < Math.min(nameCount, MOST_NAME_WORDS); nameAt++) {
       const fit = taken & (1 << nameAt) ? FIT.none : fitOf(typedAt, nameAt);
-      if (fit > best) [best, bestAt] = [fit, nameAt];
+      if (fit <= best) continue;
+      best = fit;
+      bestAt = nameAt;
     }
     if (best <= FIT.mistyped) typos += 1;
     if (best === FIT.none || typos > 1) return Infinity;

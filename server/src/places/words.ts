@@ -13,6 +13,8 @@ export const FIT = { none: 0, mistypedStart: 1, mistyped: 2, start: 3, whole: 4 
 /** In a shorter word, one changed letter makes it another word. */
 export const SHORTEST_MISTYPED = 4;
 
+const MOST_QUERY_WORDS = 20;
+
 const SYNONYMS = [
   'st saint sankt',
   'st street',
@@ -25,6 +27,10 @@ const SYNONYMS = [
   'sq square',
   'av ave avda avenue avenida',
   'bd blvd boulevard',
+  '1er ier',
+  '2 ii',
+  '3 iii',
+  '4 iv',
 ].map((group) => group.split(' '));
 
 const JOINING_WORDS = new Set('the of at in and de du des da do dos das del di'.split(' '));
@@ -37,12 +43,14 @@ const STREET_WORDS = new Set(
 export const wordsOf = (folded: string) => (folded ? folded.split(' ') : []);
 
 export const queryWords = (text: string): QueryWord[] =>
-  wordsOf(foldForSearch(text)).map((word) => ({
-    text: word,
-    synonyms: SYNONYMS.filter((group) => group.includes(word))
-      .flat()
-      .filter((synonym) => synonym !== word),
-  }));
+  wordsOf(foldForSearch(text))
+    .slice(0, MOST_QUERY_WORDS)
+    .map((word) => ({
+      text: word,
+      synonyms: SYNONYMS.filter((group) => group.includes(word))
+        .flat()
+        .filter((synonym) => synonym !== word),
+    }));
 
 export const hasDigit = ({ text }: Pick<QueryWord, 'text'>) => /\d/.test(text);
 
@@ -50,12 +58,18 @@ export const isJoiningWord = ({ text }: QueryWord) => JOINING_WORDS.has(text);
 
 export const isStreetWord = ({ text }: QueryWord) => STREET_WORDS.has(text);
 
+/** Most names, which need no more than lower case. */
+const PLAIN_WORDS = /^[A-Za-z]+( [A-Za-z]+)*$/;
 const APOSTROPHES = /['’‘`ʻʼ]/g;
 
 /** The distinct ways to type these names, folded. "St John's" is also "st johns". */
 export function nameForms(names: Iterable<string>): string[] {
   const forms = new Set<string>();
   for (const name of names) {
+    if (PLAIN_WORDS.test(name)) {
+      forms.add(name.toLowerCase());
+      continue;
+    }
     forms.add(foldForSearch(name));
     const closedUp = name.replace(APOSTROPHES, '');
     if (closedUp !== name) forms.add(foldForSearch(closedUp));

@@ -46,6 +46,6 @@ export class NodePoints {
   }
 
   private indexOf(id: number): number {
-    return firstPassing(0, this.count, (index) => at(this.ids, index) >= id);
+    return firstPassing(0, this.count, (index) => (this.ids[index] ?? 0) >= id);
   }
 }

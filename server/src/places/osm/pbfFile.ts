@@ -18,7 +18,10 @@ interface Tagged {
 }
 type OsmNode = Tagged & Point & { type: 'node' };
 export type OsmWay = Tagged & { type: 'way'; refs: number[] };
-export type OsmRelation = Tagged & { type: 'relation'; members: { type: string; ref: number }[] };
+export type OsmRelation = Tagged & {
+  type: 'relation';
+  members: { type: string; ref: number; role: string }[];
+};
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
 export interface Block {

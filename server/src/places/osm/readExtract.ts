@@ -14,6 +14,25 @@ const outlineWays = ({ tags, members }: OsmRelation) =>
     ? members.filter(({ type }) => type === 'way').map(({ ref }) => ref)
     : [];
 
+/** Node, way and relation ids overlap. */
+const keyOf = (type: string, id: number) => id * ORDER.length + ORDER.findIndex((t) => t === type);
+
+/** In France and elsewhere, a house's street is often given by a relation and not by a tag. */
+function houseStreets() {
+  const streets = new Map<number, string>();
+  return {
+    note({ tags, members }: OsmRelation) {
+      if (tags?.type !== 'associatedStreet' || !tags.name) return;
+      for (const { type, ref, role } of members)
+        if (role === 'house') streets.set(keyOf(type, ref), tags.name);
+    },
+    tagsOf({ type, id, tags }: OsmElement) {
+      const street = tags?.['addr:housenumber'] && streets.get(keyOf(type, id));
+      return street ? { 'addr:street': street, ...tags } : tags;
+    },
+  };
+}
+
 const isOnEarth = (element: OsmElement) =>
   element.type !== 'node' || (Math.abs(element.lat) <= 90 && Math.abs(element.lon) <= 180);
 
@@ -23,6 +42,7 @@ async function survey(file: PbfFile, report: (progress: Progress) => void) {
   const blocksWith = { node: [] as Block[], way: [] as Block[], relation: [] as Block[] };
   const outlines = new Map<number, number[]>();
   const points = new NodePoints();
+  const houses = houseStreets();
   let sorted = true;
   for (const [done, block] of blocks.toReversed().entries()) {
     const elements = await file.elements(block);
@@ -31,21 +51,22 @@ async function survey(file: PbfFile, report: (progress: Progress) => void) {
     if (types.has('relation') && blocksWith.way.length > 0) sorted = false;
     for (const type of types) blocksWith[type].unshift(block);
     for (const element of elements) {
-      if (element.type === 'relation')
-        for (const way of outlineWays(element)) outlines.set(way, []);
+      if (element.type !== 'relation') continue;
+      houses.note(element);
+      for (const way of outlineWays(element)) outlines.set(way, []);
     }
     wantWays(elements);
     report({ label: 'Checking', done: done + 1, total: blocks.length });
   }
   if (!sorted) for (const block of blocksWith.way) wantWays(await file.elements(block));
   points.seal();
-  return { blocksWith, outlines, points };
+  return { blocksWith, outlines, points, houses };
 
   function wantWays(elements: OsmElement[]) {
     for (const way of elements) {
       if (way.type !== 'way') continue;
       if (outlines.has(way.id)) outlines.set(way.id, way.refs);
-      if (outlines.has(way.id) || placesIn(way.tags).length > 0) points.want(way.refs);
+      if (outlines.has(way.id) || placesIn(houses.tagsOf(way)).length > 0) points.want(way.refs);
     }
   }
 }
@@ -84,7 +105,7 @@ export async function* readExtract(
       for (const element of await file.elements(block)) {
         if (element.type !== type) continue;
         if (element.type === 'node') surveyed.points.offer(element.id, element);
-        for (const place of placesIn(element.tags, type === 'node')) {
+        for (const place of placesIn(surveyed.houses.tagsOf(element), type === 'node')) {
           const { lines, isArea } = shapeOf(element, surveyed);
           // A roundabout is a closed way too, but its middle is not on the street.
           const at = { lines, isArea: isArea && place.kind !== 'street' };

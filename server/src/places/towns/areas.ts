@@ -31,6 +31,7 @@ function describeCountry(code: string) {
   const names = [...WIDELY_USED_LANGUAGES, language].map((tongue) => countryName(code, tongue));
   return {
     name: countryName(code, 'en'),
+    names: nameForms(names),
     words: nameForms([...names, code, NICKNAMES[code] ?? '']).flatMap(wordsOf),
   };
 }
@@ -61,7 +62,12 @@ export function areaRegister(regionNames: Map<string, string>) {
     const region = regionNames.get(key);
     const words = [...regionWords(region ?? '', regionCode, NICKNAMES[key]), ...country.words];
     ids.set(key, areas.length);
-    areas.push({ region: region ?? null, country: country.name, words: [...new Set(words)] });
+    areas.push({
+      region: region ?? null,
+      country: country.name,
+      words: [...new Set(words)],
+      names: [...nameForms([region ?? '']), ...country.names],
+    });
     return areas.length - 1;
   }
 

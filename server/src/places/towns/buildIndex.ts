@@ -1,24 +1,40 @@
 // Turns the GeoNames list into the towns index.
 import { at, type PackedLists, packTexts, startsOf } from '../packed';
+import { Leaders } from '../ranking';
 import { nameForms, wordsOf } from '../words';
 import { areaRegister } from './areas';
 import { type GeoNamesTown, readRegionNames, readTowns } from './geonames';
-import { type TownIndex, unitVector } from './townIndex';
+import { NOTABLE_POPULATION, type TownIndex, unitVector } from './townIndex';
 
 /** Many seats of a district are listed with no population. */
 const SMALLEST_POPULATION = 300;
 const FEATURE_BONUS: Record<string, number> = { PPLC: 0.5, PPLA: 0.15, PPLX: -0.2 };
 const WELL_KNOWN_POPULATION = 100_000;
+const TOWNS_FOR_AN_AREA = 5;
+/** GeoNames writes its machine transliterations, such as "mwnykh", in lower case. */
+const TRANSLITERATED = /^[a-z][^A-Z]*$/;
 
 const prominenceOf = ({ population, feature }: GeoNamesTown) =>
   Math.log10(Math.max(population, SMALLEST_POPULATION)) + (FEATURE_BONUS[feature] ?? 0);
 
-/** The main name comes first. */
 function formsOf({ name, otherNames, population }: GeoNamesTown) {
-  const names = new Set([name, ...otherNames.split(',')]);
-  if (population >= WELL_KNOWN_POPULATION) names.add(name.replace(/[ -]/g, ''));
-  names.delete('');
-  return nameForms(names);
+  const main = nameForms([name]);
+  const others = otherNames.split(',').filter((other) => other && !TRANSLITERATED.test(other));
+  if (population >= WELL_KNOWN_POPULATION) others.push(name.replace(/[ -]/g, ''));
+  return { main, others: nameForms(others).filter((form) => !main.includes(form)) };
+}
+
+function largestTownsByArea(towns: GeoNamesTown[], namesOfArea: (town: number) => string[]) {
+  const leaders = new Map<string, Leaders<{ id: number; score: number }>>();
+  towns.forEach((town, id) => {
+    if (town.population < NOTABLE_POPULATION) return;
+    for (const name of namesOfArea(id)) {
+      const largest = leaders.get(name) ?? new Leaders(TOWNS_FOR_AN_AREA);
+      leaders.set(name, largest);
+      largest.offer({ id, score: prominenceOf(town) });
+    }
+  });
+  return new Map([...leaders].map(([name, { entries }]) => [name, entries.map(({ id }) => id)]));
 }
 
 function invert({ items, starts }: PackedLists, wordCount: number): PackedLists {
@@ -52,8 +68,9 @@ function indexNames(towns: GeoNamesTown[]) {
     }
   }
   const forms = towns.map(formsOf);
-  forms.forEach(([main = ''], town) => addName(town, main));
-  forms.forEach(([, ...others], town) => others.forEach((form) => addName(town, form)));
+  forms.forEach(({ main }, town) => main.forEach((form) => addName(town, form)));
+  const mainNameCount = townOfName.length;
+  forms.forEach(({ others }, town) => others.forEach((form) => addName(town, form)));
 
   const sorted = [...firstSeen.keys()].sort();
   const position = new Uint32Array(sorted.length);
@@ -64,6 +81,7 @@ function indexNames(towns: GeoNamesTown[]) {
   };
   return {
     vocabulary: packTexts(sorted),
+    mainNameCount,
     townOfName: new Uint32Array(townOfName),
     wordsOfName,
     namesOfWord: invert(wordsOfName, sorted.length),
@@ -73,6 +91,7 @@ function indexNames(towns: GeoNamesTown[]) {
 export async function buildTownIndex(): Promise<TownIndex> {
   const towns = (await readTowns()).sort((a, b) => a.lat - b.lat);
   const { areas, idOf } = areaRegister(await readRegionNames());
+  const areaOf = new Uint16Array(towns.map(({ country, region }) => idOf(country, region)));
   return {
     count: towns.length,
     names: packTexts(towns.map(({ name }) => name)),
@@ -83,8 +102,10 @@ export async function buildTownIndex(): Promise<TownIndex> {
     prominence: new Float32Array(towns.map(prominenceOf)),
     isQuarter: new Uint8Array(towns.map(({ feature }) => Number(feature === 'PPLX'))),
     divisions: packTexts(towns.map(({ divisions }) => divisions)),
-    areaOf: new Uint16Array(towns.map(({ country, region }) => idOf(country, region))),
+    areaOf,
     areas,
+    areaVocabulary: packTexts([...new Set(areas.flatMap(({ words }) => words))].sort()),
+    largestTownsOf: largestTownsByArea(towns, (town) => areas[at(areaOf, town)]?.names ?? []),
     ...indexNames(towns),
   };
 }

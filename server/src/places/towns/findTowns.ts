@@ -2,64 +2,35 @@
 import type { Point } from '@nearby/core';
 import { at } from '../packed';
 import { distancePenalty, isWholeName, Leaders, namePenalty } from '../ranking';
-import { FIT, type QueryWord, wordFit } from '../words';
+import { FIT, mayBeMistyped, type QueryWord } from '../words';
+import { type Reading, readingsOf } from './readings';
 import { chordsFrom, type TownIndex } from './townIndex';
-import { fitIn, type WordRange, wordRanges } from './vocabulary';
+import { fitIn, mistypedRanges, type WordRange, wordRanges } from './vocabulary';
 
 export interface TownMatch {
   id: number;
   score: number;
   /** The part of the score that the wording cost. */
   penalty: number;
-  wholeName: boolean;
 }
 
-export interface TownSearch {
+interface TownSearch {
   count: number;
   near?: Point;
   allowTypo?: boolean;
-  /** Leaves out towns that the words only begin to name. */
+  /** Leaves out towns that the words name only in part. */
   wholeNames?: boolean;
 }
 
-/** One way to read the words: these name the town, and those its region or country. */
-interface Reading {
-  town: QueryWord[];
-  area: QueryWord[];
+interface Scan {
+  index: TownIndex;
+  leaders: Leaders<TownMatch>;
+  kmTo?: (town: number) => number;
+  wholeNames: boolean;
 }
 
-const MOST_AREA_WORDS = 6;
-const AREA_PENALTY = { named: 0.2, unfinished: 0.8, first: 0.5 };
-
-function readingsOf(words: QueryWord[]): (Reading & { penalty: number })[] {
-  const readings = [{ town: words, area: words.slice(0, 0), penalty: 0 }];
-  for (let size = 1; size < words.length && size <= MOST_AREA_WORDS; size++) {
-    readings.push(
-      { town: words.slice(0, -size), area: words.slice(-size), penalty: AREA_PENALTY.named },
-      { town: words.slice(size), area: words.slice(0, size), penalty: AREA_PENALTY.first },
-    );
-  }
-  return readings;
-}
-
-function areaPenalties({ areas, areaOf }: TownIndex, typed: QueryWord[], last?: QueryWord) {
-  const known = new Map<number, number>();
-  const penaltyOf = (words: string[], word: QueryWord) => {
-    if (words.includes(word.text)) return 0;
-    const begun = word === last && words.some((other) => wordFit(word, other) === FIT.start);
-    return begun ? AREA_PENALTY.unfinished : Infinity;
-  };
-  return (town: number) => {
-    if (typed.length === 0) return 0;
-    const area = at(areaOf, town);
-    let penalty = known.get(area);
-    if (penalty === undefined) {
-      penalty = typed.reduce((sum, word) => sum + penaltyOf(areas[area]?.words ?? [], word), 0);
-      known.set(area, penalty);
-    }
-    return penalty;
-  };
-}
+const PENALTY = { looseNameInArea: 1, onlyAreaNamed: 1.5 };
+const WELL_KNOWN_PROMINENCE = 5;
 
 /** Large cities have hundreds of other names, so a few letters would begin one of them all. */
 function otherNamePenalties(words: QueryWord[]) {
@@ -75,53 +46,74 @@ function rarest({ namesOfWord: { starts } }: TownIndex, ranges: WordRange[][]) {
   return ranges[sizes.indexOf(Math.min(...sizes))] ?? [];
 }
 
-export function findTowns(index: TownIndex, words: QueryWord[], search: TownSearch): TownMatch[] {
-  const { namesOfWord, wordsOfName, townOfName, prominence } = index;
-  const leaders = new Leaders<TownMatch>(search.count);
-  const kmTo = search.near && chordsFrom(index, search.near);
-  const typo = search.allowTypo ?? false;
-  const rangesOf = (unfinished: boolean) =>
-    new Map(words.map((word) => [word, wordRanges(index.vocabulary, word, { unfinished, typo })]));
-  const finished = rangesOf(false);
-  const begun = search.wholeNames ? finished : rangesOf(true);
+/**
+ * Offers every name that has a word from each typed word's ranges. This loop is most of a search,
+ * so it indexes the arrays itself: `at` sees too many kinds of array to be compiled well.
+ */
+function scanNames(scan: Scan, { town, areaPenalty }: Reading, ranges: WordRange[][]) {
+  const { index, leaders, kmTo, wholeNames } = scan;
+  const { namesOfWord, wordsOfName, townOfName, prominence, mainNameCount } = index;
+  const otherName = otherNamePenalties(town);
+  let firstWord = 0;
+  const fitOf = (typedAt: number, nameAt: number) =>
+    fitIn(ranges[typedAt] ?? [], wordsOfName.items[firstWord + nameAt] ?? 0);
 
-  for (const reading of readingsOf(words)) {
-    const known = reading.town.at(-1) === words.at(-1) ? begun : finished;
-    const ranges = reading.town.map((word) => known.get(word) ?? []);
-    const areaPenalty = areaPenalties(index, reading.area, words.at(-1));
-    const otherName = otherNamePenalties(reading.town);
-    let firstWord = 0;
-    const fitOf = (typedAt: number, nameAt: number) =>
-      fitIn(ranges[typedAt] ?? [], at(wordsOfName.items, firstWord + nameAt));
+  for (const { from, to, fit } of rarest(index, ranges)) {
+    const leastForOtherName = fit === FIT.whole ? otherName.whole : otherName.part;
+    const end = at(namesOfWord.starts, to);
+    for (let entry = at(namesOfWord.starts, from); entry < end; entry++) {
+      const name = namesOfWord.items[entry] ?? 0;
+      const id = townOfName[name] ?? 0;
+      const isMain = name < mainNameCount;
+      const size = prominence[id] ?? 0;
+      // Most names are ruled out by size and distance, before their words are looked at.
+      const needed = leaders.threshold + (isMain ? 0 : leastForOtherName);
+      if (size <= needed) continue;
+      firstWord = wordsOfName.starts[name] ?? 0;
+      const length = (wordsOfName.starts[name + 1] ?? 0) - firstWord;
+      if (wholeNames ? length !== ranges.length : length < ranges.length) continue;
+      const standing = kmTo ? size - distancePenalty(kmTo(id)) : size;
+      if (standing <= needed) continue;
 
-    for (const { from, to, fit } of rarest(index, ranges)) {
-      const leastForOtherName = fit === FIT.whole ? otherName.whole : otherName.part;
-      const end = at(namesOfWord.starts, to);
-      for (let entry = at(namesOfWord.starts, from); entry < end; entry++) {
-        const name = at(namesOfWord.items, entry);
-        const isMain = name < index.count;
-        const id = isMain ? name : at(townOfName, name);
-        // Most names are ruled out by these two bounds, before their words are looked at.
-        const least = isMain ? 0 : leastForOtherName;
-        let standing = at(prominence, id);
-        if (standing - least <= leaders.threshold) continue;
-        if (kmTo) standing -= distancePenalty(kmTo(id));
-        if (standing - least <= leaders.threshold) continue;
-
-        firstWord = at(wordsOfName.starts, name);
-        let penalty = namePenalty(
-          ranges.length,
-          at(wordsOfName.starts, name + 1) - firstWord,
-          fitOf,
-        );
-        if (penalty === Infinity) continue;
-        const wholeName = isWholeName(penalty);
-        if (!isMain) penalty += wholeName ? otherName.whole : otherName.part;
-        if (search.wholeNames && !typo && !wholeName) continue;
-        penalty += reading.penalty + areaPenalty(id);
-        leaders.offer({ id, score: standing - penalty, penalty, wholeName });
+      let penalty = namePenalty(ranges.length, length, fitOf);
+      if (penalty === Infinity) continue;
+      const wholeName = isWholeName(penalty);
+      if (!isMain) penalty += wholeName ? otherName.whole : otherName.part;
+      if (areaPenalty) {
+        // "New York" is not New Rochelle in New York, and its Central Park is not a village's old name.
+        const isLoose = !wholeName || (!isMain && size < WELL_KNOWN_PROMINENCE);
+        penalty += areaPenalty(id) + (isLoose ? PENALTY.looseNameInArea : 0);
       }
+      leaders.offer({ id, score: standing - penalty, penalty });
     }
+  }
+}
+
+export function findTowns(index: TownIndex, words: QueryWord[], search: TownSearch): TownMatch[] {
+  const { count, near, allowTypo, wholeNames = false } = search;
+  const leaders = new Leaders<TownMatch>(count);
+  const scan = { index, leaders, kmTo: near && chordsFrom(index, near), wholeNames };
+
+  for (const reading of readingsOf(index, words)) {
+    const unfinished = !wholeNames && reading.town.at(-1) === words.at(-1);
+    const ranges = reading.town.map((word) => wordRanges(index.vocabulary, word, unfinished));
+    scanNames(scan, reading, ranges);
+    for (const [position, word] of allowTypo ? reading.town.entries() : []) {
+      const othersExist = ranges.every((list, other) => other === position || list.length > 0);
+      if (!othersExist || !mayBeMistyped(word)) continue;
+      const mistyped = mistypedRanges(
+        index.vocabulary,
+        word.text,
+        unfinished && word === words.at(-1),
+      );
+      scanNames(scan, reading, ranges.with(position, mistyped));
+    }
+  }
+
+  const areaName = wholeNames ? '' : words.map(({ text }) => text).join(' ');
+  for (const id of index.largestTownsOf.get(areaName) ?? []) {
+    const standing = at(index.prominence, id) - distancePenalty(scan.kmTo?.(id) ?? 0);
+    leaders.offer({ id, score: standing - PENALTY.onlyAreaNamed, penalty: PENALTY.onlyAreaNamed });
   }
   return leaders.entries;
 }

@@ -1,8 +1,9 @@
 // Splits "Rua Augusta 100, 1100-053 Lisboa" into the town at one end and the rest.
-import type { Point } from '@nearby/core';
+import { haversineKm, type Point } from '@nearby/core';
+import { at } from '../packed';
 import { hasDigit, isJoiningWord, isStreetWord, type QueryWord, queryWords } from '../words';
 import { findTowns, type TownMatch } from './findTowns';
-import type { TownIndex } from './townIndex';
+import { NOTABLE_POPULATION, pointOf, type TownIndex } from './townIndex';
 
 export interface Split {
   /** The town and its namesakes, likeliest first. */
@@ -12,6 +13,7 @@ export interface Split {
 }
 
 const NAMESAKES = 5;
+const NEAR_KM = 100;
 const MOST_TOWN_WORDS = 8;
 const BONUS = { eachWord: 1.5, atTheEnd: 1.5, atAComma: 2 };
 
@@ -37,6 +39,8 @@ export function townInQuery(
   text: string,
   options: { near?: Point; allowTypo?: boolean },
 ): Split | undefined {
+  const isNear = (town: number) =>
+    options.near && haversineKm(options.near, pointOf(index, town)) < NEAR_KM;
   let best: Split | undefined;
   let bestScore = -Infinity;
   for (const cut of cutsOf(text)) {
@@ -46,7 +50,17 @@ export function townInQuery(
     const rest = queryWords(cut.rest);
     if (words.length > MOST_TOWN_WORDS || !saysSomething(words)) continue;
     if (rest.length === 0 || isOnlyAStreetName(rest)) continue;
-    const towns = findTowns(index, words, { ...options, count: NAMESAKES, wholeNames: true });
+    // Nearly any word is some village's name, so "Eiffel Tower" must not end in one.
+    const isAddress =
+      cut.bonus >= BONUS.atAComma || rest.some((word) => isStreetWord(word) || hasDigit(word));
+    if (options.allowTypo && !isAddress) continue;
+    const towns = findTowns(index, words, {
+      ...options,
+      count: NAMESAKES,
+      wholeNames: true,
+    }).filter(
+      ({ id }) => isAddress || at(index.population, id) >= NOTABLE_POPULATION || isNear(id),
+    );
     const postcodes = typed.filter((word) => isPostcode(word)).length;
     const houseNumbers = typed.length - words.length - postcodes;
     const wordBonus = words.length * BONUS.eachWord + (postcodes - houseNumbers) * 0.1;

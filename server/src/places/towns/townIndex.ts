@@ -3,13 +3,18 @@ import { EARTH_RADIUS_KM, type Point, toRadians } from '@nearby/core';
 import { at, type PackedLists, type PackedTexts } from '../packed';
 
 /** Raise this when the shape or the words of the index change, so that old files are rebuilt. */
-export const INDEX_VERSION = 1;
+export const INDEX_VERSION = 4;
+
+/** Smaller towns are offered only to someone who names them or is near them. */
+export const NOTABLE_POPULATION = 10_000;
 
 export interface Area {
   region: string | null;
   country: string;
   /** Folded names and codes of both, as someone might type them after a town. */
   words: string[];
+  /** Their folded names, whole. */
+  names: string[];
 }
 
 export interface TownIndex {
@@ -27,9 +32,14 @@ export interface TownIndex {
   divisions: PackedTexts;
   areaOf: Uint16Array;
   areas: Area[];
+  /** Every word of every area, sorted. */
+  areaVocabulary: PackedTexts;
+  /** By the folded name of a country or region. */
+  largestTownsOf: Map<string, number[]>;
   /** Every word of every name, sorted. A word's id is its position. */
   vocabulary: PackedTexts;
-  /** The first `count` names are the towns' main names. */
+  /** Names below this are ways to type a town's main name. */
+  mainNameCount: number;
   townOfName: Uint32Array;
   wordsOfName: PackedLists;
   namesOfWord: PackedLists;
@@ -48,9 +58,9 @@ export function unitVector({ lat, lon }: Point): [number, number, number] {
 export function chordsFrom({ vectors }: TownIndex, point: Point): (town: number) => number {
   const [x, y, z] = unitVector(point);
   return (town) => {
-    const dx = at(vectors, town * 3) - x;
-    const dy = at(vectors, town * 3 + 1) - y;
-    const dz = at(vectors, town * 3 + 2) - z;
+    const dx = (vectors[town * 3] ?? 0) - x;
+    const dy = (vectors[town * 3 + 1] ?? 0) - y;
+    const dz = (vectors[town * 3 + 2] ?? 0) - z;
     return EARTH_RADIUS_KM * Math.sqrt(dx * dx + dy * dy + dz * dz);
   };
 }

@@ -1,6 +1,6 @@
 // Finds the words of the index that a typed word may stand for, as ranges of word ids.
 import { at, firstPassing, type PackedTexts } from '../packed';
-import { FIT, mayBeMistyped, type QueryWord } from '../words';
+import { FIT, type QueryWord } from '../words';
 
 export interface WordRange {
   from: number;
@@ -16,8 +16,8 @@ const ALPHABETS = [
 
 /** Below zero when the word sorts before all that begin with `start`, zero when it is one. */
 function compareStart({ text, starts }: PackedTexts, word: number, start: string) {
-  const offset = at(starts, word);
-  const length = at(starts, word + 1) - offset;
+  const offset = starts[word] ?? 0;
+  const length = (starts[word + 1] ?? 0) - offset;
   for (let index = 0; index < start.length; index++) {
     if (index === length) return -1;
     const difference = text.charCodeAt(offset + index) - start.charCodeAt(index);
@@ -41,7 +41,7 @@ function wordsStarting(
   };
 }
 
-function mistypedRanges(vocabulary: PackedTexts, typed: string, unfinished: boolean) {
+export function mistypedRanges(vocabulary: PackedTexts, typed: string, unfinished: boolean) {
   const alphabet = [...(ALPHABETS.find((letters) => letters.includes(typed.charAt(0))) ?? '')];
   const ranges: WordRange[] = [];
   for (let cut = 0; cut <= typed.length; cut++) {
@@ -57,29 +57,22 @@ function mistypedRanges(vocabulary: PackedTexts, typed: string, unfinished: bool
       if (unfinished && after && to > from) ranges.push({ from, to, fit: FIT.mistypedStart });
     }
   }
-  return ranges;
-}
-
-/** The best fits come first. */
-export function wordRanges(
-  vocabulary: PackedTexts,
-  word: QueryWord,
-  allow: { unfinished: boolean; typo: boolean },
-): WordRange[] {
-  const ranges: WordRange[] = [];
-  for (const spelling of [word.text, ...word.synonyms]) {
-    const { from, to, isWord } = wordsStarting(vocabulary, spelling);
-    if (isWord) ranges.push({ from, to: from + 1, fit: FIT.whole });
-    if (allow.unfinished && spelling === word.text) {
-      ranges.push({ from: from + Number(isWord), to, fit: FIT.start });
-    }
-  }
-  if (allow.typo && mayBeMistyped(word)) {
-    ranges.push(...mistypedRanges(vocabulary, word.text, allow.unfinished));
-  }
   return ranges.sort((a, b) => b.fit - a.fit);
 }
 
+export function wordRanges(vocabulary: PackedTexts, word: QueryWord, unfinished: boolean) {
+  const ranges: WordRange[] = [];
+  for (const spelling of [...word.synonyms, word.text]) {
+    const { from, to, isWord } = wordsStarting(vocabulary, spelling);
+    if (isWord) ranges.push({ from, to: from + 1, fit: FIT.whole });
+    if (unfinished && spelling === word.text && to > from + Number(isWord)) {
+      ranges.push({ from: from + Number(isWord), to, fit: FIT.start });
+    }
+  }
+  return ranges;
+}
+
+/** Both kinds of list have their best fits first. */
 export function fitIn(ranges: readonly WordRange[], word: number): number {
   for (const { from, to, fit } of ranges) if (word >= from && word < to) return fit;
   return FIT.none;
