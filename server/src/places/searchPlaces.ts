@@ -2,7 +2,15 @@
 import { haversineKm, type Place, type PlaceQuery } from '@nearby/core';
 import type { Context } from '../context';
 import { findImported, type Match } from './imported/findImported';
-import { inTown, looserMatches, type Search, townMatches, withUnmatched } from './searchSteps';
+import {
+  inTown,
+  looserMatches,
+  ownTownOnOffer,
+  type Search,
+  townMatches,
+  withUnmatched,
+} from './searchSteps';
+import { townPlace } from './towns/describe';
 import { findTowns, type TownMatch } from './towns/findTowns';
 import { loadTowns } from './towns/indexFile';
 import { townInQuery } from './towns/townInQuery';
@@ -31,6 +39,7 @@ async function findMatches(search: Search): Promise<Match[]> {
   if (places.length === 0) {
     if (towns.length === 0) split ??= townInQuery(index, text, { near, allowTypo: true });
     if (split) places.push(...withUnmatched(townMatches(search, split.towns), split.rest));
+    else if (towns.length === 0) return ownTownOnOffer(search);
   }
   return [...townMatches(search, towns), ...places];
 }
@@ -61,4 +70,13 @@ export async function searchPlaces(
     })
     .slice(0, count)
     .map(({ place }) => (near ? { ...place, distanceKm: haversineKm(near, place) } : place));
+}
+
+/** The town that a name most likely means. It needs no database. */
+export async function findTown(settings: Context['settings'], name: string) {
+  const index = await loadTowns(settings);
+  const best = (allowTypo: boolean) =>
+    findTowns(index, queryWords(name), { count: 1, allowTypo })[0];
+  const town = best(false) ?? best(true);
+  return town && townPlace(index, town.id);
 }

@@ -2,11 +2,21 @@
 import { haversineKm, type Point } from '@nearby/core';
 import type { Match } from './imported/findImported';
 import type { TermSearch } from './imported/terms';
+import { timezoneAt } from './timezone';
 import { townPlace } from './towns/describe';
 import { findTowns, type TownMatch } from './towns/findTowns';
+import { cityOf, localityAt } from './towns/locate';
 import { chordsFrom, pointOf, radiusKm, type TownIndex } from './towns/townIndex';
 import type { Split } from './towns/townInQuery';
-import { hasDigit, isJoiningWord, type QueryWord, queryWords, wordFit } from './words';
+import {
+  hasDigit,
+  isJoiningWord,
+  isStreetWord,
+  type QueryWord,
+  queryWords,
+  saysSomething,
+  wordFit,
+} from './words';
 
 export interface Search {
   text: string;
@@ -71,7 +81,7 @@ function splitOffNumber(text: string) {
 /** A house that is not in the index: its street, with the number marked as not found. */
 async function withoutNumber(search: Search, split?: Split): Promise<Match[]> {
   const { street, number } = splitOffNumber(split?.rest ?? search.text);
-  if (!street || !number) return [];
+  if (!number || !saysSomething(queryWords(street))) return [];
   const places = split
     ? await inTown(search, { ...split, rest: street })
     : await search.imported({ words: queryWords(street), near: search.near });
@@ -79,6 +89,14 @@ async function withoutNumber(search: Search, split?: Split): Promise<Match[]> {
     places.filter(({ place }) => place.kind === 'street'),
     number,
   );
+}
+
+/** "Rua Augusta 100", with no town named, is most likely in the town where the person is. */
+export function ownTownOnOffer({ index, near, words, text }: Search): Match[] {
+  if (!near || !words.some(isStreetWord)) return [];
+  const locality = localityAt(index, near, timezoneAt(near));
+  if (locality === undefined) return [];
+  return withUnmatched([{ place: townPlace(index, cityOf(index, locality)), score: 0 }], text);
 }
 
 /** The first of ever looser readings that finds something. */

@@ -58,6 +58,10 @@ export const isJoiningWord = ({ text }: QueryWord) => JOINING_WORDS.has(text);
 
 export const isStreetWord = ({ text }: QueryWord) => STREET_WORDS.has(text);
 
+/** "12 Avenue de" names nothing in particular. */
+export const saysSomething = (words: QueryWord[]) =>
+  words.some((word) => !isStreetWord(word) && !isJoiningWord(word) && !hasDigit(word));
+
 /** Most names, which need no more than lower case. */
 const PLAIN_WORDS = /^[A-Za-z]+( [A-Za-z]+)*$/;
 const APOSTROPHES = /['’‘`ʻʼ]/g;

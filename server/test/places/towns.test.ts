@@ -80,6 +80,8 @@ describe('searching for a town', () => {
     ['Rua Augusta 100, 1100-053 Lisboa, Portugal', 'Lisbon', 'Rua Augusta 100'],
     ['10 Downing Street, London SW1A 2AA', 'London', '10 Downing Street'],
     ['Unter den Linden 5 Berlin', 'Berlin', 'Unter den Linden 5'],
+    ['350 5th Ave, New York, NY 10118', 'New York City', '350 5th Ave'],
+    ['100 Queen St W, Toronto, ON M5H 2N2, Canada', 'Toronto', '100 Queen St W'],
     ['Berlin Alexanderplatz', 'Berlin', 'Alexanderplatz'],
     ['central park new york', 'New York City', 'central park'],
     ['Rua do Ouro, Lisbao', 'Lisbon', 'Rua do Ouro'],
@@ -96,6 +98,12 @@ describe('searching for a town', () => {
     '"%s" finds nothing',
     async (q) => expect(await search(q)).toEqual([]),
   );
+
+  test('a street with no town named is offered in the town where the person is', async () => {
+    expect(await search('Rua Augusta 100', { lat: 38.75, lon: -9.2 })).toEqual([
+      expect.objectContaining({ placeName: 'Lisbon', unmatched: 'Rua Augusta 100' }),
+    ]);
+  });
 
   test('pages neither skip nor repeat', async () => {
     const query = { q: 'springfield', ...DALLAS, limit: 4 };

@@ -9,7 +9,13 @@ import { surroundingsOf } from '../towns/describe';
 import { loadTowns } from '../towns/indexFile';
 import type { TownIndex } from '../towns/townIndex';
 import { nameForms } from '../words';
-import { finishImport, type PlacePart, type StoredPlace, upsertParts } from './placeQueries';
+import {
+  finishImport,
+  type PlacePart,
+  refreshStatistics,
+  type StoredPlace,
+  upsertParts,
+} from './placeQueries';
 import { cellsOf, encodeShape, lengthKm, middleOf, type Shape } from './shapes';
 import { termList, termsOf } from './terms';
 
@@ -82,12 +88,15 @@ export async function addPlaces(
 ) {
   const importId = randomUUID();
   let batch: PlacePart[] = [];
+  let batchesSaved = 0;
   async function saveBatch() {
     await database.transact(async ({ db }) => {
       await holdLock(db, 'places');
       await upsertParts(db, batch);
     });
     batch = [];
+    // Plans made for an empty table would read all of it, so they are renewed each time it doubles.
+    if (Number.isInteger(Math.log2((batchesSaved += 1)))) await refreshStatistics(database.db);
     await nextTurn();
   }
   for await (const place of places) {

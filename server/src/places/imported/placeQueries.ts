@@ -121,9 +121,11 @@ export async function upsertParts(db: Db, parts: PlacePart[]): Promise<void> {
   );
 }
 
+export const refreshStatistics = (db: Db) => sql`analyze places, place_shapes`.execute(db);
+
 /** Drops streets and houses whose every part now belongs to another name, and counts this import. */
 export async function finishImport(db: Db, importId: string) {
-  await sql`analyze places, place_shapes`.execute(db);
+  await refreshStatistics(db);
   await sql`
     delete from places
     where not exists (select from place_shapes where place_id = places.id)`.execute(db);

@@ -14,13 +14,21 @@ const NICKNAMES: Record<string, string> = {
   TR: 'turkey',
   US: 'usa of america',
   'AU.04': 'qld',
-  'AU.08': 'wa',
+  'AU.06': 'tas',
+  'AU.07': 'vic',
   'CA.01': 'ab',
   'CA.03': 'mb',
   'CA.05': 'nl',
+  'CA.08': 'on',
+  'CA.09': 'pe',
   'CA.10': 'qc',
   'CA.11': 'sk',
   'CA.12': 'yt',
+  'DE.02': 'bayern',
+  'DE.05': 'hessen',
+  'DE.06': 'niedersachsen',
+  'DE.07': 'nordrhein westfalen',
+  'DE.13': 'sachsen',
 };
 
 const countryName = (code: string, language: string) =>

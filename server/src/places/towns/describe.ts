@@ -1,5 +1,5 @@
 // Puts a town, or the surroundings of a point, into words.
-import type { Place, Point } from '@nearby/core';
+import { foldForSearch, type Place, type Point } from '@nearby/core';
 import { LRUCache } from 'lru-cache';
 import { at, textAt } from '../packed';
 import { timezoneAt } from '../timezone';
@@ -10,7 +10,8 @@ import { pointOf, type TownIndex } from './townIndex';
 function addressOf(index: TownIndex, town: number, city: number): string {
   const area = index.areas[at(index.areaOf, town)];
   const cityName = textAt(index.names, city);
-  const repeats = area?.region === cityName || area?.region?.endsWith(` of ${cityName}`);
+  const [region, folded] = [foldForSearch(area?.region ?? ''), foldForSearch(cityName)];
+  const repeats = region === folded || region.endsWith(` of ${folded}`);
   const parts = [textAt(index.names, town), cityName, repeats ? null : area?.region, area?.country];
   return [...new Set(parts)].filter(Boolean).join(', ');
 }

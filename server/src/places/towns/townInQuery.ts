@@ -1,7 +1,7 @@
 // Splits "Rua Augusta 100, 1100-053 Lisboa" into the town at one end and the rest.
 import { haversineKm, type Point } from '@nearby/core';
 import { at } from '../packed';
-import { hasDigit, isJoiningWord, isStreetWord, type QueryWord, queryWords } from '../words';
+import { hasDigit, isStreetWord, type QueryWord, queryWords, saysSomething } from '../words';
 import { findTowns, type TownMatch } from './findTowns';
 import { NOTABLE_POPULATION, pointOf, type TownIndex } from './townIndex';
 
@@ -17,9 +17,6 @@ const NEAR_KM = 100;
 const MOST_TOWN_WORDS = 8;
 const BONUS = { eachWord: 1.5, atTheEnd: 1.5, atAComma: 2 };
 
-const saysSomething = (words: QueryWord[]) =>
-  words.some((word) => !isStreetWord(word) && !isJoiningWord(word) && !hasDigit(word));
-
 /** "Oxford Street" is not a street in Oxford, but "Oxford 12" is something there. */
 const isOnlyAStreetName = (rest: QueryWord[]) => !saysSomething(rest) && rest.some(isStreetWord);
 
@@ -28,9 +25,10 @@ const tidied = (text: string) => text.replace(/^[\s,;-]+|[\s,;-]+$/g, '');
 function* cutsOf(text: string) {
   for (const { index, 0: gap } of text.matchAll(/[\s,;、，]+/g)) {
     const [head, tail] = [text.slice(0, index), text.slice(index + gap.length)];
-    const bonus = gap.trim() ? BONUS.atAComma : 0;
-    yield { town: tail, rest: head, bonus: bonus + BONUS.atTheEnd };
-    yield { town: head, rest: tail, bonus };
+    const atAComma = gap.trim() !== '';
+    const bonus = atAComma ? BONUS.atAComma : 0;
+    yield { town: tail, rest: head, atAComma, bonus: bonus + BONUS.atTheEnd };
+    yield { town: head, rest: tail, atAComma, bonus };
   }
 }
 
@@ -49,10 +47,9 @@ export function townInQuery(
     const words = typed.filter((word) => !hasDigit(word));
     const rest = queryWords(cut.rest);
     if (words.length > MOST_TOWN_WORDS || !saysSomething(words)) continue;
-    if (rest.length === 0 || isOnlyAStreetName(rest)) continue;
+    if (rest.length === 0 || (!cut.atAComma && isOnlyAStreetName(rest))) continue;
     // Nearly any word is some village's name, so "Eiffel Tower" must not end in one.
-    const isAddress =
-      cut.bonus >= BONUS.atAComma || rest.some((word) => isStreetWord(word) || hasDigit(word));
+    const isAddress = cut.atAComma || rest.some((word) => isStreetWord(word) || hasDigit(word));
     if (options.allowTypo && !isAddress) continue;
     const towns = findTowns(index, words, {
       ...options,

@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM, type Point, toRadians } from '@nearby/core';
 import { at, type PackedLists, type PackedTexts } from '../packed';
 
 /** Raise this when the shape or the words of the index change, so that old files are rebuilt. */
-export const INDEX_VERSION = 4;
+export const INDEX_VERSION = 5;
 
 /** Smaller towns are offered only to someone who names them or is near them. */
 export const NOTABLE_POPULATION = 10_000;
