@@ -17,6 +17,9 @@ export const NEARNESS = { weight: 1.1, withinKm: 5 };
 export const distancePenalty = (km: number) =>
   NEARNESS.weight * Math.log10(1 + km / NEARNESS.withinKm);
 
+/** The least that a name can cost when one of its words fits like this. */
+export const leastPenalty = (fit: number) => (fit === FIT.whole ? 0 : PENALTY.unfinishedLastWord);
+
 /** Every word of the name was typed, and nothing else. */
 export const isWholeName = (penalty: number) => penalty < PENALTY.anyWordLeftOut;
 

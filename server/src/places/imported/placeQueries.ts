@@ -43,31 +43,39 @@ declare module '../../db/tables' {
 }
 
 const COLUMNS = 'kind, name, address, town, timezone, lat, lon, prominence, name_forms';
-const MOST_READ = 200;
-const MOST_RETURNED = 30;
-
-// Materialized, so that the limit never tempts the planner into scanning the table.
-const firstHits = (query: string) => `
-  with hits as materialized (select id, ${COLUMNS} from places where terms @@ ${query})
-  select * from hits limit ${MOST_READ}`;
+const MOST = { wide: 120, narrow: 50, returned: 25 };
+const KM_PER_DEGREE = 111;
 
 // Parameters are read through subqueries, which hides their values and lets one plan serve all.
+const ROUGH_SCORE = `
+  prominence - 0.03::float8 * octet_length(name) - coalesce(${NEARNESS.weight}::float8 * log(
+    1 + ${KM_PER_DEGREE / NEARNESS.withinKm}::float8 *
+    sqrt((lat - (select $3::float8)) ^ 2 + ((lon - (select $4::float8)) * (select cosd($3))) ^ 2)
+  ), 0)`;
+
+// Materialized, so that the limit never tempts the planner into scanning the table.
+const firstHits = (query: string, limit: number) => `
+  with hits as materialized (
+    select ctid as location, ${ROUGH_SCORE} as score from places where terms @@ ${query}
+  )
+  select * from hits limit ${limit}`;
+
 const CANDIDATES = `
-  with wide as (${firstHits('(select $1::tsquery)')}),
+  with wide as (${firstHits('(select $1::tsquery)', MOST.wide)}),
   narrow as (
     select found.*
     from unnest((select $2::tsquery[])) as ring,
-      lateral (${firstHits('((select $1::tsquery) && ring)')}) as found
-    where (select count(*) from wide) = ${MOST_READ}
+      lateral (${firstHits('((select $1::tsquery) && ring)', MOST.narrow)}) as found
+    where (select count(*) from wide) = ${MOST.wide}
   )
-  select ${COLUMNS}
-  from (select * from wide union all select * from narrow) as candidates
-  group by id, ${COLUMNS}
-  order by prominence - 0.03 * length(name) - coalesce(${NEARNESS.weight} * log(1 + ${111 / NEARNESS.withinKm} *
-    sqrt((lat - (select $3::float8)) ^ 2 + ((lon - (select $4::float8)) * (select cosd($3))) ^ 2)), 0) desc, id
-  limit ${MOST_RETURNED}`;
+  select ${COLUMNS} from places
+  where ctid = any (array(
+    select location from (select * from wide union select * from narrow) as candidates
+    order by score desc, location limit ${MOST.returned}
+  ))
+  order by id`;
 
-/** A bounded read however much is imported, roughly in the order of the final ranking. */
+/** The likeliest few, by a read that is bounded however much is imported. */
 export const selectCandidates = (
   database: Database,
   { wide, narrow }: { wide: string; narrow: string[] },

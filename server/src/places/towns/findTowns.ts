@@ -1,7 +1,7 @@
 // The towns that some words may name, best first.
 import type { Point } from '@nearby/core';
 import { at } from '../packed';
-import { distancePenalty, isWholeName, Leaders, namePenalty } from '../ranking';
+import { distancePenalty, isWholeName, Leaders, leastPenalty, namePenalty } from '../ranking';
 import { FIT, mayBeMistyped, type QueryWord } from '../words';
 import { type Reading, readingsOf } from './readings';
 import { chordsFrom, type TownIndex } from './townIndex';
@@ -59,7 +59,8 @@ function scanNames(scan: Scan, { town, areaPenalty }: Reading, ranges: WordRange
     fitIn(ranges[typedAt] ?? [], wordsOfName.items[firstWord + nameAt] ?? 0);
 
   for (const { from, to, fit } of rarest(index, ranges)) {
-    const leastForOtherName = fit === FIT.whole ? otherName.whole : otherName.part;
+    const least = leastPenalty(fit);
+    const leastForOtherName = least + (fit === FIT.whole ? otherName.whole : otherName.part);
     const end = at(namesOfWord.starts, to);
     for (let entry = at(namesOfWord.starts, from); entry < end; entry++) {
       const name = namesOfWord.items[entry] ?? 0;
@@ -67,7 +68,7 @@ function scanNames(scan: Scan, { town, areaPenalty }: Reading, ranges: WordRange
       const isMain = name < mainNameCount;
       const size = prominence[id] ?? 0;
       // Most names are ruled out by size and distance, before their words are looked at.
-      const needed = leaders.threshold + (isMain ? 0 : leastForOtherName);
+      const needed = leaders.threshold + (isMain ? least : leastForOtherName);
       if (size <= needed) continue;
       firstWord = wordsOfName.starts[name] ?? 0;
       const length = (wordsOfName.starts[name + 1] ?? 0) - firstWord;
