@@ -17,7 +17,7 @@ interface Tagged {
   tags?: Tags;
 }
 type OsmNode = Tagged & Point & { type: 'node' };
-export type OsmWay = Tagged & { type: 'way'; refs: number[] };
+type OsmWay = Tagged & { type: 'way'; refs: number[] };
 export type OsmRelation = Tagged & {
   type: 'relation';
   members: { type: string; ref: number; role: string }[];

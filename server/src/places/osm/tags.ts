@@ -3,7 +3,7 @@ import { foldForSearch } from '@nearby/core';
 import type { NewPlace } from '../imported/addPlaces';
 import type { Tags } from './pbfFile';
 
-export type Described = Omit<NewPlace, 'id' | 'at'>;
+type Described = Omit<NewPlace, 'id' | 'at'>;
 
 const setOf = (values: string) => new Set(values.split(/\s+/));
 
