@@ -64,8 +64,6 @@ export const localPushGateway = ({ database, clock, live }: Parts): PushGateway 
     if (rows.length === 0) return;
 
     const saved = await saveNotifications(tx.db, rows);
-    tx.afterCommit(() => {
-      for (const row of saved) live.notificationCreated(row.userId, toNotification(row));
-    });
+    tx.afterCommit(() => live.notificationsCreated(saved.map((row) => toNotification(row))));
   },
 });

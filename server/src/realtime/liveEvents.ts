@@ -1,16 +1,17 @@
 // Events for open apps, on whichever server process they are connected to. Send them after commit.
 import type { ClientEvents, Notification, ServerEvents } from '@nearby/core';
-import type { DefaultEventsMap, Server } from 'socket.io';
+import type { Server } from 'socket.io';
 import type { Session } from '../auth/sessions';
 
 /** What a client sends is not to be trusted to match its type. */
 type Untrusted = { [Name in keyof ClientEvents]: (event: unknown, done: unknown) => void };
 type EndReason = Parameters<ServerEvents['session.ended']>[0]['reason'];
 
-export type SocketServer = Server<Untrusted, ServerEvents, DefaultEventsMap, Session>;
+export type SocketServer = Server<Untrusted, ServerEvents, LiveEvents, Session>;
 
 export interface LiveEvents {
-  notificationCreated(userId: string, notification: Notification): void;
+  /** Each goes to its own user. */
+  notificationsCreated(notifications: readonly Notification[]): void;
   /** To these users and to sockets that watch the activity, once each. */
   activityUpdated(activityId: string, userIds: readonly string[]): void;
   disconnectUser(userId: string, reason: 'suspended' | 'deleted'): void;
@@ -21,20 +22,48 @@ export const userRoom = (userId: string) => `user:${userId}`;
 export const sessionRoom = (tokenHash: string) => `session:${tokenHash}`;
 export const activityRoom = (activityId: string) => `activity:${activityId}`;
 
-export function liveEventsOn(io: SocketServer): LiveEvents {
+function localEvents(io: SocketServer): LiveEvents {
   function disconnect(room: string, reason: EndReason): void {
-    io.to(room).emit('session.ended', { reason });
-    io.in(room).disconnectSockets();
+    io.local.to(room).emit('session.ended', { reason });
+    io.local.in(room).disconnectSockets();
   }
   return {
-    notificationCreated(userId, notification) {
-      io.to(userRoom(userId)).emit('notification.created', notification);
+    notificationsCreated(notifications) {
+      for (const notification of notifications) {
+        io.local.to(userRoom(notification.userId)).emit('notification.created', notification);
+      }
     },
     activityUpdated(activityId, userIds) {
       const rooms = [activityRoom(activityId), ...userIds.map(userRoom)];
-      io.to(rooms).emit('activity.updated', { activityId });
+      io.local.to(rooms).emit('activity.updated', { activityId });
     },
     disconnectUser: (userId, reason) => disconnect(userRoom(userId), reason),
     disconnectSession: (tokenHash, reason) => disconnect(sessionRoom(tokenHash), reason),
+  };
+}
+
+/**
+ * With other servers, each call is made here at once and repeated there. The adapter's own
+ * broadcast would wait for the database before every event, even for this process's sockets.
+ */
+export function liveEventsOn(io: SocketServer, hasOtherServers: boolean): LiveEvents {
+  const here = localEvents(io);
+  if (!hasOtherServers) return here;
+
+  function everywhere<Name extends keyof LiveEvents>(name: Name): LiveEvents[Name] {
+    // Socket.IO's types cannot follow a generic event name.
+    const emitter = io as Server;
+    const deliver = here[name] as (...args: unknown[]) => void;
+    emitter.on(name as string, deliver);
+    return (...args: unknown[]) => {
+      deliver(...args);
+      emitter.serverSideEmit(name as string, ...args);
+    };
+  }
+  return {
+    notificationsCreated: everywhere('notificationsCreated'),
+    activityUpdated: everywhere('activityUpdated'),
+    disconnectUser: everywhere('disconnectUser'),
+    disconnectSession: everywhere('disconnectSession'),
   };
 }

@@ -49,7 +49,7 @@ export async function createSockets(settings: Settings, log: Log) {
   let isAttached = false;
 
   return {
-    live: liveEventsOn(io),
+    live: liveEventsOn(io, cluster !== undefined),
 
     attach(httpServer: HttpServer, context: Context): void {
       admitMembers(io, context);

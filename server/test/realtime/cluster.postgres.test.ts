@@ -33,6 +33,20 @@ test('two servers migrate one empty database at once, then share events and sign
   const person = await one.signUp();
   const listener = await expectEventsToCross(one, other, person);
 
+  // Larger than one NOTIFY can carry.
+  const notifications = Array.from({ length: 49 }, (_, index) => ({
+    id: randomUUID(),
+    userId: index === 48 ? person.id : randomUUID(),
+    type: 'edited' as const,
+    activityId: randomUUID(),
+    activityTitle: 'Morning hike 🥾',
+    message: 'The time changed.',
+    read: false,
+    createdAt: one.clock.in(0),
+  }));
+  one.context.live.notificationsCreated(notifications);
+  expect(await listener.waitFor('notification.created')).toEqual(notifications.slice(48));
+
   await person.post('/auth/sign-out');
   await listener.closed();
   expect(listener.received('session.ended')).toEqual([{ reason: 'signed_out' }]);
