@@ -1,0 +1,64 @@
+import type { Activity } from '@nearby/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/api/queryClient';
+import { ActivityCard } from '@/features/activity/ActivityCard';
+import { useSession } from '@/store/session';
+import { tap } from '../support/actions';
+import { hoursFromNow, newPerson, publish } from '../support/server';
+
+const card = (activity: Activity) => (
+  <QueryClientProvider client={queryClient}>
+    <ActivityCard activity={activity} />
+  </QueryClientProvider>
+);
+
+async function scene() {
+  const [host, guest] = await Promise.all([
+    newPerson(),
+    newPerson({ gender: 'prefer_not_to_say' }),
+  ]);
+  const { id } = await publish(host);
+  useSession.setState({ token: guest.token, me: guest.user });
+  return { host, activity: await guest.call('GET', `/activities/${id}`) };
+}
+
+it('reads as one link, with Join beside it', async () => {
+  const { activity } = await scene();
+  render(card({ ...activity, distanceKm: 3.14 }));
+  const name = /^Sunrise hike, Outdoors & hiking, .* 2 h, 3.1 km, 3 of 4 spots left$/;
+  const join = screen.getByRole('button', { name: 'Join Sunrise hike' });
+  expect(screen.getByRole('link', { name })).not.toContainElement(join);
+});
+
+it.each<[string, Partial<Activity>, string[]]>([
+  ['Full', { joinedCount: 4 }, ['Waitlist for Sunrise hike', 'Join Sunrise hike']],
+  ['Women only', { genders: ['woman'] }, []],
+  ['Cancelled', { status: 'cancelled' }, []],
+  ['Happening now', { startAt: hoursFromNow(-1) }, []],
+  ['Ended', { startAt: hoursFromNow(-3) }, []],
+])('says "%s", and offers only what can be done', async (words, change, offered) => {
+  const { activity } = await scene();
+  render(card({ ...activity, ...change }));
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  const buttons = screen.queryAllByRole('button', { disabled: false });
+  expect(buttons.map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)).toEqual(
+    offered,
+  );
+});
+
+it('joins the activity that was tapped, though the card is recycled at once', async () => {
+  const { host, activity } = await scene();
+  render(card(activity));
+  await tap('Join Sunrise hike');
+  screen.rerender(card({ ...activity, id: 'another', title: 'Chess' }));
+  expect(screen.getByRole('button', { name: 'Join Chess' })).toBeEnabled();
+
+  await waitFor(async () =>
+    expect(await host.call('GET', `/activities/${activity.id}`)).toMatchObject({ joinedCount: 2 }),
+  );
+  await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
+  expect(queryClient.getQueryData(['activities', 'detail', activity.id])).toMatchObject({
+    viewer: { state: 'joined' },
+  });
+});

@@ -1,0 +1,139 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { tap } from '../support/actions';
+import { setConnected } from '../support/fakes/netInfo';
+import { renderApp } from '../support/renderApp';
+import {
+  hoursFromNow,
+  join,
+  newPerson,
+  publish,
+  publishEnded,
+  type Person,
+} from '../support/server';
+
+const open = (activity: { id: string }, as: Person) =>
+  renderApp(`/activity/${activity.id}`, { as });
+const joinButton = () => screen.queryByRole('button', { name: 'Join' });
+
+let host: Person;
+let guest: Person;
+
+beforeEach(async () => {
+  [host, guest] = await Promise.all([
+    newPerson(),
+    newPerson({ displayName: 'Tom', gender: 'man' }),
+  ]);
+});
+
+it('joins with one request however often Join is tapped, and leaves only once confirmed', async () => {
+  const activity = await publish(host);
+  const { api } = require('@/api/client');
+  const post = jest.spyOn(api, 'post');
+  open(activity, guest);
+  await Promise.all([tap('Join'), tap('Join')]);
+  await screen.findByText('2 going');
+  expect(post.mock.calls.filter(([url]) => String(url).endsWith('/join'))).toHaveLength(1);
+  post.mockRestore();
+
+  await tap('Leave');
+  await tap('Stay');
+  expect(screen.getByText("You're going")).toBeOnTheScreen();
+  await tap('Leave');
+  await tap('Leave activity');
+  expect(await screen.findByText('3 of 4 spots left')).toBeOnTheScreen();
+});
+
+it('says when a join overlaps another of the person’s activities', async () => {
+  await publish(guest, { title: 'Chess', startAt: hoursFromNow(25) });
+  open(await publish(host), guest);
+  await tap('Join');
+  expect(await screen.findByText("You're in, but it overlaps with “Chess”.")).toBeOnTheScreen();
+});
+
+it('answers Join on a full activity, and offers no waitlist once that has closed', async () => {
+  const activity = await publish(host, { spots: 2, startAt: hoursFromNow(1) });
+  await join(await newPerson(), activity);
+  open(activity, guest);
+  await tap('Join');
+  expect(await screen.findByText('This activity is full')).toBeOnTheScreen();
+  expect(screen.getByText(/The waitlist closed 2 hours before/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join waitlist' })).toBeNull();
+});
+
+it('gives the restriction as the reason, and says that the host does not meet it', async () => {
+  open(await publish(host, { languages: ['es'] }), guest);
+  await screen.findByText('The host does not meet these restrictions.');
+  expect(screen.getByText('Open to people who speak Spanish.')).toBeOnTheScreen();
+  expect(screen.getByText('This activity is only for Spanish speakers')).toBeOnTheScreen();
+  expect(joinButton()).toBeDisabled();
+});
+
+it('warns of a blocked guest without naming them, then follows a removal and a cancellation', async () => {
+  const blocked = await newPerson({ displayName: 'Bob' });
+  const activity = await publish(host);
+  await join(blocked, activity);
+  await guest.call('POST', '/blocks', { userId: blocked.id });
+  open(activity, guest);
+  await screen.findByText('Someone you blocked is going');
+  expect(screen.queryByText('Bob')).toBeNull();
+  await tap('Join');
+  await screen.findByText("You're going");
+
+  await host.call('DELETE', `/activities/${activity.id}/participants/${guest.id}`);
+  await screen.findByText('The host removed you from this activity');
+  expect(joinButton()).toBeDisabled();
+
+  await host.call('POST', `/activities/${activity.id}/cancel`);
+  await screen.findByText('This activity will not take place.');
+  expect(screen.getByRole('heading', { name: activity.title })).toHaveStyle({
+    textDecorationLine: 'line-through',
+  });
+  expect(joinButton()).toBeNull();
+});
+
+it('offers no way to leave an activity that has ended', async () => {
+  open(await publishEnded(host, [guest]), guest);
+  await screen.findByText('This activity has ended.');
+  expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
+});
+
+it('disables Join offline, and catches up and watches again after the socket drops', async () => {
+  const activity = await publish(host);
+  const { socket } = require('@/api/socket');
+  open(activity, guest);
+  await screen.findByText('1 going');
+  await waitFor(() => expect(socket.connected).toBe(true));
+  act(() => void socket.disconnect());
+  await join(await newPerson(), activity);
+
+  act(() => setConnected(false));
+  await screen.findByText('Offline');
+  expect(joinButton()).toBeDisabled();
+  act(() => setConnected(true));
+  await screen.findByText('2 going');
+  await waitFor(() => expect(socket.connected).toBe(true));
+  await join(await newPerson(), activity);
+  await screen.findByText('3 going');
+  expect(joinButton()).toBeEnabled();
+});
+
+it('leads from a wrong link back to Discover', async () => {
+  open({ id: 'no-such-activity' }, guest);
+  await screen.findByText('This activity is not available');
+  await tap('Find something else');
+  expect(screen).toHavePathname('/');
+});
+
+it('gives directions without a map, and keeps the place’s name from changing the link', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  open(await publish(host, { placeName: 'Café (A&B) #1', lat: 38.5, lon: -9 }), guest);
+  await tap('Directions');
+  const label = 'Caf%C3%A9%20%20A%26B%20%20%231';
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?daddr=38.500000,-9.000000&q=${label}`
+      : `geo:38.500000,-9.000000?q=38.500000,-9.000000(${label})`,
+  );
+  expect(screen.queryByTestId('mapbox')).toBeNull();
+});
