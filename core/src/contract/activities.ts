@@ -122,8 +122,8 @@ export type ActivityDetail = z.output<typeof activityDetailSchema>;
 
 /** Where the viewer is, for `distanceKm`. */
 export const positionQuerySchema = z.object({
-  lat: queryNumber(latSchema).optional(),
-  lon: queryNumber(lonSchema).optional(),
+  lat: queryNumber(fields.lat).optional(),
+  lon: queryNumber(fields.lon).optional(),
 });
 
 /** An activity is upcoming until it ends. Upcoming is soonest first; past is latest first. */

@@ -33,12 +33,6 @@ export const cardColumns = sql`
     where ahead.activity_id = a.id and ahead.state = 'waiting' and ahead.turn <= mine.turn)
   end as "waitlistPosition"`;
 
-export type ActivityRow = CardRow &
-  Pick<Activity, 'id' | 'status' | 'ageGroups' | 'genders' | 'languages'> & { startAt: Date };
-
-export const activityColumns = sql`
-  ${cardColumns}, a.id, a.status, a.start_at, a.age_groups, a.genders, a.languages`;
-
 export const activityJoins = (viewer: UserRef) => sql`
   join users host on host.id = a.host_id
   left join participations mine on mine.activity_id = a.id and mine.user_id = ${viewer}`;

@@ -117,6 +117,11 @@ test.each([
   expect([status, Object.keys(body.error.fields)]).toEqual([400, [field]]);
 });
 
+test('a position a hair from zero is searched as zero', async () => {
+  await plant(server, host.id, [{ lat: 0, lon: 0 }]);
+  expect(await everyPage(viewer, { lat: 5e-324, lon: 1e-310 })).toMatchObject([{ distanceKm: 0 }]);
+});
+
 test('searching needs an account', async () => {
   expect((await server.nobody.get('/activities?scope=global')).status).toBe(401);
 });
