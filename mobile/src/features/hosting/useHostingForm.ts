@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { ApiError, isRetryable } from '@/api/errors';
+import { toast } from '@/components';
 import { currentReader, useReader } from '@/device/clock';
 import { usePhotoUpload } from '@/device/usePhotoUpload';
 import { usePinLookUp } from './place/usePinLookUp';
@@ -80,6 +81,8 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
     const kept = isRetryable(error) ? ' Nothing that you entered is lost.' : '';
     setRefused(wrong ? { fields } : { fields: {}, message: error.message + kept });
     if (wrong) go({ step: wrong, returnTo: 'preview' }, true);
+    // The notice may be scrolled out of view. A failure that can be retried has its toast already.
+    else if (!isRetryable(error)) toast.error(error.message);
   }
 
   const previous = returnTo === 'preview' ? returnTo : stepBeside(step, -1);

@@ -1,7 +1,7 @@
 // Asks the server for the address and time zone of a pin that has none yet.
 import { HOUR_MS, pinLookedUp, type DraftPlace, type Place } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { api } from '@/api/client';
 import type { DraftUpdate } from '../useHostingForm';
 
@@ -15,10 +15,9 @@ export function usePinLookUp({ point, timezone }: DraftPlace, update: DraftUpdat
     gcTime: HOUR_MS,
   });
 
-  const fillIn = useEffectEvent(update);
   useEffect(() => {
-    if (asked && data) fillIn((draft) => pinLookedUp(draft, asked, data));
-  }, [asked, data]);
+    if (asked && data) update((draft) => pinLookedUp(draft, asked, data));
+  }, [asked, data, update]);
 
   const failure = isFetching ? undefined : error?.message;
   return {

@@ -1,0 +1,144 @@
+import type { NewActivity } from '@nearby/core';
+import { screen, waitFor } from '@testing-library/react-native';
+import { api } from '@/api/client';
+import { tap, type } from '../support/actions';
+import { pick } from '../support/pickers';
+import { renderApp } from '../support/renderApp';
+import {
+  activityFields,
+  hoursFromNow,
+  join,
+  newPerson,
+  publish,
+  type Person,
+} from '../support/server';
+import { draftStore, inDays, openDraftAt } from './drafts';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function withGuests(names: string[], fields?: Partial<NewActivity>) {
+  const host = await newPerson();
+  const activity = await publish(host, fields);
+  const guests: Person[] = [];
+  for (const displayName of names) {
+    guests.push(await newPerson({ displayName }));
+    await join(guests.at(-1)!, activity);
+  }
+  return {
+    host,
+    guests,
+    id: activity.id,
+    read: () => host.call('GET', `/activities/${activity.id}`),
+  };
+}
+
+it('shows what an edit changes and who is told, and sends only that', async () => {
+  const { host, guests, id } = await withGuests(['Tom', 'Mei'], {
+    startAt: `${inDays(3)}T12:00:20Z`,
+  });
+  const app = renderApp(`/host/${id}`, { as: host });
+  expect(await screen.findByRole('button', { name: 'Save changes' })).toBeDisabled();
+  await tap(/^Time:/);
+  await tap('3 h', 'radio');
+  await tap('Preview');
+  expect(screen.getByText('Was: Lasts 2 h')).toBeOnTheScreen();
+  expect(screen.getByText('Tom and Mei will be told about the new time.')).toBeOnTheScreen();
+
+  await tap('Close');
+  await tap('Keep editing');
+  const patch = jest.spyOn(api, 'patch');
+  await tap('Save changes');
+  await waitFor(() => expect(app.getPathname()).toBe(`/activity/${id}`));
+  expect(patch.mock.calls).toEqual([[`/activities/${id}`, { durationMin: 180 }]]);
+  expect(await guests[0]!.call('GET', '/notifications')).toMatchObject({
+    items: [{ type: 'edited' }],
+  });
+});
+
+it('keeps spots at the number joined, also when someone joins during the save', async () => {
+  const { host, id, read } = await withGuests(['Tom', 'Mei'], { spots: 5 });
+  renderApp(`/host/${id}`, { as: host });
+  await tap(/^Spots:/);
+  await type('Spots', '2');
+  expect(screen.getByText(/3 people have joined/)).toBeOnTheScreen();
+  await type('Spots', '3');
+  await tap('Preview');
+
+  const { patch } = api;
+  jest.spyOn(api, 'patch').mockImplementationOnce(async (...request) => {
+    await join(await newPerson(), { id });
+    return patch(...request);
+  });
+  await tap('Save changes');
+  await screen.findByText('5 of 8');
+  expect(screen.getByText(/4 people have joined/)).toBeOnTheScreen();
+  expect(await read()).toMatchObject({ spots: 5, joinedCount: 4 });
+});
+
+it.each([
+  ['10 minutes before the start', 1 / 6, true],
+  ['after the start', -0.5, false],
+])('changes the description %s', async (_when, hours, timeCanChange) => {
+  const host = await newPerson();
+  const { id, startAt } = await host.callInThePast(
+    'POST',
+    '/activities',
+    activityFields({ startAt: hoursFromNow(hours) }),
+  );
+  renderApp(`/host/${id}`, { as: host });
+  expect(
+    await screen.findByRole('button', { name: /^Time:/, disabled: !timeCanChange }),
+  ).toBeOnTheScreen();
+  await tap(/^Title and description:/);
+  await type('Description', 'We are by the kiosk.');
+  await tap('Preview');
+  await tap('Save changes');
+  await screen.findByText('Your changes are saved.');
+  expect(await host.call('GET', `/activities/${id}`)).toMatchObject({
+    description: 'We are by the kiosk.',
+    startAt,
+  });
+});
+
+it('lets nobody but the host edit', async () => {
+  const { guests, id } = await withGuests(['Tom']);
+  renderApp(`/host/${id}`, { as: guests[0] });
+  expect(await screen.findByText('Only its host can edit an activity.')).toBeOnTheScreen();
+});
+
+it('removes a guest and cancels, each only after a question', async () => {
+  const { host, id, read } = await withGuests(['Tom', 'Mei']);
+  renderApp(`/activity/${id}`, { as: host });
+  await tap('Remove participant');
+  await tap('Remove Tom');
+  await tap('Yes, remove');
+  await screen.findByText('Tom was removed.');
+
+  await tap('Cancel activity');
+  expect(screen.getByText('1 person will be told. This cannot be undone.')).toBeOnTheScreen();
+  await tap('Keep it');
+  expect(await read()).toMatchObject({ status: 'published', joinedCount: 2 });
+  await tap('Cancel activity');
+  await tap('Yes, cancel it');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull());
+  expect((await read()).status).toBe('cancelled');
+});
+
+it('asks before Host again replaces a draft', async () => {
+  const { host, id } = await withGuests([]);
+  (await openDraftAt('about', {}, host)).app.unmount();
+  renderApp(`/activity/${id}`, { as: host });
+  await tap('Host again');
+  await tap('Keep it');
+  expect(draftStore().getState().draft.title).toBe('Coffee walk');
+
+  await tap('Host again');
+  await tap('Replace draft');
+  await pick('Date', inDays(8));
+  await pick('Starts', '12:00');
+  await tap('Preview');
+  expect(screen.getByRole('button', { name: /^Place: The viewpoint/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Title and description: Sunrise hike/ }),
+  ).toBeOnTheScreen();
+});
