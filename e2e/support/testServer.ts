@@ -1,9 +1,13 @@
 // The real server in a throwaway folder, and a second one on its database whose clock is slow, so
 // that tests can make activities which have already ended. Prints one JSON line when ready.
-import { mkdtemp, rm } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { migrations } from '../../server/src/db/migrations';
+import { openDatabase } from '../../server/src/db/openDatabase';
 import { createLog } from '../../server/src/log';
 import { startServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
@@ -20,6 +24,20 @@ const settings = readSettings(
 );
 const log = createLog('error', process.stderr);
 
+/** Copying an empty database is several times quicker than creating one. */
+async function emptyDatabase() {
+  const version = createHash('sha256').update(JSON.stringify(migrations)).digest('hex');
+  const template = path.join(CACHE_DIR, `empty-${version.slice(0, 16)}`);
+  if (existsSync(template)) return template;
+  await mkdir(CACHE_DIR, { recursive: true });
+  const draft = await mkdtemp(`${template}-`);
+  await (await openDatabase({ dataDir: draft, databaseUrl: undefined }, log)).close();
+  // Another worker may have finished first.
+  await rename(draft, template).catch(() => rm(draft, { recursive: true }));
+  return template;
+}
+
+await cp(await emptyDatabase(), dataDir, { recursive: true });
 const present = await startServer(settings, { log });
 const past = await startServer(settings, {
   log,
