@@ -1,4 +1,4 @@
-// Builds the web app and the console, each only if its sources have changed.
+// Builds the web app, only if its sources have changed.
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -11,12 +11,6 @@ const TARGETS = [
     workspace: 'mobile',
     command: 'npx expo export --platform web --output-dir dist/web',
     output: 'mobile/dist/web',
-  },
-  {
-    name: 'the moderator console',
-    workspace: 'console',
-    command: 'npx vite build --logLevel warn',
-    output: 'console/dist',
   },
 ];
 

@@ -1,5 +1,1 @@
-import { Header } from '@/components';
-
-export default function Route() {
-  return <Header title="Inbox" />;
-}
+export { InboxScreen as default } from '@/features/inbox/InboxScreen';

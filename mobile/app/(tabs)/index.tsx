@@ -1,5 +1,1 @@
-import { Header } from '@/components';
-
-export default function Route() {
-  return <Header title="Discover" />;
-}
+export { DiscoverScreen as default } from '@/features/discover/DiscoverScreen';

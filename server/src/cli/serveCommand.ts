@@ -12,7 +12,7 @@ function networkUrls(port: string): string[] {
 }
 
 function welcome(url: string, settings: Settings): string {
-  const lines = [`Nearby is running. Open ${url}/app/`, `Moderator console: ${url}/console/`];
+  const lines = [`Nearby is running. Open ${url}/app/`];
   if (settings.lan) {
     lines.push(...networkUrls(new URL(url).port).map((lan) => `On your network: ${lan}/app/`));
   }
@@ -21,15 +21,15 @@ function welcome(url: string, settings: Settings): string {
   return lines.join('\n');
 }
 
-async function serve(flags: { local?: boolean; lan?: boolean }): Promise<void> {
-  const settings = readSettings(process.env, flags);
+export async function serveUntilStopped(settings: Settings, notes: string[] = []): Promise<void> {
   // Ctrl-C reaches this process twice when npm started it, so every signal means the same.
   const stopRequested = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
+  await (await import('../places/towns/indexFile')).prepareTowns(settings);
   const { startServer } = await import('../server');
   const server = await startServer(settings);
-  console.log(welcome(server.url, settings));
+  console.log([welcome(server.url, settings), ...notes].join('\n'));
   await stopRequested;
   await server.close();
   process.exit(0);
@@ -38,8 +38,8 @@ async function serve(flags: { local?: boolean; lan?: boolean }): Promise<void> {
 export function addServeCommand(program: Command): void {
   program
     .command('serve')
-    .description('run the API, the web app and the moderator console')
+    .description('run the API and the web app')
     .option('--local', 'for trying it out: log codes, accept 123456, answer only this machine')
     .option('--lan', 'with --local, answer private addresses too, such as a phone on your network')
-    .action(serve);
+    .action((flags) => serveUntilStopped(readSettings(process.env, flags)));
 }

@@ -38,7 +38,7 @@ export function httpClient(baseUrl: string, token?: string) {
     delete: withBody('DELETE'),
     upload(bytes: Uint8Array, field = 'file') {
       const form = new FormData();
-      form.append(field, new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+      form.append(field, new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
       return request('POST', '/media', form);
     },
   };
