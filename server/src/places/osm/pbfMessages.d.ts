@@ -13,4 +13,5 @@ declare module 'osm-pbf-parser-node/proto/fileformat.js' {
 
 declare module 'osm-pbf-parser-node/proto/osmformat.js' {
   export const HeaderBlock: { read(pbf: object): { required_features: string[] } };
+  export const PrimitiveBlock: object;
 }

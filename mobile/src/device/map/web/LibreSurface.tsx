@@ -2,7 +2,8 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './ornaments.css';
 import { Map as LibreMap, ScaleControl } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
 import { fromLonLat, toLonLat } from '../geometry';
 import { MapNotice } from '../MapNotice';
@@ -39,7 +40,7 @@ export function LibreSurface(props: SurfaceProps) {
   const [map, setMap] = useState<LibreMap | 'unsupported'>();
   const ready = typeof map === 'object' ? map : undefined;
 
-  const open = useEffectEvent((element: HTMLElement) => {
+  const open = useLatestCallback((element: HTMLElement) => {
     try {
       const opened = createMap(element, props);
       setMap(opened);
@@ -48,7 +49,7 @@ export function LibreSurface(props: SurfaceProps) {
       setMap('unsupported');
     }
   });
-  useEffect(() => (container.current ? open(container.current) : undefined), []);
+  useEffect(() => (container.current ? open(container.current) : undefined), [open]);
 
   useEffect(() => {
     const duration = still ? 0 : MOVE_MS;
