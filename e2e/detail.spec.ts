@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { signInThroughScreens } from './steps/accounts';
 import { join, publish, signUp } from './support/api';
 import { expect, test } from './support/fixtures';
+import { shown } from './steps/shown';
 
 const HOBART = { lat: -42.88, lon: 147.33 };
 const DUNEDIN = { lat: -45.87, lon: 170.5 };
@@ -29,17 +30,17 @@ test('the waitlist shows a position, has a way out, and ends in a spot', async (
   await button(page, 'Leave waitlist').click();
   await button(page, 'Give up my place').click();
   await button(page, 'Join waitlist').click();
-  await expect(page.getByText('You are number 2 on the waitlist', { exact: true })).toBeVisible();
+  await expect(shown(page, 'You are number 2 on the waitlist', { exact: true })).toBeVisible();
 
   await first.call('POST', `/activities/${activity.id}/leave`);
-  await expect(page.getByText('You are number 1 on the waitlist', { exact: true })).toBeVisible();
+  await expect(shown(page, 'You are number 1 on the waitlist', { exact: true })).toBeVisible();
   await ahead.call('POST', `/activities/${activity.id}/leave`);
-  await expect(page.getByText("You're going")).toBeVisible();
+  await expect(shown(page, "You're going")).toBeVisible();
 
   await test.step('a guest of a full activity leaves, rejoins and is listed once', async () => {
     await button(page, 'Leave').click();
     await button(page, 'Leave activity').click();
-    await expect(page.getByText('1 of 2 spots left')).toBeVisible();
+    await expect(shown(page, '1 of 2 spots left')).toBeVisible();
     await button(page, 'Join').dblclick();
     await expect(page.getByRole('link', { name: /^You, / })).toHaveCount(1);
   });
@@ -57,7 +58,7 @@ test('a link survives sign-in, follows a join live, and Back leads to Discover',
 
   await join(await signUp(server, { displayName: 'Tom' }), activity);
   await expect(page.getByRole('link', { name: 'Tom' })).toBeVisible();
-  await expect(page.getByText('2 of 4 spots left')).toBeVisible();
+  await expect(shown(page, '2 of 4 spots left')).toBeVisible();
 
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
@@ -98,7 +99,7 @@ test('Join on a stale card of a cancelled activity says cancelled, not full', as
   await join(other, activity);
   await host.call('POST', `/activities/${activity.id}/cancel`);
   await joinButton.click();
-  await expect(page.getByText('This activity was cancelled')).toBeVisible();
+  await expect(shown(page, 'This activity was cancelled')).toBeVisible();
   await expect(page.getByRole('article').filter({ hasText: 'Harbour walk' })).toContainText(
     'Cancelled',
   );

@@ -20,6 +20,7 @@ import {
 } from './steps/hosting';
 import { join, publish, publishEnded, signUp, type Person } from './support/api';
 import { expect, test } from './support/fixtures';
+import { shown } from './steps/shown';
 
 const DUBLIN = { lat: 53.3438, lon: -6.2546 };
 const NEW_YORK = { lat: 40.7128, lon: -74.006 };
@@ -71,7 +72,7 @@ test('Acceptance check 9: a cancelled activity shows as cancelled, and Join is h
       'text-decoration-line',
       'line-through',
     );
-    await expect(page.getByText(/cancelled/i).first()).toBeVisible();
+    await expect(shown(page, /cancelled/i).first()).toBeVisible();
     await expect(page.getByRole('button', { name: /^(Join|Edit|Cancel activity)/ })).toHaveCount(0);
   }
 });
@@ -97,7 +98,7 @@ test('a town found by search asks for the pin, which a tap on the map sets', asy
   }).toPass();
   await field(page, 'Name of the meeting point').fill('By the fountain');
   await reachPreview(page, { restrictions: ['Spanish'] });
-  await expect(page.getByText('You are outside your own limits')).toBeVisible();
+  await expect(shown(page, 'You are outside your own limits')).toBeVisible();
   await pressPublish(page);
 
   const [activity] = await hostedBy(host);
@@ -161,7 +162,7 @@ test('the draft survives a bad photo, a closed app and a Publish whose answer is
   await press(page, 'Preview');
 
   await page.reload();
-  await expect(page.getByText('Draft: Sunrise hike')).toBeVisible();
+  await expect(shown(page, 'Draft: Sunrise hike')).toBeVisible();
   await page.route(
     '**/activities',
     async (route) => {
@@ -171,7 +172,7 @@ test('the draft survives a bad photo, a closed app and a Publish whose answer is
     { times: 1 },
   );
   await press(page, 'Publish');
-  await expect(page.getByText(/Nothing that you entered is lost/)).toBeVisible();
+  await expect(shown(page, /Nothing that you entered is lost/)).toBeVisible();
   const id = await pressPublish(page);
   expect(await hostedBy(host)).toMatchObject([{ id, ...DUBLIN }]);
 });
@@ -184,7 +185,7 @@ test('a host removes a participant', async ({ server, openApp }) => {
   await press(page, 'Remove Tom');
   await press(page, 'Yes, remove');
 
-  await expect(page.getByText('3 of 4 spots left')).toBeVisible();
+  await expect(shown(page, '3 of 4 spots left')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect((await guest.call('GET', `/activities/${id}`)).viewer.state).toBe('removed');
 });

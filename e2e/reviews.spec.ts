@@ -3,6 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { publishEnded, signUp } from './support/api';
 import { expect, test } from './support/fixtures';
+import { shown } from './steps/shown';
 
 const cardOf = (page: Page, name: string) => page.getByRole('group', { name: `Review of ${name}` });
 
@@ -34,7 +35,7 @@ test('Acceptance check 10: five stars with Punctual take a trust score from 50 t
 
   await expect(page.getByRole('img', { name: 'Trust score 53 of 100' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Punctual: 1' })).toBeVisible();
-  await expect(page.getByText('1 review from 1 person')).toBeVisible();
+  await expect(shown(page, '1 review from 1 person')).toBeVisible();
 
   await page.goBack();
   await page.getByRole('button', { name: 'Done' }).click();
