@@ -47,6 +47,7 @@ export function InboxScreen() {
             renderItem={({ item }) => (
               <Row
                 icon="notifications"
+                style={{ paddingVertical: space.sm }}
                 title={item.activityTitle}
                 subtitle={item.message}
                 trailing={item.read ? undefined : <Tag label="New" />}
