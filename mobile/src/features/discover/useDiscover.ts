@@ -45,7 +45,10 @@ export function useDiscover() {
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
   useEffect(() => {
-    if (lat !== undefined) void queryClient.invalidateQueries({ queryKey: DISCOVER_KEY });
+    if (lat === undefined) return;
+    // A first load that began without the position would otherwise be kept.
+    const lists = { queryKey: DISCOVER_KEY };
+    void queryClient.cancelQueries(lists).then(() => queryClient.invalidateQueries(lists));
   }, [lat, lon]);
 
   const closest = useQuery({

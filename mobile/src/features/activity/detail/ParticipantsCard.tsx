@@ -2,7 +2,7 @@
 import { countOf, type Activity, type ActivityDetail, type PublicUser } from '@nearby/core';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Icon, Text, Touchable } from '@/components';
+import { Avatar, Card, Icon, Text, Touchable, TrustBadge } from '@/components';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { colors, radii, sizes, space } from '@/theme';
@@ -76,6 +76,7 @@ function Participant({ person }: { person: PublicUser }) {
     <Touchable
       role="link"
       aria-label={isMe ? `You, ${person.displayName}` : person.displayName}
+      accessibilityHint={`Trust score ${person.trustScore}`}
       disabled={isDeleted}
       onPress={() => router.push(`/user/${person.id}`)}
       style={styles.seat}
@@ -84,6 +85,7 @@ function Participant({ person }: { person: PublicUser }) {
       <Text variant="label" color="muted" numberOfLines={1} style={styles.name}>
         {isMe ? 'You' : person.displayName.split(' ')[0]}
       </Text>
+      <TrustBadge person={person} />
     </Touchable>
   );
 }
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   seats: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs, rowGap: space.sm },
-  seat: { width: '20%', maxWidth: 72, alignItems: 'center', gap: space.xs },
+  seat: { width: '33%', maxWidth: 108, alignItems: 'center', gap: space.xs },
   name: { maxWidth: '94%' },
   circle: {
     width: sizes.touch,
