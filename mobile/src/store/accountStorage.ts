@@ -43,3 +43,9 @@ export async function eraseAccountData() {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
 }
+
+/** A store's state once its saved copy has been read. Until then it holds its defaults. */
+export async function hydrated<State>(store: ReturnType<typeof createAccountStore<State>>) {
+  if (!store.persist.hasHydrated()) await store.persist.rehydrate();
+  return store.getState();
+}
