@@ -1,11 +1,17 @@
-// Builds the web app, only if its sources have changed.
+// Builds what the `nearby` package ships, each part only if its sources have changed.
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { run } from './run';
 
 const TARGETS = [
+  {
+    name: 'the server',
+    workspace: 'server',
+    command: 'npm run -s bundle',
+    output: 'server/dist',
+  },
   {
     name: 'the app (a minute or two the first time)',
     workspace: 'mobile',
@@ -43,7 +49,8 @@ for (const { name, workspace, command, output } of TARGETS) {
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint(workspace)) continue;
   console.log(`Building ${name}…`);
   const sources = fingerprint(workspace);
+  rmSync(output, { recursive: true, force: true });
   await run(command, { cwd: workspace });
-  compress(output);
+  if (workspace !== 'server') compress(output);
   writeFileSync(stamp, sources);
 }
