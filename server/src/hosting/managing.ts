@@ -43,9 +43,9 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
 
     if (topics.some(isAnnounced)) {
       const detail = summariseEdit(held.activity, changed);
-      const joined = (await rosterOf(held)).filter((entry) => entry.state === 'joined');
+      // Waiting people too: a free spot would sign them up for a time that they never chose.
       await context.push.send(
-        joined.map((entry) => entry.userId),
+        (await rosterOf(held)).map((entry) => entry.userId),
         { type: 'edited', activityId: activity.id, actorId: activity.hostId, detail },
         tx,
       );

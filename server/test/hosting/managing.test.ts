@@ -32,12 +32,12 @@ describe('editing', () => {
       { placeName: 'Gate 2', address: 'Tempelhof', description: 'Bring water' },
       'The place changed to Gate 2, Tempelhof. The description changed.',
     ],
-  ])('%j tells the guests what changed', async (edit, message) => {
+  ])('%j tells guests and waiting people what changed', async (edit, message) => {
     const { path, host, guests, waiting } = await scene(server, { guests: 1, waiting: 1 });
     await host.patch(path, edit);
     expect(await inboxOf(guests[0])).toMatchObject([{ type: 'edited', message }]);
     expect(await inboxTypes(host)).toEqual(['joined']);
-    expect(await inboxTypes(waiting[0])).toEqual([]);
+    expect(await inboxOf(waiting[0])).toMatchObject([{ type: 'edited', message }]);
   });
 
   test('a form that resends everything changes only what differs', async () => {

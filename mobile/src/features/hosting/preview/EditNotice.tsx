@@ -13,14 +13,15 @@ import { useReader } from '@/device/clock';
 
 const MOST_NAMED = 3;
 
-function guestsInWords({ participants, hostId, joinedCount }: ActivityDetail) {
+function peopleInWords({ participants, hostId, joinedCount, waitlistCount }: ActivityDetail) {
   const names = participants
     .filter(({ id }) => id !== hostId)
     .map(({ displayName }) => displayName);
   const guests = joinedCount - 1;
-  return guests === names.length && guests <= MOST_NAMED
-    ? listInWords(names, 'and')
-    : countOf(guests, 'guest');
+  const joined =
+    guests === names.length && guests <= MOST_NAMED ? names : [countOf(guests, 'guest')];
+  const waiting = waitlistCount > 0 ? [`${waitlistCount} on the waitlist`] : [];
+  return listInWords([...joined, ...waiting], 'and');
 }
 
 interface Props {
@@ -35,10 +36,11 @@ export function EditNotice({ saved, changed, after }: Props) {
   if (topics.length === 0) return <Notice icon="create" message="Tap what you want to change." />;
 
   const announced = topics.filter(isAnnounced);
-  let told = `${guestsInWords(saved)} will be told about the new ${listInWords(announced, 'and')}.`;
+  let told = `${peopleInWords(saved)} will be told about the new ${listInWords(announced, 'and')}.`;
   if (announced.length === 0)
     told = 'Nobody will be told. Guests hear only of a new time, place or description.';
-  if (saved.joinedCount === 1) told = 'Nobody has joined yet, so nobody will be told.';
+  if (saved.joinedCount + saved.waitlistCount === 1)
+    told = 'Nobody has joined yet, so nobody will be told.';
   const admitted = isWaitlistOpen(after, now)
     ? Math.min(saved.waitlistCount, after.spots - saved.joinedCount)
     : 0;
