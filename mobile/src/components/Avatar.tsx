@@ -1,8 +1,7 @@
 // A person's photo, over their initial on a colour that follows from the name.
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { mediaUri } from '@/api/media';
 import { avatarColors, radii } from '@/theme';
+import { SmallPhoto } from './SmallPhoto';
 import { Text } from './Text';
 
 interface Props {
@@ -25,14 +24,7 @@ export function Avatar({ person: { displayName, photoUrl }, size = 44 }: Props) 
       >
         {letters[0]?.toUpperCase()}
       </Text>
-      {!!photoUrl && (
-        <Image
-          source={mediaUri(photoUrl, 'small')}
-          recyclingKey={photoUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <SmallPhoto url={photoUrl} />
     </View>
   );
 }

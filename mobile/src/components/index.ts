@@ -23,6 +23,7 @@ export { Segmented } from './Segmented';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { Skeleton, Spinner } from './Skeleton';
+export { SmallPhoto } from './SmallPhoto';
 export { StepsLayout } from './StepsLayout';
 export { Text } from './Text';
 export { TextField } from './TextField';

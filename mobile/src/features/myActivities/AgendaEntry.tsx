@@ -9,12 +9,10 @@ import {
   type Activity,
   type Reader,
 } from '@nearby/core';
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { mediaUri } from '@/api/media';
-import { Card, Icon, Tag, Text, Touchable } from '@/components';
+import { Card, Icon, SmallPhoto, Tag, Text, Touchable } from '@/components';
 import { useReader } from '@/device/clock';
 import { ReviewBadge } from '@/features/review/ReviewBadge';
 import { useMe } from '@/store/session';
@@ -34,14 +32,7 @@ function Thumbnail({ activity: { category, photoUrl, status } }: { activity: Act
       style={[styles.thumbnail, status === 'cancelled' && styles.faded]}
     >
       <Icon name={icon} size={30} color="white" />
-      {photoUrl && (
-        <Image
-          source={mediaUri(photoUrl, 'small')}
-          recyclingKey={photoUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <SmallPhoto url={photoUrl} />
     </LinearGradient>
   );
 }
