@@ -11,10 +11,19 @@ export async function refreshMe() {
   return me;
 }
 
-/** Works offline too: the device forgets the token whether or not the server hears of it. */
-export async function signOut() {
-  api.post('/auth/sign-out').catch(() => undefined);
+async function leaveAccount() {
   if (router.canDismiss()) router.dismissAll();
   router.replace('/');
   await endSession();
+}
+
+/** Works offline too: the device forgets the token whether or not the server hears of it. */
+export async function signOut() {
+  api.post('/auth/sign-out').catch(() => undefined);
+  await leaveAccount();
+}
+
+export async function deleteAccount() {
+  await api.delete('/me');
+  await leaveAccount();
 }

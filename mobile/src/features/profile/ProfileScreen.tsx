@@ -2,19 +2,12 @@
 import { router } from 'expo-router';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ApiError } from '@/api/errors';
-import {
-  EmptyState,
-  goBack,
-  Header,
-  IconButton,
-  OfflineBanner,
-  QueryState,
-  Screen,
-} from '@/components';
+import { Header, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
+import { PersonMenu } from '@/features/safety/PersonMenu';
 import { colors, space } from '@/theme';
 import { ProfileHero } from './ProfileHero';
 import { ActivityCounts, TagSpread } from './ProfileTotals';
+import { ProfileUnavailable } from './ProfileUnavailable';
 import { TrustCard } from './TrustCard';
 import type { useProfile } from './useProfile';
 
@@ -23,31 +16,23 @@ interface Props {
   back?: boolean;
 }
 
-export function ProfileScreen({ profile: { own, query, refresh }, back }: Props) {
+export function ProfileScreen({ profile: { userId, own, met, query, refresh }, back }: Props) {
   const { top } = useSafeAreaInsets();
-  const gone = query.error instanceof ApiError && query.error.status === 404;
-  const person = gone ? undefined : query.data;
+  const person = query.data;
 
+  if (person === null) return <ProfileUnavailable userId={userId} met={met} />;
   if (!person) {
-    const unavailable = (
-      <EmptyState
-        icon="person"
-        title="Profile not available"
-        message="This profile no longer exists, or you cannot see it."
-        action={{ label: 'Go back', onPress: goBack }}
-      />
-    );
     return (
       <Screen header={<Header title="Profile" back={back} />}>
-        <QueryState query={query} notFound={unavailable}>
-          {() => null}
-        </QueryState>
+        <QueryState query={query}>{() => null}</QueryState>
       </Screen>
     );
   }
 
-  const actions = own && (
+  const actions = own ? (
     <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+  ) : (
+    <PersonMenu person={person} />
   );
   // The hero scrolls with the rest: with a long name or large text it can fill a small screen.
   return (

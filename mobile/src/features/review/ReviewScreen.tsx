@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from '@/components';
+import { LowRatingActions } from '@/features/safety/LowRatingActions';
 import { space } from '@/theme';
 import { choiceFor } from './reviewDrafts';
 import { GroupCard, RatingCard, ReviewedCard } from './RevieweeCards';
@@ -42,6 +43,11 @@ function People({ review }: { review: ReviewController }) {
           style={styles.spaced}
         />
       )}
+      {review.ratedLow.map((person) => (
+        <View key={person.id} style={styles.spaced}>
+          <LowRatingActions person={person} />
+        </View>
+      ))}
       {waiting.length >= (draft.groupStars ? 1 : GROUP_FROM) && (
         <View style={styles.spaced}>
           <GroupCard

@@ -1,5 +1,5 @@
 // The review screen's state: who is left, what has been chosen, and the submit.
-import { toMs } from '@nearby/core';
+import { isNegative, toMs } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { ApiError, isRetryable } from '@/api/errors';
@@ -37,6 +37,10 @@ export function useReview(activityId: string) {
     refusal: refusalIn(query.error) ?? (expired ? 'The time for reviews has run out.' : undefined),
     waiting: people.filter((person) => !person.reviewed),
     done,
+    ratedLow: done.filter(({ id }) => {
+      const stars = draft.people[id]?.stars;
+      return stars && isNegative(stars);
+    }),
     draft,
     choose: (personId: string, choice: Partial<Choice>) =>
       change((old) => ({

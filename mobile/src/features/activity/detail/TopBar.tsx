@@ -3,6 +3,7 @@ import type { Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, IconButton, Text } from '@/components';
+import { ReportButton } from '@/features/safety/ReportButton';
 import { colors, space } from '@/theme';
 
 export function TopBar({ activity, solid }: { activity: Activity; solid: boolean }) {
@@ -19,6 +20,7 @@ export function TopBar({ activity, solid }: { activity: Activity; solid: boolean
           </Text>
         )}
       </View>
+      <ReportButton activity={activity} />
     </View>
   );
 }

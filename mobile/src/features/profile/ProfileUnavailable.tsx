@@ -1,0 +1,35 @@
+// Stands in for a profile that is gone or hidden, and says so if the viewer's own block hides it.
+import type { PublicUser } from '@nearby/core';
+import { EmptyState, goBack, Header, Screen } from '@/components';
+import { BlockButton } from '@/features/safety/BlockButton';
+import { useBlocked } from '@/features/safety/blockedPeople';
+import { PersonMenu } from '@/features/safety/PersonMenu';
+
+interface Props {
+  userId: string;
+  /** The person as a shared activity shows them: hiding a profile is no way to dodge a report. */
+  met: PublicUser | undefined;
+}
+
+export function ProfileUnavailable({ userId, met }: Props) {
+  const blocked = useBlocked(userId);
+  const person = blocked ?? met;
+  return (
+    <Screen
+      header={<Header back title="Profile" actions={person && <PersonMenu person={person} />} />}
+    >
+      <EmptyState
+        icon={blocked ? 'ban' : 'person'}
+        title={blocked ? `You blocked ${blocked.displayName}` : 'Profile not available'}
+        message={
+          blocked
+            ? 'You cannot see each other’s profile or activities.'
+            : 'This profile no longer exists, or you cannot see it.'
+        }
+        action={{ label: 'Go back', onPress: goBack }}
+      >
+        {blocked && <BlockButton person={blocked} />}
+      </EmptyState>
+    </Screen>
+  );
+}

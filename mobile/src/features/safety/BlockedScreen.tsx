@@ -1,0 +1,87 @@
+// The people whom the person has blocked, each with Unblock.
+import type { PublicUser } from '@nearby/core';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useScreenRefresh } from '@/api/useScreenRefresh';
+import {
+  Avatar,
+  Card,
+  EmptyState,
+  goBack,
+  Header,
+  Notice,
+  OfflineBanner,
+  QueryState,
+  Row,
+  Screen,
+  Spinner,
+  Text,
+} from '@/components';
+import { colors, space } from '@/theme';
+import { BlockButton } from './BlockButton';
+import { BLOCKED_KEY, useBlockedPeople } from './blockedPeople';
+
+const renderPerson = ({ item: person }: { item: PublicUser }) => (
+  <Card>
+    <Row
+      leading={<Avatar person={person} />}
+      title={person.displayName}
+      trailing={<BlockButton person={person} />}
+    />
+  </Card>
+);
+
+const nobody = (
+  <EmptyState
+    icon="shield-checkmark"
+    title="Nobody is blocked"
+    message="To block someone, open the menu on their profile."
+    action={{ label: 'Go back', onPress: goBack }}
+  />
+);
+
+export function BlockedScreen() {
+  const query = useBlockedPeople();
+  const refresh = useScreenRefresh(BLOCKED_KEY);
+  const loadMore = () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }));
+  const retry = query.isFetchNextPageError ? (
+    <Notice
+      tone="danger"
+      message="The rest of the list did not load."
+      action={{ label: 'Try again', onPress: loadMore }}
+    />
+  ) : null;
+
+  return (
+    <Screen scroll={false} header={<Header back title="Blocked people" />}>
+      <QueryState query={query}>
+        {(people) => (
+          <FlatList
+            data={people}
+            keyExtractor={({ id }) => id}
+            renderItem={renderPerson}
+            ListHeaderComponent={
+              <View style={styles.intro}>
+                <OfflineBanner />
+                {people.length > 0 && (
+                  <Text variant="caption">
+                    You and these people cannot see each other’s profiles or activities.
+                  </Text>
+                )}
+              </View>
+            }
+            ListEmptyComponent={nobody}
+            ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : retry}
+            onEndReached={loadMore}
+            refreshControl={<RefreshControl tintColor={colors.crimson} {...refresh} />}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, padding: space.gutter, gap: space.lg },
+  intro: { gap: space.lg },
+});

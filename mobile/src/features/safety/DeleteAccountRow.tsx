@@ -1,0 +1,43 @@
+// The row in Settings that deletes the account, after saying what that does.
+import { useMutation } from '@tanstack/react-query';
+import { ActivityIndicator } from 'react-native';
+import { deleteAccount } from '@/api/account';
+import { confirm, Row, toast } from '@/components';
+import { colors } from '@/theme';
+
+const CONSEQUENCES = [
+  'Your phone number, name, birth date and photos are erased, and your trust score is lost.',
+  'Upcoming activities that you host are cancelled and their guests are told. Your spots in others are freed.',
+  'Reviews that you wrote keep counting, without your name.',
+  'This cannot be undone.',
+];
+
+export function DeleteAccountRow() {
+  const { mutate, isPending } = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => toast.success('Your account has been deleted.'),
+  });
+
+  async function ask() {
+    const agreed = await confirm({
+      title: 'Delete your account?',
+      message: CONSEQUENCES.join('\n\n'),
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+      destructive: true,
+    });
+    if (agreed) mutate();
+  }
+
+  return (
+    <Row
+      danger
+      icon="trash"
+      title="Delete account"
+      aria-busy={isPending}
+      disabled={isPending}
+      trailing={isPending ? <ActivityIndicator aria-hidden color={colors.danger} /> : undefined}
+      onPress={() => void ask()}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+// Offers Report and Block for someone who was given one or two stars.
+import type { PublicUser } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Button, Card, Row } from '@/components';
+import { space } from '@/theme';
+import { BlockButton } from './BlockButton';
+import { ReportSheet } from './ReportSheet';
+import { useReport } from './useReport';
+
+export function LowRatingActions({ person }: { person: PublicUser }) {
+  const report = useReport(person);
+  return (
+    <Card>
+      <Row
+        leading={<Avatar person={person} size={46} />}
+        title={`Did something go wrong with ${person.displayName}?`}
+        subtitle="They are not told that you reported or blocked them."
+      />
+      <View style={styles.buttons}>
+        <Button
+          compact
+          variant="tinted"
+          label="Report"
+          aria-label={`Report ${person.displayName}`}
+          onPress={report.start}
+          style={styles.button}
+        />
+        <BlockButton person={person} style={styles.button} />
+      </View>
+      <ReportSheet report={report} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.md },
+  button: { flex: 1 },
+});

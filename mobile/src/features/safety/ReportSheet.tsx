@@ -1,0 +1,124 @@
+// The report sheet: the target, a reason and a note. Once it is sent, it offers Block.
+import { LIMITS, REPORT_REASON_LABELS, REPORT_REASONS } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '@/api/connection';
+import {
+  Avatar,
+  Button,
+  ChipGroup,
+  Field,
+  Notice,
+  OfflineBanner,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '@/components';
+import { categoryLooks, colors, radii, space } from '@/theme';
+import { BlockButton } from './BlockButton';
+import { useBlocked } from './blockedPeople';
+import { changeDraft, noteProblem, useDraft } from './reportDrafts';
+import type { ReportController } from './useReport';
+
+interface Props {
+  report: ReportController;
+}
+
+const REASONS = REPORT_REASONS.map((value) => ({ value, label: REPORT_REASON_LABELS[value] }));
+
+/** Reads the draft itself: props cross the sheet's portal a render late, which moves the caret. */
+function Form({ report: { person, activity, targetId, tried, sending } }: Props) {
+  const { reason, note } = useDraft(targetId);
+  const target = activity
+    ? {
+        icon: categoryLooks[activity.category].icon,
+        title: activity.title,
+        subtitle: `Hosted by ${person.displayName}`,
+      }
+    : { leading: <Avatar person={person} />, title: person.displayName };
+
+  return (
+    <>
+      <Row {...target} style={styles.target} />
+      <Field label="Reason" error={tried && !reason ? 'Choose a reason.' : undefined}>
+        <ChipGroup
+          label="Reason"
+          options={REASONS}
+          selected={reason}
+          onPress={(chosen) => changeDraft(targetId, { reason: chosen })}
+        />
+      </Field>
+      <TextField
+        multiline
+        label="Note (optional)"
+        placeholder="What happened?"
+        limit={LIMITS.reportNote.max}
+        value={note}
+        editable={!sending}
+        error={noteProblem(note)}
+        onChangeText={(typed) => changeDraft(targetId, { note: typed })}
+      />
+      <Text variant="caption">
+        Only moderators see who made a report. If anyone is in danger, call your local emergency
+        number.
+      </Text>
+    </>
+  );
+}
+
+function FormActions({ report: { failure, sending, cancel, submit } }: Props) {
+  const online = useOnline();
+  return (
+    <>
+      <OfflineBanner message="What you wrote is kept. Submit it when you are back online." />
+      {failure && online && <Notice tone="danger" message={failure} />}
+      <View style={styles.buttons}>
+        <Button label="Cancel" variant="tinted" disabled={sending} onPress={cancel} />
+        <Button
+          label="Submit"
+          busy={sending}
+          disabled={!online}
+          onPress={submit}
+          style={styles.main}
+        />
+      </View>
+    </>
+  );
+}
+
+function Sent({ report: { person } }: Props) {
+  const blocked = useBlocked(person.id);
+  return (
+    <>
+      <Notice tone="success" message="Thank you. A moderator will look at it." />
+      <Row
+        leading={<Avatar person={person} />}
+        title={person.displayName}
+        subtitle={blocked ? 'Blocked' : 'Block them too?'}
+        trailing={<BlockButton person={person} />}
+        style={styles.target}
+      />
+    </>
+  );
+}
+
+export function ReportSheet({ report }: Props) {
+  const { activity, open, sent, close } = report;
+  const question = activity ? 'Report activity' : 'Report person';
+  return (
+    <Sheet
+      open={open}
+      onClose={close}
+      title={sent ? 'Report sent' : question}
+      footer={sent ? <Button label="Done" onPress={close} /> : <FormActions report={report} />}
+    >
+      {sent ? <Sent report={report} /> : <Form report={report} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { padding: space.lg, borderRadius: radii.card, backgroundColor: colors.page },
+  buttons: { flexDirection: 'row', gap: space.md },
+  main: { flex: 1 },
+});
