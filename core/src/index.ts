@@ -20,6 +20,7 @@ export * from './contract/auth';
 export * from './contract/common';
 export * from './contract/discovery';
 export * from './contract/media';
+export * from './contract/moderation';
 export * from './contract/notifications';
 export * from './contract/people';
 export * from './contract/places';

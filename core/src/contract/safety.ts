@@ -3,11 +3,22 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { REPORT_REASONS } from '../vocabulary';
 import { idSchema, oneOf, paragraphSchema } from './common';
+import { publicUserSchema } from './people';
 
 export const blockSchema = z.object({ userId: idSchema });
 
+/** The name and photo that the blocker could see when they blocked. */
+export const blockedPersonSchema = publicUserSchema.pick({
+  id: true,
+  displayName: true,
+  photoUrl: true,
+});
+export type BlockedPerson = z.output<typeof blockedPersonSchema>;
+
+export const REPORT_TARGET_TYPES = ['user', 'activity'] as const;
+
 export const newReportSchema = z.object({
-  targetType: oneOf('target type', ['user', 'activity']),
+  targetType: oneOf('target type', REPORT_TARGET_TYPES),
   targetId: idSchema,
   reason: oneOf('reason', REPORT_REASONS),
   note: paragraphSchema('note', LIMITS.reportNote).default(''),

@@ -83,10 +83,25 @@ export interface Tables {
     tags: ReviewTag[];
     createdAt: Date;
   };
-  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  blocks: {
+    blockerId: string;
+    blockedId: string;
+    /** As the blocker saw them then. Null if they could not, and once the account is deleted. */
+    seenName: string | null;
+    seenPhotoUrl: string | null;
+    createdAt: Date;
+  };
   reports: NewReport & {
     id: string;
+    sequence: Generated<number>;
     reporterId: string | null;
+    /** Who answers for it: the reported person, or the activity's host. */
+    subjectId: string;
+    /** The target as it was reported. The name is null once a reported profile is deleted. */
+    seenName: string | null;
+    seenDescription: string;
+    seenPlace: string;
+    seenPhotoUrl: string | null;
     state: Generated<'open' | 'dismissed' | 'actioned'>;
     createdAt: Date;
   };

@@ -6,6 +6,7 @@ import discovery from './004-discovery';
 import safety from './005-safety';
 import completions from './006-completions';
 import storedJson from './007-stored-json';
+import moderation from './008-moderation';
 
 export const migrations: Record<string, readonly string[]> = {
   '001-data-model': dataModel,
@@ -15,4 +16,5 @@ export const migrations: Record<string, readonly string[]> = {
   '005-safety': safety,
   '006-completions': completions,
   '007-stored-json': storedJson,
+  '008-moderation': moderation,
 };

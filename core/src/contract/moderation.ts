@@ -1,0 +1,79 @@
+// What moderators see and do. They get no phone number, birth date or gender either.
+import * as z from 'zod';
+import { ACTIVITY_STATUSES, REPORT_REASONS } from '../vocabulary';
+import { oneOf, pageOf } from './common';
+import { ownUserSchema } from './people';
+import { REPORT_TARGET_TYPES } from './safety';
+
+const namedSchema = z.object({ id: z.string(), displayName: z.string() });
+
+/** A profile or an activity, as people see it. A profile has no description and no place. */
+const reportedContentSchema = z.object({
+  /** The person's name, or the activity's title. */
+  name: z.string(),
+  description: z.string(),
+  place: z.string(),
+  photoUrl: z.string().nullable(),
+});
+export type ReportedContent = z.output<typeof reportedContentSchema>;
+
+const reportSchema = z.object({
+  id: z.string(),
+  /** Null once the reporter's account is deleted. */
+  reporter: namedSchema.nullable(),
+  reason: z.enum(REPORT_REASONS),
+  note: z.string(),
+  state: z.enum(['open', 'dismissed', 'actioned']),
+  createdAt: z.string(),
+});
+export type Report = z.output<typeof reportSchema>;
+
+const queuedReportSchema = reportSchema.extend({
+  targetType: z.enum(REPORT_TARGET_TYPES),
+  targetId: z.string(),
+  /** As it was when it was reported. Null for a profile that has since been deleted. */
+  reported: reportedContentSchema.nullable(),
+  current: reportedContentSchema,
+  /** Whom `suspend` suspends: the reported person, or the activity's host. */
+  person: namedSchema.extend({
+    status: ownUserSchema.shape.status,
+    trustScore: z.number(),
+    ratingCount: z.number(),
+  }),
+  /** Null for a report of a person. */
+  activity: z
+    .object({ status: z.enum(ACTIVITY_STATUSES), startAt: z.string(), timezone: z.string() })
+    .nullable(),
+  /** The latest few on the same target, open or not, newest first. */
+  otherReports: z.array(reportSchema),
+  otherReportCount: z.number(),
+});
+export type QueuedReport = z.output<typeof queuedReportSchema>;
+
+/** Open reports, oldest first. */
+export const reportQueueSchema = pageOf(queuedReportSchema).extend({ openCount: z.number() });
+export type ReportQueue = z.output<typeof reportQueueSchema>;
+
+const DECISIONS = ['dismiss', 'hide', 'suspend'] as const;
+export type Decision = (typeof DECISIONS)[number];
+
+export const decisionSchema = z.object({ action: oneOf('action', DECISIONS) });
+
+/** An entry of the log, and the answer to a decision or an undo. */
+export const moderationActionSchema = z.object({
+  id: z.string(),
+  /** `restore` undoes `hide`, and `reinstate` undoes `suspend`. */
+  action: z.enum([...DECISIONS, 'restore', 'reinstate']),
+  moderator: namedSchema,
+  reportId: z.string(),
+  reason: z.enum(REPORT_REASONS),
+  targetType: z.enum(REPORT_TARGET_TYPES),
+  targetId: z.string(),
+  targetName: z.string(),
+  canUndo: z.boolean(),
+  createdAt: z.string(),
+});
+export type ModerationAction = z.output<typeof moderationActionSchema>;
+
+/** Newest first. */
+export const moderationLogSchema = pageOf(moderationActionSchema);
