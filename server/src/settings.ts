@@ -1,6 +1,7 @@
 // The server's settings, read from the environment and checked before anything starts.
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import type { Meta } from '@nearby/core';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
@@ -49,7 +50,7 @@ const environment = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
-export type Settings = ReturnType<typeof readSettings>;
+export type Settings = ReturnType<typeof readSettings> & Pick<Meta, 'homeTown'>;
 
 /** Local mode comes from the command line alone: no variable can turn it on. */
 export function readSettings(env: NodeJS.ProcessEnv, { local = false, lan = false } = {}) {

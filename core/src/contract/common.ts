@@ -112,5 +112,9 @@ export const metaSchema = z.object({
   contactEmail: z.string().nullable(),
   /** Where share links point. */
   publicUrl: z.string(),
+  /** Only on a demo server: where its samples are, for devices that are somewhere else. */
+  homeTown: z
+    .object({ name: z.string(), lat: z.number(), lon: z.number(), timezone: z.string() })
+    .optional(),
 });
 export type Meta = z.output<typeof metaSchema>;
