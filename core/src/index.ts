@@ -8,6 +8,7 @@ export * from './geohash';
 export * from './languages';
 export * from './lifecycle';
 export * from './limits';
+export * from './palette';
 export * from './phone';
 export * from './restrictions';
 export * from './text';

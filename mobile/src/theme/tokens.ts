@@ -1,42 +1,22 @@
 // Every colour, size and text style of the app.
+import { PALETTE } from '@nearby/core';
 import type { TextStyle } from 'react-native';
 
 export const colors = {
-  crimson: '#b1123c',
-  rose: '#d8345f',
-  magenta: '#b5179e',
+  ...PALETTE,
   /** Decoration only: white text on it is too faint. */
   coral: '#e9486a',
   /** A resting tile of the tab bar. */
   tile: '#c3224c',
-  ink: '#111827',
-  muted: '#4b5563',
   placeholder: '#666d7a',
-  white: '#ffffff',
-  page: '#f7f7fb',
-  card: '#ffffff',
-  field: '#fff7fa',
-  fieldBorder: 'rgba(177, 18, 60, 0.22)',
-  tint: 'rgba(177, 18, 60, 0.08)',
   /** The unfilled part of a progress bar, and the sign-in page's circles. */
   blush: '#ffe3ee',
-  hairline: 'rgba(17, 24, 39, 0.08)',
   outline: 'rgba(17, 24, 39, 0.18)',
-  disabled: '#f0f1f4',
   skeleton: '#e5e7eb',
-  success: '#047857',
-  successSoft: '#ecfdf5',
-  danger: '#b91c1c',
-  dangerSoft: '#fef2f2',
-  warning: '#92400e',
-  warningSoft: '#fffbeb',
   star: '#b45309',
-  /** Controls and cards that sit on the brand gradient. */
-  glass: 'rgba(17, 24, 39, 0.24)',
   /** Controls that sit on a photo, which may be white. */
   darkGlass: 'rgba(17, 24, 39, 0.62)',
   lightGlass: 'rgba(255, 255, 255, 0.16)',
-  backdrop: 'rgba(17, 24, 39, 0.5)',
   transparent: 'transparent',
 } as const;
 export type ColorName = keyof typeof colors;
