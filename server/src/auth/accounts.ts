@@ -1,15 +1,20 @@
 // The account behind a verified phone number.
 import { randomUUID } from 'node:crypto';
 import type { Tx } from '../db/database';
+import { carryOver, holdFormerAccount } from '../safety/formerNumbers';
+import { suspended } from './sessions';
 
 const ACCOUNT = ['id', 'status', 'displayName'] as const;
 
 async function createAccount({ db }: Tx, phone: string, now: Date) {
+  const former = await holdFormerAccount(db, phone);
+  if (former?.isSuspended) throw suspended(403);
   const account = await db
     .insertInto('users')
     .values({ id: randomUUID(), phone, createdAt: now })
     .returning(ACCOUNT)
     .executeTakeFirstOrThrow();
+  if (former) await carryOver(db, former.id, account.id);
   return account;
 }
 

@@ -30,7 +30,9 @@ function normalisePhone(typed: string, region?: string): string {
   return reading.e164;
 }
 
-async function hashesFor(db: Db, phone: string, code: string) {
+const holdNumber = (db: Db, phoneHash: string) => holdLock(db, `guessing ${phoneHash}`);
+
+async function hashesFor(db: Db, phone: string, code = '') {
   const hash = await loadKeyedHash(db);
   return { hash, phoneHash: hash('sign-in', phone), codeHash: hash('code', `${phone} ${code}`) };
 }
@@ -86,7 +88,7 @@ export async function verifyCode(context: Context, request: VerifyCode): Promise
   // A refusal that has something to save is returned, since throwing would roll it back.
   const outcome = await database.transact(async (tx) => {
     const { db } = tx;
-    await holdLock(db, `guessing ${phoneHash}`);
+    await holdNumber(db, phoneHash);
     const now = clock.now();
     const wrongCount = (await wrongCodesSoFar(db, phoneHash, now)) + 1;
     const sent = await newestCode(db, phoneHash);
@@ -114,4 +116,16 @@ export async function verifyCode(context: Context, request: VerifyCode): Promise
   });
   if (outcome instanceof HttpError) throw outcome;
   return outcome;
+}
+
+/** For a deletion: drops the number's codes, and keeps it from signing in until the commit. */
+export async function forgetSignIns(db: Db, phone: string): Promise<void> {
+  const { phoneHash } = await hashesFor(db, phone);
+  await holdNumber(db, phoneHash);
+  await db
+    .updateTable('signInCodes')
+    .set({ phoneHash: null, codeHash: null })
+    .where('phoneHash', '=', phoneHash)
+    .execute();
+  await db.deleteFrom('wrongCodes').where('phoneHash', '=', phoneHash).execute();
 }

@@ -5,6 +5,7 @@ import { discoveryRoutes } from '../discovery/discoveryRoutes';
 import { hostingRoutes } from '../hosting/hostingRoutes';
 import { joiningRoutes } from '../joining/joiningRoutes';
 import { mediaRoutes } from '../media/mediaRoutes';
+import { moderationRoutes } from '../moderation/moderationRoutes';
 import { notificationRoutes } from '../notifications/notificationRoutes';
 import { meRoutes } from '../people/meRoutes';
 import { profileRoutes } from '../people/profileRoutes';
@@ -29,6 +30,7 @@ export const routes: Routes[] = [
   placeRoutes,
   notificationRoutes,
   safetyRoutes,
+  moderationRoutes,
   shareRoutes,
   serviceRoutes,
   pageRoutes,

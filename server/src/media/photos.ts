@@ -92,6 +92,8 @@ export async function removeUnusedPhotos({ database, clock, media }: Context): P
       where created_at < ${after(clock.now(), -KEEP_UNUSED_DAYS * DAY_MS)}
         and not exists (select from users where id = m.owner_id and photo_url = m.url)
         and not exists (select from activities where host_id = m.owner_id and photo_url = m.url)
+        and not exists (select from reports
+          where subject_id = m.owner_id and state = 'open' and seen_photo_url = m.url)
       limit ${CLEAN_UP_BATCH})
     returning url`;
   await database.transact(async ({ db }) => removeFiles(media, (await unused.execute(db)).rows));

@@ -1,5 +1,5 @@
 // Routes for blocking people.
-import { blockSchema, pageOf, pageQuerySchema, publicUserSchema } from '@nearby/core';
+import { blockedPersonSchema, blockSchema, pageOf, pageQuerySchema } from '@nearby/core';
 import { z } from 'zod';
 import type { Routes } from '../http/app';
 import { block, listBlocked, unblock } from './blockService';
@@ -13,7 +13,7 @@ export const blockRoutes: Routes = (app, context) => {
       schema: {
         summary: 'List the people whom you have blocked',
         querystring: pageQuerySchema,
-        response: { 200: pageOf(publicUserSchema) },
+        response: { 200: pageOf(blockedPersonSchema) },
       },
     },
     ({ viewer, query }) => listBlocked(context, viewer.id, query),

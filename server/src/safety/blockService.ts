@@ -1,5 +1,6 @@
-// Blocking and unblocking. No answer depends on whether the other person has blocked you.
-import type { PageQuery } from '@nearby/core';
+// Blocking and unblocking. The list shows people as the blocker last saw them, so it gives away
+// neither a profile that is closed to the blocker nor a later block in return.
+import type { BlockedPerson, PageQuery } from '@nearby/core';
 import { sql } from 'kysely';
 import { signInRequired } from '../auth/sessions';
 import type { Context } from '../context';
@@ -8,7 +9,10 @@ import { toPage } from '../http/paging';
 import { readTimeCursor } from '../http/timeCursor';
 import { holdAccounts } from '../joining/heldActivity';
 import { leaveWaitlistsOf } from '../joining/releaseSpots';
-import { personJson, toPublicUser } from '../people/publicUser';
+import { forgetSettledNumbers } from './formerNumbers';
+import { personVisible } from './visibility';
+
+const UNSEEN_NAME = 'Unavailable account';
 
 export async function block(context: Context, blockerId: string, blockedId: string) {
   if (blockerId === blockedId) throw invalidField('userId', 'You cannot block yourself.');
@@ -21,9 +25,15 @@ export async function block(context: Context, blockerId: string, blockedId: stri
     // Without a birth date there is no profile: the account is new, or deleted.
     if (!blocked?.birthDate) throw notFound('That person could not be found.');
 
+    const seen = await tx.db
+      .selectFrom('users as u')
+      .select(['u.displayName as seenName', 'u.photoUrl as seenPhotoUrl'])
+      .where('u.id', '=', blockedId)
+      .where(personVisible('u', blockerId))
+      .executeTakeFirst();
     await tx.db
       .insertInto('blocks')
-      .values({ blockerId, blockedId, createdAt: context.clock.now() })
+      .values({ blockerId, blockedId, ...seen, createdAt: context.clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await leaveWaitlistsOf(context, tx, pair);
@@ -36,6 +46,7 @@ export async function unblock({ database }: Context, blockerId: string, blockedI
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
     .execute();
+  await forgetSettledNumbers(database.db);
 }
 
 /** The latest block first. */
@@ -44,7 +55,8 @@ export async function listBlocked(context: Context, blockerId: string, query: Pa
   const rows = await context.database.db
     .selectFrom('blocks as b')
     .innerJoin('users as u', 'u.id', 'b.blockedId')
-    .select(['b.createdAt', personJson('u').as('person')])
+    .leftJoin('media as photo', 'photo.url', 'b.seenPhotoUrl')
+    .select(['u.id', 'b.createdAt', 'b.seenName', 'photo.url as photoUrl'])
     .where('b.blockerId', '=', blockerId)
     .where('u.displayName', 'is not', null)
     .where(after ? sql<boolean>`(b.created_at, u.id) < (${after[0]}, ${after[1]})` : sql.lit(true))
@@ -52,10 +64,13 @@ export async function listBlocked(context: Context, blockerId: string, query: Pa
     .orderBy('u.id', 'desc')
     .limit(query.limit + 1)
     .execute();
-  const now = context.clock.now();
   return toPage(rows, {
     limit: query.limit,
-    keyOf: (row) => [row.createdAt, row.person.id],
-    toItem: (row) => toPublicUser(row.person, now),
+    keyOf: (row) => [row.createdAt, row.id],
+    toItem: ({ id, seenName, photoUrl }): BlockedPerson => ({
+      id,
+      displayName: seenName ?? UNSEEN_NAME,
+      photoUrl,
+    }),
   });
 }

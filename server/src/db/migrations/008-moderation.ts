@@ -37,6 +37,8 @@ export default [
   `create index moderation_log on moderation_actions (sequence)`,
   `create index sanctions_in_force on moderation_actions (subject_id) where in_force`,
 
+  `create index notifications_with_text on notifications (activity_id) where detail <> ''`,
+
   `create table former_numbers (
     phone_hash text primary key,
     user_id uuid not null unique references users

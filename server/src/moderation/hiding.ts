@@ -1,0 +1,48 @@
+// Takes an activity out of everyone's sight, and brings it back.
+import { hasEnded, hasStarted, statusAt, type ActivityStatus } from '@nearby/core';
+import { announceChange } from '../joining/announcements';
+import type { HeldActivity } from '../joining/heldActivity';
+import { rosterOf } from '../joining/participations';
+import { admitWaiting } from '../joining/waitlist';
+
+const isStillOn = ({ activity, now }: HeldActivity) => statusAt(activity, now) === 'published';
+
+async function setStatus({ tx, activity, now }: HeldActivity, status: ActivityStatus) {
+  const change = { status, updatedAt: now };
+  await tx.db.updateTable('activities').set(change).where('id', '=', activity.id).execute();
+  Object.assign(activity, change);
+}
+
+async function tellItsPeople(held: HeldActivity, type: 'cancelled' | 'restored', actorId: string) {
+  const people = (await rosterOf(held)).map((entry) => entry.userId);
+  await held.context.push.send(people, { type, activityId: held.activity.id, actorId }, held.tx);
+}
+
+export async function hideActivity(held: HeldActivity, moderatorId: string) {
+  if (isStillOn(held)) await tellItsPeople(held, 'cancelled', moderatorId);
+  await setStatus(held, 'hidden');
+  await announceChange(held);
+}
+
+interface Restoring {
+  moderatorId: string;
+  hiddenAt: Date;
+  statusBefore: ActivityStatus;
+  isHostActive: boolean;
+}
+
+/**
+ * One that was called off by its hiding stays cancelled if its host has gone or its time has passed.
+ * Otherwise it would be on without a host, or open reviews of something that never took place.
+ */
+export async function restoreActivity(held: HeldActivity, restoring: Restoring) {
+  const { moderatorId, hiddenAt, statusBefore, isHostActive } = restoring;
+  const cannotHappen = !isHostActive || hasEnded(held.activity, held.now);
+  const staysOff = cannotHappen && !hasStarted(held.activity, hiddenAt);
+  await setStatus(held, staysOff ? 'cancelled' : statusBefore);
+  if (isStillOn(held)) {
+    await tellItsPeople(held, 'restored', moderatorId);
+    await admitWaiting(held);
+  }
+  await announceChange(held);
+}

@@ -1,0 +1,86 @@
+// Filing a report. A block does not stop one, or blocking first would silence the other person.
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, LIMITS, type NewReport } from '@nearby/core';
+import { activityNotFound, holdCaller } from '../activities/activityAccess';
+import { after } from '../clock';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { invalidField, notFound, tooMany } from '../http/errors';
+import { holdAccounts } from '../joining/heldActivity';
+import { activityContent, profileContent } from './reportedContent';
+
+const { reportsPerDay } = LIMITS.perAccount;
+
+async function readTarget(db: Db, { targetType, targetId }: NewReport) {
+  if (targetType === 'user') {
+    const person = await db
+      .selectFrom('users')
+      .select(['displayName', 'photoUrl', 'status'])
+      .where('id', '=', targetId)
+      .executeTakeFirst();
+    if (!person?.displayName) throw notFound('That person could not be found.');
+    return { subjectId: targetId, content: profileContent(person) };
+  }
+  const activity = await db
+    .selectFrom('activities')
+    .select(['hostId', 'title', 'description', 'placeName', 'address', 'photoUrl'])
+    .where('id', '=', targetId)
+    .where('status', '<>', 'hidden')
+    .executeTakeFirst();
+  if (!activity) throw activityNotFound();
+  return { subjectId: activity.hostId, content: activityContent(activity) };
+}
+
+async function assertUnderDailyLimit(db: Db, reporterId: string, now: Date) {
+  const oldestThatFills = await db
+    .selectFrom('reports')
+    .select('createdAt')
+    .where('reporterId', '=', reporterId)
+    .where('createdAt', '>', after(now, -DAY_MS))
+    .orderBy('createdAt', 'desc')
+    .offset(reportsPerDay - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (!oldestThatFills) return;
+  const message = `You can send ${reportsPerDay} reports a day. Try again later.`;
+  throw tooMany('too_many_reports', message, after(oldestThatFills.createdAt, DAY_MS), now);
+}
+
+export const fileReport = ({ database, clock }: Context, reporterId: string, report: NewReport) =>
+  database.transact(async (tx) => {
+    const { db } = tx;
+    const { subjectId } = await readTarget(db, report);
+    if (subjectId === reporterId) {
+      throw invalidField('targetId', 'You cannot report yourself or your own activity.');
+    }
+    // The reporter for an exact count; the other so that no deletion or decision misses this report.
+    await holdAccounts(db, [reporterId, subjectId], 'sole');
+    await holdCaller(tx, reporterId, 'sole');
+    const { content } = await readTarget(db, report);
+
+    const earlier = await db
+      .selectFrom('reports')
+      .select('id')
+      .where('targetId', '=', report.targetId)
+      .where('reporterId', '=', reporterId)
+      .where('state', '=', 'open')
+      .executeTakeFirst();
+    if (earlier) return;
+
+    const createdAt = clock.now();
+    await assertUnderDailyLimit(db, reporterId, createdAt);
+    await db
+      .insertInto('reports')
+      .values({
+        ...report,
+        id: randomUUID(),
+        reporterId,
+        subjectId,
+        seenName: content.name,
+        seenDescription: content.description,
+        seenPlace: content.place,
+        seenPhotoUrl: content.photoUrl,
+        createdAt,
+      })
+      .execute();
+  });
