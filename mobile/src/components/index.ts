@@ -25,6 +25,7 @@ export { Sheet } from './Sheet';
 export { Skeleton, Spinner } from './Skeleton';
 export { SmallPhoto } from './SmallPhoto';
 export { StepsLayout } from './StepsLayout';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { toast } from './toast';
