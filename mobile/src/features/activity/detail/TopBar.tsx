@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, IconButton, Text } from '@/components';
 import { ReportButton } from '@/features/safety/ReportButton';
+import { ShareButton } from '@/features/sharing/ShareButton';
 import { colors, space } from '@/theme';
 
 export function TopBar({ activity, solid }: { activity: Activity; solid: boolean }) {
@@ -20,6 +21,7 @@ export function TopBar({ activity, solid }: { activity: Activity; solid: boolean
           </Text>
         )}
       </View>
+      <ShareButton activity={activity} />
       <ReportButton activity={activity} />
     </View>
   );

@@ -1,9 +1,12 @@
 // The time and the place, with a still map and the way there.
 import { formatDistance, formatSpan, type Activity } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
 import { isMapAvailable, MapPreview } from '@/device/map';
+import { AddToCalendarButton } from '@/features/calendar/AddToCalendarButton';
+import { space } from '@/theme';
 import { useDistanceTo } from './useDistanceTo';
 
 export function WhenWhereCard({ activity }: { activity: Activity }) {
@@ -23,7 +26,23 @@ export function WhenWhereCard({ activity }: { activity: Activity }) {
         subtitle={[address !== placeName && address, away].filter(Boolean).join(' · ')}
       />
       {isMapAvailable && <MapPreview point={{ lat, lon }} category={category} label={placeName} />}
-      <Button compact variant="tinted" icon="navigate" label="Directions" onPress={showTheWay} />
+      <View style={styles.actions}>
+        <AddToCalendarButton activity={activity} style={styles.action} />
+        <Button
+          compact
+          variant="tinted"
+          icon="navigate"
+          label="Directions"
+          style={styles.action}
+          onPress={showTheWay}
+        />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a narrow phone, or with large text, the two stack.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,60 @@
+// The phone's calendar. Every call but the two on permission needs the permission.
+import * as Calendar from 'expo-calendar';
+import { Platform } from 'react-native';
+
+export interface CalendarEntry {
+  title: string;
+  notes: string;
+  location: string;
+  startDate: Date;
+  endDate: Date;
+  timeZone: string;
+}
+
+export type SavedEntry = Calendar.Event;
+
+/** Android's code, then iOS's. */
+const NOT_FOUND = ['E_EVENT_NOT_FOUND', 'ERR_EVENT_NOT_FOUND'];
+const NO_DEFAULT_CALENDAR = ['ERR_DEFAULT_CALENDAR_NOT_FOUND'];
+
+const nullOn = (codes: string[]) => (error: { code?: string }) => {
+  if (codes.includes(error.code ?? '')) return null;
+  throw error;
+};
+
+export const mayUseCalendar = async () => (await Calendar.getCalendarPermissionsAsync()).granted;
+
+export const askForCalendar = async () =>
+  (await Calendar.requestCalendarPermissionsAsync()).granted;
+
+/** Android has no default calendar, and lists read-only and hidden ones too. */
+export async function writableCalendarId() {
+  if (Platform.OS === 'ios') {
+    return (await Calendar.getDefaultCalendarAsync().catch(nullOn(NO_DEFAULT_CALENDAR)))?.id;
+  }
+  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+  const usable = calendars.filter((one) => one.allowsModifications && one.isVisible);
+  return (usable.find((one) => one.isPrimary) ?? usable[0])?.id;
+}
+
+/** Null when it has been deleted. Any other failure rejects, or it would lead to a second entry. */
+export const readEntry = (id: string) => Calendar.getEventAsync(id).catch(nullOn(NOT_FOUND));
+
+export const entriesBetween = (calendarId: string, from: Date, to: Date) =>
+  Calendar.getEventsAsync([calendarId], from, to);
+
+/** Without `endTimeZone`, Android ends the entry in the device's zone. */
+const detailsOf = (entry: CalendarEntry) => ({
+  ...entry,
+  endTimeZone: entry.timeZone,
+  allDay: false,
+});
+
+export const createEntry = (calendarId: string, entry: CalendarEntry) =>
+  Calendar.createEventAsync(calendarId, detailsOf(entry));
+
+/** Both systems drop the alerts that the person has set, unless an update repeats them. */
+export const updateEntry = ({ id, alarms = [] }: SavedEntry, entry: CalendarEntry) =>
+  Calendar.updateEventAsync(id, { ...detailsOf(entry), alarms });
+
+export const deleteEntry = ({ id }: SavedEntry) => Calendar.deleteEventAsync(id);

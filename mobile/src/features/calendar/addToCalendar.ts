@@ -1,0 +1,48 @@
+// Puts an activity in the phone's calendar, once, and says how that went.
+import { DAY_MS, endOf, toMs, type Activity } from '@nearby/core';
+import { Linking } from 'react-native';
+import { confirm, toast } from '@/components';
+import * as calendar from '@/device/calendar';
+import { entryOf, isEntryOf } from './activityEntry';
+import { findKeptEntry, inTurn, keepEntry } from './keptEntries';
+
+const SEARCH_MS = 31 * DAY_MS;
+
+/** An entry from before a sign-out or a new install, whose id the app no longer has. */
+async function findLostEntry(activity: Activity, calendarId: string) {
+  const from = new Date(toMs(activity.startAt) - SEARCH_MS);
+  const to = new Date(toMs(endOf(activity)) + SEARCH_MS);
+  const entries = await calendar.entriesBetween(calendarId, from, to);
+  return entries.find((entry) => isEntryOf(activity.id, entry));
+}
+
+async function saveEntry(activity: Activity) {
+  const calendarId = await calendar.writableCalendarId();
+  const kept = await findKeptEntry(activity.id);
+  const saved = kept ?? (calendarId && (await findLostEntry(activity, calendarId)));
+
+  if (saved) {
+    keepEntry(activity, await calendar.updateEntry(saved, entryOf(activity)));
+    toast.success('It is already in your calendar, and up to date.');
+  } else if (calendarId) {
+    keepEntry(activity, await calendar.createEntry(calendarId, entryOf(activity)));
+    toast.success('Added to your calendar. It follows any changes.');
+  } else {
+    toast.error('This phone has no calendar to write to. Add one in your calendar app.');
+  }
+}
+
+async function offerSettings() {
+  const agreed = await confirm({
+    title: 'Allow calendar access',
+    message: 'Nearby needs full access to your calendar to add this and keep it up to date.',
+    confirmLabel: 'Open Settings',
+    cancelLabel: 'Not now',
+  });
+  if (agreed) await Linking.openSettings();
+}
+
+export async function addToCalendar(activity: Activity) {
+  if (await calendar.askForCalendar()) await inTurn(() => saveEntry(activity));
+  else await offerSettings();
+}

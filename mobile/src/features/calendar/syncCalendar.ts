@@ -1,0 +1,62 @@
+// Makes calendar entries follow their activities. Only the server's own answer changes an entry.
+import { hasEnded, toMs, type Activity } from '@nearby/core';
+import { api } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { deleteEntry, mayUseCalendar, updateEntry, type SavedEntry } from '@/device/calendar';
+import { readLocalSettings } from '@/store/localSettings';
+import { entryOf, entryVersion } from './activityEntry';
+import { findKeptEntry, forgetEntry, inTurn, keepEntry, lastWritten } from './keptEntries';
+
+/** Null for one that is gone or hidden. A proxy's own 404 has another code, and rejects. */
+const fetchActivity = (id: string) =>
+  api.get<Activity>(`/activities/${id}`).catch((error: unknown) => {
+    if (error instanceof ApiError && error.code === 'not_found') return null;
+    throw error;
+  });
+
+/** Someone may add an activity without joining it, so it is dropping out that removes an entry. */
+async function neededChange(activity: Activity) {
+  const written = await lastWritten(activity.id);
+  const { state } = activity.viewer;
+  const stateChanged = state !== written?.state;
+  const droppedOut = stateChanged && state !== 'joined' && state !== 'waiting';
+
+  if (activity.status === 'cancelled' || droppedOut) return 'remove';
+  if (entryVersion(activity) !== written?.version) return 'rewrite';
+  return stateChanged || hasEnded(activity, Date.now()) ? 'note' : null;
+}
+
+async function removeUnlessPast(activityId: string, entry: SavedEntry) {
+  if (toMs(entry.endDate) > Date.now()) await deleteEntry(entry);
+  forgetEntry(activityId);
+}
+
+async function follow(activityId: string, known: Activity | undefined) {
+  const entry = await findKeptEntry(activityId);
+  if (!entry) return forgetEntry(activityId);
+  // A copy on the device may be old, so it only tells whether to ask.
+  if (known && !(await neededChange(known))) return;
+
+  const activity = await fetchActivity(activityId);
+  const change = activity && (await neededChange(activity));
+  if (!activity || change === 'remove') return removeUnlessPast(activityId, entry);
+
+  keepEntry(
+    activity,
+    change === 'rewrite' ? await updateEntry(entry, entryOf(activity)) : entry.id,
+  );
+  if (hasEnded(activity, Date.now())) forgetEntry(activityId);
+}
+
+/** Never asks for permission and never rejects: what fails is tried again at the next sync. */
+export async function syncCalendar(known: readonly Activity[]) {
+  const activityIds = Object.keys((await readLocalSettings()).calendarEventIds);
+  await Promise.allSettled(
+    activityIds.map((activityId) =>
+      inTurn(async () => {
+        const copy = known.find(({ id }) => id === activityId);
+        if (await mayUseCalendar()) await follow(activityId, copy);
+      }),
+    ),
+  );
+}
