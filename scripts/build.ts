@@ -13,6 +13,12 @@ const TARGETS = [
     output: 'server/dist',
   },
   {
+    name: 'the moderator console',
+    workspace: 'console',
+    command: 'npm run -s build',
+    output: 'console/dist',
+  },
+  {
     name: 'the app (a minute or two the first time)',
     workspace: 'mobile',
     command: 'npx expo export --platform web --output-dir dist/web',

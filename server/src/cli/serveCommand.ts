@@ -12,7 +12,7 @@ function networkUrls(port: string): string[] {
 }
 
 function welcome(url: string, settings: Settings): string {
-  const lines = [`Nearby is running. Open ${url}/app/`];
+  const lines = [`Nearby is running. Open ${url}/app/`, `Moderators: ${url}/console/`];
   if (settings.lan) {
     lines.push(...networkUrls(new URL(url).port).map((lan) => `On your network: ${lan}/app/`));
   }
@@ -38,7 +38,7 @@ export async function serveUntilStopped(settings: Settings, notes: string[] = []
 export function addServeCommand(program: Command): void {
   program
     .command('serve')
-    .description('run the API and the web app')
+    .description('run the API, the web app and the moderator console')
     .option('--local', 'for trying it out: log codes, accept 123456, answer only this machine')
     .option('--lan', 'with --local, answer private addresses too, such as a phone on your network')
     .action((flags) => serveUntilStopped(readSettings(process.env, flags)));

@@ -13,7 +13,7 @@ interface Props {
 
 export function ProfileUnavailable({ userId, met }: Props) {
   const blocked = useBlocked(userId);
-  const person = blocked ?? met;
+  const person = met ?? blocked;
   return (
     <Screen
       header={<Header back title="Profile" actions={person && <PersonMenu person={person} />} />}

@@ -1,11 +1,11 @@
 // Block or Unblock, whichever applies to the person.
-import type { PublicUser } from '@nearby/core';
+import type { BlockedPerson } from '@nearby/core';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { Button } from '@/components';
 import { useBlocking } from './useBlocking';
 
-export function BlockButton(props: { person: PublicUser; style?: StyleProp<ViewStyle> }) {
+export function BlockButton(props: { person: BlockedPerson; style?: StyleProp<ViewStyle> }) {
   const { blocked, verb, label, busy, toggle } = useBlocking(props.person);
   return (
     <Button

@@ -1,5 +1,5 @@
 // The people whom the person has blocked, each with Unblock.
-import type { PublicUser } from '@nearby/core';
+import type { BlockedPerson } from '@nearby/core';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
 import {
@@ -20,7 +20,7 @@ import { colors, space } from '@/theme';
 import { BlockButton } from './BlockButton';
 import { BLOCKED_KEY, useBlockedPeople } from './blockedPeople';
 
-const renderPerson = ({ item: person }: { item: PublicUser }) => (
+const renderPerson = ({ item: person }: { item: BlockedPerson }) => (
   <Card>
     <Row
       leading={<Avatar person={person} />}

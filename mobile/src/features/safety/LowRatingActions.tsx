@@ -1,5 +1,5 @@
 // Offers Report and Block for someone who was given one or two stars.
-import type { PublicUser } from '@nearby/core';
+import type { BlockedPerson } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, Row } from '@/components';
 import { space } from '@/theme';
@@ -7,7 +7,7 @@ import { BlockButton } from './BlockButton';
 import { ReportSheet } from './ReportSheet';
 import { useReport } from './useReport';
 
-export function LowRatingActions({ person }: { person: PublicUser }) {
+export function LowRatingActions({ person }: { person: BlockedPerson }) {
   const report = useReport(person);
   return (
     <Card>

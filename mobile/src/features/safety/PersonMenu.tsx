@@ -1,12 +1,12 @@
 // The overflow menu of someone else's profile: Report and Block.
-import type { PublicUser } from '@nearby/core';
+import type { BlockedPerson } from '@nearby/core';
 import { useState } from 'react';
 import { IconButton, Row, Sheet } from '@/components';
 import { ReportSheet } from './ReportSheet';
 import { useBlocking } from './useBlocking';
 import { useReport } from './useReport';
 
-export function PersonMenu({ person }: { person: PublicUser }) {
+export function PersonMenu({ person }: { person: BlockedPerson }) {
   const [open, setOpen] = useState(false);
   const report = useReport(person);
   const blocking = useBlocking(person);

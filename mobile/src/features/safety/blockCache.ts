@@ -1,5 +1,5 @@
 // Shows a block, or its end, at once on every screen, and in what the device has saved.
-import type { Activity, ActivityDetail, PublicUser } from '@nearby/core';
+import type { Activity, ActivityDetail, BlockedPerson } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
 import { forgetActivities } from '@/features/activity/activityCache';
 import { activityKeys } from '@/features/activity/activityKeys';
@@ -22,7 +22,7 @@ async function reloadActivities() {
   await queryClient.invalidateQueries({ queryKey: activityKeys.all });
 }
 
-export function showBlock(person: PublicUser) {
+export function showBlock(person: BlockedPerson) {
   listAsBlocked(person, true);
   hideProfile(person.id);
   forgetActivities((activity) => activity.hostId === person.id && isApart(activity));
@@ -35,7 +35,7 @@ export function showBlock(person: PublicUser) {
 }
 
 /** Only the server knows what comes back: the other person may have a block of their own. */
-export function showUnblock(person: PublicUser) {
+export function showUnblock(person: BlockedPerson) {
   listAsBlocked(person, false);
   reloadProfile(person.id);
   void reloadActivities();

@@ -1,5 +1,5 @@
 // The people whom the person has blocked, the latest first.
-import { LIMITS, type Page, type PublicUser } from '@nearby/core';
+import { LIMITS, type Page, type BlockedPerson } from '@nearby/core';
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
@@ -7,7 +7,7 @@ import { queryClient } from '@/api/queryClient';
 const blockedQuery = infiniteQueryOptions({
   queryKey: ['blocks'],
   queryFn: ({ pageParam: cursor, signal }) =>
-    api.get<Page<PublicUser>>('/blocks', { params: { cursor, limit: LIMITS.page.max }, signal }),
+    api.get<Page<BlockedPerson>>('/blocks', { params: { cursor, limit: LIMITS.page.max }, signal }),
   initialPageParam: null as string | null,
   getNextPageParam: (page) => page.nextCursor,
   select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -22,7 +22,9 @@ export const useBlockedPeople = () => useInfiniteQuery(blockedQuery);
 export const useBlocked = (userId: string) =>
   useBlockedPeople().data?.find(({ id }) => id === userId);
 
-export function listAsBlocked(person: PublicUser, blocked: boolean) {
+export function listAsBlocked(person: BlockedPerson, blocked: boolean) {
+  // A read that began earlier must not land on top of it.
+  void queryClient.cancelQueries({ queryKey: BLOCKED_KEY });
   queryClient.setQueryData(
     BLOCKED_KEY,
     (list) =>

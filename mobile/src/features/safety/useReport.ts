@@ -1,5 +1,5 @@
 // The report sheet's state: open or closed, being sent, failed or sent.
-import type { Activity, PublicUser } from '@nearby/core';
+import type { Activity, BlockedPerson } from '@nearby/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -10,7 +10,7 @@ import { haptics } from '@/device/haptics';
 import { discardDraft, draftOf, noteProblem } from './reportDrafts';
 
 /** With an activity, that is what is reported, and `person` is its host. */
-export function useReport(person: PublicUser, activity?: Activity) {
+export function useReport(person: BlockedPerson, activity?: Activity) {
   const targetId = (activity ?? person).id;
   const [open, setOpen] = useState(false);
   const [tried, setTried] = useState(false);

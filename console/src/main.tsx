@@ -1,0 +1,19 @@
+// Starts the console, with the app's palette as CSS variables.
+import { PALETTE } from '@nearby/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createRoot } from 'react-dom/client';
+import { Console } from './Console';
+import { queryClient } from './queryClient';
+import './styles/controls.css';
+import './styles/layout.css';
+import './styles/reports.css';
+
+for (const [name, value] of Object.entries(PALETTE)) {
+  document.documentElement.style.setProperty(`--${name}`, value);
+}
+
+createRoot(document.body.appendChild(document.createElement('div'))).render(
+  <QueryClientProvider client={queryClient}>
+    <Console />
+  </QueryClientProvider>,
+);

@@ -1,0 +1,25 @@
+// What one reporter said, and when.
+import { REPORT_REASON_LABELS, type Report } from '@nearby/core';
+import { Time } from '../components/Time';
+
+const STATE_LABELS = { open: 'Open', dismissed: 'Dismissed', actioned: 'Acted on' };
+
+export function Complaint({ report, showState }: { report: Report; showState?: boolean }) {
+  const { reason, state, note, reporter, createdAt } = report;
+  return (
+    <div className="complaint">
+      <p className="tags">
+        <span className="tag tinted">{REPORT_REASON_LABELS[reason]}</span>
+        {showState && <span className="tag">{STATE_LABELS[state]}</span>}
+      </p>
+      {note && (
+        <blockquote dir="auto" className="written">
+          {note}
+        </blockquote>
+      )}
+      <p className="muted">
+        From <bdi>{reporter?.displayName ?? 'a deleted account'}</bdi> · <Time at={createdAt} />
+      </p>
+    </div>
+  );
+}
