@@ -1,26 +1,7 @@
-// `nearby moderator add|remove`: grants or takes the role, from the account's next request on.
+// `nearby moderator add|remove`.
 import { readPhone } from '@nearby/core';
 import type { Command } from 'commander';
 import { runTask } from './runTask';
-import type { TaskContext } from './task';
-
-interface RoleChange {
-  phone: string;
-  isModerator: boolean;
-}
-
-export async function moderatorTask({ database }: TaskContext, { phone, isModerator }: RoleChange) {
-  const account = await database.db
-    .updateTable('users')
-    .set({ isModerator })
-    .where('phone', '=', phone)
-    .returning(['displayName', 'status'])
-    .executeTakeFirst();
-  if (account) return account;
-  throw new Error(
-    `No account has the number ${phone}. Sign in to the app with it first, and give this command the server's DATA_DIR and DATABASE_URL.`,
-  );
-}
 
 async function changeRole(isModerator: boolean, typed: string[], region?: string) {
   const reading = readPhone(typed.join(' '), region);

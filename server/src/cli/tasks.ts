@@ -2,7 +2,7 @@
 import type { Task, TaskContext } from './task';
 
 const tasks = {
-  moderator: async () => (await import('./moderatorCommand')).moderatorTask,
+  moderator: async () => (await import('../people/moderatorRole')).setModerator,
   places: async () => (await import('./placesCommand')).placesTask,
   backup: async () => (await import('./backupCommand')).backupTask,
 };
