@@ -11,7 +11,7 @@ export interface PhoneOptions extends BrowserContextOptions {
   at?: Point;
   /** A route of the app, such as /activity/ID. */
   path?: string;
-  server?: TestServer;
+  server?: Pick<TestServer, 'url'>;
 }
 
 interface Fixtures {
