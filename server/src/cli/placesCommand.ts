@@ -1,8 +1,8 @@
 // `nearby places import`: adds a region's venues, streets and house numbers to place search.
 import path from 'node:path';
 import { countOf } from '@nearby/core';
-import { Presets, SingleBar } from 'cli-progress';
 import type { Command } from 'commander';
+import { withProgressBar } from './progressBar';
 import { runTask } from './runTask';
 import type { TaskContext } from './task';
 
@@ -17,21 +17,9 @@ export async function placesTask(context: TaskContext, { file }: { file: string 
 }
 
 async function importPlaces(file: string): Promise<void> {
-  const bar = new SingleBar(
-    { format: '{label} {bar} {percentage}%', noTTYOutput: true },
-    Presets.shades_classic,
+  const { venue, street, address } = await withProgressBar((report) =>
+    runTask('places', { file: path.resolve(file) }, { report }),
   );
-  const { venue, street, address } = await runTask(
-    'places',
-    { file: path.resolve(file) },
-    {
-      report({ label, done, total = done }) {
-        if (!bar.isActive) bar.start(total, done, { label });
-        bar.setTotal(total);
-        bar.update(done, { label });
-      },
-    },
-  ).finally(() => bar.stop());
   console.log(
     `Imported ${countOf(venue, 'venue')}, ${countOf(street, 'street')} and ${countOf(address, 'house number')}.`,
   );
