@@ -1,1 +1,6 @@
-export { InboxScreen as default } from '@/features/inbox/InboxScreen';
+import { InboxScreen } from '@/features/inbox/InboxScreen';
+import { useInbox } from '@/features/inbox/useInbox';
+
+export default function InboxRoute() {
+  return <InboxScreen {...useInbox()} />;
+}

@@ -21,10 +21,12 @@ function serialize(client: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+const THROTTLE_MS = 500;
+
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: accountKey('queries'),
-  throttleTime: 500,
+  throttleTime: THROTTLE_MS,
   serialize,
 });
 
@@ -52,3 +54,6 @@ export function closeSavedQueries() {
   queryClient.clear();
   stopSaving?.();
 }
+
+/** Outlasts the save that is due, for a background task that the system may stop once it returns. */
+export const queriesSaved = () => new Promise((resolve) => setTimeout(resolve, 2 * THROTTLE_MS));

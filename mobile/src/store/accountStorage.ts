@@ -44,8 +44,15 @@ export async function eraseAccountData() {
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
 }
 
+// Shared, since a second `rehydrate` would make the first return with nothing read.
+const readings = new WeakMap<object, Promise<void> | void>();
+
 /** A store's state once its saved copy has been read. Until then it holds its defaults. */
 export async function hydrated<State>(store: ReturnType<typeof createAccountStore<State>>) {
-  if (!store.persist.hasHydrated()) await store.persist.rehydrate();
+  if (!store.persist.hasHydrated()) {
+    if (!readings.has(store)) readings.set(store, store.persist.rehydrate());
+    await readings.get(store);
+    readings.delete(store);
+  }
   return store.getState();
 }

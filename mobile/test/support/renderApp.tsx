@@ -5,6 +5,8 @@ import { keychain } from './fakes/secureStore';
 
 export function renderApp(initialUrl = '/', { as }: { as?: { token: string } } = {}) {
   if (as) keychain.items.set('nearby.token', as.token);
+  // As the bundle's entry does.
+  require('@/features/notifications/backgroundTask');
   // renderRouter turns on fake timers, which would stall real requests and swallow the timers
   // that the app starts with. Its wrapper renders after that, and before the app does.
   return renderRouter(path.join(__dirname, '../../app'), { initialUrl, wrapper: RealTimers });

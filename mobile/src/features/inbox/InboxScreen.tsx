@@ -1,71 +1,112 @@
 // The Inbox tab: what has happened to the person's activities, newest first.
-import type { InboxPage, Notification } from '@nearby/core';
-import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import type { Notification } from '@nearby/core';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { api } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
-import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { EmptyState, Header, IconButton, QueryState, Row, Screen, Tag } from '@/components';
-import { space } from '@/theme';
+import { useRef } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  Notice,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Skeleton,
+  Spinner,
+} from '@/components';
+import { PermissionNotice } from '@/features/notifications/PermissionNotice';
+import { colors, radii, space } from '@/theme';
+import { InboxEntry } from './InboxEntry';
+import type { useInbox } from './useInbox';
 
-export function InboxScreen() {
-  const refresh = useScreenRefresh(['inbox']);
-  const inbox = useInfiniteQuery({
-    queryKey: ['inbox', 'entries'],
-    initialPageParam: null as string | null,
-    queryFn: ({ pageParam: cursor }) =>
-      api.get<InboxPage>('/notifications', { params: { cursor } }),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
-  const markRead = useMutation({
-    mutationFn: (which: { ids?: string[] }) => api.post('/notifications/read', which),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['inbox'] }),
-  });
-  function open({ id, read, activityId }: Notification) {
-    if (!read) markRead.mutate({ ids: [id] });
-    router.push(`/activity/${activityId}`);
-  }
-  const markAll = (
-    <IconButton
-      icon="checkmark-done"
-      label="Mark all as read"
-      onPress={() => markRead.mutate({})}
+type Inbox = ReturnType<typeof useInbox>;
+
+const Loading = () => (
+  <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
+    {[1, 2, 3].map((row) => (
+      <Skeleton key={row} height={84} radius={radii.control} />
+    ))}
+  </View>
+);
+
+const Empty = () => (
+  <View style={styles.empty}>
+    <EmptyState
+      icon="notifications"
+      title="Nothing new"
+      message="When one of your activities changes or someone joins it, you hear of it here."
+      action={{ label: 'Find an activity', onPress: () => router.navigate('/') }}
     />
-  );
+  </View>
+);
+
+const Failure = ({ message, retry }: { message: string; retry: () => unknown }) => (
+  <Notice
+    tone="danger"
+    message={message}
+    action={{ label: 'Try again', onPress: () => void retry() }}
+    style={styles.notice}
+  />
+);
+
+function Entries({ entries, inbox }: { entries: Notification[]; inbox: Inbox }) {
+  const list = useRef<FlashListRef<Notification>>(null);
+  useScrollToTop(list);
 
   return (
-    <Screen scroll={false} header={<Header title="Inbox" actions={markAll} />}>
-      <QueryState query={inbox}>
-        {(entries) => (
-          <FlashList
-            {...refresh}
-            data={entries}
-            keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => (
-              <Row
-                icon="notifications"
-                style={{ paddingVertical: space.sm }}
-                title={item.activityTitle}
-                subtitle={item.message}
-                trailing={item.read ? undefined : <Tag label="New" />}
-                onPress={() => open(item)}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="notifications"
-                title="No news"
-                message="Changes to your activities appear here."
-              />
-            }
-            onEndReached={() => void (inbox.hasNextPage && inbox.fetchNextPage())}
-            contentContainerStyle={{ padding: space.gutter }}
-          />
-        )}
+    <FlashList
+      ref={list}
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <InboxEntry entry={item} onPress={() => inbox.open(item)} />}
+      // Otherwise an entry that arrives at the top is added out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <OfflineBanner style={styles.notice} />
+          {inbox.refreshFailed && (
+            <Failure message="The latest news did not load." retry={inbox.query.refetch} />
+          )}
+          <PermissionNotice style={styles.notice} />
+        </>
+      }
+      ListFooterComponent={
+        <>
+          {inbox.loadingMore && <Spinner />}
+          {inbox.moreFailed && !inbox.loadingMore && (
+            <Failure message="Older entries did not load." retry={inbox.loadMore} />
+          )}
+        </>
+      }
+      ListEmptyComponent={Empty}
+      onEndReached={() => void inbox.loadMore()}
+      refreshControl={<RefreshControl tintColor={colors.crimson} {...inbox.refresh} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export function InboxScreen(inbox: Inbox) {
+  const { query, unread, markAllRead } = inbox;
+  const markAll = markAllRead && (
+    <IconButton icon="checkmark-done" label="Mark all as read" onPress={markAllRead} />
+  );
+  const subtitle = unread > 0 ? `${unread} unread` : undefined;
+
+  return (
+    <Screen scroll={false} header={<Header title="Inbox" subtitle={subtitle} actions={markAll} />}>
+      <QueryState query={query} loading={<Loading />}>
+        {(entries) => <Entries entries={entries} inbox={inbox} />}
       </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.xl },
+  notice: { marginTop: space.md },
+  loading: { padding: space.gutter, gap: space.md },
+  empty: { paddingTop: space.xl * 2 },
+});

@@ -1,23 +1,84 @@
-// The account's settings.
+// Reminders, notifications and the account.
+import { REMINDER_LEADS_MIN, type ReminderLeadMin } from '@nearby/core';
+import { router } from 'expo-router';
 import { signOut } from '@/api/account';
-import { Card, confirm, Header, Row, Screen } from '@/components';
+import { ChipGroup, confirm, Header, Row, Screen, Text } from '@/components';
+import { PermissionNotice } from '@/features/notifications/PermissionNotice';
+import { BlockedRow } from '@/features/safety/BlockedRow';
+import { DeleteAccountRow } from '@/features/safety/DeleteAccountRow';
+import { useLocalSettings } from '@/store/localSettings';
+import { NotifyRow } from './NotifyRow';
+import { Section } from './Section';
+
+const LEAD_LABELS: Record<ReminderLeadMin, string> = { 15: '15 min', 60: '1 hour', 1440: '1 day' };
+
+const LEADS = REMINDER_LEADS_MIN.map((value) => ({ value, label: LEAD_LABELS[value] }));
 
 async function confirmSignOut() {
   const agreed = await confirm({
     title: 'Sign out?',
-    message: 'Drafts on this device are erased.',
+    message: 'Drafts and reminders on this device are erased.',
     confirmLabel: 'Sign out',
     destructive: true,
   });
   if (agreed) await signOut();
 }
 
+function LeadTime() {
+  const { reminderLeadMin, notify } = useLocalSettings();
+  if (!notify.reminders) return null;
+  return (
+    <ChipGroup
+      label="How long before the start"
+      options={LEADS}
+      selected={reminderLeadMin}
+      onPress={(value) => void useLocalSettings.setState({ reminderLeadMin: value })}
+    />
+  );
+}
+
 export function SettingsScreen() {
   return (
     <Screen header={<Header back title="Settings" />}>
-      <Card>
+      <PermissionNotice />
+      <Section title="Reminders">
+        <NotifyRow
+          kind="reminders"
+          icon="alarm"
+          title="Remind me"
+          subtitle="Before an activity starts"
+        />
+        <LeadTime />
+      </Section>
+      <Section title="Notifications">
+        <NotifyRow
+          kind="changes"
+          icon="create"
+          title="Changes"
+          subtitle="Edits, cancellations and your spot"
+        />
+        <NotifyRow
+          kind="joins"
+          icon="person-add"
+          title="New guests"
+          subtitle="At activities that you host"
+        />
+        <NotifyRow kind="reviews" icon="star" title="Review prompts" subtitle="After an activity" />
+        <Text variant="caption">Your inbox lists all of these either way.</Text>
+      </Section>
+      <Section title="Safety and help">
+        <BlockedRow />
+        <Row
+          icon="information-circle"
+          title="About"
+          subtitle="Contact and data credits"
+          onPress={() => router.push('/settings/about')}
+        />
+      </Section>
+      <Section title="Account">
         <Row danger icon="log-out" title="Sign out" onPress={() => void confirmSignOut()} />
-      </Card>
+        <DeleteAccountRow />
+      </Section>
     </Screen>
   );
 }

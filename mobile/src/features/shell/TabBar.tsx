@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
-import { useUnreadCount } from '@/features/inbox/useUnreadCount';
+import { useUnreadCount } from '@/features/inbox/inboxQuery';
 import { colors, radii, space } from '@/theme';
 
 const TILES = [

@@ -1,0 +1,98 @@
+// One inbox entry: a stripe and an icon for its kind, what happened, and when.
+import {
+  dateIn,
+  formatDay,
+  HOUR_MS,
+  MINUTE_MS,
+  type Notification,
+  type NotificationType,
+  type Reader,
+} from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components';
+import { useReader } from '@/device/clock';
+import { colors, radii, space, type ColorName, type IconName } from '@/theme';
+
+const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
+  edited: { icon: 'create', color: 'magenta' },
+  cancelled: { icon: 'close-circle', color: 'danger' },
+  joined: { icon: 'person-add', color: 'success' },
+  removed: { icon: 'person-remove', color: 'danger' },
+  promoted: { icon: 'ticket', color: 'success' },
+  restored: { icon: 'refresh-circle', color: 'success' },
+  reminder: { icon: 'alarm', color: 'crimson' },
+  reviewPrompt: { icon: 'star', color: 'star' },
+};
+
+function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {
+  const elapsed = now - Date.parse(instant);
+  if (elapsed < MINUTE_MS) return 'Just now';
+  if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)} min ago`;
+  if (elapsed < 24 * HOUR_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
+  return formatDay(dateIn(instant, timeZone), dateIn(now, timeZone));
+}
+
+export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: () => void }) {
+  const { type, activityTitle, message, read, createdAt } = entry;
+  const { icon, color } = LOOKS[type];
+  const when = useReader((reader) => timeAgo(createdAt, reader));
+
+  return (
+    <Touchable
+      role="link"
+      aria-label={`${read ? '' : 'Unread. '}${activityTitle}: ${message} ${when}`}
+      onPress={onPress}
+      style={[styles.entry, !read && styles.unread]}
+    >
+      <View style={[styles.stripe, { backgroundColor: colors[color] }]} />
+      <View style={[styles.disc, { backgroundColor: colors[color] }]}>
+        <Icon name={icon} size={18} color="white" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={2}>
+          {activityTitle}
+        </Text>
+        <Text variant="caption" color={read ? 'muted' : 'ink'}>
+          {message}
+        </Text>
+        <Text variant="label" color={read ? 'muted' : 'crimson'} style={styles.when}>
+          {when}
+        </Text>
+      </View>
+      {!read && <View style={styles.dot} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    flexDirection: 'row',
+    gap: space.lg,
+    marginTop: space.md,
+    padding: space.lg,
+    paddingStart: space.gutter,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  unread: { backgroundColor: colors.tint, borderColor: colors.fieldBorder },
+  stripe: { position: 'absolute', top: 0, bottom: 0, start: 0, width: space.xs },
+  disc: {
+    width: 36,
+    height: 36,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  texts: { flex: 1, gap: 2 },
+  when: { marginTop: 2 },
+  dot: {
+    width: space.md,
+    height: space.md,
+    marginTop: space.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.crimson,
+  },
+});

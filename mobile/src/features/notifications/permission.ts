@@ -1,0 +1,36 @@
+// Whether the device lets Nearby show notifications, and the two ways in which it is asked.
+import { create } from 'zustand';
+import { toast } from '@/components/toast';
+import {
+  askForNotifications,
+  mayAskWithoutTap,
+  notificationPermission,
+  whenDenied,
+} from '@/device/notifications';
+import type { NotificationPermission } from '@/device/notificationShapes';
+import { createAccountStore, hydrated } from '@/store/accountStorage';
+
+/** Undefined until the device has answered. */
+export const usePermission = create<{ permission?: NotificationPermission }>(() => ({}));
+
+const useOffer = createAccountStore('notificationOffer', () => ({ made: false }));
+
+export async function checkPermission() {
+  const permission = await notificationPermission().catch(() => 'denied' as const);
+  usePermission.setState({ permission });
+  return permission;
+}
+
+export async function askPermission() {
+  await askForNotifications().catch(() => undefined);
+  if ((await checkPermission()) !== 'granted') toast.info(whenDenied.message, whenDenied.action);
+}
+
+/** Asks unprompted once only, when there first is something to be reminded of. */
+export async function offerNotifications() {
+  if (!mayAskWithoutTap || (await checkPermission()) !== 'undetermined') return;
+  await hydrated(useOffer);
+  if (useOffer.getState().made) return;
+  useOffer.setState({ made: true });
+  await askPermission();
+}

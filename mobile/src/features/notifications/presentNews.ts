@@ -1,0 +1,55 @@
+// Shows each inbox entry as a notification once, whichever way and however often it arrives.
+import type { Notification, NotificationType } from '@nearby/core';
+import { showBanner } from '@/device/notifications';
+import { INBOX_PAGE_SIZE } from '@/features/inbox/inboxQuery';
+import { createAccountStore, hydrated } from '@/store/accountStorage';
+import { readLocalSettings, type LocalSettings } from '@/store/localSettings';
+import { useSession } from '@/store/session';
+import { inTurn } from './inTurn';
+
+const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
+  edited: 'changes',
+  cancelled: 'changes',
+  removed: 'changes',
+  promoted: 'changes',
+  restored: 'changes',
+  joined: 'joins',
+  reminder: 'reminders',
+  reviewPrompt: 'reviews',
+};
+
+/** Well over a page, the most that is ever presented. */
+const REMEMBERED = 4 * INBOX_PAGE_SIZE;
+
+const useSeen = createAccountStore('seenNews', () => ({
+  /** False until this device has read the inbox, whose old entries are not news. */
+  caughtUp: false,
+  ids: [] as string[],
+}));
+
+const remember = (ids: string[]) =>
+  useSeen.setState((seen) => ({ ids: [...seen.ids, ...ids].slice(-REMEMBERED) }));
+
+async function present(entry: Notification) {
+  const { id, type, activityId, activityTitle: title, message: body } = entry;
+  const [{ ids }, { notify }] = await Promise.all([hydrated(useSeen), readLocalSettings()]);
+  if (ids.includes(id) || entry.userId !== useSession.getState().me?.id) return;
+  if (!entry.read && notify[TOGGLE_OF[type]])
+    await showBanner({ id, type, activityId, title, body });
+  await remember([id]);
+}
+
+/** For an entry that came through the socket. */
+export const presentEntry = (entry: Notification) => inTurn(() => present(entry));
+
+/** For the inbox's first page, newest first. An entry that fails is tried again the next time. */
+export const presentMissed = (entries: readonly Notification[]) =>
+  inTurn(async () => {
+    const oldestFirst = [...entries].reverse();
+    if ((await hydrated(useSeen)).caughtUp) {
+      for (const entry of oldestFirst) await present(entry);
+    } else if (useSession.getState().me) {
+      remember(oldestFirst.map(({ id }) => id));
+      await useSeen.setState({ caughtUp: true });
+    }
+  });
