@@ -43,28 +43,31 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   async openApp({ browser, server: shared }, provide) {
     const pages: Page[] = [];
     const faults: string[] = [];
-    await provide(async ({ as, at, path = '/', server = shared, ...options } = {}) => {
-      const localStorage = as ? [{ name: 'nearby.token', value: as.token }] : [];
-      const context = await browser.newContext({
-        ...PHONE,
-        baseURL: server.url,
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-        ...(at && {
-          geolocation: { latitude: at.lat, longitude: at.lon },
-          permissions: ['geolocation'],
-        }),
-        ...options,
-      });
-      const page = await context.newPage();
-      pages.push(page);
-      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-      page.on('request', (request) => {
-        const { protocol, hostname, href } = new URL(request.url());
-        if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(`Fetched ${href}`);
-      });
-      await page.goto(`/app${path}`);
-      return page;
-    });
+    await provide(
+      async ({ as, at, path = '/', site = 'app', server = shared, ...options } = {}) => {
+        const localStorage = as ? [{ name: 'nearby.token', value: as.token }] : [];
+        const context = await browser.newContext({
+          ...PHONE,
+          baseURL: server.url,
+          storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+          ...(at && {
+            geolocation: { latitude: at.lat, longitude: at.lon },
+            permissions: ['geolocation'],
+          }),
+          ...options,
+        });
+        const page = await context.newPage();
+        pages.push(page);
+        page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+        page.on('request', (request) => {
+          const { protocol, hostname, href } = new URL(request.url());
+          if (protocol.startsWith('http') && hostname !== '127.0.0.1')
+            faults.push(`Fetched ${href}`);
+        });
+        await page.goto(`/${site}${path}`);
+        return page;
+      },
+    );
     for (const page of pages) await page.context().close();
     expect(faults).toEqual([]);
   },
