@@ -6,6 +6,7 @@ import type { Log } from './log';
 import type { MediaStore } from './media/mediaStore';
 import type { PushGateway } from './notifications/pushGateway';
 import type { LiveEvents } from './realtime/liveEvents';
+import type { Peers } from './realtime/peers';
 import type { Settings } from './settings';
 
 export type { Clock, LiveEvents };
@@ -19,4 +20,5 @@ export interface Context {
   media: MediaStore;
   push: PushGateway;
   live: LiveEvents;
+  peers: Peers;
 }

@@ -21,7 +21,7 @@ import type { Settings } from './settings';
 const SWEEP_EVERY_MS = 10_000;
 const SHUTDOWN_GRACE_MS = 5000;
 
-export interface Overrides extends Partial<Omit<Context, 'settings' | 'live'>> {
+export interface Overrides extends Partial<Omit<Context, 'settings' | 'live' | 'peers'>> {
   /** False leaves background work to `runChores`. */
   timers?: boolean;
 }
@@ -80,13 +80,14 @@ export async function startServer(
     const sockets = await createSockets(settings, log);
     undoSteps.push(sockets.close);
 
-    const { live } = sockets;
+    const { live, peers } = sockets;
     const context: Context = {
       settings,
       database,
       clock,
       log,
       live,
+      peers,
       sms: overrides.sms ?? smsSenderFor(settings, log),
       media: overrides.media ?? folderMediaStore(mediaFolder(settings)),
       push: overrides.push ?? localPushGateway({ database, clock, live }),

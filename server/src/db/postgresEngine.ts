@@ -2,27 +2,16 @@
 import pg from 'pg';
 import type { Log } from '../log';
 import { DatabaseUnavailableError } from './database';
-import { columnTypes, type Connection, type Engine } from './engine';
+import type { Connection, Engine } from './engine';
+import { connectionOptions, createPool, QUICK_TIMEOUT_MS, silenceCheck } from './postgresPool';
 
-const CONNECT_TIMEOUT_MS = 3000;
-// Every request begins with a prepared statement, so this bounds the wait on a frozen server.
-const PREPARED_TIMEOUT_MS = 5000;
-const CONNECTION_LOST = /^(08|57P0)/;
+const POOL_SIZE = 10;
+const SLOW_MS = 2000;
+// Lost, shutting down, out of disk or memory, or made a read-only replica by a failover.
+const CANNOT_SERVE = /^(08|57P0|53|25006)/;
 
-export function connectionOptions(url: string): pg.ClientConfig {
-  return { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-}
-
-export function createPool(url: string, size: number, log: Log): pg.Pool {
-  const pool = new pg.Pool({ ...connectionOptions(url), max: size, types: columnTypes });
-  pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
-  // A connection in use reports its loss through the query too. Unheard, it would end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return pool;
-}
-
-function isConnectionLost(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return CONNECTION_LOST.test(error.code ?? '');
+function cannotServe(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return CANNOT_SERVE.test(error.code ?? '');
   return !(error instanceof TypeError);
 }
 
@@ -31,17 +20,20 @@ function unavailable(cause: unknown): DatabaseUnavailableError {
   return new DatabaseUnavailableError(`Cannot reach the database: ${message || code}`);
 }
 
-function connectionOn(client: pg.PoolClient): Connection {
+function connectionOn(client: pg.PoolClient, whileSlow: () => unknown): Connection {
   let lost: DatabaseUnavailableError | undefined;
   return {
     async query(text, values, name) {
       if (lost) throw lost;
-      const query = { text, name, values: [...values], query_timeout: name && PREPARED_TIMEOUT_MS };
+      const query = { text, name, values: [...values], query_timeout: name && QUICK_TIMEOUT_MS };
+      const watchdog = setInterval(whileSlow, SLOW_MS);
       try {
         return await client.query(query);
       } catch (error) {
-        if (isConnectionLost(error)) lost = unavailable(error);
+        if (cannotServe(error)) lost = unavailable(error);
         throw lost ?? error;
+      } finally {
+        clearInterval(watchdog);
       }
     },
     release: () => client.release(lost),
@@ -49,10 +41,14 @@ function connectionOn(client: pg.PoolClient): Connection {
 }
 
 export function postgresEngine(url: string, log: Log): Engine {
-  const pool = createPool(url, 10, log);
+  const pool = createPool({ ...connectionOptions(url), max: POOL_SIZE }, log);
+  const cutIfSilent = silenceCheck(pool, url);
   return {
     connect: () =>
-      pool.connect().then(connectionOn, (error: unknown) => Promise.reject(unavailable(error))),
+      pool.connect().then(
+        (client) => connectionOn(client, cutIfSilent),
+        (error: unknown) => Promise.reject(unavailable(error)),
+      ),
     end: () => pool.end(),
   };
 }

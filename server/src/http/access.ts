@@ -33,7 +33,7 @@ const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 export function addAccessControl(app: App, context: Context): void {
-  const countRequest = requestLimit(context.clock);
+  const countRequest = requestLimit(context, 'http');
   app.decorateRequest('session');
   app.decorateRequest('viewer', {
     getter(this: FastifyRequest) {

@@ -1,13 +1,14 @@
 // Events for open apps, on whichever server process they are connected to. Send them after commit.
 import type { ClientEvents, Notification, ServerEvents } from '@nearby/core';
-import type { Server } from 'socket.io';
+import type { DefaultEventsMap, Server } from 'socket.io';
 import type { Session } from '../auth/sessions';
+import type { Peers } from './peers';
 
 /** What a client sends is not to be trusted to match its type. */
 type Untrusted = { [Name in keyof ClientEvents]: (event: unknown, done: unknown) => void };
 type EndReason = Parameters<ServerEvents['session.ended']>[0]['reason'];
 
-export type SocketServer = Server<Untrusted, ServerEvents, LiveEvents, Session>;
+export type SocketServer = Server<Untrusted, ServerEvents, DefaultEventsMap, Session>;
 
 export interface LiveEvents {
   /** Each goes to its own user. */
@@ -43,21 +44,18 @@ function localEvents(io: SocketServer): LiveEvents {
 }
 
 /**
- * With other servers, each call is made here at once and repeated there. The adapter's own
+ * Each call is made here at once, and repeated on any other servers. The adapter's own
  * broadcast would wait for the database before every event, even for this process's sockets.
  */
-export function liveEventsOn(io: SocketServer, hasOtherServers: boolean): LiveEvents {
+export function liveEventsOn(io: SocketServer, peers: Peers): LiveEvents {
   const here = localEvents(io);
-  if (!hasOtherServers) return here;
 
   function everywhere<Name extends keyof LiveEvents>(name: Name): LiveEvents[Name] {
-    // Socket.IO's types cannot follow a generic event name.
-    const emitter = io as Server;
     const deliver = here[name] as (...args: unknown[]) => void;
-    emitter.on(name as string, deliver);
+    const repeatElsewhere = peers(name, deliver);
     return (...args: unknown[]) => {
       deliver(...args);
-      emitter.serverSideEmit(name as string, ...args);
+      repeatElsewhere(...args);
     };
   }
   return {

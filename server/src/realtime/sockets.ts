@@ -1,4 +1,5 @@
 // The WebSocket server: who may connect, and for how long.
+import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
 import { authenticate, endedSessions } from '../auth/sessions';
@@ -10,10 +11,11 @@ import { requestLimit } from '../http/requestLimit';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { liveEventsOn, sessionRoom, type SocketServer, userRoom } from './liveEvents';
+import { noPeers, peersThrough } from './peers';
 import { allowWatching } from './watching';
 
 function admitMembers(io: SocketServer, context: Context): void {
-  const countRequest = requestLimit(context.clock);
+  const countRequest = requestLimit(context, 'socket');
   io.use(async (socket, next) => {
     try {
       socket.data = await authenticate(context, socket.handshake.auth.token);
@@ -46,10 +48,18 @@ export async function createSockets(settings: Settings, log: Log) {
       decide(refusal?.message, !refusal);
     },
   });
+  const peers = cluster ? peersThrough(io) : noPeers;
   let isAttached = false;
 
+  if (cluster) {
+    await once(cluster.events, 'listening');
+    // Events were missed while it could not listen. An app catches up whenever it connects.
+    cluster.events.on('listening', () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
+  }
+
   return {
-    live: liveEventsOn(io, cluster !== undefined),
+    live: liveEventsOn(io, peers),
+    peers,
 
     attach(httpServer: HttpServer, context: Context): void {
       admitMembers(io, context);

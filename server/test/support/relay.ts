@@ -5,11 +5,11 @@ import net from 'node:net';
 export async function databaseRelay(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<net.Socket>();
-  let isUp = true;
+  let state: 'up' | 'cut' | 'silent' = 'up';
   const relay = net.createServer((near) => {
-    if (!isUp) return void near.destroy();
+    if (state === 'cut') return void near.destroy();
     const far = net.connect(Number(target.port || 5432), target.hostname);
-    near.pipe(far).pipe(near);
+    if (state === 'up') near.pipe(far).pipe(near);
     for (const socket of [near, far]) sockets.add(socket.on('error', () => socket.destroy()));
   });
   await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
@@ -18,9 +18,14 @@ export async function databaseRelay(databaseUrl: string) {
   return {
     url: url.href,
     cut() {
-      isUp = false;
+      state = 'cut';
       sockets.forEach((socket) => socket.destroy());
     },
-    restore: () => void (isUp = true),
+    /** Like a machine that has lost power: its connections stay open, and never answer again. */
+    silence() {
+      state = 'silent';
+      sockets.forEach((socket) => socket.unpipe().pause());
+    },
+    restore: () => void (state = 'up'),
   };
 }
