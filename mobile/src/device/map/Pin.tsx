@@ -1,9 +1,10 @@
-// The round marks on a map: a category's pin, and a cluster's count.
+// The round marks on a map: a category's pin, a cluster's count, and the device's own place.
 import type { Category } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { categoryLooks, colors, radii, shadows, sizes } from '@/theme';
+import { mapColors } from '@/theme/map';
 
 export function Pin({ category, selected }: { category?: Category; selected?: boolean }) {
   return (
@@ -23,6 +24,10 @@ export function ClusterPin({ count, selected }: { count: number; selected: boole
   );
 }
 
+export function HereDot() {
+  return <View accessible role="img" aria-label="You are here" style={styles.here} />;
+}
+
 const styles = StyleSheet.create({
   pin: {
     width: sizes.touch,
@@ -33,6 +38,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.rose,
     alignItems: 'center',
     justifyContent: 'center',
+    ...shadows.floating,
+  },
+  here: {
+    width: 18,
+    height: 18,
+    borderRadius: radii.round,
+    borderWidth: 3,
+    borderColor: colors.white,
+    backgroundColor: mapColors.here,
     ...shadows.floating,
   },
   cluster: { backgroundColor: colors.crimson },

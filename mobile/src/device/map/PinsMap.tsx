@@ -1,29 +1,37 @@
 // Activities as category pins, clustered where they are dense.
-import { CATEGORY_LABELS } from '@nearby/core';
+import { CATEGORY_LABELS, LIMITS, type Point } from '@nearby/core';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Touchable } from '@/components/Touchable';
-import { cameraOver, kmPerPoint, type Area } from './geometry';
+import { cameraOver, clamp, kmPerPoint, pointBeside, type Area } from './geometry';
 import { MapFrame } from './MapFrame';
 import { MapSurface } from './MapSurface';
-import { ClusterPin, Pin } from './Pin';
+import { ClusterPin, HereDot, Pin } from './Pin';
 import { groupPins, indexPins, type MapPin } from './pinGroups';
 import type { Camera, Marker } from './surface';
 import { useCamera } from './useCamera';
 
+/** A tapped pin comes to rest this far above the middle, clear of the card that it opens. */
+const LIFT = 110;
+
 interface Props {
   pins: readonly MapPin[];
-  /** Framed whenever its values change. Handing back what `onMoved` reported moves nothing. */
+  /**
+   * Framed whenever its values change. Handing back what `onMoved` reported moves nothing, unless
+   * the view was far wider than that.
+   */
   area: Area;
+  /** The device's position. */
+  here?: Point;
   selectedId: string | null;
   /** Null after a tap beside the pins. */
   onSelect: (id: string | null) => void;
-  /** The area in view, after the person has panned or zoomed. */
+  /** The area in view, as far as one search can cover it, after a pan or a zoom. */
   onMoved?: (area: Area) => void;
   bottomInset?: number;
 }
 
-export function PinsMap({ pins, area, selectedId, onSelect, onMoved, bottomInset }: Props) {
+export function PinsMap({ pins, area, here, selectedId, onSelect, onMoved, bottomInset }: Props) {
   const { width, height } = useWindowDimensions();
   // Headers and tab bars take about a third of the window's height.
   const mapHeight = (height * 2) / 3;
@@ -31,9 +39,16 @@ export function PinsMap({ pins, area, selectedId, onSelect, onMoved, bottomInset
   const index = useMemo(() => indexPins(pins), [pins]);
 
   function report(moved: Camera) {
-    camera.setReported(moved.center);
-    const radiusKm = (kmPerPoint(moved) * Math.hypot(width, mapHeight)) / 2;
-    onMoved?.({ center: moved.center, radiusKm });
+    const { min, max } = LIMITS.radiusKm;
+    const viewKm = (kmPerPoint(moved) * Math.hypot(width, mapHeight)) / 2;
+    camera.setReported(viewKm <= 2 * max ? moved.center : undefined);
+    onMoved?.({ center: moved.center, radiusKm: clamp(Math.ceil(viewKm), min, max) });
+  }
+
+  function select(id: string, point: Point) {
+    const { zoom } = camera.resting;
+    camera.moveTo({ center: pointBeside({ center: point, zoom }, 0, -LIFT), zoom });
+    onSelect(id);
   }
 
   const markers = groupPins(index, camera.resting, Math.max(width, height)).map((group): Marker => {
@@ -46,7 +61,7 @@ export function PinsMap({ pins, area, selectedId, onSelect, onMoved, bottomInset
           haptic
           aria-label={`${title}, ${CATEGORY_LABELS[category]}`}
           aria-expanded={selected}
-          onPress={() => onSelect(id)}
+          onPress={() => select(id, point)}
         >
           <Pin category={category} selected={selected} />
         </Touchable>
@@ -65,6 +80,8 @@ export function PinsMap({ pins, area, selectedId, onSelect, onMoved, bottomInset
     );
     return { key, point, view };
   });
+
+  if (here) markers.unshift({ key: 'here', point: here, view: <HereDot /> });
 
   return (
     <MapFrame style={styles.fill} onZoom={(levels) => report(camera.zoomBy(levels))}>

@@ -10,7 +10,8 @@ export interface Area {
 const EQUATOR_KM = 2 * Math.PI * EARTH_RADIUS_KM;
 const FURTHEST_LAT = 85;
 
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
+export const clamp = (value: number, min: number, max: number) =>
+  Math.min(max, Math.max(min, value));
 
 export const clampZoom = (zoom: number) => clamp(zoom, ZOOM.min, ZOOM.max);
 

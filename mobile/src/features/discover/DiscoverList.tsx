@@ -1,50 +1,103 @@
-// The results as an endless list of cards.
+// The results as an endless list of cards, with what explains them above and below.
 import type { Activity } from '@nearby/core';
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { QueryState, Spinner } from '@/components';
+import { Notice, QueryState, Spinner } from '@/components';
 import { ActivityCard, ActivityCardSkeleton } from '@/features/activity/ActivityCard';
 import { colors, space } from '@/theme';
-import { NothingFound } from './NothingFound';
-import { DISCOVER_KEY, type Discover } from './useDiscover';
+import { ActiveFilters } from './ActiveFilters';
+import { LocationCard } from './LocationCard';
+import { ListEnd, NothingFound } from './NothingFound';
+import type { Discover } from './useDiscover';
+import { DISCOVER_KEY } from './useResults';
 
 const renderCard = ({ item }: { item: Activity }) => (
-  <View style={styles.card}>
+  <View style={styles.item}>
     <ActivityCard activity={item} />
   </View>
 );
 
-export function DiscoverList({ discover }: { discover: Discover }) {
-  const refresh = useScreenRefresh(DISCOVER_KEY);
-  const loading = (
-    <View style={[styles.content, styles.skeletons]}>
+interface Props {
+  discover: Discover;
+  onChooseTown: () => void;
+}
+
+export function DiscoverList({ discover, onChooseTown }: Props) {
+  const { search, results, activities, loadMore } = discover;
+  const list = useRef<FlashListRef<Activity>>(null);
+  useScrollToTop(list);
+  const { refreshing, onRefresh } = useScreenRefresh(DISCOVER_KEY);
+  const online = useOnline();
+  const failed = online && results.isError && !results.isFetching;
+
+  function pull() {
+    search.device.locateAgain();
+    void onRefresh();
+  }
+
+  const header = (
+    <>
+      <LocationCard search={search} onChooseTown={onChooseTown} style={styles.item} />
+      <ActiveFilters search={search} />
+      {failed && activities && !results.isFetchNextPageError && (
+        <Failure message="This list may be out of date." onRetry={results.refetch} />
+      )}
+    </>
+  );
+  const empty = (
+    <QueryState query={{ ...results, data: activities }} loading={<Skeletons />}>
+      {() => <NothingFound search={search} />}
+    </QueryState>
+  );
+
+  function footer() {
+    if (!online || !results.data || !activities?.length) return null;
+    if (!results.hasNextPage) return <ListEnd search={search} />;
+    if (!failed || !results.isFetchNextPageError) return <Spinner />;
+    return <Failure message="The next ones did not load." onRetry={results.fetchNextPage} />;
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={activities}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer()}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      refreshControl={
+        <RefreshControl tintColor={colors.crimson} refreshing={refreshing} onRefresh={pull} />
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function Skeletons() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading activities" style={styles.skeletons}>
+      <ActivityCardSkeleton />
       <ActivityCardSkeleton />
       <ActivityCardSkeleton />
     </View>
   );
-  return (
-    <QueryState query={discover.list} loading={loading}>
-      {(activities) => (
-        <FlashList
-          data={activities}
-          keyExtractor={({ id }) => id}
-          renderItem={renderCard}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={<NothingFound discover={discover} />}
-          ListFooterComponent={discover.list.isFetchingNextPage ? <Spinner /> : null}
-          onEndReached={discover.loadMore}
-          onEndReachedThreshold={2}
-          refreshControl={<RefreshControl tintColor={colors.crimson} {...refresh} />}
-          contentContainerStyle={styles.content}
-        />
-      )}
-    </QueryState>
-  );
+}
+
+function Failure({ message, onRetry }: { message: string; onRetry: () => unknown }) {
+  const action = { label: 'Try again', onPress: () => void onRetry() };
+  return <Notice tone="warning" message={message} action={action} style={styles.item} />;
 }
 
 const styles = StyleSheet.create({
   content: { padding: space.gutter },
   skeletons: { gap: space.lg },
-  card: { paddingBottom: space.lg },
+  item: { marginBottom: space.lg },
 });

@@ -1,54 +1,89 @@
-// The results as pins. A tapped pin shows its card.
+// The results as pins. A tapped pin shows its card, and a pan offers to search there.
+import { LIMITS } from '@nearby/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenRefresh } from '@/api/useScreenRefresh';
 import { Button } from '@/components';
-import { areaAround, PinsMap, type Area } from '@/device/map';
+import { useBackButton } from '@/device/backButton';
+import { useReader } from '@/device/clock';
+import { areaAround, isMapAvailable, PinsMap, type Area } from '@/device/map';
 import { ActivityCard } from '@/features/activity/ActivityCard';
-import { space } from '@/theme';
+import { sizes, space } from '@/theme';
+import { MapStatus } from './MapStatus';
+import { searchArea } from './searchStore';
 import type { Discover } from './useDiscover';
+import { asShown, DISCOVER_KEY, useResults } from './useResults';
+
+/** The map loads this many results by itself, and says so when there are more. */
+const MOST_PINS = 3 * LIMITS.page.max;
 
 const WORLD: Area = { center: { lat: 20, lon: 0 }, radiusKm: 8000 };
 
-export function DiscoverMap({ discover }: { discover: Discover }) {
-  const { list, scope, origin, radiusKm, mapArea } = discover;
+export function DiscoverMap({ discover, onClose }: { discover: Discover; onClose: () => void }) {
+  const { search } = discover;
+  const { name, centre, radiusKm, mapArea, device } = search;
+  const now = useReader((reader) => reader.now);
+  const results = useResults(search, LIMITS.page.max, MOST_PINS);
+  const pins = results.data ? asShown(results.data, search, now) : discover.activities;
+  useScreenRefresh(DISCOVER_KEY);
+
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [moved, setMoved] = useState<Area | null>(null);
-  const pins = list.data ?? [];
-  const selected = pins.find(({ id }) => id === selectedId);
-  const around = scope === 'nearby' && origin ? { center: origin, radiusKm } : areaAround(pins);
-  function searchHere() {
-    discover.setMapArea(moved);
-    setMoved(null);
+  const selected = pins?.find(({ id }) => id === selectedId);
+  useBackButton(selected ? () => setSelectedId(null) : onClose);
+
+  const [footHeight, setFootHeight] = useState(0);
+  const [moved, setMoved] = useState<{ during: string; area: Area }>();
+  const unsearched = moved?.during === name ? moved.area : undefined;
+
+  // Framed once for each search, so that later results never move the map under a finger.
+  const [framed, setFramed] = useState<{ name?: string; area: Area }>({
+    area: centre ? { center: centre, radiusKm } : WORLD,
+  });
+  if (pins && framed.name !== name) {
+    const searched = centre ? { center: centre, radiusKm } : WORLD;
+    const found = pins.length > 0 && areaAround(centre ? [centre, ...pins] : pins);
+    setFramed({ name, area: mapArea ?? (found || searched) });
+  }
+
+  function searchThere() {
+    setSelectedId(null);
+    setMoved(undefined);
+    if (unsearched) searchArea(unsearched);
   }
 
   return (
-    <>
-      <View style={styles.map}>
-        <PinsMap
-          pins={pins}
-          area={mapArea ?? around ?? WORLD}
-          selectedId={selectedId}
-          onSelect={setSelectedId}
-          onMoved={setMoved}
-        />
-        <View style={styles.top}>
-          {moved && <Button compact label="Search this area" onPress={searchHere} />}
-          {!moved && list.hasNextPage && (
-            <Button compact label="Show more" onPress={discover.loadMore} />
-          )}
-        </View>
+    <View style={styles.fill}>
+      <PinsMap
+        pins={pins ?? []}
+        area={framed.area}
+        here={device.position}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+        onMoved={(area) => setMoved({ during: name, area })}
+        bottomInset={footHeight}
+      />
+      <View style={styles.top}>
+        {unsearched && (
+          <Button compact icon="search" label="Search this area" onPress={searchThere} />
+        )}
       </View>
-      {selected && (
-        <View style={styles.card}>
-          <ActivityCard activity={selected} />
-        </View>
-      )}
-    </>
+      <View
+        style={styles.foot}
+        onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+      >
+        {selected && <ActivityCard activity={selected} />}
+        {!selected && isMapAvailable && (
+          <MapStatus search={search} results={results} mostPins={MOST_PINS} />
+        )}
+      </View>
+    </View>
   );
 }
 
+const overlay = { position: 'absolute', pointerEvents: 'box-none' } as const;
+
 const styles = StyleSheet.create({
-  map: { flex: 1 },
-  top: { position: 'absolute', top: space.lg, alignSelf: 'center' },
-  card: { padding: space.lg },
+  fill: { flex: 1 },
+  top: { ...overlay, top: space.md, left: 0, right: 0, alignItems: 'center', height: sizes.touch },
+  foot: { ...overlay, left: 0, right: 0, bottom: 0, padding: space.lg, paddingTop: space.xs },
 });

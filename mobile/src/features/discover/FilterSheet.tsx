@@ -1,89 +1,103 @@
 // The filters. Changes are a draft until they are applied.
-import { CATEGORIES, CATEGORY_LABELS, LIMITS } from '@nearby/core';
-import Slider from '@react-native-community/slider';
-import { useState } from 'react';
-import { Button, Chip, ChipGroup, Sheet, Text, toggled } from '@/components';
-import { categoryLooks, colors, sizes } from '@/theme';
-import { changeFilters, NO_FILTERS, useSearch, type Filters } from './filters';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, ChipGroup, Sheet, SwitchRow, Text, toggled } from '@/components';
+import { space } from '@/theme';
+import {
+  CATEGORY_OPTIONS,
+  JOINABLE_LABEL,
+  NO_FILTERS,
+  SORT_OPTIONS,
+  WHEN_OPTIONS,
+  type Filters,
+  type Scope,
+} from './filters';
+import { RadiusField } from './RadiusField';
+import { changeFilters, useChoices } from './searchStore';
 
-export const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
-  value,
-  label: CATEGORY_LABELS[value],
-  icon: categoryLooks[value].icon,
-}));
+interface Props {
+  open: boolean;
+  scope: Scope;
+  onClose: () => void;
+}
 
-const WHEN_OPTIONS = [
-  { value: 'any', label: 'Any time' },
-  { value: 'today', label: 'Today' },
-  { value: 'tomorrow', label: 'Tomorrow' },
-  { value: 'weekend', label: 'This weekend' },
-] as const;
-
-const SORT_OPTIONS = [
-  { value: 'soonest', label: 'Soonest' },
-  { value: 'nearest', label: 'Nearest' },
-] as const;
-
-export function FilterSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
-  const applied = useSearch((search) => search.filters);
+export function FilterSheet({ open, scope, onClose }: Props) {
+  const applied = useChoices((choices) => choices.filters);
   const [changes, setChanges] = useState<Partial<Filters>>({});
+  const [wasOpen, setWasOpen] = useState(open);
+  if (open !== wasOpen) {
+    setWasOpen(open);
+    if (open) setChanges({});
+  }
   const draft = { ...applied, ...changes };
   const change = (more: Partial<Filters>) => setChanges((earlier) => ({ ...earlier, ...more }));
-  function close() {
-    setChanges({});
-    onClose();
-  }
+  const note = scope === 'global' ? 'Nearby only' : undefined;
+
   function apply() {
     changeFilters(changes);
-    close();
+    onClose();
   }
 
   return (
     <Sheet
       open={open}
-      onClose={close}
+      onClose={onClose}
       title="Filters"
       action={<Button compact variant="plain" label="Reset" onPress={() => change(NO_FILTERS)} />}
       footer={<Button label="Apply" onPress={apply} />}
     >
-      <Text variant="strong">Within {draft.radiusKm} km</Text>
-      <Slider
-        accessibilityLabel="Radius in kilometres"
-        minimumValue={LIMITS.radiusKm.min}
-        maximumValue={LIMITS.radiusKm.max}
-        step={5}
-        value={draft.radiusKm}
-        onValueChange={(radiusKm) => change({ radiusKm })}
-        minimumTrackTintColor={colors.crimson}
-        thumbTintColor={colors.crimson}
-        style={{ height: sizes.touch }}
+      <Section title={`Within ${draft.radiusKm} km`} note={note}>
+        <RadiusField value={draft.radiusKm} onChange={(radiusKm) => change({ radiusKm })} />
+      </Section>
+      <Section title="When">
+        <ChipGroup
+          label="When"
+          options={WHEN_OPTIONS}
+          selected={draft.when}
+          onPress={(when) => change({ when })}
+        />
+      </Section>
+      <Section title="Order" note={note}>
+        <ChipGroup
+          label="Order"
+          options={SORT_OPTIONS}
+          selected={draft.sort}
+          onPress={(sort) => change({ sort })}
+        />
+      </Section>
+      <SwitchRow
+        title={JOINABLE_LABEL}
+        subtitle="Hides what is full or not open to you"
+        value={draft.joinable}
+        onChange={(joinable) => change({ joinable })}
       />
-      <Text variant="strong">When</Text>
-      <ChipGroup
-        label="When"
-        options={WHEN_OPTIONS}
-        selected={draft.when}
-        onPress={(when) => change({ when })}
-      />
-      <Text variant="strong">Order of Nearby</Text>
-      <ChipGroup
-        label="Order"
-        options={SORT_OPTIONS}
-        selected={draft.sort}
-        onPress={(sort) => change({ sort })}
-      />
-      <Chip
-        label="Only ones I can join"
-        selected={draft.joinable}
-        onPress={() => change({ joinable: !draft.joinable })}
-      />
-      <Text variant="strong">Categories</Text>
-      <ChipGroup
-        label="Categories"
-        options={CATEGORY_OPTIONS}
-        selected={draft.categories}
-        onPress={(category) => change({ categories: toggled(draft.categories, category) })}
-      />
+      <Section title="Categories">
+        <ChipGroup
+          label="Categories"
+          options={CATEGORY_OPTIONS}
+          selected={draft.categories}
+          onPress={(category) => change({ categories: toggled(draft.categories, category) })}
+        />
+      </Section>
     </Sheet>
   );
 }
+
+function Section({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="strong">
+          {title}
+        </Text>
+        {note && <Text variant="caption">{note}</Text>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

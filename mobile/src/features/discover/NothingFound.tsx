@@ -1,43 +1,89 @@
-// An empty result, with every way onward.
-import { formatDistance, LIMITS } from '@nearby/core';
+// Where the results run out, with every way onward.
+import { formatDistance, LIMITS, type ClosestActivity } from '@nearby/core';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { api } from '@/api/client';
 import { useOnline } from '@/api/connection';
-import { Button, EmptyState } from '@/components';
-import { changeFilters, countFilters, NO_FILTERS, useSearch } from './filters';
-import type { Discover } from './useDiscover';
+import { Button, EmptyState, Spinner, Text } from '@/components';
+import { space } from '@/theme';
+import { countFilters, RADIUS_STEP_KM, UNNARROWED } from './filters';
+import { changeFilters, chooseScope } from './searchStore';
+import { DISCOVER_KEY } from './useResults';
+import type { Search } from './useSearch';
 
-export function NothingFound({ discover }: { discover: Discover }) {
-  const { scope, closestKm, filters } = discover;
+const SEE_GLOBAL = { label: 'See Global', onPress: () => chooseScope('global') };
+const CLEAR_FILTERS = { label: 'Clear filters', onPress: () => changeFilters(UNNARROWED) };
+
+const widenTo = (radiusKm: number) => ({
+  label: `Search within ${radiusKm} km`,
+  onPress: () => changeFilters({ radiusKm }),
+});
+
+/** What to say about an empty search, and what to offer, the most useful first. */
+export function useWaysOnward({ scope, params, radiusKm, filters, ready }: Search) {
   const online = useOnline();
-  const reachKm = closestKm === null ? Infinity : Math.ceil(closestKm / 5) * 5;
+  const closest = useQuery({
+    queryKey: [...DISCOVER_KEY, 'closest', params],
+    enabled: scope === 'nearby' && ready,
+    queryFn: ({ signal }) => api.get<ClosestActivity>('/activities/closest', { params, signal }),
+  });
+  const closestKm = closest.data?.distanceKm;
+  const narrowed = countFilters(filters, UNNARROWED) > 0;
+  const isElsewhere = typeof closestKm === 'number';
+  const reachKm = isElsewhere ? (Math.floor(closestKm / RADIUS_STEP_KM) + 1) * RADIUS_STEP_KM : 0;
+  const widerKm = Math.min(reachKm, LIMITS.radiusKm.max);
+  const canWiden = isElsewhere && closestKm <= widerKm && widerKm > radiusKm;
+  const create = {
+    label: 'Create one',
+    disabled: !online,
+    onPress: () => router.push('/host/new'),
+  };
+
+  const advice = narrowed ? 'Try fewer filters, or host it yourself.' : 'Be the first to host one.';
+  return {
+    pending: closest.isLoading,
+    title: narrowed ? 'Nothing matches' : 'No activities here yet',
+    message: isElsewhere
+      ? `The nearest ${narrowed ? 'match' : 'activity'} is ${formatDistance(closestKm)} away.`
+      : advice,
+    offers: [
+      ...(canWiden ? [widenTo(widerKm)] : []),
+      ...(narrowed ? [CLEAR_FILTERS] : []),
+      // Null means that Global is empty too.
+      ...(scope === 'nearby' && closestKm !== null ? [SEE_GLOBAL] : []),
+      create,
+    ],
+  };
+}
+
+export function NothingFound({ search }: { search: Search }) {
+  const { pending, title, message, offers } = useWaysOnward(search);
+  if (pending) return <Spinner />;
+  const [best, ...others] = offers;
   return (
-    <EmptyState
-      icon="compass"
-      title="Nothing here yet"
-      message={
-        closestKm === null
-          ? 'Be the first to host something.'
-          : `The nearest activity is ${formatDistance(closestKm)} away.`
-      }
-      action={{ label: 'Create one', disabled: !online, onPress: () => router.push('/host/new') }}
-    >
-      {reachKm <= LIMITS.radiusKm.max && (
-        <Button
-          variant="tinted"
-          label={`Search within ${reachKm} km`}
-          onPress={() => changeFilters({ radiusKm: reachKm })}
-        />
-      )}
-      {scope === 'nearby' && (
-        <Button
-          variant="tinted"
-          label="See Global"
-          onPress={() => useSearch.setState({ scope: 'global' })}
-        />
-      )}
-      {countFilters(filters) > 0 && (
-        <Button variant="plain" label="Clear filters" onPress={() => changeFilters(NO_FILTERS)} />
-      )}
+    <EmptyState icon="compass" title={title} message={message} action={best}>
+      {others.map((offer) => (
+        <Button key={offer.label} compact variant="tinted" {...offer} />
+      ))}
     </EmptyState>
   );
 }
+
+/** Follows the last card. */
+export function ListEnd({ search: { scope, radiusKm } }: { search: Search }) {
+  const { max } = LIMITS.radiusKm;
+  const further = radiusKm < max ? widenTo(radiusKm < max / 2 ? max / 2 : max) : SEE_GLOBAL;
+  return (
+    <View style={styles.end}>
+      <Text variant="caption" center>
+        {scope === 'nearby' ? `That is all within ${radiusKm} km.` : 'That is all for now.'}
+      </Text>
+      {scope === 'nearby' && <Button compact variant="tinted" {...further} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { alignItems: 'center', paddingVertical: space.sm, gap: space.sm },
+});

@@ -1,39 +1,86 @@
 // Chooses what Nearby is measured from: a town, or the device.
 import { useState } from 'react';
-import { Notice, Row, Sheet, TextField } from '@/components';
+import { Icon, Notice, Row, Sheet, Spinner, Text, TextField } from '@/components';
+import { LOCATION_PROBLEMS } from '@/device/locationAnswers';
 import { PlaceCredits } from '@/features/places/PlaceCredits';
 import { PlaceRow } from '@/features/places/PlaceRow';
 import { usePlaceSearch } from '@/features/places/usePlaceSearch';
-import { useSearch } from './filters';
+import { WHY_LOCATION } from './LocationCard';
+import { lookAround, type Town } from './searchStore';
+import type { Search } from './useSearch';
 
-export function TownSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
+interface Props {
+  open: boolean;
+  search: Search;
+  onClose: () => void;
+}
+
+export function TownSheet({ open, search, onClose }: Props) {
+  const { town, centre, mapArea, device } = search;
+  const { position, problem } = device;
   const [typed, setTyped] = useState('');
-  const { places, nothingFound, error } = usePlaceSearch(typed, { kind: 'town' });
-  function choose(town: ReturnType<typeof useSearch.getState>['town']) {
-    useSearch.setState({ town, scope: 'nearby' });
+  const found = usePlaceSearch(typed, { kind: 'town', near: position });
+  const tick = <Icon name="checkmark-circle" size={22} color="success" />;
+
+  function close() {
+    setTyped('');
     onClose();
+  }
+  function choose(around: Town | 'device') {
+    lookAround(around);
+    if (around === 'device' && problem) device.ask();
+    close();
   }
 
   return (
     <Sheet
       tall
       open={open}
-      onClose={onClose}
+      onClose={close}
       title="Look around"
       pinned={
-        <TextField label="Town" icon="search" value={typed} onChangeText={setTyped} error={error} />
+        <TextField
+          label="Town"
+          icon="search"
+          placeholder="Any town in the world"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={typed}
+          onChangeText={setTyped}
+        />
       }
     >
-      <Row icon="locate" title="Use my location" onPress={() => choose(null)} />
-      {places.map((place) => (
-        <PlaceRow
-          key={`${place.address} ${place.lat} ${place.lon}`}
-          place={place}
-          onPress={() => choose({ name: place.placeName, lat: place.lat, lon: place.lon })}
+      {!typed && (
+        <Row
+          icon="locate"
+          title="Use my location"
+          aria-label="Use my location"
+          subtitle={problem && problem !== 'unasked' ? LOCATION_PROBLEMS[problem] : WHY_LOCATION}
+          trailing={centre && !town && !mapArea ? tick : null}
+          onPress={() => choose('device')}
         />
-      ))}
-      {nothingFound && <Notice message="No town has that name. Check the spelling." />}
-      <PlaceCredits />
+      )}
+      {!typed && town && <Row icon="business" title={town.name} trailing={tick} />}
+      {found.places.map((place) => {
+        const { placeName: name, address, lat, lon, timezone } = place;
+        return (
+          <PlaceRow
+            key={`${address} ${lat} ${lon}`}
+            place={place}
+            onPress={() => choose({ name, lat, lon, timezone })}
+          />
+        );
+      })}
+      {found.searching && found.places.length === 0 && <Spinner />}
+      {found.nothingFound && <Text color="muted">No town has that name. Check the spelling.</Text>}
+      {found.error && (
+        <Notice
+          tone="warning"
+          message={found.error}
+          action={{ label: 'Try again', onPress: found.retry }}
+        />
+      )}
+      {found.places.length > 0 && <PlaceCredits />}
     </Sheet>
   );
 }

@@ -1,55 +1,77 @@
-// What the person is looking for, remembered on the device, and its form as a query.
+// The filters: their choices, their words, and their form as a query.
 import {
   addDays,
+  CATEGORIES,
+  CATEGORY_LABELS,
   dateIn,
   instantsAt,
   LIMITS,
   weekdayOf,
   type Category,
+  type DiscoverQuery,
   type DiscoverSort,
-  type Reader,
+  type Instant,
 } from '@nearby/core';
-import { createAccountStore } from '@/store/accountStorage';
+import { categoryLooks } from '@/theme';
+
+export type Scope = DiscoverQuery['scope'];
+
+export const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: CATEGORY_LABELS[value],
+  icon: categoryLooks[value].icon,
+}));
+
+export const WHEN_OPTIONS = [
+  { value: 'any', label: 'Any time' },
+  { value: 'today', label: 'Today' },
+  { value: 'tomorrow', label: 'Tomorrow' },
+  { value: 'weekend', label: 'This weekend' },
+] as const;
+
+export const SORT_OPTIONS = [
+  { value: 'soonest', label: 'Soonest first' },
+  { value: 'nearest', label: 'Nearest first' },
+] as const;
+
+export const JOINABLE_LABEL = 'Only ones I can join';
+export const RADIUS_STEP_KM = 5;
 
 export interface Filters {
   radiusKm: number;
   categories: Category[];
-  when: 'any' | 'today' | 'tomorrow' | 'weekend';
+  when: (typeof WHEN_OPTIONS)[number]['value'];
   sort: DiscoverSort;
   joinable: boolean;
 }
 
-export const NO_FILTERS: Filters = {
-  radiusKm: LIMITS.radiusKm.default,
+/** Everything that can leave out an activity which is within reach. */
+export const UNNARROWED: Omit<Filters, 'radiusKm' | 'sort'> = {
   categories: [],
   when: 'any',
-  sort: 'soonest',
   joinable: false,
 };
 
-interface Search {
-  scope: 'nearby' | 'global';
-  /** A chosen town takes the place of the device's position. */
-  town: { name: string; lat: number; lon: number } | null;
-  filters: Filters;
-}
+export const NO_FILTERS: Filters = {
+  ...UNNARROWED,
+  radiusKm: LIMITS.radiusKm.default,
+  sort: 'soonest',
+};
 
-export const useSearch = createAccountStore<Search>('discover', () => ({
-  scope: 'nearby',
-  town: null,
-  filters: NO_FILTERS,
-}));
+/** Global has no radius, and is always by start time. */
+export const inEffect = (filters: Filters, scope: Scope): Filters =>
+  scope === 'global'
+    ? { ...filters, radiusKm: NO_FILTERS.radiusKm, sort: NO_FILTERS.sort }
+    : filters;
 
-export const changeFilters = (change: Partial<Filters>) =>
-  useSearch.setState(({ filters }) => ({ filters: { ...filters, ...change } }));
-
-export const countFilters = (filters: Filters) =>
-  (Object.keys(NO_FILTERS) as (keyof Filters)[]).filter(
-    (name) => String(filters[name]) !== String(NO_FILTERS[name]),
+/** How many of the filters in `defaults` have been changed. */
+export const countFilters = (filters: Filters, defaults: Partial<Filters> = NO_FILTERS) =>
+  (Object.keys(defaults) as (keyof Filters)[]).filter(
+    (name) => String(filters[name]) !== String(defaults[name]),
   ).length;
 
-/** The reader's own days, as instants. */
-export function startRange(when: Filters['when'], { now, timeZone }: Reader) {
+/** The chosen days in a zone, as instants. On a Sunday, the weekend is the one that is ending. */
+export function startRange(when: Filters['when'], now: Instant, timeZone: string) {
   if (when === 'any') return {};
   const today = dateIn(now, timeZone);
   const untilSunday = (7 - weekdayOf(today)) % 7;

@@ -1,76 +1,38 @@
-// Discover's results: saved ones at once, then fresh ones for where the person is.
-import { LIMITS, type Activity, type ClosestActivity, type Page } from '@nearby/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+// Discover's list: the saved one at once, then fresh pages for where the person is.
+import { LIMITS } from '@nearby/core';
 import { useEffect, useState } from 'react';
-import { api } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
 import { useReader } from '@/device/clock';
-import type { Area } from '@/device/map';
-import { startRange, useSearch } from './filters';
-import { useDevicePosition } from './useDevicePosition';
-
-export const DISCOVER_KEY = ['activities', 'discover'];
-
-const withinLimits = (km: number) =>
-  Math.min(LIMITS.radiusKm.max, Math.max(LIMITS.radiusKm.min, Math.ceil(km)));
+import { saveList, useSavedList } from './savedList';
+import { asShown, useResults } from './useResults';
+import { useSearch } from './useSearch';
 
 export function useDiscover() {
-  const { scope: chosenScope, town, filters } = useSearch();
-  const device = useDevicePosition();
-  const [mapArea, setMapArea] = useState<Area | null>(null);
-  const origin = mapArea?.center ?? town ?? device.position;
-  const problem = chosenScope === 'nearby' && !origin ? device.problem : undefined;
-  const scope = mapArea ? 'nearby' : problem ? 'global' : chosenScope;
-  const radiusKm = withinLimits(mapArea?.radiusKm ?? filters.radiusKm);
-  const search = {
-    scope,
-    radiusKm,
-    sort: filters.sort,
-    joinable: filters.joinable,
-    category: filters.categories.join() || undefined,
-    ...startRange(filters.when, useReader()),
-  };
-  const [lat, lon] = [origin?.lat, origin?.lon];
-  const params = { ...search, lat, lon };
+  const search = useSearch();
+  const { scope, name, mapArea } = search;
+  const now = useReader((reader) => reader.now);
+  const [reached, setReached] = useState({ name, count: 0 });
+  const wanted = reached.name === name ? reached.count + 1 : 0;
+  const results = useResults(search, LIMITS.page.default, wanted);
+  const { data: items, dataUpdatedAt } = results;
 
-  // Keys are saved on the device, so the device's position stays out of this one.
-  const list = useInfiniteQuery({
-    queryKey: [...DISCOVER_KEY, search, town, mapArea],
-    meta: { persist: !mapArea },
-    enabled: scope === 'global' || origin !== undefined,
-    initialPageParam: null as string | null,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Page<Activity>>('/activities', { params: { ...params, cursor }, signal }),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
   useEffect(() => {
-    if (lat === undefined) return;
-    // A first load that began without the position would otherwise be kept.
-    const lists = { queryKey: DISCOVER_KEY };
-    void queryClient.cancelQueries(lists).then(() => queryClient.invalidateQueries(lists));
-  }, [lat, lon]);
+    if (items && !mapArea) saveList(scope, { name, items }, dataUpdatedAt);
+  }, [items, dataUpdatedAt, scope, name, mapArea]);
 
-  const closest = useQuery({
-    queryKey: ['closest', params],
-    enabled: scope === 'nearby' && origin !== undefined && list.data?.length === 0,
-    queryFn: ({ signal }) => api.get<ClosestActivity>('/activities/closest', { params, signal }),
-  });
+  const saved = useSavedList(scope);
+  const standIn = saved?.name === name ? asShown(saved.items, search, now) : [];
+  // An empty saved list is not worth a "nothing here" that the next moment may take back.
+  const fallback = standIn.length > 0 ? standIn : undefined;
 
   return {
-    list,
-    scope,
-    chosenScope,
-    town,
-    filters,
-    origin,
-    radiusKm,
-    problem,
-    mapArea,
-    setMapArea,
-    askForLocation: device.ask,
-    closestKm: closest.data?.distanceKm ?? null,
-    loadMore: () => void (list.hasNextPage && !list.isFetching && list.fetchNextPage()),
+    search,
+    results,
+    /** Undefined while there is nothing to show yet. */
+    activities: items ? asShown(items, search, now) : fallback,
+    loadMore() {
+      const count = (items ?? standIn).length;
+      if (count >= wanted) setReached({ name, count });
+    },
   };
 }
 

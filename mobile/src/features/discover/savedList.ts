@@ -1,0 +1,29 @@
+// The last Nearby and the last Global list, kept on the device for cold starts and offline use.
+import type { Activity } from '@nearby/core';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { queryClient } from '@/api/queryClient';
+import { activityKeys } from '@/features/activity/activityKeys';
+import type { Scope } from './filters';
+
+/** Android cannot read back a stored value of more than 2 MB. */
+const MOST_SAVED = 60;
+
+interface SavedList {
+  /** The search that it answers. */
+  name: string;
+  items: Activity[];
+}
+
+const savedList = (scope: Scope) =>
+  queryOptions<SavedList>({
+    queryKey: [...activityKeys.all, 'saved', scope],
+    queryFn: skipToken,
+    meta: { persist: true },
+  });
+
+export const useSavedList = (scope: Scope) => useQuery(savedList(scope)).data;
+
+export function saveList(scope: Scope, { name, items }: SavedList, updatedAt: number) {
+  const list = { name, items: items.slice(0, MOST_SAVED) };
+  queryClient.setQueryData(savedList(scope).queryKey, list, { updatedAt });
+}
