@@ -1,7 +1,7 @@
 // Blocks: the list, and what they do to activities.
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { testServer, type Person } from '../support';
+import { PROFILE, testServer, type Person } from '../support';
 import { allPages, idsOf, inboxOf, outcome, scene, signUpMany, tally } from '../support/scene';
 
 const server = await testServer();
@@ -44,6 +44,19 @@ test('blocking back works, and nobody can see or lift a block against them', asy
   expect(await outcome(other.get(path))).toBe('404 not_found');
   await host.delete(`/blocks/${other.id}`);
   expect(await outcome(other.get(path))).toBe('200');
+});
+
+test('the list gives away neither a closed profile nor a block in return', async () => {
+  const [first, second] = await signUpMany(server, 2);
+  await block(first, second);
+  await block(second, first);
+  await second.put('/me', { ...PROFILE, displayName: 'New name' });
+  expect(await allPages(first, '/blocks')).toEqual([
+    { id: second.id, displayName: 'Alex', photoUrl: null },
+  ]);
+  expect(await allPages(second, '/blocks')).toEqual([
+    { id: first.id, displayName: 'Unavailable account', photoUrl: null },
+  ]);
 });
 
 test('two people can block each other at once', async () => {
