@@ -11,6 +11,7 @@ const PUBLISHED_AS_MODULES = [
   'standard-navigation',
   'supercluster',
   'kdbush',
+  'nanoid',
 ];
 
 const project = (platform) => ({
