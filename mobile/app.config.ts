@@ -1,5 +1,13 @@
-// The app's identity and settings for each build variant, taken from the environment.
+// The app's identity, permissions and settings for each build variant, taken from the environment.
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  WarningAggregator,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const VARIANTS = [
   { key: 'development', name: 'Nearby Dev', id: 'app.nearby.meetup.dev' },
@@ -7,11 +15,61 @@ const VARIANTS = [
   { key: 'production', name: 'Nearby', id: 'app.nearby.meetup' },
 ];
 
-const APP_VARIANT = process.env.APP_VARIANT ?? 'production';
+const BRAND = '#b1123c';
+
+const setting = (name: string) => process.env[name]?.trim() || undefined;
+
+const APP_VARIANT = setting('APP_VARIANT') ?? 'production';
 const variant = VARIANTS.find(({ key }) => key === APP_VARIANT);
 if (!variant) {
   throw new Error(`APP_VARIANT must be development, preview or production, not "${APP_VARIANT}".`);
 }
+const isDevelopment = variant.key === 'development';
+
+const serverUrl = setting('SERVER_URL');
+if (serverUrl && !/^https?:\/\/[^\s/]\S*$/i.test(serverUrl)) {
+  throw new Error(`SERVER_URL must start with https:// or http://, unlike "${serverUrl}".`);
+}
+
+/** Checked for phones only, since the web build talks to the server that serves it. */
+function checkServerUrl(platform: 'ios' | 'android') {
+  if (isDevelopment) return;
+  if (!serverUrl) {
+    WarningAggregator.addWarningForPlatform(platform, 'SERVER_URL', 'Unset: no server is reached.');
+  } else if (/^http:/i.test(serverUrl)) {
+    throw new Error('SERVER_URL must use https, unless APP_VARIANT is development.');
+  }
+}
+
+const withPlainHttpOnIos: ConfigPlugin = (app) =>
+  withInfoPlist(app, (mod) => {
+    checkServerUrl('ios');
+    mod.modResults.NSAppTransportSecurity = {
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: isDevelopment,
+    };
+    // The development launcher adds these two to every variant.
+    if (!isDevelopment) {
+      delete mod.modResults.NSLocalNetworkUsageDescription;
+      delete mod.modResults.NSBonjourServices;
+    }
+    return mod;
+  });
+
+const withPlainHttpOnAndroid: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    checkServerUrl('android');
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:usesCleartextTraffic'] = isDevelopment ? 'true' : 'false';
+    return mod;
+  });
+
+/** Our notifications are all local, and Apple's push entitlement needs a paid account. */
+const withoutRemotePush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: variant.name,
@@ -20,16 +78,57 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: variant.id },
-  android: { package: variant.id },
-  web: { output: 'single', name: 'Nearby' },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: variant.id,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Reach the Nearby server on your computer.' },
+  },
+  android: {
+    package: variant.id,
+    adaptiveIcon: {
+      foregroundImage: './assets/android-foreground.png',
+      monochromeImage: './assets/android-foreground.png',
+      backgroundImage: './assets/android-background.png',
+    },
+    // Libraries and Expo's template ask for these. The system's photo picker needs none.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', name: 'Nearby', favicon: './assets/favicon.png', themeColor: BRAND },
   experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/app' },
   plugins: [
     'expo-router',
     'expo-localization',
+    'expo-background-task',
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
+    ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Find activities near you. Your position is never stored.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Add activities to your calendar, and update them when plans change.',
+        // Never asked for, but without this text expo-calendar ends the app at launch on iOS.
+        remindersPermission: 'Nearby does not use your reminders.',
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -41,10 +140,11 @@ const config: ExpoConfig = {
   ],
   extra: {
     variant: variant.key,
-    serverUrl: process.env.SERVER_URL,
-    mapboxToken: process.env.MAPBOX_TOKEN,
-    sentryDsn: process.env.SENTRY_DSN,
+    serverUrl,
+    mapboxToken: setting('MAPBOX_TOKEN'),
+    sentryDsn: setting('SENTRY_DSN'),
   },
 };
 
-export default config;
+// Plugins that are added first have the last word.
+export default withoutRemotePush(withPlainHttpOnIos(withPlainHttpOnAndroid(config)));
