@@ -23,14 +23,21 @@ function serialize(client: PersistedClient) {
 
 const THROTTLE_MS = 500;
 
+let stopSaving: (() => void) | undefined;
+
+/** A throttled save can fall due after sign-out, and would leave the account's id behind. */
+const storage = {
+  getItem: (key: string) => AsyncStorage.getItem(key),
+  removeItem: (key: string) => AsyncStorage.removeItem(key),
+  setItem: (key: string, value: string) => stopSaving && AsyncStorage.setItem(key, value),
+};
+
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
+  storage,
   key: accountKey('queries'),
   throttleTime: THROTTLE_MS,
   serialize,
 });
-
-let stopSaving: (() => void) | undefined;
 
 export async function openSavedQueries(accountId: string) {
   stopSaving?.();
@@ -50,9 +57,10 @@ export async function openSavedQueries(accountId: string) {
 }
 
 export function closeSavedQueries() {
-  // Cleared first, so that a throttled save that is still due writes an empty cache.
+  // Cleared first, so that a throttled save that is still due holds nothing for the next account.
   queryClient.clear();
   stopSaving?.();
+  stopSaving = undefined;
 }
 
 /** Outlasts the save that is due, for a background task that the system may stop once it returns. */
