@@ -24,7 +24,7 @@ export const Sentence = ({ entry }: { entry: ModerationAction }) => (
 export function FollowUps({ entry, acting }: { entry: ModerationAction; acting: Acting }) {
   if (!entry.canUndo) return null;
   return (
-    <>
+    <div className="actions">
       <Button disabled={acting.isPending} onClick={() => acting.mutate({ undo: entry.id })}>
         Undo
       </Button>
@@ -36,6 +36,6 @@ export function FollowUps({ entry, acting }: { entry: ModerationAction; acting: 
           whom={`the host of “${entry.targetName}”`}
         />
       )}
-    </>
+    </div>
   );
 }

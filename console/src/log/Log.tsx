@@ -26,9 +26,7 @@ export function Log({ acting }: { acting: Acting }) {
                     <bdi>{entry.moderator.displayName}</bdi> · <Time at={entry.createdAt} />
                   </p>
                 </div>
-                <div className="actions">
-                  <FollowUps entry={entry} acting={acting} />
-                </div>
+                <FollowUps entry={entry} acting={acting} />
               </li>
             ))}
           </ol>

@@ -6,18 +6,18 @@ import { FollowUps, Sentence } from './Entry';
 export function Outcome({ acting }: { acting: Acting }) {
   const { data: entry, error } = acting;
   return (
-    <aside role="status" className="column outcome">
+    <div role="status" className="column outcome">
       {(entry ?? error) && (
-        <div className={`card entry ${error ? 'danger' : ''}`}>
-          {entry ? <Sentence entry={entry} /> : <p>{error?.message}</p>}
-          <div className="actions">
+        <div className={`notice ${error ? 'danger' : 'success'}`}>
+          <div className="entry">
+            {entry ? <Sentence entry={entry} /> : <p>{error?.message}</p>}
             {entry && <FollowUps entry={entry} acting={acting} />}
-            <Button look="plain" onClick={acting.reset}>
-              Close
-            </Button>
           </div>
+          <Button look="plain" aria-label="Close" onClick={acting.reset}>
+            ✕
+          </Button>
         </div>
       )}
-    </aside>
+    </div>
   );
 }

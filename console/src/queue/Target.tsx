@@ -61,12 +61,12 @@ export function Target({ report }: { report: QueuedReport }) {
         ))}
       </p>
       <Content content={current}>
+        {activity && (
+          <p className="muted">
+            Hosted by <bdi>{person.displayName}</bdi>
+          </p>
+        )}
         <p className="muted">
-          {activity && (
-            <>
-              Hosted by <bdi>{person.displayName}</bdi> ·{' '}
-            </>
-          )}
           Trust {person.trustScore} · {countOf(person.ratingCount, 'review')}
         </p>
         {activity && (

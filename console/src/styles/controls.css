@@ -112,6 +112,10 @@ dialog::backdrop {
   color: var(--danger);
   background: var(--dangerSoft);
 }
+.success {
+  color: var(--success);
+  background: var(--successSoft);
+}
 .warning {
   color: var(--warning);
   background: var(--warningSoft);

@@ -18,8 +18,9 @@
 .actions {
   justify-content: flex-end;
 }
-.actions:empty {
-  display: none;
+
+main.column {
+  min-height: calc(100dvh - 200px);
 }
 
 .masthead {
@@ -69,7 +70,13 @@ nav a[aria-current='page'] {
   bottom: 0;
   pointer-events: none;
 }
-.outcome .card {
+.outcome .entry {
+  flex: 1;
+}
+.outcome .notice {
+  gap: 0;
+  padding: 8px 4px 8px 16px;
+  border: 1px solid;
   box-shadow: 0 8px 24px var(--glass);
   pointer-events: auto;
 }

@@ -13,8 +13,8 @@ export function LowRatingActions({ person }: { person: BlockedPerson }) {
     <Card>
       <Row
         leading={<Avatar person={person} size={46} />}
-        title={`Did something go wrong with ${person.displayName}?`}
-        subtitle="They are not told that you reported or blocked them."
+        title={person.displayName}
+        subtitle="Did something go wrong? They are not told if you report or block them."
       />
       <View style={styles.buttons}>
         <Button

@@ -4,6 +4,7 @@ import { queryClient } from '@/api/queryClient';
 import { forgetActivities } from '@/features/activity/activityCache';
 import { activityKeys } from '@/features/activity/activityKeys';
 import { cachedDetails } from '@/features/activity/cachedLists';
+import { inboxQuery } from '@/features/inbox/inboxQuery';
 import { hideProfile, reloadProfile } from '@/features/profile/useProfile';
 import { listAsBlocked } from './blockedPeople';
 
@@ -16,10 +17,12 @@ function withoutGuest(detail: ActivityDetail | undefined, userId: string) {
   return { ...detail, participants, blockedPersonGoing: true };
 }
 
-/** An answer that is already on its way was made before the change. */
-async function reloadActivities() {
-  await queryClient.cancelQueries({ queryKey: activityKeys.all });
-  await queryClient.invalidateQueries({ queryKey: activityKeys.all });
+/** The inbox names people too. An answer that is already on its way was made before the change. */
+function reloadLists() {
+  for (const queryKey of [activityKeys.all, inboxQuery.queryKey]) {
+    void queryClient.cancelQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 export function showBlock(person: BlockedPerson) {
@@ -31,12 +34,12 @@ export function showBlock(person: BlockedPerson) {
       withoutGuest(detail, person.id),
     );
   }
-  void reloadActivities();
+  reloadLists();
 }
 
 /** Only the server knows what comes back: the other person may have a block of their own. */
 export function showUnblock(person: BlockedPerson) {
   listAsBlocked(person, false);
   reloadProfile(person.id);
-  void reloadActivities();
+  reloadLists();
 }
