@@ -1,0 +1,6 @@
+// Answers a question, whose button may read like one on the screen behind it.
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+export async function answer(question: string, name: string) {
+  fireEvent.press(within(await screen.findByLabelText(question)).getByRole('button', { name }));
+}
