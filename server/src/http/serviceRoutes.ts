@@ -30,6 +30,7 @@ export const serviceRoutes: Routes = (app, { database, settings }) => {
     (request) => ({
       contactEmail: settings.contactEmail ?? null,
       publicUrl: publicUrlOf(request, settings),
+      homeTown: settings.homeTown,
     }),
   );
 
