@@ -5,11 +5,13 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished, vi } from 'vitest';
 
 const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+const FROM_SOURCE = ['--import', 'tsx', MAIN];
 
 type Env = Record<string, string>;
 
-function startCommand(args: string[], env: Env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+/** The caller stops it. */
+export function startNode(args: string[], env: Env) {
+  const child = spawn(process.execPath, args, {
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
   const output = { stdout: '', stderr: '' };
@@ -20,15 +22,20 @@ function startCommand(args: string[], env: Env) {
     child.kill(signal);
     return ended;
   }
-  onTestFinished(async () => void (await stop('SIGKILL')));
   return { child, output, ended, stop };
+}
+
+type Started = ReturnType<typeof startNode>;
+
+function startCommand(args: string[], env: Env) {
+  const command = startNode([...FROM_SOURCE, ...args], env);
+  onTestFinished(async () => void (await command.stop('SIGKILL')));
+  return command;
 }
 
 export const runCommand = (args: string[], env: Env) => startCommand(args, env).ended;
 
-/** Resolves once the server listens. It is killed when the test ends, at the latest. */
-export async function serveCommand(env: Env, flags = ['--local']) {
-  const { child, output, stop } = startCommand(['serve', ...flags], env);
+export async function listening({ child, output, stop }: Started) {
   const url = await vi.waitUntil(
     () => {
       if (child.exitCode !== null) throw new Error(`The server ended: ${output.stderr}`);
@@ -38,3 +45,7 @@ export async function serveCommand(env: Env, flags = ['--local']) {
   );
   return { url, output, stop };
 }
+
+/** Resolves once the server listens. It is killed when the test ends, at the latest. */
+export const serveCommand = (env: Env, flags = ['--local']) =>
+  listening(startCommand(['serve', ...flags], env));
