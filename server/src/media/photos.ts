@@ -1,34 +1,19 @@
 // Who owns which photo: uploading, checking ownership, and erasing.
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, LIMITS, smallPhotoUrl } from '@nearby/core';
+import { DAY_MS, smallPhotoUrl } from '@nearby/core';
 import { sql } from 'kysely';
 import { signInRequired } from '../auth/sessions';
 import { after } from '../clock';
 import type { Context } from '../context';
+import { assertUnderDailyLimit } from '../dailyLimit';
 import type { Db } from '../db/database';
-import { invalidField, tooMany } from '../http/errors';
+import { invalidField } from '../http/errors';
 import { encodePhoto } from './encodePhoto';
 import type { MediaStore } from './mediaStore';
 
 // Longer than a draft on a phone would sensibly wait for Publish.
 const KEEP_UNUSED_DAYS = 30;
 const CLEAN_UP_BATCH = 500;
-const { photosPerDay } = LIMITS.perAccount;
-
-async function assertUnderDailyLimit(db: Db, ownerId: string, now: Date): Promise<void> {
-  const oldestThatFills = await db
-    .selectFrom('media')
-    .select('createdAt')
-    .where('ownerId', '=', ownerId)
-    .where('createdAt', '>', after(now, -DAY_MS))
-    .orderBy('createdAt', 'desc')
-    .offset(photosPerDay - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (!oldestThatFills) return;
-  const message = `You can upload ${photosPerDay} photos a day. Try again later.`;
-  throw tooMany('too_many_photos', message, after(oldestThatFills.createdAt, DAY_MS), now);
-}
 
 async function ownsPhoto(db: Db, ownerId: string, url: string): Promise<boolean> {
   const photo = db.selectFrom('media').select('url').where('url', '=', url);
@@ -43,7 +28,7 @@ async function removeFiles(media: MediaStore, photos: { url: string }[]): Promis
 export async function uploadPhoto(context: Context, ownerId: string, upload: Buffer) {
   const { database, clock, media } = context;
   const createdAt = clock.now();
-  await assertUnderDailyLimit(database.db, ownerId, createdAt);
+  await assertUnderDailyLimit(database.db, 'photos', ownerId, createdAt);
   const { full, small } = await encodePhoto(upload);
   const url = `/media/${randomBytes(16).toString('hex')}.jpg`;
 
@@ -52,7 +37,7 @@ export async function uploadPhoto(context: Context, ownerId: string, upload: Buf
     const owner = db.selectFrom('users').select('status').where('id', '=', ownerId);
     const { status } = await owner.forNoKeyUpdate().executeTakeFirstOrThrow();
     if (status !== 'active') throw signInRequired();
-    await assertUnderDailyLimit(db, ownerId, createdAt);
+    await assertUnderDailyLimit(db, 'photos', ownerId, createdAt);
     await db.insertInto('media').values({ url, ownerId, createdAt }).execute();
   });
   await Promise.all([media.save(url, full), media.save(smallPhotoUrl(url), small)]);

@@ -1,15 +1,13 @@
 // Filing a report. A block does not stop one, or blocking first would silence the other person.
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS, type NewReport } from '@nearby/core';
+import type { NewReport } from '@nearby/core';
 import { activityNotFound, holdCaller } from '../activities/activityAccess';
-import { after } from '../clock';
 import type { Context } from '../context';
+import { assertUnderDailyLimit } from '../dailyLimit';
 import type { Db } from '../db/database';
-import { invalidField, notFound, tooMany } from '../http/errors';
+import { invalidField, notFound } from '../http/errors';
 import { holdAccounts } from '../joining/heldActivity';
 import { activityContent, profileContent } from './reportedContent';
-
-const { reportsPerDay } = LIMITS.perAccount;
 
 async function readTarget(db: Db, { targetType, targetId }: NewReport) {
   if (targetType === 'user') {
@@ -29,21 +27,6 @@ async function readTarget(db: Db, { targetType, targetId }: NewReport) {
     .executeTakeFirst();
   if (!activity) throw activityNotFound();
   return { subjectId: activity.hostId, content: activityContent(activity) };
-}
-
-async function assertUnderDailyLimit(db: Db, reporterId: string, now: Date) {
-  const oldestThatFills = await db
-    .selectFrom('reports')
-    .select('createdAt')
-    .where('reporterId', '=', reporterId)
-    .where('createdAt', '>', after(now, -DAY_MS))
-    .orderBy('createdAt', 'desc')
-    .offset(reportsPerDay - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (!oldestThatFills) return;
-  const message = `You can send ${reportsPerDay} reports a day. Try again later.`;
-  throw tooMany('too_many_reports', message, after(oldestThatFills.createdAt, DAY_MS), now);
 }
 
 export const fileReport = ({ database, clock }: Context, reporterId: string, report: NewReport) =>
@@ -68,7 +51,7 @@ export const fileReport = ({ database, clock }: Context, reporterId: string, rep
     if (earlier) return;
 
     const createdAt = clock.now();
-    await assertUnderDailyLimit(db, reporterId, createdAt);
+    await assertUnderDailyLimit(db, 'reports', reporterId, createdAt);
     await db
       .insertInto('reports')
       .values({
