@@ -10,7 +10,10 @@ interface Lookup {
   now: Date;
 }
 
-/** Activities count from their end, so those that the sweep has yet to reach are added here. */
+/**
+ * Activities count from their end, so those that the sweep has yet to reach are added here. Without
+ * the lower bound on `end_at`, PostgreSQL expects many of them and reads the whole table.
+ */
 export async function findProfile(db: Db, { userId, viewerId, now }: Lookup) {
   const { rows } = await sql<{ person: PersonRow; attended: number; hosted: number }>`
     select ${personJson('u')} as person, unswept.attended, unswept.hosted
@@ -19,7 +22,8 @@ export async function findProfile(db: Db, { userId, viewerId, now }: Lookup) {
       from participations p
       where p.user_id = ${userId} and p.state = 'joined'
         and p.activity_id = any(array(
-          select id from activities where status = 'published' and end_at <= ${now}))
+          select id from activities where status = 'published' and end_at
+            between (select min(end_at) from activities where status = 'published') and ${now}))
         and not exists (select from completions where activity_id = p.activity_id)
     ) unswept
     where u.id = ${userId} and ${personVisible('u', viewerId)}`.execute(db);
