@@ -21,10 +21,7 @@ function welcome(url: string, settings: Settings): string {
   return lines.join('\n');
 }
 
-export async function serveUntilStopped(
-  settings: Settings,
-  notes: (url: string) => string[] = () => [],
-): Promise<void> {
+export async function serveUntilStopped(settings: Settings, notes: string[] = []): Promise<void> {
   // Ctrl-C reaches this process twice when npm started it, so every signal means the same.
   const stopRequested = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
@@ -32,7 +29,7 @@ export async function serveUntilStopped(
   await (await import('../places/towns/indexFile')).prepareTowns(settings);
   const { startServer } = await import('../server');
   const server = await startServer(settings);
-  console.log([welcome(server.url, settings), ...notes(server.url)].join('\n'));
+  console.log([welcome(server.url, settings), ...notes].join('\n'));
   await stopRequested;
   await server.close();
   process.exit(0);
