@@ -1,4 +1,4 @@
-// The geohash cells that a circle touches, across the 180th meridian and over the poles too.
+// What covers a circle, across the 180th meridian and over the poles too: cells, or a box.
 import { EARTH_RADIUS_KM, toRadians, type Point } from './distance';
 import { geohashGrid, geohashOfCell } from './geohash';
 
@@ -36,3 +36,17 @@ export function cellsTouching(centre: Point, radiusKm: number, precision: number
   }
   return cells;
 }
+
+/** The degrees from a circle's centre to the sides of its box. Over a pole, that is all the way. */
+export function boxReach(centre: Point, radiusKm: number): Point {
+  const angle = radiusKm / EARTH_RADIUS_KM + MARGIN_RADIANS;
+  const lat = toRadians(Math.abs(centre.lat));
+  const across =
+    lat + angle >= Math.PI / 2
+      ? 2 * Math.PI
+      : Math.asin(Math.min(1, Math.sin(angle) / Math.cos(lat)));
+  return { lat: angle / toRadians(1), lon: across / toRadians(1) };
+}
+
+export const crossesMeridian = (centre: Point, reach: Point) =>
+  Math.abs(centre.lon) + reach.lon > 180;

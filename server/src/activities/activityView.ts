@@ -14,10 +14,10 @@ import {
 import { sql } from 'kysely';
 import { personJson, toPublicUser, type PersonRow } from '../people/publicUser';
 import type { UserRef } from '../safety/visibility';
+import type { ActivityFields } from './storedFields';
 
 export interface CardRow {
-  /** From `as_json`, which a trigger keeps up to date. */
-  fields: Omit<Activity, 'host' | 'distanceKm' | 'viewer'>;
+  fields: ActivityFields;
   host: PersonRow;
   viewerState: ViewerState;
   waitlistPosition: number | null;
@@ -25,7 +25,7 @@ export interface CardRow {
   reviewsPending?: number;
 }
 
-/** Over `activities a` followed by `activityJoins`. */
+/** Over `activities a` followed by `activityJoins`. `unpackCard` makes a `CardRow` of them. */
 export const cardColumns = sql`
   a.as_json as fields, ${personJson('host')} as host,
   coalesce(mine.state, 'none') as "viewerState",

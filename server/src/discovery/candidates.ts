@@ -1,21 +1,20 @@
 // Candidates: the ids of published activities that match in place, time and category, in page
-// order. They come from indexes alone, and only as fast as the page takes them.
+// order with ties by id. They come from indexes alone, and only as fast as the page takes them.
 import { sql, type RawBuilder } from 'kysely';
 import type { Cover } from './cover';
+import type { Rings } from './rings';
+import type { Area } from './search';
 
 export interface Candidates {
   /** Tells prepared statements apart. */
   name: string;
-  /**
-   * Rows come in order of `start_at` and `id`, unless this names a column that orders them instead
-   * and leaves its ties in no order.
-   */
-  orderedBy?: string;
+  /** If so, each row has its `chord` too. */
+  byDistance: boolean;
+  area: Area;
   rows: () => RawBuilder<unknown>;
 }
 
 const MOST_MERGED_CELLS = 16;
-const FEW = sql.lit(500);
 
 export const inTimeAndCategory = sql`
   (start_at, id) > (q.after_start, q.after_id) and start_at < q.before
@@ -28,16 +27,20 @@ export const asNeeded = sql`limit q.no_limit`;
 
 const chord = sql`(place <-> q.centre)`;
 
+const everyCell = sql`any (q.cells)`;
+
+/** The index tests the box while it reads a page, far quicker than it hands a row to the chord. */
+const inCircle = sql`
+  lat between q.south and q.north and lon between q.west and q.east and ${chord} <= q.max_chord`;
+
 /** `cell` is one cell, or `any` of several. */
 const matchesIn = ({ precision }: Cover, cell: RawBuilder<unknown>) => sql`
   from activities
   where status = 'published' and ${sql.raw(`geohash${precision}`)} = ${cell}
-    and ${inTimeAndCategory} ${precision > 0 ? sql`and ${chord} <= q.max_chord` : sql``}`;
-
-const everyCell = sql`any (q.cells)`;
+    and ${inTimeAndCategory} ${precision > 0 ? sql`and ${inCircle}` : sql``}`;
 
 /** Each cell's index range is already in time order, so the ranges are merged, not sorted. */
-export function soonestFirst(cover: Cover): Candidates {
+export function soonestInCells(cover: Cover): Candidates {
   // Cells narrow towards the poles, where a circle can touch hundreds that hold next to nothing.
   const isMerged = cover.cells.length <= MOST_MERGED_CELLS;
   const inOrder = (cell: RawBuilder<unknown>) =>
@@ -45,31 +48,46 @@ export function soonestFirst(cover: Cover): Candidates {
   const ranges = () => cover.cells.map((_, index) => inOrder(sql`q.cells[${sql.lit(index + 1)}]`));
   return {
     name: `soonest in ${isMerged ? cover.cells.length : 'many'} of ${cover.precision}`,
+    byDistance: false,
+    area: cover,
     rows: () => sql`
       select * from (${isMerged ? sql.join(ranges(), sql` union all `) : inOrder(everyCell)}) ranges
       order by start_at, id ${asNeeded}`,
   };
 }
 
-/**
- * If the cells hold few matches, those are sorted. Otherwise matches are common enough to meet
- * soon on a walk outwards from the centre, which ends at the box around the circle.
- */
-export const nearestFirst = (cover: Cover): Candidates => ({
+/** Sorts every match, which is quickest where the time window leaves few. */
+export const nearestInCells = (cover: Cover): Candidates => ({
   name: `nearest in ${cover.precision}`,
-  orderedBy: 'chord',
+  byDistance: true,
+  area: cover,
   rows: () => sql`
-    with few as (select id, ${chord} as chord ${matchesIn(cover, everyCell)} limit ${FEW})
-    select * from (
-      (select * from few where (select count(*) from few) < ${FEW} and ${beyondCursor}
-        order by chord ${asNeeded})
-      union all
-      (select id, chord from (
-        select id, start_at, category, ${chord} as chord from activities
-        where status = 'published' and place <@ cube_enlarge(q.centre, q.max_chord, 3)
-        order by chord ${asNeeded}) outwards
-      where (select count(*) from few) = ${FEW} and ${beyondCursor}
-        and chord <= q.max_chord and ${inTimeAndCategory}
-      order by chord ${asNeeded})) either
-    order by chord ${asNeeded}`,
+    select * from (select id, ${chord} as chord ${matchesIn(cover, everyCell)}) matches
+    where ${beyondCursor} order by chord, id`,
 });
+
+const matchesInBox = (box: RawBuilder<unknown>) => sql`
+  select id, ${chord} as chord from activities
+  where status = 'published' and lon_lat <@ ${box} and ${inTimeAndCategory}`;
+
+/** Sorts one ring at a time, so a crowded centre fills the page before the rest is read. */
+export function nearestInRings(rings: Rings): Candidates {
+  const boxed = () => {
+    const box = sql`q.boxes[n]::box`;
+    if (!rings.isAcrossMeridian) return matchesInBox(box);
+    const farSide = sql`${box} - point(360 * sign(q.lon), 0)`;
+    return sql`${matchesInBox(box)} union ${matchesInBox(farSide)}`;
+  };
+  return {
+    name: `nearest in rings${rings.isAcrossMeridian ? ' across the meridian' : ''}`,
+    byDistance: true,
+    area: rings,
+    rows: () => sql`
+      select ring.* from generate_series(1, cardinality(q.boxes)) n, lateral (
+        select * from (${boxed()}) boxed
+        where chord > coalesce(q.chords[n - 1], -1) and chord <= coalesce(q.chords[n], q.max_chord)
+          and ${beyondCursor}
+        order by chord, id) ring
+      offset 0`,
+  };
+}

@@ -1,21 +1,31 @@
 // Which geohash cells a search reads. Each precision here has an index.
-import { cellsTouching, type Point } from '@nearby/core';
+import { boxReach, cellsTouching, crossesMeridian, type Point } from '@nearby/core';
 
 export interface Cover {
   precision: 0 | 3 | 4;
   cells: readonly string[];
+  /** Of the box around the circle, which takes in every longitude if it crosses the meridian. */
+  reach?: Point;
 }
 
 export const WHOLE_WORLD: Cover = { precision: 0, cells: [''] };
 
-/** A wider circle touches too many fine cells at any latitude. */
-const WIDEST_FINE_KM = 50;
+/**
+ * Fine cells hold less that lies outside the circle, but every cell has a cost: a scan of its own
+ * when merged, a probe when sorted. A circle beyond `widestKm` touches too many at any latitude.
+ */
+const FINE_LIMITS = {
+  merged: { mostCells: 4, widestKm: 20 },
+  sorted: { mostCells: 24, widestKm: 50 },
+};
 
-/** Fine cells hold less that lies outside the circle, but every cell has a cost of its own. */
-export function coverCircle(centre: Point, radiusKm: number, mostFineCells: number): Cover {
-  if (radiusKm <= WIDEST_FINE_KM) {
+export function coverCircle(centre: Point, radiusKm: number, use: keyof typeof FINE_LIMITS): Cover {
+  const { mostCells, widestKm } = FINE_LIMITS[use];
+  const reach = boxReach(centre, radiusKm);
+  if (crossesMeridian(centre, reach)) reach.lon = 360;
+  if (radiusKm <= widestKm) {
     const cells = cellsTouching(centre, radiusKm, 4);
-    if (cells.length <= mostFineCells) return { precision: 4, cells };
+    if (cells.length <= mostCells) return { precision: 4, cells, reach };
   }
-  return { precision: 3, cells: cellsTouching(centre, radiusKm, 3) };
+  return { precision: 3, cells: cellsTouching(centre, radiusKm, 3), reach };
 }

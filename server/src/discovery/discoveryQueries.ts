@@ -1,10 +1,12 @@
 // One prepared statement a page: candidates in order, read and checked until the page is full.
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { cardColumns, activityJoins, type CardRow } from '../activities/activityView';
+import { unpackCard, type Packed } from '../activities/storedFields';
 import type { Database } from '../db/database';
 import { cardVisible } from '../safety/visibility';
-import type { Candidates } from './candidates';
-import { searchRow, searchValues, type Search } from './search';
+import { soonestInCells, type Candidates } from './candidates';
+import { WHOLE_WORLD } from './cover';
+import { searchRow, searchValues, type Area, type Search } from './search';
 
 export interface FoundRow extends CardRow {
   /** In distance order only. */
@@ -20,31 +22,45 @@ const joinableIfAsked = sql`(q.gender is null or mine.state = 'joined' or (
   and (a.genders = '{}' or q.gender = any (a.genders))
   and (a.languages = '{}' or a.languages && q.languages)))`;
 
-function page({ orderedBy, rows }: Candidates) {
-  // `offset 0` keeps the candidates in the lead, even while a young table has no statistics.
-  const shown = sql`
-    from (${rows()}) c
-    cross join lateral (select * from activities where id = c.id offset 0) a ${activityJoins(viewer)}
-    where ${cardVisible(viewer)} and ${joinableIfAsked}`;
-  if (!orderedBy) {
-    return sql`select ${cardColumns} ${shown} order by c.start_at, c.id limit q.size`;
-  }
-  // The index knows no order among equal distances, so all of the last one's ties are read.
-  const key = sql.ref(orderedBy);
-  return sql`
-    select * from (
-      select ${cardColumns}, c.id, c.${key} ${shown}
-      order by c.${key} fetch first (q.size) rows with ties) nearest
-    order by ${key}, id limit q.size`;
+/**
+ * Each candidate `c` that the viewer may see, with its `card`. Behind `offset 0`, the join can only
+ * run candidate by candidate, which keeps their order and stops when the page is full.
+ */
+export const cardsOf = (candidates: RawBuilder<unknown>) => sql`
+  from (${candidates}) c cross join lateral (
+    select ${cardColumns} from activities a ${activityJoins(viewer)}
+    where a.id = c.id and ${cardVisible(viewer)} and ${joinableIfAsked} offset 0) card`;
+
+interface Statement {
+  name: string;
+  area: Area;
+  select: () => RawBuilder<unknown>;
 }
 
-const statements = new Map<string, string>();
+const texts = new Map<string, string>();
+
+function runSearch<Row>(database: Database, statement: Statement, search: Search) {
+  const { name, area, select } = statement;
+  const text =
+    texts.get(name) ??
+    sql`select found.* from ${searchRow}, lateral (${select()}) found`.compile(database.db).sql;
+  texts.set(name, text);
+  return database.prepared<Row>(text, searchValues(search, area));
+}
+
+export const readCards = async (database: Database, statement: Statement, search: Search) =>
+  (await runSearch<Packed<FoundRow>>(database, statement, search)).map(unpackCard);
 
 export function findActivities(database: Database, candidates: Candidates, search: Search) {
-  const text =
-    statements.get(candidates.name) ??
-    sql`select page.* from ${searchRow}, lateral (${page(candidates)}) page`.compile(database.db)
-      .sql;
-  statements.set(candidates.name, text);
-  return database.prepared<FoundRow>(text, searchValues(search));
+  const { name, area, byDistance, rows } = candidates;
+  const select = () =>
+    sql`select card.* ${byDistance ? sql`, c.chord` : sql``} ${cardsOf(rows())} limit q.size`;
+  return readCards(database, { name, area, select }, search);
+}
+
+/** Whether over 500 activities anywhere match in time and category. */
+export async function matchesAreCommon(database: Database, search: Search) {
+  const { rows, area } = soonestInCells(WHOLE_WORLD);
+  const select = () => sql`select c.id from (${rows()}) c offset 500 limit 1`;
+  return (await runSearch(database, { name: 'common', area, select }, search)).length > 0;
 }

@@ -1,14 +1,22 @@
 // Finding activities: a page of them, or how far away the closest one is.
-import type { Activity, ClosestActivity, DiscoverQuery, Page } from '@nearby/core';
+import {
+  DAY_MS,
+  EARTH_RADIUS_KM,
+  type Activity,
+  type ClosestActivity,
+  type DiscoverQuery,
+  type Page,
+} from '@nearby/core';
 import { toActivity, traitsOf, type PrivateTraits } from '../activities/activityView';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { invalidField } from '../http/errors';
 import { toPage } from '../http/paging';
-import { nearestFirst, soonestFirst } from './candidates';
+import { nearestInCells, nearestInRings, soonestInCells } from './candidates';
 import { coverCircle, WHOLE_WORLD } from './cover';
 import { cursorKey, lastSeen } from './discoveryCursor';
-import { findActivities, type FoundRow } from './discoveryQueries';
+import { findActivities, matchesAreCommon, type FoundRow } from './discoveryQueries';
+import { ringsAround } from './rings';
 import { HIGHEST_ID, LOWEST_ID, type Search } from './search';
 
 type Seeker = PrivateTraits & { id: string };
@@ -18,8 +26,9 @@ export type Finder = (
   query: DiscoverQuery,
 ) => Promise<FoundRow[]>;
 
-/** A merged cell costs a scan of its own; in distance order, all cells share one. */
-const MOST_FINE_CELLS = { soonest: 4, nearest: 24 };
+/** Rings read activities at all times, and cells only those within the window. */
+const WIDEST_SORTED_WINDOW_MS = 10 * DAY_MS;
+const FAR_SIDE_KM = Math.PI * EARTH_RADIUS_KM;
 
 const positionOf = ({ lat, lon }: DiscoverQuery) =>
   lat === undefined || lon === undefined ? undefined : { lat, lon };
@@ -54,13 +63,16 @@ function requestedPage(seeker: Seeker, query: DiscoverQuery, now: Date): Search 
   return isAhead ? { ...search, after: { startMs: last.sortKey, id: last.id } } : search;
 }
 
-export const findByIndex: Finder = (database, search, query) => {
-  const { centre, radiusKm } = search;
-  const cover =
-    centre && radiusKm ? coverCircle(centre, radiusKm, MOST_FINE_CELLS[query.sort]) : WHOLE_WORLD;
-  const candidates = isByDistance(query) ? nearestFirst(cover) : soonestFirst(cover);
-  return findActivities(database, candidates, { ...search, cells: cover.cells });
-};
+function candidatesFor({ centre, radiusKm, after, before, beyond }: Search, query: DiscoverQuery) {
+  if (!centre || !radiusKm) return soonestInCells(WHOLE_WORLD);
+  if (!isByDistance(query)) return soonestInCells(coverCircle(centre, radiusKm, 'merged'));
+  return before && before.getTime() - after.startMs <= WIDEST_SORTED_WINDOW_MS
+    ? nearestInCells(coverCircle(centre, radiusKm, 'sorted'))
+    : nearestInRings(ringsAround(centre, radiusKm, beyond?.chord));
+}
+
+export const findByIndex: Finder = (database, search, query) =>
+  findActivities(database, candidatesFor(search, query), search);
 
 export async function discover(
   { database, clock }: Pick<Context, 'database' | 'clock'>,
@@ -86,8 +98,11 @@ export async function closestActivity(
   const now = clock.now();
   const search = firstPage(seeker, query, now);
   if (!search.centre) throw invalidField('lat', 'Give lat and lon.');
-  const anywhere = { ...search, cells: WHOLE_WORLD.cells, size: 1 };
-  const [row] = await findActivities(database, nearestFirst(WHOLE_WORLD), anywhere);
+  // Rings would have to read the whole world to find that little or nothing matches.
+  const candidates = (await matchesAreCommon(database, search))
+    ? nearestInRings(ringsAround(search.centre, FAR_SIDE_KM))
+    : nearestInCells(WHOLE_WORLD);
+  const [row] = await findActivities(database, candidates, { ...search, size: 1 });
   const viewpoint = { traits: traitsOf(seeker, now), now, position: search.centre };
   return { distanceKm: (row && toActivity(row, viewpoint).distanceKm) ?? null };
 }

@@ -14,8 +14,16 @@ export interface Search {
   radiusKm?: number;
   /** In distance order, results lie beyond this chord and id. */
   beyond?: { chord: number; id: string };
-  cells?: readonly string[];
+  rings?: any;
   size: number;
+}
+
+/** Where in the indexes to look: a `Cover`, or `Rings`. */
+export interface Area {
+  cells?: readonly string[];
+  reach?: Point;
+  boxes?: readonly string[];
+  chords?: readonly number[];
 }
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -30,25 +38,30 @@ const LONGER_THAN_ANY_CHORD = 3;
 export const searchRow = sql`(select
   $1::uuid as viewer, $2::text as age_group, $3::text as gender, $4::text[] as languages,
   $5::text[] as categories, $6::timestamptz as after_start, $7::uuid as after_id,
-  $8::timestamptz as before, unit_vector($9, $10) as centre, $11::float8 as max_chord,
-  $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::text[] as cells, $15::bigint as size,
-  null::bigint as no_limit
+  $8::timestamptz as before, unit_vector($9, $10) as centre, $10 as lon, $11::float8 as max_chord,
+  $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::bigint as size, $15::text[] as cells,
+  $9 - $16 as south, $9 + $16 as north, $10 - $17 as west, $10 + $17 as east,
+  $18::text[] as boxes, $19::float8[] as chords, null::bigint as no_limit
   offset 0) q`;
 
-export const searchValues = ({ joinableBy, after, centre, radiusKm, beyond, ...rest }: Search) => [
-  rest.viewerId,
-  joinableBy?.ageGroup,
-  joinableBy?.gender,
-  joinableBy?.languages,
-  rest.categories?.length ? rest.categories : null,
-  new Date(after.startMs).toISOString(),
-  after.id,
-  rest.before?.toISOString() ?? 'infinity',
-  centre?.lat,
-  centre?.lon,
-  radiusKm === undefined ? LONGER_THAN_ANY_CHORD : unitChord(radiusKm),
-  beyond?.chord ?? -1,
-  beyond?.id ?? LOWEST_ID,
-  rest.cells,
-  rest.size,
+export const searchValues = (search: Search, area: Area) => [
+  search.viewerId,
+  search.joinableBy?.ageGroup,
+  search.joinableBy?.gender,
+  search.joinableBy?.languages,
+  search.categories?.length ? search.categories : null,
+  new Date(search.after.startMs).toISOString(),
+  search.after.id,
+  search.before?.toISOString() ?? 'infinity',
+  search.centre?.lat,
+  search.centre?.lon,
+  search.radiusKm === undefined ? LONGER_THAN_ANY_CHORD : unitChord(search.radiusKm),
+  search.beyond?.chord ?? -1,
+  search.beyond?.id ?? LOWEST_ID,
+  search.size,
+  area.cells,
+  area.reach?.lat,
+  area.reach?.lon,
+  area.boxes,
+  area.chords,
 ];

@@ -8,20 +8,13 @@ import {
 } from '@nearby/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { unpackFields } from '../activities/storedFields';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { readCursor, toPage } from '../http/paging';
-import {
-  activityContent,
-  nameOf,
-  profileContent,
-  type ReportedActivity,
-} from '../safety/reportedContent';
+import { activityContent, nameOf, profileContent } from '../safety/reportedContent';
 
 const OTHER_REPORTS_SHOWN = 10;
-
-type ActivityJson = ReportedActivity &
-  NonNullable<QueuedReport['activity']> & { durationMin: number };
 
 /** The `reports` row named `alias`, as a `Report` whose time is still in the database's format. */
 function reportJson(alias: string) {
@@ -48,9 +41,7 @@ const queueRows = (db: Db, moderatorId: string, after: number, count: number) =>
     .select(['u.displayName', 'u.photoUrl', 'u.status', 'u.trustScore', 'u.ratingCount'])
     .select([
       reportJson('r').as('report'),
-      sql<ActivityJson | null>`(select as_json from activities where id = r.target_id)`.as(
-        'activity',
-      ),
+      sql<unknown[] | null>`(select as_json from activities where id = r.target_id)`.as('activity'),
       sql<Report[]>`to_json(array(select ${reportJson('other')} ${othersOnTarget}
         order by other.sequence desc limit ${OTHER_REPORTS_SHOWN}))`.as('otherReports'),
       sql<number>`(select count(*) ${othersOnTarget})`.as('otherReportCount'),
@@ -68,7 +59,8 @@ const toReport = (report: Report) => ({
 });
 
 function toQueued(row: QueueRow, now: Date): QueuedReport {
-  const { targetType, targetId, activity, seenName, status, trustScore, ratingCount } = row;
+  const { targetType, targetId, seenName, status, trustScore, ratingCount } = row;
+  const activity = row.activity && unpackFields(row.activity);
   const seen = { description: row.seenDescription, place: row.seenPlace };
   return {
     ...toReport(row.report),

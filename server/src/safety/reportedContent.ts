@@ -6,7 +6,7 @@ import { DELETED_NAME } from '../people/publicUser';
 
 export type ReportedPerson = Pick<Selectable<UsersTable>, 'displayName' | 'photoUrl' | 'status'>;
 
-export type ReportedActivity = Pick<
+type ReportedActivity = Pick<
   Selectable<ActivitiesTable>,
   'title' | 'description' | 'placeName' | 'address' | 'photoUrl'
 >;

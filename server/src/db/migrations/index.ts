@@ -7,6 +7,7 @@ import safety from './005-safety';
 import completions from './006-completions';
 import storedJson from './007-stored-json';
 import moderation from './008-moderation';
+import search from './009-search';
 import lookups from './010-lookups';
 
 export const migrations: Record<string, readonly string[]> = {
@@ -18,5 +19,6 @@ export const migrations: Record<string, readonly string[]> = {
   '006-completions': completions,
   '007-stored-json': storedJson,
   '008-moderation': moderation,
+  '009-search': search,
   '010-lookups': lookups,
 };
