@@ -73,6 +73,9 @@ nav a[aria-current='page'] {
 .outcome .entry {
   flex: 1;
 }
+.outcome .actions > .button {
+  background: var(--white);
+}
 .outcome .notice {
   gap: 0;
   padding: 8px 4px 8px 16px;
