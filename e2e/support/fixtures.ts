@@ -22,6 +22,14 @@ interface Fixtures {
   openApp(options?: PhoneOptions): Promise<Page>;
 }
 
+/** Allowed and collected. Otherwise a review prompt would be a toast, at a moment of its own. */
+const NOTIFICATIONS = `window.notifications = [];
+  window.Notification = class {
+    static permission = 'granted';
+    constructor(title, { body }) { notifications.push(title + ': ' + body); }
+    close() {}
+  };`;
+
 async function withServer(provide: (server: TestServer) => Promise<void>) {
   const server = await startTestServer();
   await provide(server);
@@ -56,6 +64,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
           }),
           ...options,
         });
+        await context.addInitScript(NOTIFICATIONS);
         const page = await context.newPage();
         pages.push(page);
         page.on('pageerror', (error) => faults.push(error.stack ?? error.message));

@@ -12,6 +12,7 @@ import { probeServer } from './connection';
 export const socket: Socket<ServerEvents, ClientEvents> = io(config.serverUrl, {
   transports: ['websocket'],
   autoConnect: false,
+  timeout: 10_000,
   reconnectionDelayMax: 15_000,
   auth: (send) => send({ token: useSession.getState().token }),
 });
