@@ -1,0 +1,96 @@
+// What a native build would be given, as `expo config --type introspect` works it out.
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { Platform } from 'react-native';
+
+const APP = path.join(__dirname, '../..');
+const MODULES = path.join(APP, '../node_modules');
+
+function introspect(settings: Record<string, string>) {
+  const command = [path.join(MODULES, 'expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...settings };
+  const output = execFileSync(process.execPath, command, { cwd: APP, env, stdio: 'pipe' });
+  const config = JSON.parse(String(output));
+  const { ios, android } = config._internal.modResults;
+  return { ...config, ...ios, manifest: android.manifest.manifest };
+}
+
+/** Gradle merges the libraries' own manifests into the app's. */
+function permissionsOfLibraries() {
+  const { dependencies } = require('../../package.json');
+  const expoModules = readdirSync(MODULES).filter((name) => name.startsWith('expo-'));
+  return [...Object.keys(dependencies), ...expoModules]
+    .map((name) => path.join(MODULES, name, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((file) => readFileSync(file, 'utf8').match(/<uses-permission[^>]*/g) ?? [])
+    .map((tag) => /android:name="([^"]+)"/.exec(tag)![1]);
+}
+
+function androidPermissions(listed: { $: Record<string, string> }[]) {
+  const names = new Set([...permissionsOfLibraries(), ...listed.map(({ $ }) => $['android:name'])]);
+  for (const { $ } of listed) if ($['tools:node'] === 'remove') names.delete($['android:name']);
+  return [...names].map((name) => name.replace('android.permission.', '')).sort();
+}
+
+// One run covers both platforms.
+const once = Platform.OS === 'ios' ? it : it.skip;
+
+once('a production build has only the permissions that we use, and no plain HTTP', () => {
+  const { name, infoPlist, entitlements, manifest } = introspect({});
+  const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+
+  expect(name).toBe('Nearby');
+  expect(Object.fromEntries(reasons)).toEqual({
+    NSCalendarsFullAccessUsageDescription: expect.stringMatching(/^Add activities/),
+    NSCalendarsUsageDescription: expect.stringMatching(/^Add activities/),
+    NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Find activities/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Choose a photo/),
+    // expo-calendar ends the app at launch without these.
+    NSRemindersFullAccessUsageDescription: expect.stringMatching(/does not use/),
+    NSRemindersUsageDescription: expect.stringMatching(/does not use/),
+  });
+  expect(entitlements).toEqual({});
+  expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+  expect(androidPermissions(manifest['uses-permission'])).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'READ_CALENDAR',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+    'WRITE_CALENDAR',
+  ]);
+  expect(Object.values(infoPlist.NSAppTransportSecurity)).toEqual([false, false]);
+  expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('false');
+});
+
+once('a development build has its own id, its settings, and plain HTTP to the network', () => {
+  const { ios, android, extra, infoPlist, manifest } = introspect({
+    APP_VARIANT: 'development',
+    SERVER_URL: ' http://192.168.1.20:3000 ',
+    MAPBOX_TOKEN: 'pk.test',
+    SENTRY_DSN: 'https://key@sentry.example/1',
+  });
+
+  expect([ios.bundleIdentifier, android.package]).toEqual(Array(2).fill('app.nearby.meetup.dev'));
+  expect(extra).toMatchObject({
+    variant: 'development',
+    serverUrl: 'http://192.168.1.20:3000',
+    mapboxToken: 'pk.test',
+    sentryDsn: 'https://key@sentry.example/1',
+  });
+  expect(infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
+  expect(infoPlist.NSLocalNetworkUsageDescription).toMatch(/Nearby server/);
+  expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
+});
+
+once('a preview build for a plain HTTP server is refused', () => {
+  const settings = { APP_VARIANT: 'preview', SERVER_URL: 'http://192.168.1.20:3000' };
+  expect(() => introspect(settings)).toThrow();
+  expect(introspect({ ...settings, SERVER_URL: 'https://nearby.example' }).name).toBe(
+    'Nearby Preview',
+  );
+});
