@@ -1,7 +1,7 @@
 // Discover's header: where the search is, the map and filter buttons, the scope and the categories.
 import { HOUR_MS, type Place } from '@nearby/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { api } from '@/api/client';
 import { Header, Icon, IconButton, Segmented, Text, Touchable } from '@/components';
 import { sizes, space } from '@/theme';
@@ -16,6 +16,9 @@ const SCOPES = [
 ] as const;
 
 const LINE_HEIGHT = 18;
+
+/** In a shorter window, the full header and a pin's card would leave no map to see. */
+const ROOMY_HEIGHT = 660;
 
 interface Props {
   search: Search;
@@ -33,13 +36,15 @@ function useWhereWords({ scope, radiusKm, centre, town, mapArea }: Search) {
     staleTime: HOUR_MS,
   });
   if (scope === 'global') return 'Everywhere';
-  return `Within ${radiusKm} km of ${town?.name ?? place?.town ?? (mapArea ? 'the map’s centre' : 'you')}`;
+  const name = town?.name ?? place?.town ?? (mapArea ? 'the map’s centre' : 'you');
+  return `Within ${radiusKm} km of ${name}`;
 }
 
 export function DiscoverHeader({ search, onMap, onToggleMap, onFilters, onChooseTown }: Props) {
   const { scope, filters, problem, device } = search;
   const where = useWhereWords(search);
   const count = countFilters(filters);
+  const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && onMap;
 
   function changeScope(chosen: Scope) {
     if (chosen === 'global' || !problem) chooseScope(chosen);
@@ -73,8 +78,12 @@ export function DiscoverHeader({ search, onMap, onToggleMap, onFilters, onChoose
   );
   return (
     <Header title="Discover" subtitle={subtitle} actions={actions}>
-      <Segmented label="Where" options={SCOPES} value={scope} onChange={changeScope} />
-      <CategoryBar selected={filters.categories} />
+      {!isCramped && (
+        <>
+          <Segmented label="Where" options={SCOPES} value={scope} onChange={changeScope} />
+          <CategoryBar selected={filters.categories} />
+        </>
+      )}
     </Header>
   );
 }

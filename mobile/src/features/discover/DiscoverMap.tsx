@@ -6,22 +6,21 @@ import { useScreenRefresh } from '@/api/useScreenRefresh';
 import { Button } from '@/components';
 import { useBackButton } from '@/device/backButton';
 import { useReader } from '@/device/clock';
-import { areaAround, isMapAvailable, PinsMap, type Area } from '@/device/map';
+import { isMapAvailable, PinsMap, type Area } from '@/device/map';
 import { ActivityCard } from '@/features/activity/ActivityCard';
 import { sizes, space } from '@/theme';
 import { MapStatus } from './MapStatus';
 import { searchArea } from './searchStore';
 import type { Discover } from './useDiscover';
+import { useFrame } from './useFrame';
 import { asShown, DISCOVER_KEY, useResults } from './useResults';
 
 /** The map loads this many results by itself, and says so when there are more. */
 const MOST_PINS = 3 * LIMITS.page.max;
 
-const WORLD: Area = { center: { lat: 20, lon: 0 }, radiusKm: 8000 };
-
 export function DiscoverMap({ discover, onClose }: { discover: Discover; onClose: () => void }) {
   const { search } = discover;
-  const { name, centre, radiusKm, mapArea, device } = search;
+  const { name, device } = search;
   const now = useReader((reader) => reader.now);
   const results = useResults(search, LIMITS.page.max, MOST_PINS);
   const pins = results.data ? asShown(results.data, search, now) : discover.activities;
@@ -35,15 +34,11 @@ export function DiscoverMap({ discover, onClose }: { discover: Discover; onClose
   const [moved, setMoved] = useState<{ during: string; area: Area }>();
   const unsearched = moved?.during === name ? moved.area : undefined;
 
-  // Framed once for each search, so that later results never move the map under a finger.
-  const [framed, setFramed] = useState<{ name?: string; area: Area }>({
-    area: centre ? { center: centre, radiusKm } : WORLD,
+  const isComplete = results.data && (!results.hasNextPage || results.data.length >= MOST_PINS);
+  const area = useFrame(search, pins, {
+    isComplete: !!isComplete,
+    inUse: !!(unsearched || selected),
   });
-  if (pins && framed.name !== name) {
-    const searched = centre ? { center: centre, radiusKm } : WORLD;
-    const found = pins.length > 0 && areaAround(centre ? [centre, ...pins] : pins);
-    setFramed({ name, area: mapArea ?? (found || searched) });
-  }
 
   function searchThere() {
     setSelectedId(null);
@@ -55,11 +50,11 @@ export function DiscoverMap({ discover, onClose }: { discover: Discover; onClose
     <View style={styles.fill}>
       <PinsMap
         pins={pins ?? []}
-        area={framed.area}
+        area={area}
         here={device.position}
         selectedId={selectedId}
         onSelect={setSelectedId}
-        onMoved={(area) => setMoved({ during: name, area })}
+        onMoved={(inView) => setMoved({ during: name, area: inView })}
         bottomInset={footHeight}
       />
       <View style={styles.top}>
@@ -73,7 +68,11 @@ export function DiscoverMap({ discover, onClose }: { discover: Discover; onClose
       >
         {selected && <ActivityCard activity={selected} />}
         {!selected && isMapAvailable && (
-          <MapStatus search={search} results={results} mostPins={MOST_PINS} />
+          <MapStatus
+            search={search}
+            results={results}
+            pinCount={isComplete ? pins?.length : undefined}
+          />
         )}
       </View>
     </View>

@@ -1,6 +1,8 @@
-// The card under the map while no pin is selected: how many results there are, or why none.
-import { Button, Card, Row } from '@/components';
+// What sits under the map while no pin is selected: how many results there are, or why none.
+import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
+import { Button, Card, Row, Text } from '@/components';
+import { colors, radii, shadows, space } from '@/theme';
 import { useWaysOnward } from './NothingFound';
 import { searchArea } from './searchStore';
 import type { useResults } from './useResults';
@@ -9,50 +11,60 @@ import type { Search } from './useSearch';
 interface Props {
   search: Search;
   results: ReturnType<typeof useResults>;
-  mostPins: number;
+  /** Undefined while more are on their way. */
+  pinCount: number | undefined;
 }
 
-interface Status {
-  title: string;
-  subtitle?: string;
-  action?: { label: string; onPress: () => void };
-}
-
-export function MapStatus({ search, results, mostPins }: Props) {
-  const { data, hasNextPage, isError, isFetching, refetch } = results;
-  if (!useOnline()) return <StatusCard title="Offline" subtitle="Showing what was last loaded." />;
+export function MapStatus({ search, results, pinCount }: Props) {
+  const { hasNextPage, isError, isFetching, refetch } = results;
+  if (!useOnline()) return <Pill words="Offline. Showing what was last loaded." />;
   if (isError && !isFetching) {
     const action = { label: 'Try again', onPress: () => void refetch() };
-    return <StatusCard title="The pins did not load" action={action} />;
+    return <Pill words="The pins did not load." action={action} />;
   }
-  if (!data || (hasNextPage && data.length < mostPins)) return <StatusCard title="Searching…" />;
-  if (data.length === 0) return <NoPins search={search} />;
+  if (pinCount === undefined) return <Pill words="Searching…" />;
+  if (pinCount === 0) return <NoPins search={search} />;
 
-  const action = search.mapArea ? { label: 'Reset', onPress: () => searchArea(null) } : undefined;
-  if (hasNextPage) {
-    const title = `The ${mostPins} ${search.filters.sort} activities`;
-    return <StatusCard title={title} subtitle="Zoom in and search for the rest." action={action} />;
-  }
-  const title = data.length === 1 ? '1 activity' : `${data.length} activities`;
-  return <StatusCard title={title} subtitle="Tap a pin to see it." action={action} />;
+  const clear = { label: 'Clear area', onPress: () => searchArea(null) };
+  const all = pinCount === 1 ? '1 activity' : `${pinCount} activities`;
+  const some = `The ${pinCount} ${search.filters.sort}. Search a smaller area for more.`;
+  return <Pill words={hasNextPage ? some : all} action={search.mapArea ? clear : undefined} />;
 }
 
 function NoPins({ search }: { search: Search }) {
   const { pending, title, message, offers } = useWaysOnward(search);
-  if (pending) return <StatusCard title="Searching…" />;
+  if (pending) return <Pill words="Searching…" />;
   const [best] = offers;
   return (
-    <Card>
+    <Card role="status">
       <Row title={title} subtitle={message} />
       {best && <Button compact variant="tinted" {...best} />}
     </Card>
   );
 }
 
-function StatusCard({ action, ...words }: Status) {
+function Pill({ words, action }: { words: string; action?: { label: string; onPress(): void } }) {
   return (
-    <Card>
-      <Row {...words} trailing={action && <Button compact variant="tinted" {...action} />} />
-    </Card>
+    <View role="status" style={[styles.pill, action && styles.withAction]}>
+      <Text variant="chip" style={styles.words}>
+        {words}
+      </Text>
+      {action && <Button compact variant="plain" {...action} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.gutter,
+    borderRadius: radii.photo,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+  withAction: { paddingEnd: 0 },
+  words: { flexShrink: 1, paddingVertical: space.md },
+});

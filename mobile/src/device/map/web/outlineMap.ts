@@ -83,6 +83,9 @@ function makeRoomForPin(map: LibreMap) {
 async function drawCoasts(map: LibreMap) {
   const { land } = await import('./land');
   await map.getSource<GeoJSONSource>('land')?.setData(land, true);
+  // Until the land has been drawn, a blue ground would put every town at sea.
+  map.triggerRepaint();
+  await map.once('idle');
   // The coast is right to about a kilometre, so close up it fades rather than drown a harbour.
   const { water, land: ground } = mapColors;
   const fading = ['interpolate', ['linear'], ['zoom'], 12, water, 13.5, ground];

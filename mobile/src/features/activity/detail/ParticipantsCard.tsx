@@ -11,6 +11,9 @@ import { isOpen, spotsLeftInWords } from '../activityWords';
 /** Past this many, one ring counts the rest, so that 50 spots do not bury the page. */
 const MOST_RINGS = 9;
 
+/** Five to a row on most phones, and four on the narrowest. */
+const SEAT_WIDTH = 66;
+
 const times = (count: number) => Array.from({ length: count }, (_, index) => index);
 
 interface Props {
@@ -85,7 +88,7 @@ function Participant({ person }: { person: PublicUser }) {
       <Text variant="label" color="muted" numberOfLines={1} style={styles.name}>
         {isMe ? 'You' : person.displayName.split(' ')[0]}
       </Text>
-      <TrustBadge person={person} />
+      <TrustBadge brief person={person} />
     </Touchable>
   );
 }
@@ -99,8 +102,8 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   seats: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs, rowGap: space.sm },
-  seat: { width: '33%', maxWidth: 108, alignItems: 'center', gap: space.xs },
-  name: { maxWidth: '94%' },
+  seat: { minWidth: SEAT_WIDTH, alignItems: 'center', gap: space.xs },
+  name: { maxWidth: SEAT_WIDTH - space.xs },
   circle: {
     width: sizes.touch,
     height: sizes.touch,
