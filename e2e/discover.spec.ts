@@ -34,7 +34,7 @@ test('Acceptance check 5: a person 3 km away sees the distance and joins', async
 
   await press(host, 'Back');
   await press(host, /Inbox/, 'tab');
-  await expect(host.getByText('Ana joined.')).toBeVisible();
+  await expect(host.getByRole('link', { name: /Ana joined/ })).toBeVisible();
 });
 
 test('Acceptance check 6: Join on a full activity says so and changes nothing', async ({

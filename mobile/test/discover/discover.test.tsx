@@ -1,0 +1,193 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { api } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { config } from '@/config';
+import { useReader } from '@/device/clock';
+import { tap } from '../support/actions';
+import { motion } from '../support/fakes/animation';
+import { gps } from '../support/fakes/location';
+import { panMapTo } from '../support/fakes/mapbox';
+import { setConnected } from '../support/fakes/netInfo';
+import { renderApp } from '../support/renderApp';
+import { hoursFromNow, kmNorthOf } from '../support/server';
+import { scene } from './scene';
+
+config.mapboxToken = 'pk.test';
+
+let at: Awaited<ReturnType<typeof scene>>;
+beforeEach(async () => {
+  at = await scene();
+  await at.plant('Swim', 3);
+});
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
+
+const spies: jest.SpyInstance[] = [];
+const watched = <Spy extends jest.SpyInstance>(spy: Spy) => (spies.push(spy), spy);
+const open = () => renderApp('/', { as: at.me });
+const lists = (...titles: string[]) => waitFor(() => expect(at.listed()).toEqual(titles));
+const isOn = (scope: string) => screen.findByRole('tab', { name: scope, selected: true });
+
+function returnToApp() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+}
+
+/** As Android does: the newest listener first, until one takes the press. */
+function backButton() {
+  const listeners = new Set<() => unknown>();
+  watched(jest.spyOn(BackHandler, 'addEventListener')).mockImplementation((_name, listener) => {
+    listeners.add(listener);
+    return { remove: () => void listeners.delete(listener) };
+  });
+  return () => act(() => void [...listeners].reverse().some((listener) => listener()));
+}
+
+describe('location', () => {
+  it('is explained before the system asks', async () => {
+    gps.position = at.here;
+    open();
+    await screen.findByText(/Nobody else sees it/);
+    expect(gps.timesAsked).toBe(0);
+    await tap('Allow location');
+    await isOn('Nearby');
+    expect(await screen.findByRole('link', { name: /^Swim.* 3 km,/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ permission: 'denied' }, 'Nearby is not allowed to use your location.'],
+    [{ switchedOn: false }, 'Location is switched off on this device.'],
+  ])('with %o gives Global, and Nearby on the return from Settings', async (state, words) => {
+    const toLocationSwitch = 'switchedOn' in state && Platform.OS === 'android';
+    const settings = watched(jest.spyOn(Linking, toLocationSwitch ? 'sendIntent' : 'openSettings'));
+    settings.mockClear().mockResolvedValue();
+    Object.assign(at.allowLocation(), state);
+    open();
+    await screen.findByText(words);
+    await isOn('Global');
+    await tap('Open Settings');
+    expect(settings).toHaveBeenCalledTimes(1);
+
+    Object.assign(gps, { permission: 'granted', switchedOn: true });
+    returnToApp();
+    await isOn('Nearby');
+    await lists('Swim');
+  });
+
+  it('that never arrives gives way to the last known position', async () => {
+    Object.assign(gps, { permission: 'granted', lastKnown: at.here });
+    open();
+    await screen.findByLabelText('Loading activities');
+    expect(await screen.findByRole('link', { name: /^Swim.* 3 km,/ })).toBeOnTheScreen();
+    await isOn('Nearby');
+  });
+
+  it('that never arrives, with none known, gives Global and another try', async () => {
+    gps.permission = 'granted';
+    open();
+    await screen.findByText('Your position could not be found.');
+    await isOn('Global');
+    gps.position = at.here;
+    await tap('Try again');
+    await isOn('Nearby');
+  });
+
+  it('is followed when the person has moved, and no load is started twice', async () => {
+    await at.plant('Sail', 60);
+    at.allowLocation();
+    const get = watched(jest.spyOn(api, 'get'));
+    open();
+    await lists('Swim');
+    const loads = get.mock.calls.filter(([url]) => url === '/activities');
+    expect(loads.filter(([, options]) => options?.signal?.aborted)).toEqual([]);
+
+    gps.position = kmNorthOf(at.here, 60);
+    act(() => screen.UNSAFE_getByProps({ refreshing: false }).props.onRefresh());
+    await lists('Sail');
+  });
+});
+
+it('keeps filters a draft until applied, with reduced motion too', async () => {
+  await at.plant('Sail', 28, { startAt: hoursFromNow(30) });
+  await at.plant('Tertulia', 1, { startAt: hoursFromNow(40), languages: ['es'] });
+  at.allowLocation();
+  motion.reduced = true;
+  const pressBack = backButton();
+  const app = open();
+  await lists('Swim', 'Tertulia');
+
+  await tap('Filters');
+  await tap('Nearest first', 'radio');
+  if (Platform.OS === 'android') pressBack();
+  else await tap('Close');
+  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  expect(app.getPathname()).toBe('/');
+
+  await tap('Filters');
+  expect(screen.getByRole('radio', { name: 'Soonest first' })).toBeChecked();
+  await tap('Larger radius');
+  fireEvent(screen.getByLabelText('Only ones I can join'), 'valueChange', true);
+  await tap('Apply');
+  await lists('Swim', 'Sail');
+
+  await tap('Filters, 2 on');
+  await tap('Reset');
+  await tap('Apply');
+  await lists('Swim', 'Tertulia');
+});
+
+it('says why the list did not load, and loads it on another try', async () => {
+  at.allowLocation();
+  const { get } = api;
+  const failing = watched(jest.spyOn(api, 'get')).mockImplementation((url, options) =>
+    url === '/activities'
+      ? Promise.reject(new ApiError(429, { code: 'too_many', message: 'Wait a minute.' }))
+      : get(url, options),
+  );
+  open();
+  await screen.findByText('Wait a minute.');
+  failing.mockRestore();
+  await tap('Try again');
+  await lists('Swim');
+});
+
+it('keeps Nearby with neither network nor position, but not what has started', async () => {
+  await at.plant('Sail', 5, { startAt: hoursFromNow(48) });
+  at.allowLocation();
+  open();
+  await lists('Swim', 'Sail');
+
+  act(() => setConnected(false));
+  gps.position = Promise.reject(new Error('Current location is unavailable.'));
+  gps.position.catch(() => undefined);
+  await act(() =>
+    require('@/api/queryClient').queryClient.resetQueries({ queryKey: ['devicePosition'] }),
+  );
+  await screen.findByText('Showing what was last loaded.');
+  await isOn('Nearby');
+  await lists('Swim', 'Sail');
+  act(() => useReader.setState({ now: Date.parse(hoursFromNow(25)) }));
+  expect(at.listed()).toEqual(['Sail']);
+});
+
+it('opens a pin’s card, and measures a searched area’s distances from the person', async () => {
+  await at.plant('Sail', 60);
+  at.allowLocation();
+  const pressBack = backButton();
+  open();
+  await lists('Swim');
+  await tap('Show map');
+  await tap(`${at.titled('Swim')}, Outdoors & hiking`);
+  await lists('Swim');
+
+  act(() => panMapTo(kmNorthOf(at.here, 59)));
+  await tap('Search this area');
+  await tap(`${at.titled('Sail')}, Outdoors & hiking`);
+  expect(screen.getByRole('link', { name: /^Sail.* 60 km,/ })).toBeOnTheScreen();
+
+  if (Platform.OS === 'android') [pressBack, pressBack].forEach((press) => press());
+  else await tap('Show list');
+  await tap('Remove filter: Map area');
+  await lists('Swim');
+});

@@ -1,0 +1,27 @@
+// A patch of the Southern Ocean for each test, since every test shares one server.
+import type { NewActivity } from '@nearby/core';
+import { screen } from '@testing-library/react-native';
+import { randomInt } from 'node:crypto';
+import { gps } from '../support/fakes/location';
+import { kmNorthOf, newPerson, publish } from '../support/server';
+
+export async function scene() {
+  const here = { lat: randomInt(-6000, -4800) / 100, lon: randomInt(-17_000, 17_000) / 100 };
+  const [host, me] = await Promise.all([newPerson(), newPerson()]);
+  // Patches may overlap by chance; titles never do.
+  const mark = ` #${randomInt(1e9)}`;
+  const titled = (title: string) => title + mark;
+  const links = () => screen.queryAllByRole('link', { name: new RegExp(mark) });
+
+  return {
+    here,
+    me,
+    titled,
+    allowLocation: () => Object.assign(gps, { permission: 'granted', position: here }),
+    plant: (title: string, km: number, fields?: Partial<NewActivity>) =>
+      publish(host, { title: titled(title), ...kmNorthOf(here, km), ...fields }),
+    /** The titles of this scene's cards, in order. */
+    listed: () =>
+      links().map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(mark)[0]),
+  };
+}
