@@ -1,4 +1,5 @@
 // Background work on a timer: runs never overlap, and a failed run does not stop the next.
+import { DatabaseUnavailableError } from './db/database';
 import type { Log } from './log';
 
 export interface Repeating {
@@ -21,7 +22,10 @@ export function repeat(
     unfinished++;
     last = last
       .then(work)
-      .catch((err: unknown) => log.error({ err }, `${name} failed`))
+      .catch((err: unknown) => {
+        if (err instanceof DatabaseUnavailableError) log.warn(`${name} must wait. ${err.message}`);
+        else log.error({ err }, `${name} failed`);
+      })
       .then(() => void unfinished--);
     return last;
   }
