@@ -7,11 +7,14 @@ import { CASES, SEED } from './effort';
 import { oddForm, spoiled } from './input/envelopes';
 import { fieldsOf, operationsOf, withField } from './input/operations';
 import type { Field, Operation, Parts, Paths } from './input/operations';
-import { damaged, odd, plausible } from './input/values';
+import { damaged, odd, plausible, usualSuspects } from './input/values';
 import { junkHandshake, junkPackets } from './input/packets';
 import { type Message, messageOf, send } from './input/wire';
 import { PHOTO, world } from './input/world';
 import { check, samples } from './samples';
+
+/** How many different valid requests of a route the bad ones are made from. */
+const VARIANTS = Math.floor(Math.sqrt(CASES));
 
 vi.setConfig({ testTimeout: 6000 * CASES });
 
@@ -65,14 +68,14 @@ async function acceptedRequests(operation: Operation) {
     const { status, json } = await attempt(message);
     if (status < 300) accepted.push({ ...request, message, cursor: json?.nextCursor });
     const needsCursor = json?.nextCursor === null && !accepted.some(({ cursor }) => cursor);
-    if (accepted.length >= (needsCursor ? 40 : 3)) break;
+    if (accepted.length >= (needsCursor ? 40 : VARIANTS)) break;
   }
   return accepted;
 }
 
 const accepted = new Map<Operation, Awaited<ReturnType<typeof acceptedRequests>>>();
 for (const operation of operations) accepted.set(operation, await acceptedRequests(operation));
-const allAccepted = [...accepted.values()].flatMap((requests) => requests.slice(0, 3));
+const allAccepted = [...accepted.values()].flatMap((requests) => requests.slice(0, VARIANTS));
 const reads = allAccepted.map(({ message }) => message).filter(({ method }) => method === 'GET');
 
 function withOddField(operation: Operation, { keys, schema }: Field) {
@@ -91,7 +94,11 @@ describe('no bad field gets a 500', () => {
     '%s',
     async (_name, operation) => {
       expect(accepted.get(operation), 'requests that succeed').not.toEqual([]);
+      const { parts, token } = accepted.get(operation)![0]!;
       for (const field of fieldsOf(operation)) {
+        for (const value of usualSuspects(field.schema)) {
+          await attempt(messageOf(operation, withField(parts, field.keys, value), token));
+        }
         const cases = fc.tuple(withOddField(operation, field), fc.constantFrom(...reads));
         const property = fc.asyncProperty(cases, async ([message, read]) => {
           await attempt(message, { thenRead: [read] });

@@ -107,6 +107,14 @@ export const odd = (schema: Schema, examples: Examples, valid: unknown) =>
     { weight: 1, arbitrary: oneOf<unknown>(OTHER_TYPES) },
   );
 
+/** The likeliest culprits, which every field meets whatever the seed. */
+export function usualSuspects({ type, format }: Schema): unknown[] {
+  if (type === 'number' || type === 'integer') return [5e-324, 2 ** 31];
+  if (format === 'date') return ['0000-01-01'];
+  if (format === 'date-time') return ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59'];
+  return type === 'string' ? ['Ber\0lin', 'Ber\ud800lin'] : [];
+}
+
 /** Written as JSON, with each `Verbatim` as it stands. */
 export function jsonOf(value: unknown): string {
   if (value instanceof Verbatim) return value.json;
