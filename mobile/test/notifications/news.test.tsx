@@ -1,0 +1,159 @@
+// The inbox, and its entries as notifications: once each, whichever way they arrive.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { api } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { socket } from '@/api/socket';
+import { tap } from '../support/actions';
+import { setAppState } from '../support/fakes/appState';
+import { runBackgroundTasks } from '../support/fakes/backgroundTask';
+import { setConnected } from '../support/fakes/netInfo';
+import { notificationCentre, tapNotification } from '../support/fakes/notifications';
+import { newPerson, publishEnded } from '../support/server';
+import {
+  closeApp,
+  expectReminders,
+  hike,
+  inboxTab,
+  openApp,
+  reminderTimes,
+  shownBodies,
+} from './scene';
+
+const MOVED = expect.stringContaining('20:00');
+const CANCELLED = 'This activity was cancelled.';
+
+const entries = () => screen.queryAllByRole('link', { name: /Sunrise hike: / });
+
+const spies: jest.SpyInstance[] = [];
+const spyOn = (owner, method) => spies[spies.push(jest.spyOn(owner, method)) - 1];
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
+
+test('news is shown once across socket, reconnect, return and background task', async () => {
+  const { guest, id, moveTo, cancel } = await hike();
+  const app = await openApp('/inbox', guest);
+  await screen.findByText('Nothing new');
+  await moveTo(20);
+  await inboxTab(1);
+  expect(shownBodies()).toEqual([MOVED]);
+
+  socket.disconnect();
+  await cancel();
+  socket.connect();
+  await inboxTab(2);
+  act(() => setAppState('background'));
+  expect(await runBackgroundTasks()).toEqual(['success']);
+  act(() => setAppState('active'));
+  closeApp();
+  await openApp('/inbox', guest);
+  expect(shownBodies()).toEqual([MOVED, CANCELLED]);
+
+  act(() => tapNotification(notificationCentre.shown[0]));
+  await waitFor(() => expect(app.getPathname()).toBe(`/activity/${id}`));
+  act(() => router.back());
+  await inboxTab(1);
+});
+
+test('after a move in the background: one entry, and list, detail and reminder follow', async () => {
+  const { guest, id, moveTo } = await hike();
+  await openApp('/mine', guest);
+  act(() => router.push(`/activity/${id}`));
+  await screen.findByText(/18:00 to 20:00/);
+  await expectReminders(['17:00']);
+
+  // A suspended app misses events, while its socket still counts as connected.
+  act(() => setAppState('background'));
+  const missed = spyOn(socket, 'onevent').mockImplementation(() => undefined);
+  await moveTo(20);
+  await waitFor(() => expect(missed).toHaveBeenCalledTimes(2));
+  act(() => setAppState('active'));
+
+  await screen.findByText(/20:00 to 22:00/);
+  await expectReminders(['19:00']);
+  act(() => router.back());
+  await screen.findByText(/^20:00.* · 2 h/);
+  fireEvent.press(await inboxTab(1));
+  await waitFor(() => expect(entries()).toHaveLength(1));
+  expect(shownBodies()).toEqual([MOVED]);
+});
+
+test('old entries and kinds that are turned off are listed but not shown', async () => {
+  const { guest, moveTo, cancel } = await hike();
+  await moveTo(19);
+  await openApp('/inbox', guest);
+  act(() => router.push('/settings'));
+  fireEvent(await screen.findByLabelText('Changes'), 'valueChange', false);
+  await moveTo(20);
+  await expectReminders(['19:00']);
+  fireEvent(screen.getByLabelText('Changes'), 'valueChange', true);
+  await cancel();
+  act(() => router.back());
+  await inboxTab(3);
+  expect(shownBodies()).toEqual([CANCELLED]);
+});
+
+test('marking as read shows at once, and is undone if it fails', async () => {
+  const { host, guest, moveTo } = await hike();
+  await moveTo(19);
+  await moveTo(20);
+  await openApp('/inbox', guest);
+  await inboxTab(2);
+
+  let refuse = () => {};
+  const failure = new ApiError(500, { code: 'server_error', message: 'That failed.' });
+  spyOn(api, 'post').mockReturnValueOnce(new Promise((_, no) => (refuse = () => no(failure))));
+  await tap('Mark all as read');
+  await inboxTab(0);
+  refuse();
+  await inboxTab(2);
+  await tap('Retry');
+  await waitFor(async () => expect(await unreadOf(guest)).toBe(0));
+  await inboxTab(0);
+  expect(await unreadOf(host)).toBe(1);
+
+  act(() => setConnected(false));
+  await screen.findByText('Offline');
+  expect(entries()).toHaveLength(2);
+});
+
+const unreadOf = async (person) => (await person.call('GET', '/notifications')).unreadCount;
+
+test('a review prompt opens the review screen, and the installation is registered', async () => {
+  const post = spyOn(api, 'post');
+  const [host, guest] = [await newPerson(), await newPerson()];
+  const { id } = await publishEnded(host, [guest]);
+  const app = await openApp('/inbox', guest);
+  const device = { token: expect.stringMatching(/^[\da-f]{32}$/), platform: Platform.OS };
+  expect(post).toHaveBeenCalledWith('/devices', device);
+
+  const prompt = screen.findByRole('link', { name: /^Unread.*How was it/ }, { timeout: 30_000 });
+  fireEvent.press(await prompt);
+  expect(app.getPathname()).toBe(`/activity/${id}/review`);
+  await waitFor(async () => expect(await unreadOf(guest)).toBe(0));
+});
+
+// Last, because the fresh copy of the app takes over the task.
+test('a launch for the background task alone shows the news and moves the reminder', async () => {
+  const { guest, moveTo } = await hike();
+  await openApp('/settings', guest);
+  await tap('15 min', 'radio');
+  await expectReminders(['17:45']);
+  closeApp();
+  setAppState('background');
+  await moveTo(20);
+
+  jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+  let headless;
+  jest.isolateModules(() => {
+    require('@/features/notifications/backgroundTask');
+    headless = require('@/api/savedQueries');
+  });
+  expect(await runBackgroundTasks()).toEqual(['success']);
+  expect(await runBackgroundTasks()).toEqual(['success']);
+  expect(shownBodies()).toEqual([MOVED]);
+  expect(reminderTimes()).toEqual(['19:45']);
+  expect(await AsyncStorage.getItem('nearby.account.queries')).toContain('T20:00');
+  headless.closeSavedQueries();
+});
