@@ -35,11 +35,14 @@ it('shows a change in every list, which keeps its own distance and its age', asy
   ]);
 });
 
-it('does not let a list that was already loading undo a change', async () => {
+it.each([
+  ['again', PLAIN],
+  ['for the first time', ['activities', 'new']],
+])('does not let a list that was loading %s undo a change', async (_when, queryKey) => {
   const { guest, first } = await scene();
   const answers: ((list: unknown) => void)[] = [];
   const queryFn = () => new Promise((resolve) => answers.push(resolve));
-  const list = new QueryObserver(queryClient, { queryKey: PLAIN, queryFn, staleTime: 0 });
+  const list = new QueryObserver(queryClient, { queryKey, queryFn, staleTime: 0 });
   const unsubscribe = list.subscribe(() => undefined);
 
   const joined = await join(guest, first);

@@ -6,7 +6,14 @@ import { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { MY_ACTIVITIES_KEY } from '@/features/myActivities/useUpcomingActivities';
 import { activityKeys } from './activityKeys';
-import { cachedDetails, findListed, listsHolding, refetchList, rewriteList } from './cachedLists';
+import {
+  cachedDetails,
+  findListed,
+  listsHolding,
+  refetchList,
+  restartFirstLoads,
+  rewriteList,
+} from './cachedLists';
 
 /** What decides whether, and where, an activity is among the person's own. */
 const standingOf = (activity?: Activity) =>
@@ -45,6 +52,7 @@ export function storeActivity(detail: ActivityDetail) {
   void queryClient.cancelQueries({ queryKey });
   updateLists(detail);
   queryClient.setQueryData(queryKey, detail);
+  restartFirstLoads();
 }
 
 function dropFromLists(matches: (activity: Activity) => boolean) {

@@ -44,6 +44,16 @@ export function rewriteList(list: Query, rewrite: Rewrite) {
   if (isInvalidated || fetchStatus !== 'idle') refetchList(list);
 }
 
+/** A first answer that is already on its way would undo a change made on a saved copy. */
+export function restartFirstLoads() {
+  for (const query of activityQueries()) {
+    const { data, fetchStatus } = query.state;
+    if (query.isActive() && data === undefined && fetchStatus === 'fetching') {
+      void queryClient.resetQueries({ queryKey: query.queryKey, exact: true });
+    }
+  }
+}
+
 export const listsHolding = (matches: (activity: Activity) => boolean) =>
   activityQueries().filter(({ state }) => activitiesIn(state.data).some(matches));
 
