@@ -1,6 +1,6 @@
 // Renders the app's icons from the two drawings in mobile/assets.
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 interface Icon {
   size: number;
@@ -32,7 +32,7 @@ const corners = (size: number) =>
   );
 
 for (const [name, { size, mark, ground }] of Object.entries(ICONS)) {
-  const layers: sharp.OverlayOptions[] = [];
+  const layers: OverlayOptions[] = [];
   if (mark) layers.push({ input: await drawing('mark.svg', size * mark).toBuffer() });
   if (ground === 'rounded') layers.push({ input: corners(size), blend: 'dest-in' });
   const base = ground ? drawing('ground.svg', size) : blank(size);

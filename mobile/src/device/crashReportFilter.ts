@@ -2,20 +2,21 @@
 // It copies the fields that are safe: no pattern could recognise a name, a place or a title.
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
-/** The lines of an error's message can be mistaken for frames, but name no script. */
 const SCRIPT = /\.(js|jsbundle|bundle|tsx?)$/;
 
-function safeFrame(frame: StackFrame): StackFrame[] {
+/** A line of the error's message can be mistaken for a frame. */
+function safeFrame(frame: StackFrame, message: string): StackFrame[] {
   const filename = frame.filename?.replace(/[?#].*/, '');
   if (!filename || !SCRIPT.test(filename)) return [];
   const { lineno, colno, in_app } = frame;
-  return [{ filename, function: frame.function, lineno, colno, in_app }];
+  const name = frame.function && !message.includes(frame.function) ? frame.function : undefined;
+  return [{ filename, function: name, lineno, colno, in_app }];
 }
 
-const safeException = ({ type, mechanism, stacktrace }: Exception): Exception => ({
+const safeException = ({ type, value = '', mechanism, stacktrace }: Exception): Exception => ({
   type,
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-  stacktrace: { frames: stacktrace?.frames?.flatMap(safeFrame) },
+  stacktrace: { frames: stacktrace?.frames?.flatMap((frame) => safeFrame(frame, value)) },
 });
 
 export function filterCrashReport(report: ErrorEvent): ErrorEvent | null {

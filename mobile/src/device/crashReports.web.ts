@@ -1,4 +1,6 @@
 // In a browser, Sentry is downloaded after the app, and only by a build that has a DSN.
+// This file runs first of all, and `import()` works only once Expo's runtime is there.
+import 'expo';
 import { config } from '@/config';
 
 const start = (dsn: string) =>

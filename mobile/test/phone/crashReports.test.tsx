@@ -10,8 +10,8 @@ const TEXT = PRIVATE.join(' ');
 const REQUEST = 'https://nearby.example/places?lat=38.7223&lon=-9.1393&q=Meet Ana at flat 4';
 
 const native = {
-  initNativeSdk: jest.fn(async (_options: object) => true),
-  captureEnvelope: jest.fn(async (_base64: string) => true),
+  initNativeSdk: jest.fn().mockResolvedValue(true),
+  captureEnvelope: jest.fn().mockResolvedValue(true),
   captureScreenshot: jest.fn(),
   disableNativeFramesTracking: jest.fn(),
   addBreadcrumb: jest.fn(),

@@ -3,6 +3,7 @@ import type { Activity } from '@nearby/core';
 import { readEntry } from '@/device/calendar';
 import { createAccountStore, hydrated } from '@/store/accountStorage';
 import { readLocalSettings, useLocalSettings } from '@/store/localSettings';
+import { oneAtATime } from '@/store/oneAtATime';
 import { entryVersion, isEntryOf } from './activityEntry';
 
 interface Written {
@@ -35,11 +36,7 @@ export function forgetEntry(activityId: string) {
   useLocalSettings.setState({ calendarEventIds });
 }
 
-let lastJob: Promise<unknown> = Promise.resolve();
+const queue = oneAtATime();
 
 /** One change at a time, so that two taps, or a tap and a sync, cannot make two entries. */
-export function inTurn<Result>(job: () => Promise<Result>) {
-  const result = lastJob.then(() => hydrated(useWritten)).then(job);
-  lastJob = result.catch(() => undefined);
-  return result;
-}
+export const inTurn = (job: () => Promise<void>) => queue(() => hydrated(useWritten).then(job));
