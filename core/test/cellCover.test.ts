@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cellsTouching, geohash, haversineKm } from '../src';
+import { boxReach, cellsTouching, geohash, haversineKm } from '../src';
 import { destination } from './support/destination';
 
 const within = (min: number, max: number) =>
@@ -39,6 +39,23 @@ test('every point of a circle lies in one of its cells, and no cell is listed tw
     },
   );
   fc.assert(property, { seed: 3, numRuns: 400 });
+});
+
+test('every point of a circle lies in its box, which is no wider than it must be', () => {
+  const property = fc.property(centres, within(0, 5000), (centre, radiusKm) => {
+    const reach = boxReach(centre, radiusKm);
+    const edge = Array.from({ length: 120 }, (_, step) => destination(centre, radiusKm, step * 3));
+    const outside = edge.filter(({ lat, lon }) => {
+      const across = Math.abs(lon - centre.lon);
+      return Math.abs(lat - centre.lat) > reach.lat || Math.min(across, 360 - across) > reach.lon;
+    });
+    expect(outside).toEqual([]);
+  });
+  fc.assert(property, { seed: 4, numRuns: 400 });
+  expect(boxReach({ lat: 60, lon: 0 }, 111.195)).toEqual({
+    lat: expect.closeTo(1, 3),
+    lon: expect.closeTo(2, 2),
+  });
 });
 
 test('a corner cell that the circle does not reach is left out', () => {

@@ -91,3 +91,18 @@ export function nearestInRings(rings: Rings): Candidates {
       offset 0`,
   };
 }
+
+/**
+ * A walk outwards with no end, and no order among ties. It starts more slowly than rings do, but
+ * meets the edge of a distant city without reading all of it.
+ */
+export const nearestAnywhere: Candidates = {
+  name: 'nearest anywhere',
+  byDistance: true,
+  area: {},
+  rows: () => sql`
+    select id, chord from (
+      select id, start_at, category, ${chord} as chord from activities where status = 'published'
+      order by chord ${asNeeded}) outwards
+    where ${inTimeAndCategory}`,
+};

@@ -1,7 +1,6 @@
 // Finding activities: a page of them, or how far away the closest one is.
 import {
   DAY_MS,
-  EARTH_RADIUS_KM,
   type Activity,
   type ClosestActivity,
   type DiscoverQuery,
@@ -12,7 +11,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { invalidField } from '../http/errors';
 import { toPage } from '../http/paging';
-import { nearestInCells, nearestInRings, soonestInCells } from './candidates';
+import { nearestAnywhere, nearestInCells, nearestInRings, soonestInCells } from './candidates';
 import { coverCircle, WHOLE_WORLD } from './cover';
 import { cursorKey, lastSeen } from './discoveryCursor';
 import { findActivities, matchesAreCommon, type FoundRow } from './discoveryQueries';
@@ -28,7 +27,6 @@ export type Finder = (
 
 /** Rings read activities at all times, and cells only those within the window. */
 const WIDEST_SORTED_WINDOW_MS = 10 * DAY_MS;
-const FAR_SIDE_KM = Math.PI * EARTH_RADIUS_KM;
 
 const positionOf = ({ lat, lon }: DiscoverQuery) =>
   lat === undefined || lon === undefined ? undefined : { lat, lon };
@@ -98,9 +96,9 @@ export async function closestActivity(
   const now = clock.now();
   const search = firstPage(seeker, query, now);
   if (!search.centre) throw invalidField('lat', 'Give lat and lon.');
-  // Rings would have to read the whole world to find that little or nothing matches.
+  // A walk would have to cross the whole world to find that little or nothing matches.
   const candidates = (await matchesAreCommon(database, search))
-    ? nearestInRings(ringsAround(search.centre, FAR_SIDE_KM))
+    ? nearestAnywhere
     : nearestInCells(WHOLE_WORLD);
   const [row] = await findActivities(database, candidates, { ...search, size: 1 });
   const viewpoint = { traits: traitsOf(seeker, now), now, position: search.centre };

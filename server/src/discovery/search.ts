@@ -14,7 +14,6 @@ export interface Search {
   radiusKm?: number;
   /** In distance order, results lie beyond this chord and id. */
   beyond?: { chord: number; id: string };
-  rings?: any;
   size: number;
 }
 

@@ -27,16 +27,18 @@ const searches = fc.record({
   ),
   sort: fc.constantFrom('soonest', 'nearest'),
   category: fc.subarray(categories),
+  // Distance order is found one way within a short window, and another way without one.
+  windowHours: fc.constantFrom(undefined, 4),
   limit: fc.integer({ min: 7, max: 100 }),
 });
 
 /** Activities share venues and times, so that both orders have ties. */
-async function scatterAround(region: { lat: number; lon: number }, count: number) {
+async function scatterAround(region: { lat: number; lon: number }, count: number, startMs: number) {
   await clearActivities(server);
   const points = fc.sample(venues, { seed: 1, numRuns: count * 0.75 });
   const list = fc.sample(events, { seed: 2, numRuns: count }).map(({ hours, ...event }, index) => {
     const { km, bearing } = points[index % points.length]!;
-    const startAt = new Date(server.clock.in(1000 * HOUR_MS + hours * HOUR_MS));
+    const startAt = new Date(startMs + hours * HOUR_MS);
     return { ...event, ...destination(region, km, bearing), startAt };
   });
   return plant(server, host.id, list);
@@ -49,30 +51,40 @@ test.each([
   ['the North Pole', 90, 0, 200],
   ['just off the South Pole', -89.8, 120, 200],
   ['the 180th meridian', -16.8, 180, 200],
-  // Past 500 matches, distance order is found another way.
+  // Past 500 matches, the closest is found another way.
   ['a crowded 180th meridian', 65, -180, 1200],
 ])('around %s, Nearby equals brute-force haversine', async (_, lat, lon, count) => {
-  const all = await scatterAround({ lat, lon }, count);
+  const startMs = server.clock.now().getTime() + 1000 * HOUR_MS;
+  const all = await scatterAround({ lat, lon }, count, startMs);
   let compared = 0;
 
-  const property = fc.asyncProperty(searches, async ({ offset, category, ...query }) => {
-    // Keeps the viewer within the requests allowed in a minute.
-    server.clock.advance(MINUTE_MS);
-    const centre = destination({ lat, lon }, offset.km, offset.bearing);
-    const matching = all
-      .filter((activity) => category.length === 0 || category.includes(activity.category))
-      .map((activity) => ({ ...activity, km: haversineKm(centre, activity) }));
-    const key = query.sort === 'nearest' ? 'km' : 'startAt';
-    const expected = matching
-      .filter(({ km }) => km <= query.radiusKm)
-      .sort((a, b) => Number(a[key]) - Number(b[key]) || (a.id < b.id ? -1 : 1));
+  const property = fc.asyncProperty(
+    searches,
+    async ({ offset, category, windowHours, ...query }) => {
+      // Keeps the viewer within the requests allowed in a minute.
+      server.clock.advance(MINUTE_MS);
+      const centre = destination({ lat, lon }, offset.km, offset.bearing);
+      const endMs = startMs + (windowHours ?? Infinity) * HOUR_MS;
+      const matching = all
+        .filter(({ startAt }) => startAt.getTime() < endMs)
+        .filter((activity) => category.length === 0 || category.includes(activity.category))
+        .map((activity) => ({ ...activity, km: haversineKm(centre, activity) }));
+      const key = query.sort === 'nearest' ? 'km' : 'startAt';
+      const expected = matching
+        .filter(({ km }) => km <= query.radiusKm)
+        .sort((a, b) => Number(a[key]) - Number(b[key]) || (a.id < b.id ? -1 : 1));
 
-    const search = { ...query, ...centre, category: category.join() };
-    expect(idsOf(await everyPage(viewer, search))).toEqual(idsOf(expected));
-    const closest = await succeeded(viewer.get(searchPath(search, '/activities/closest')));
-    expect(closest.distanceKm).toBeCloseTo(Math.min(...matching.map(({ km }) => km)), 2);
-    compared += expected.length;
-  });
+      const window = windowHours && {
+        from: new Date(startMs).toISOString(),
+        to: new Date(endMs).toISOString(),
+      };
+      const search = { ...query, ...centre, ...window, category: category.join() };
+      expect(idsOf(await everyPage(viewer, search))).toEqual(idsOf(expected));
+      const closest = await succeeded(viewer.get(searchPath(search, '/activities/closest')));
+      expect(closest.distanceKm).toBeCloseTo(Math.min(...matching.map(({ km }) => km)), 2);
+      compared += expected.length;
+    },
+  );
 
   await fc.assert(property, { seed: 3, numRuns: 25 });
   expect(compared).toBeGreaterThan(500);

@@ -4,7 +4,7 @@ const isoInstant = (value: string) =>
   `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export default [
-  `drop index soonest_by_geohash3, soonest_by_geohash4, nearest_anywhere, participations_by_user`,
+  `drop index soonest_by_geohash3, soonest_by_geohash4, participations_by_user`,
 
   // A strict function is not inlined, so every search planned this one afresh.
   `alter function unit_vector called on null input`,
