@@ -1,13 +1,15 @@
 // Every route in the API document gets requests that would succeed but for one thing.
 // A route that no generated request satisfies fails here: give `world` an example for it.
-import { errorSchema, MINUTE_MS } from '@nearby/core';
+import { discoverQuerySchema, errorSchema, MINUTE_MS } from '@nearby/core';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
+import { cursorKey } from '../../src/discovery/discoveryCursor';
+import { BERLIN } from '../support';
 import { CASES, SEED } from './effort';
 import { oddForm, spoiled } from './input/envelopes';
 import { fieldsOf, operationsOf, withField } from './input/operations';
 import type { Field, Operation, Parts, Paths } from './input/operations';
-import { damaged, odd, plausible, usualSuspects } from './input/values';
+import { damaged, jsonOf, odd, plausible, usualSuspects } from './input/values';
 import { junkHandshake, junkPackets } from './input/packets';
 import { type Message, messageOf, send } from './input/wire';
 import { PHOTO, world } from './input/world';
@@ -107,6 +109,24 @@ describe('no bad field gets a 500', () => {
       }
     },
   );
+});
+
+test('no search cursor with an odd key and a fitting checksum gets a 500', async () => {
+  const search = operations.find(({ name }) => name === 'GET /activities')!;
+  const sortKey = fc.oneof(
+    fc.constantFrom(0, 5e-324, 1e-160, 0.5, 2, 4, local.clock.now().getTime() + 0.5),
+    fc.double({ min: 0, max: Date.UTC(9999, 0), noNaN: true }),
+    fc.double({ min: 1e12, max: Date.UTC(9999, 0), noNaN: true }),
+  );
+  const order = fc.constantFrom({ sort: 'soonest' }, { sort: 'nearest' }, { scope: 'global' });
+  const property = fc.asyncProperty(order, sortKey, fc.uuid(), async (options, key, id) => {
+    const query = { ...BERLIN, ...options };
+    const forged = jsonOf(cursorKey(discoverQuerySchema.parse(query), key, id));
+    const cursor = Buffer.from(forged).toString('base64url');
+    const parts = { path: {}, header: {}, query: { ...query, cursor } };
+    expect((await attempt(messageOf(search, parts, people[0]!.token))).status).toBe(200);
+  });
+  await check(property, 4 * CASES);
 });
 
 test('no order of valid requests gets a 500', async () => {
