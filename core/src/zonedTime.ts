@@ -8,18 +8,45 @@ export const toMs = (instant: Instant) => new Date(instant).getTime();
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+/** Hermes takes its zones from the phone. These came after Android 7; the second has the same clocks. */
+const OLDER_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'Etc/GMT+3',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'Etc/GMT+3',
+  'Asia/Atyrau': 'Etc/GMT-5',
+  'Asia/Famagusta': 'Europe/Athens',
+  'Asia/Qostanay': 'Etc/GMT-5',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Etc/GMT-4',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+const digitsIn = (timeZone: string | undefined) =>
+  new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+function newFormat(timeZone: string) {
+  try {
+    return digitsIn(timeZone);
+  } catch (error) {
+    // Android can report a zone such as "GMT+03:00" as its own, and then refuse that name.
+    if (timeZone === deviceTimeZone()) return digitsIn(undefined);
+    if (!Object.hasOwn(OLDER_ZONES, timeZone)) throw error;
+    return digitsIn(OLDER_ZONES[timeZone]);
+  }
+}
+
 function formatIn(timeZone: string) {
-  const format =
-    formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
+  const format = formats.get(timeZone) ?? newFormat(timeZone);
   formats.set(timeZone, format);
   return format;
 }
