@@ -64,6 +64,14 @@ const withPlainHttpOnAndroid: ConfigPlugin = (app) =>
     return mod;
   });
 
+/** The app speaks English. Android would mirror it on a phone that is set to Arabic or Hebrew. */
+const withoutMirroring: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return mod;
+  });
+
 /** Our notifications are all local, and Apple's push entitlement needs a paid account. */
 const withoutRemotePush: ConfigPlugin = (app) =>
   withEntitlementsPlist(app, (mod) => {
@@ -77,6 +85,7 @@ const config: ExpoConfig = {
   scheme: 'nearby',
   version: '0.1.0',
   orientation: 'portrait',
+  // Android follows this only with expo-system-ui installed.
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
@@ -147,4 +156,6 @@ const config: ExpoConfig = {
 };
 
 // Plugins that are added first have the last word.
-export default withoutRemotePush(withPlainHttpOnIos(withPlainHttpOnAndroid(config)));
+export default withoutRemotePush(
+  withPlainHttpOnIos(withPlainHttpOnAndroid(withoutMirroring(config))),
+);

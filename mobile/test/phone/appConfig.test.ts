@@ -65,6 +65,7 @@ once('a production build has only the permissions that we use, and no plain HTTP
   ]);
   expect(Object.values(infoPlist.NSAppTransportSecurity)).toEqual([false, false]);
   expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('false');
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
 });
 
 once('a development build has its own id, its settings, and plain HTTP to the network', () => {
