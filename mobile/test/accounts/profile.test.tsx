@@ -74,7 +74,7 @@ test('a birth date is the same day in Los Angeles, and an edit outlasts going of
   expect(saved).toMatchObject({ displayName: 'Ana Maria', birthDate: '1990-05-01' });
 });
 
-test('a HEIC file named .jpg goes up as a JPEG of 1600 px, after a retry', async () => {
+test('an HDR HEIC file named .jpg goes up as a JPEG of 1600 px, after a retry', async () => {
   const person = await newPerson();
   renderApp('/profile-edit', { as: person });
   await screen.findByText('Edit profile');
@@ -82,7 +82,7 @@ test('a HEIC file named .jpg goes up as a JPEG of 1600 px, after a retry', async
   await tap('Add a photo');
   await screen.findByText(/cannot be read as a photo/);
 
-  photoLibrary.next = { width: 3024, height: 4032 };
+  photoLibrary.next = { width: 3024, height: 4032, hdr: true };
   act(() => setConnected(false));
   await tap('Add a photo');
   await screen.findByText(/cannot be reached/);

@@ -5,6 +5,8 @@ interface Picture {
   height: number;
   /** False for a file that the phone cannot decode. */
   decodable?: boolean;
+  /** A 10-bit HEIC, which the manipulator cannot draw unless the picker has converted it. */
+  hdr?: boolean;
 }
 
 // A red square, which stands for whatever the phone's encoder writes.
@@ -20,10 +22,14 @@ const mockLibrary = {
 };
 
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () =>
-    mockLibrary.next
-      ? { canceled: false, assets: [{ uri: 'file:///picked/photo.jpg', width: 0, height: 0 }] }
-      : { canceled: true, assets: null },
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  async launchImageLibraryAsync(options: { preferredAssetRepresentationMode?: string }) {
+    if (!mockLibrary.next) return { canceled: true, assets: null };
+    if (mockLibrary.next.hdr && options.preferredAssetRepresentationMode !== 'compatible') {
+      mockLibrary.next.decodable = false;
+    }
+    return { canceled: false, assets: [{ uri: 'file:///picked/photo.jpg', width: 0, height: 0 }] };
+  },
 }));
 
 jest.mock('expo-image-manipulator', () => ({
