@@ -10,11 +10,19 @@ import {
   type PositionOptions,
 } from './locationAnswers';
 
-export const locationPermission = async (): Promise<LocationPermission> =>
-  (await Location.getForegroundPermissionsAsync()).status;
+let askedSinceLaunch = false;
 
-export const askForLocation = async (): Promise<LocationPermission> =>
-  (await Location.requestForegroundPermissionsAsync()).status;
+export async function locationPermission(): Promise<LocationPermission> {
+  const { status } = await Location.getForegroundPermissionsAsync();
+  // Android reports a lapsed "Only this time" just like a refusal. Only asking tells them apart.
+  const mayHaveLapsed = status === 'denied' && Platform.OS === 'android' && !askedSinceLaunch;
+  return mayHaveLapsed ? 'undetermined' : status;
+}
+
+export async function askForLocation(): Promise<LocationPermission> {
+  askedSinceLaunch = true;
+  return (await Location.requestForegroundPermissionsAsync()).status;
+}
 
 /** The library has no timeout, and indoors a position may never come. */
 function freshReading(options: PositionOptions) {

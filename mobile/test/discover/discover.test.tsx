@@ -5,6 +5,7 @@ import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { config } from '@/config';
 import { useReader } from '@/device/clock';
+import { askForLocation } from '@/device/location';
 import { tap } from '../support/actions';
 import { motion } from '../support/fakes/animation';
 import { gps } from '../support/fakes/location';
@@ -63,6 +64,7 @@ describe('location', () => {
     const settings = watched(jest.spyOn(Linking, toLocationSwitch ? 'sendIntent' : 'openSettings'));
     settings.mockClear().mockResolvedValue();
     Object.assign(at.allowLocation(), state);
+    await askForLocation();
     open();
     await screen.findByText(words);
     await isOn('Global');

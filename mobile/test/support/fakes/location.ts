@@ -8,6 +8,8 @@ const mockDefaults = () => ({
   /** What the person answers when the system asks. */
   answer: 'granted' as Status,
   timesAsked: 0,
+  /** An "Only this time" has run out: Android reports a denial, but would ask again. */
+  lapsed: false,
   switchedOn: true,
   /** Null never arrives; a promise arrives late. */
   position: null as Point | Promise<Point> | null,
@@ -35,7 +37,8 @@ jest.mock('expo-location', () => {
     getForegroundPermissionsAsync: permission,
     requestForegroundPermissionsAsync() {
       mockGps.timesAsked += 1;
-      if (mockGps.permission === 'undetermined') mockGps.permission = mockGps.answer;
+      if (mockGps.permission === 'undetermined' || mockGps.lapsed)
+        mockGps.permission = mockGps.answer;
       return permission();
     },
     async getCurrentPositionAsync() {
