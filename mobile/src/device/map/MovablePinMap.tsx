@@ -34,7 +34,7 @@ export function MovablePinMap({ pin, area, category, onMove, style }: Props) {
 
   const view = (
     <View accessible role="img" aria-label="Meeting point">
-      <Pin category={category} />
+      <Pin draggable category={category} />
     </View>
   );
   return (

@@ -6,9 +6,16 @@ import { Text } from '@/components/Text';
 import { categoryLooks, colors, radii, shadows, sizes } from '@/theme';
 import { mapColors } from '@/theme/map';
 
-export function Pin({ category, selected }: { category?: Category; selected?: boolean }) {
+interface PinProps {
+  category?: Category;
+  selected?: boolean;
+  /** Phones draw a draggable pin from a snapshot of its box, which would cut a shadow square. */
+  draggable?: boolean;
+}
+
+export function Pin({ category, selected, draggable }: PinProps) {
   return (
-    <View style={[styles.pin, selected && styles.selected]}>
+    <View style={[styles.pin, !draggable && shadows.floating, selected && styles.selected]}>
       <Icon name={category ? categoryLooks[category].icon : 'location'} color="white" />
     </View>
   );
@@ -38,7 +45,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.rose,
     alignItems: 'center',
     justifyContent: 'center',
-    ...shadows.floating,
   },
   here: {
     width: 18,
@@ -49,6 +55,6 @@ const styles = StyleSheet.create({
     backgroundColor: mapColors.here,
     ...shadows.floating,
   },
-  cluster: { backgroundColor: colors.crimson },
+  cluster: { backgroundColor: colors.crimson, ...shadows.floating },
   selected: { width: sizes.control, height: sizes.control, backgroundColor: colors.magenta },
 });

@@ -1,6 +1,6 @@
 // Where people meet: a search that also takes coordinates and map links, a map, and the words for it.
 import { formatPoint } from '@nearby/core';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { IconButton, Notice, Row, Text, TextField } from '@/components';
 import { isMapAvailable, MovablePinMap } from '@/device/map';
 import { PlaceCredits } from '@/features/places/PlaceCredits';
@@ -54,7 +54,11 @@ export function PlaceStep({ form }: StepProps) {
       />
       {searching && <SearchResults place={place} />}
       {/* Hidden, not removed, so that the map need not load again after each search. */}
-      <View style={[styles.group, searching && styles.hidden]}>
+      <View
+        aria-hidden={searching}
+        collapsable={false}
+        style={[styles.group, searching && styles.hidden]}
+      >
         <Row
           icon="locate"
           title="Use my location"
@@ -141,7 +145,8 @@ function PlaceWords({ form: { draft, errors, lookUp, change } }: StepProps) {
 
 const styles = StyleSheet.create({
   group: { gap: space.md },
-  hidden: { display: 'none' },
+  // iOS destroys what is not displayed, and the map that it makes anew reports no camera events.
+  hidden: Platform.OS === 'web' ? { display: 'none' } : { height: 0, overflow: 'hidden' },
   map: { height: 230 },
   clear: { marginRight: -space.md },
 });
