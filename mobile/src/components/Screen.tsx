@@ -2,7 +2,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -12,6 +11,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
+import { useFormScroll } from './useFormScroll';
 
 interface Props {
   header?: ReactNode;
@@ -28,14 +29,14 @@ export function Screen({ header, footer, scroll = true, refresh, contentStyle, c
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const clearance = footer ? 0 : homeBar;
+  const formScroll = useFormScroll();
 
   return (
-    // Android draws edge to edge, so it no longer resizes for the keyboard either.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       {header}
       {scroll ? (
         <ScrollView
-          keyboardShouldPersistTaps="handled"
+          {...formScroll}
           refreshControl={refresh && <RefreshControl tintColor={colors.crimson} {...refresh} />}
           contentContainerStyle={[
             styles.content,
@@ -51,7 +52,7 @@ export function Screen({ header, footer, scroll = true, refresh, contentStyle, c
       {footer && (
         <View style={[styles.footer, { paddingBottom: homeBar + space.lg }]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

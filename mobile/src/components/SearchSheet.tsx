@@ -68,7 +68,7 @@ export function SearchSheet<Value extends string>(props: Props<Value>) {
           icon="search"
           placeholder={searchLabel}
           autoCorrect={false}
-          value={query}
+          // No `value`: it would cross the sheet's portal a render late, and undo the keystroke.
           onChangeText={setQuery}
         />
       }

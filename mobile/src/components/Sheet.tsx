@@ -5,6 +5,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,8 +13,10 @@ import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
 import { colors, radii, space } from '@/theme';
+import { useCoversApp } from './BehindSheets';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useFormScroll } from './useFormScroll';
 
 interface Props {
   open: boolean;
@@ -28,6 +31,8 @@ interface Props {
   tall?: boolean;
   children: ReactNode;
 }
+
+const DRAG_SLOP: [number, number] = [-10, 10];
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
@@ -47,6 +52,7 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
   const measure = (part: keyof typeof heights, height: number) =>
     setHeights((known) => ({ ...known, [part]: Math.ceil(height) }));
   const duration = useReducedMotion() ? 1 : 250;
+  const formScroll = useFormScroll<BottomSheetScrollViewMethods>();
 
   useEffect(() => {
     if (open === presented.current) return;
@@ -56,6 +62,7 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
     else modal.current?.dismiss();
   }, [open]);
   useBackButton(open ? onClose : undefined);
+  useCoversApp(open);
 
   return (
     <BottomSheetModal
@@ -67,6 +74,9 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
       overrideReduceMotion={ReduceMotion.Never}
       animationConfigs={{ duration }}
       keyboardBlurBehavior="restore"
+      // Otherwise the sheet takes a sideways drag from a slider.
+      activeOffsetY={DRAG_SLOP}
+      failOffsetX={DRAG_SLOP}
       // Otherwise iOS reads the whole sheet as one element.
       accessible={false}
       accessibilityRole={null}
@@ -80,7 +90,13 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
         onClose();
       }}
     >
-      <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.fill}
+      >
         <View style={styles.head} onLayout={(e) => measure('head', e.nativeEvent.layout.height)}>
           <View style={styles.handle} />
           <View style={styles.bar}>
@@ -92,7 +108,7 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
           </View>
           {pinned}
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView {...formScroll}>
           <View style={styles.body} onLayout={(e) => measure('body', e.nativeEvent.layout.height)}>
             {children}
           </View>

@@ -33,7 +33,8 @@ export function Skeleton({ height, width = '100%', radius = space.sm }: Props) {
 export function Spinner() {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessible
+      accessibilityLabel="Loading"
       size="large"
       color={colors.crimson}
       style={styles.spinner}

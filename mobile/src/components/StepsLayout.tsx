@@ -1,14 +1,16 @@
 // One step of a longer form: a white card on the brand page, with Back and Next pinned below.
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
 import { colors, gradients, radii, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
+import { useFormScroll } from './useFormScroll';
 
 interface Props {
   title: string;
@@ -27,11 +29,12 @@ interface Props {
 export function StepsLayout(props: Props) {
   const { title, step, stepCount, question, onClose, onBack, next, children } = props;
   const { top, bottom } = useSafeAreaInsets();
+  const formScroll = useFormScroll();
   useBackButton(onBack ?? onClose);
 
   return (
     <LinearGradient {...gradients.header} style={[styles.fill, { paddingBottom: bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View style={[styles.bar, { marginTop: top }]}>
           <View style={styles.side}>
             <IconButton icon="close" label={props.closeLabel ?? 'Close'} onPress={onClose} />
@@ -50,11 +53,7 @@ export function StepsLayout(props: Props) {
           </Text>
         </View>
         <View style={styles.card}>
-          <ScrollView
-            key={step}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollView key={step} {...formScroll} contentContainerStyle={styles.content}>
             <ProgressBar label="Progress" fraction={step / stepCount} />
             <Text role="heading" variant="title">
               {question}
@@ -68,7 +67,7 @@ export function StepsLayout(props: Props) {
             <Button {...next} label={next.label ?? 'Next'} style={styles.next} />
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </LinearGradient>
   );
 }

@@ -28,7 +28,14 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
       tabIndex={-1}
       onPress={() => onChange(!value)}
       trailing={
-        <Switch aria-label={row.title} value={value} onValueChange={onChange} {...SWITCH_COLORS} />
+        // On phones a Switch drops `aria-label`.
+        <Switch
+          accessibilityLabel={row.title}
+          value={value}
+          onValueChange={onChange}
+          {...SWITCH_COLORS}
+          style={{ alignSelf: 'center' }}
+        />
       }
     />
   );

@@ -51,5 +51,6 @@ export function TextField(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 120, paddingVertical: 14, textAlignVertical: 'top' },
+  // A phone's field grows with its text, and would grow on behind the keyboard.
+  multiline: { minHeight: 120, maxHeight: 160, paddingVertical: 14, textAlignVertical: 'top' },
 });

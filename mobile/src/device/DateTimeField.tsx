@@ -89,6 +89,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
             testID={`${mode}-picker`}
             display="spinner"
             themeVariant="light"
+            style={{ alignSelf: 'center' }}
           />
           <Button label="Done" variant="tinted" compact onPress={done} />
         </>

@@ -1,8 +1,10 @@
 // The sign-in page: the logo over one card, which asks for the number and then for the code.
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Icon, Text } from '@/components';
+import { AboveKeyboard } from '@/components/AboveKeyboard';
+import { useFormScroll } from '@/components/useFormScroll';
 import { colors, gradients, radii, shadows, sizes, space } from '@/theme';
 import { CodeForm } from './CodeForm';
 import { PhoneForm } from './PhoneForm';
@@ -11,14 +13,15 @@ import { useSignIn } from './useSignIn';
 export function SignInFlow() {
   const signIn = useSignIn();
   const { top, bottom } = useSafeAreaInsets();
+  const formScroll = useFormScroll();
 
   return (
     <View style={styles.page}>
       <View style={[styles.circle, styles.upperCircle]} />
       <View style={[styles.circle, styles.lowerCircle]} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { marginTop: top }]}>
+      <AboveKeyboard style={[styles.fill, { marginTop: top }]}>
         <ScrollView
-          keyboardShouldPersistTaps="handled"
+          {...formScroll}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
         >
           <View style={styles.brand}>
@@ -40,7 +43,7 @@ export function SignInFlow() {
             )}
           </Card>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

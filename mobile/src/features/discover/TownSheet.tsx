@@ -45,7 +45,7 @@ export function TownSheet({ open, search, onClose }: Props) {
           placeholder="Any town in the world"
           autoCorrect={false}
           returnKeyType="search"
-          value={typed}
+          // No `value`: it would cross the sheet's portal a render late, and undo the keystroke.
           onChangeText={setTyped}
         />
       }

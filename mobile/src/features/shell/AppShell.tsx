@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { watchConnection } from '@/api/connection';
 import { queryClient } from '@/api/queryClient';
+import { BehindSheets } from '@/components/BehindSheets';
 import { ConfirmHost } from '@/components/confirm';
 import { ToastHost } from '@/components/toast';
 import { watchClock } from '@/device/clock';
@@ -22,7 +23,9 @@ export function AppShell() {
     <GestureHandlerRootView style={styles.root}>
       <QueryClientProvider client={queryClient}>
         <BottomSheetModalProvider>
-          <Gate />
+          <BehindSheets>
+            <Gate />
+          </BehindSheets>
         </BottomSheetModalProvider>
         <ConfirmHost />
         <ToastHost />

@@ -1,0 +1,34 @@
+// Hides the app from screen readers while a sheet covers it. Phones ignore a view's `aria-modal`.
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+const useOpenSheets = create(() => ({ count: 0 }));
+
+const countSheet = (change: number) =>
+  useOpenSheets.setState(({ count }) => ({ count: count + change }));
+
+export function useCoversApp(open: boolean) {
+  useEffect(() => {
+    if (!open) return;
+    countSheet(1);
+    return () => countSheet(-1);
+  }, [open]);
+}
+
+export function BehindSheets({ children }: { children: ReactNode }) {
+  const covered = useOpenSheets(({ count }) => count > 0);
+  return (
+    <View
+      // Otherwise each change would move every screen to another native parent.
+      collapsable={false}
+      accessibilityElementsHidden={covered}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
