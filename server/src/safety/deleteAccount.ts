@@ -1,13 +1,12 @@
 // Deletes an account in one transaction. An empty row stays, for past activities and scores.
-import { sql } from 'kysely';
 import { forgetSignIns } from '../auth/signIn';
 import { signInRequired, suspended } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { releaseFutureSpots } from '../joining/releaseSpots';
 import { erasePhotos } from '../media/photos';
+import { eraseTexts } from './eraseTexts';
 import { rememberNumberIfNeeded } from './formerNumbers';
-import { strikeMentions } from './strikeMentions';
 
 /** The number's lock comes before the account's, as it does when signing in. */
 async function holdOwnAccount(db: Db, id: string) {
@@ -35,11 +34,7 @@ async function removeOwnRows(db: Db, id: string) {
 async function anonymise(db: Db, id: string) {
   await db.updateTable('reviews').set({ reviewerId: null }).where('reviewerId', '=', id).execute();
   await db.updateTable('reports').set({ reporterId: null }).where('reporterId', '=', id).execute();
-  await db
-    .updateTable('reports')
-    .set({ seenPhotoUrl: null, seenName: sql`case target_type when 'activity' then seen_name end` })
-    .where('subjectId', '=', id)
-    .execute();
+  await db.updateTable('reports').set({ seenPhotoUrl: null }).where('subjectId', '=', id).execute();
   await db
     .updateTable('blocks')
     .set({ seenName: null, seenPhotoUrl: null })
@@ -66,7 +61,7 @@ export const deleteAccount = (context: Context, userId: string) =>
   context.database.transact(async (tx) => {
     const account = await holdOwnAccount(tx.db, userId);
     await releaseFutureSpots(context, tx, userId);
-    await strikeMentions(tx.db, account);
+    await eraseTexts(tx.db, account);
     await anonymise(tx.db, userId);
     await removeOwnRows(tx.db, userId);
     await rememberNumberIfNeeded(tx.db, userId, account.phone);
