@@ -5,7 +5,7 @@ import { Time } from '../components/Time';
 const STATE_LABELS = { open: 'Open', dismissed: 'Dismissed', actioned: 'Acted on' };
 
 export function Complaint({ report, showState }: { report: Report; showState?: boolean }) {
-  const { reason, state, note, reporter, createdAt } = report;
+  const { reason, state, note, reporterName, createdAt } = report;
   return (
     <div className="complaint">
       <p className="tags">
@@ -18,7 +18,7 @@ export function Complaint({ report, showState }: { report: Report; showState?: b
         </blockquote>
       )}
       <p className="muted">
-        From <bdi>{reporter?.displayName ?? 'a deleted account'}</bdi> · <Time at={createdAt} />
+        From <bdi>{reporterName ?? 'a deleted account'}</bdi> · <Time at={createdAt} />
       </p>
     </div>
   );

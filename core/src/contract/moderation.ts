@@ -19,8 +19,9 @@ export type ReportedContent = z.output<typeof reportedContentSchema>;
 
 const reportSchema = z.object({
   id: z.string(),
-  /** Null once the reporter's account is deleted. */
-  reporter: namedSchema.nullable(),
+  /** Both are null once the reporter's account is deleted. */
+  reporterId: z.string().nullable(),
+  reporterName: z.string().nullable(),
   reason: z.enum(REPORT_REASONS),
   note: z.string(),
   state: z.enum(['open', 'dismissed', 'actioned']),

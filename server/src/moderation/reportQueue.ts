@@ -21,8 +21,8 @@ function reportJson(alias: string) {
   const report = sql.raw(alias);
   return sql<Report>`json_build_object('id', ${report}.id, 'reason', ${report}.reason,
     'note', ${report}.note, 'state', ${report}.state, 'createdAt', ${report}.created_at,
-    'reporter', (select json_build_object('id', id, 'displayName', display_name)
-      from users where id = ${report}.reporter_id))`;
+    'reporterId', ${report}.reporter_id,
+    'reporterName', (select display_name from users where id = ${report}.reporter_id))`;
 }
 
 const othersOnTarget = sql`from reports other where other.target_id = r.target_id and other.id <> r.id`;

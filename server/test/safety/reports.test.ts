@@ -24,7 +24,8 @@ test('the queue is oldest first, with the content and the other reports on the t
   };
   expect(later.map(({ note }) => note)).toEqual(['Note 1', 'Note 2']);
   expect(first).toMatchObject({
-    reporter: { id: reporters[0].id, displayName: 'Alex' },
+    reporterId: reporters[0].id,
+    reporterName: 'Alex',
     reason: 'spam',
     note: 'Note 0',
     createdAt: server.clock.in(0),
