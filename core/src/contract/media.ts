@@ -12,3 +12,6 @@ export type UploadedPhoto = z.output<typeof uploadedPhotoSchema>;
 
 /** The size for lists and avatars. */
 export const smallPhotoUrl = (url: string) => url.replace(/\.jpg$/, '-small.jpg');
+
+/** The URL that a photo is stored under, from either of its sizes. */
+export const fullPhotoUrl = (url: string) => url.replace(/-small\.jpg$/, '.jpg');

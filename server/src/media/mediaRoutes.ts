@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../http/app';
 import { HttpError, invalidField, notFound } from '../http/errors';
-import { uploadPhoto } from './photos';
+import { readPhoto, uploadPhoto } from './photos';
 
 const uploadForm = z.object({
   file: z.file().meta({ description: 'JPEG, PNG, WebP, GIF or AVIF' }),
@@ -57,7 +57,7 @@ export const mediaRoutes: Routes = async (app, context) => {
       },
     },
     async (request, reply) => {
-      const photo = await context.media.read(`/media/${request.params.file}`);
+      const photo = await readPhoto(context, `/media/${request.params.file}`);
       if (!photo) throw notFound('That photo is no longer here.');
       return reply
         .type('image/jpeg')

@@ -1,12 +1,13 @@
 // Who owns which photo: uploading, checking ownership, and erasing.
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, smallPhotoUrl } from '@nearby/core';
+import { DAY_MS, fullPhotoUrl, smallPhotoUrl } from '@nearby/core';
 import { sql } from 'kysely';
 import { signInRequired } from '../auth/sessions';
 import { after } from '../clock';
 import type { Context } from '../context';
 import { assertUnderDailyLimit } from '../dailyLimit';
 import type { Db } from '../db/database';
+import { readPrepared } from '../db/readPrepared';
 import { invalidField } from '../http/errors';
 import { encodePhoto } from './encodePhoto';
 import type { MediaStore } from './mediaStore';
@@ -46,6 +47,19 @@ export async function uploadPhoto(context: Context, ownerId: string, upload: Buf
   // The account was deleted while the files were being written.
   await removeFiles(media, [{ url }]);
   throw signInRequired();
+}
+
+/** A photo that only hidden activities show is hidden with them. */
+export async function readPhoto({ database, media }: Context, url: string) {
+  const [photo] = await readPrepared(
+    database,
+    sql<{ isHidden: boolean | null }>`
+      select bool_and(a.status = 'hidden' and u.photo_url is distinct from m.url) as is_hidden
+      from media m join users u on u.id = m.owner_id
+      join activities a on a.host_id = m.owner_id and a.photo_url = m.url
+      where m.url = ${fullPhotoUrl(url)}`,
+  );
+  return photo?.isHidden ? undefined : media.read(url);
 }
 
 /** No photo at all is fine too. */

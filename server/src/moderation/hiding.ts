@@ -1,11 +1,10 @@
 // Takes an activity out of everyone's sight, and brings it back.
-import { hasEnded, hasStarted, statusAt, type ActivityStatus } from '@nearby/core';
+import { hasEnded, hasStarted, LIMITS, statusAt, type ActivityStatus } from '@nearby/core';
+import { assertRoomToHost } from '../activities/hostingLimit';
 import { announceChange } from '../joining/announcements';
 import type { HeldActivity } from '../joining/heldActivity';
 import { rosterOf } from '../joining/participations';
 import { admitWaiting } from '../joining/waitlist';
-
-const isStillOn = ({ activity, now }: HeldActivity) => statusAt(activity, now) === 'published';
 
 async function setStatus({ tx, activity, now }: HeldActivity, status: ActivityStatus) {
   const change = { status, updatedAt: now };
@@ -19,10 +18,13 @@ async function tellItsPeople(held: HeldActivity, type: 'cancelled' | 'restored',
 }
 
 export async function hideActivity(held: HeldActivity, moderatorId: string) {
-  if (isStillOn(held)) await tellItsPeople(held, 'cancelled', moderatorId);
+  const isStillOn = statusAt(held.activity, held.now) === 'published';
+  if (isStillOn) await tellItsPeople(held, 'cancelled', moderatorId);
   await setStatus(held, 'hidden');
   await announceChange(held);
 }
+
+const HOST_IS_FULL = `Its host already has ${LIMITS.upcomingHosted} upcoming activities. It can come back once one has ended or is cancelled.`;
 
 interface Restoring {
   moderatorId: string;
@@ -37,10 +39,14 @@ interface Restoring {
  */
 export async function restoreActivity(held: HeldActivity, restoring: Restoring) {
   const { moderatorId, hiddenAt, statusBefore, isHostActive } = restoring;
-  const cannotHappen = !isHostActive || hasEnded(held.activity, held.now);
-  const staysOff = cannotHappen && !hasStarted(held.activity, hiddenAt);
-  await setStatus(held, staysOff ? 'cancelled' : statusBefore);
-  if (isStillOn(held)) {
+  const { tx, activity, now } = held;
+  const isOver = hasEnded(activity, now);
+  const staysOff = (!isHostActive || isOver) && !hasStarted(activity, hiddenAt);
+  const status = staysOff ? 'cancelled' : statusBefore;
+  const isBackOn = status === 'published' && !isOver;
+  if (isBackOn) await assertRoomToHost(tx.db, activity.hostId, now, HOST_IS_FULL);
+  await setStatus(held, status);
+  if (isBackOn) {
     await tellItsPeople(held, 'restored', moderatorId);
     await admitWaiting(held);
   }

@@ -1,9 +1,9 @@
 // Dismissing, hiding and suspending, undoing them, and the log.
-import { DAY_MS, HOUR_MS } from '@nearby/core';
+import { DAY_MS, HOUR_MS, smallPhotoUrl } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
-import { succeeded, testServer, type Person } from '../support';
+import { PROFILE, succeeded, testServer, type Person } from '../support';
 import { allPages, idsOf, inboxTypes, outcome, scene, signUpMany, tally } from '../support/scene';
-import { newModerator, report, trySignIn } from './support';
+import { newModerator, report, trySignIn, uploadPhoto } from './support';
 
 const server = await testServer();
 const { clock, nobody } = server;
@@ -67,6 +67,35 @@ describe('hiding', () => {
       expect((await inboxTypes(person))[0]).toBe('restored');
     }
     expect(await outcome(moderator.undo(hiding))).toBe('409 not_in_force');
+  });
+
+  test('its photo goes with it, unless something else shows that photo', async () => {
+    const host = await server.signUp();
+    const photoUrl = await uploadPhoto(host);
+    const served = () => tally([photoUrl, smallPhotoUrl(photoUrl)].map((url) => nobody.get(url)));
+    const first = await server.publish(host, { photoUrl });
+    const second = await server.publish(host, { photoUrl });
+
+    await moderator.hide(first);
+    expect(await served()).toEqual({ 200: 2 });
+    const hiding = await moderator.hide(second);
+    expect(await served()).toEqual({ '404 not_found': 2 });
+    await succeeded(host.put('/me', { ...PROFILE, photoUrl }));
+    expect(await served()).toEqual({ 200: 2 });
+    await succeeded(host.put('/me', { ...PROFILE, photoUrl: null }));
+    await succeeded(moderator.undo(hiding));
+    expect(await served()).toEqual({ 200: 2 });
+  });
+
+  test('the undo cannot take a host past 10 upcoming activities', async () => {
+    const host = await server.signUp();
+    const hiding = await moderator.hide(await server.publish(host));
+    const [{ id }] = await Promise.all(Array.from({ length: 10 }, () => server.publish(host)));
+    expect(await outcome(moderator.undo(hiding))).toBe('409 hosting_limit');
+
+    await succeeded(host.post(`/activities/${id}/cancel`));
+    const both = [moderator.undo(hiding), host.post('/activities', server.activityBody())];
+    expect(await tally(both)).toMatchObject({ '409 hosting_limit': 1 });
   });
 
   test('a spot that was freed meanwhile goes to the waitlist on the undo', async () => {
