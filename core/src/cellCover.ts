@@ -47,6 +47,3 @@ export function boxReach(centre: Point, radiusKm: number): Point {
       : Math.asin(Math.min(1, Math.sin(angle) / Math.cos(lat)));
   return { lat: angle / toRadians(1), lon: across / toRadians(1) };
 }
-
-export const crossesMeridian = (centre: Point, reach: Point) =>
-  Math.abs(centre.lon) + reach.lon > 180;

@@ -29,15 +29,11 @@ const chord = sql`(place <-> q.centre)`;
 
 const everyCell = sql`any (q.cells)`;
 
-/** The index tests the box while it reads a page, far quicker than it hands a row to the chord. */
-const inCircle = sql`
-  lat between q.south and q.north and lon between q.west and q.east and ${chord} <= q.max_chord`;
-
 /** `cell` is one cell, or `any` of several. */
 const matchesIn = ({ precision }: Cover, cell: RawBuilder<unknown>) => sql`
   from activities
   where status = 'published' and ${sql.raw(`geohash${precision}`)} = ${cell}
-    and ${inTimeAndCategory} ${precision > 0 ? sql`and ${inCircle}` : sql``}`;
+    and ${inTimeAndCategory} ${precision > 0 ? sql`and ${chord} <= q.max_chord` : sql``}`;
 
 /** Each cell's index range is already in time order, so the ranges are merged, not sorted. */
 export function soonestInCells(cover: Cover): Candidates {

@@ -1,11 +1,9 @@
 // Which geohash cells a search reads. Each precision here has an index.
-import { boxReach, cellsTouching, crossesMeridian, type Point } from '@nearby/core';
+import { cellsTouching, type Point } from '@nearby/core';
 
 export interface Cover {
   precision: 0 | 3 | 4;
   cells: readonly string[];
-  /** Of the box around the circle, which takes in every longitude if it crosses the meridian. */
-  reach?: Point;
 }
 
 export const WHOLE_WORLD: Cover = { precision: 0, cells: [''] };
@@ -21,11 +19,9 @@ const FINE_LIMITS = {
 
 export function coverCircle(centre: Point, radiusKm: number, use: keyof typeof FINE_LIMITS): Cover {
   const { mostCells, widestKm } = FINE_LIMITS[use];
-  const reach = boxReach(centre, radiusKm);
-  if (crossesMeridian(centre, reach)) reach.lon = 360;
   if (radiusKm <= widestKm) {
     const cells = cellsTouching(centre, radiusKm, 4);
-    if (cells.length <= mostCells) return { precision: 4, cells, reach };
+    if (cells.length <= mostCells) return { precision: 4, cells };
   }
-  return { precision: 3, cells: cellsTouching(centre, radiusKm, 3), reach };
+  return { precision: 3, cells: cellsTouching(centre, radiusKm, 3) };
 }

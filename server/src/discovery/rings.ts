@@ -1,5 +1,5 @@
 // The widening rings that a search in distance order reads, and the box around each.
-import { boxReach, crossesMeridian, EARTH_RADIUS_KM, unitChord, type Point } from '@nearby/core';
+import { boxReach, EARTH_RADIUS_KM, unitChord, type Point } from '@nearby/core';
 
 export interface Rings {
   /** From the centre outwards, as PostgreSQL writes a box. They may reach past longitude 180. */
@@ -23,6 +23,6 @@ export function ringsAround(centre: Point, radiusKm: number, seenChord = 0): Rin
     const { lat, lon } = boxReach(centre, km);
     return `${centre.lon - lon},${centre.lat - lat},${centre.lon + lon},${centre.lat + lat}`;
   });
-  const isAcrossMeridian = crossesMeridian(centre, boxReach(centre, radiusKm));
+  const isAcrossMeridian = Math.abs(centre.lon) + boxReach(centre, radiusKm).lon > 180;
   return { boxes, chords: inner.map(unitChord), isAcrossMeridian };
 }

@@ -20,7 +20,6 @@ export interface Search {
 /** Where in the indexes to look: a `Cover`, or `Rings`. */
 export interface Area {
   cells?: readonly string[];
-  reach?: Point;
   boxes?: readonly string[];
   chords?: readonly number[];
 }
@@ -39,8 +38,7 @@ export const searchRow = sql`(select
   $5::text[] as categories, $6::timestamptz as after_start, $7::uuid as after_id,
   $8::timestamptz as before, unit_vector($9, $10) as centre, $10 as lon, $11::float8 as max_chord,
   $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::bigint as size, $15::text[] as cells,
-  $9 - $16 as south, $9 + $16 as north, $10 - $17 as west, $10 + $17 as east,
-  $18::text[] as boxes, $19::float8[] as chords, null::bigint as no_limit
+  $16::text[] as boxes, $17::float8[] as chords, null::bigint as no_limit
   offset 0) q`;
 
 export const searchValues = (search: Search, area: Area) => [
@@ -59,8 +57,6 @@ export const searchValues = (search: Search, area: Area) => [
   search.beyond?.id ?? LOWEST_ID,
   search.size,
   area.cells,
-  area.reach?.lat,
-  area.reach?.lon,
   area.boxes,
   area.chords,
 ];

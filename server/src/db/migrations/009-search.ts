@@ -1,10 +1,10 @@
-// Quicker searches: indexes that test a box by themselves, and less to send for each card.
+// Quicker searches: an index for distance order, and less to send for each card.
 
 const isoInstant = (value: string) =>
   `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export default [
-  `drop index soonest_by_geohash3, soonest_by_geohash4, participations_by_user`,
+  `drop index participations_by_user`,
 
   // A strict function is not inlined, so every search planned this one afresh.
   `alter function unit_vector called on null input`,
@@ -21,10 +21,6 @@ export default [
 
   `alter table activities add lon_lat point not null generated always as (point(lon, lat)) stored`,
 
-  `create index soonest_by_geohash3 on activities (geohash3, start_at, id, lat, lon)
-    include (place, category) where status = 'published'`,
-  `create index soonest_by_geohash4 on activities (geohash4, start_at, id, lat, lon)
-    include (place, category) where status = 'published'`,
   `create index nearest_by_box on activities using spgist (lon_lat)
     include (place, start_at, id, category) where status = 'published'`,
 
