@@ -11,6 +11,7 @@ export interface PhoneOptions extends BrowserContextOptions {
   at?: Point;
   /** A route of the app, such as /activity/ID. */
   path?: string;
+  site?: 'app' | 'console';
   server?: Pick<TestServer, 'url'>;
 }
 
