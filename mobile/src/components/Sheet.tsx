@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
+import { useDialogKeys } from '@/device/dialogKeys';
 import { colors, radii, space } from '@/theme';
 import { useCoversApp } from './BehindSheets';
 import { IconButton } from './IconButton';
@@ -42,6 +43,23 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 const Background = ({ style }: BottomSheetBackgroundProps) => (
   <View style={[style, styles.sheet]} />
 );
+
+function Dialog({ open, onClose, title, children }: Props) {
+  const dialog = useRef<View>(null);
+  useDialogKeys(dialog, open ? onClose : undefined);
+  return (
+    <View
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
 
 export function Sheet({ open, onClose, title, action, pinned, footer, tall, children }: Props) {
   const modal = useRef<BottomSheetModal>(null);
@@ -90,13 +108,7 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
         onClose();
       }}
     >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={styles.fill}
-      >
+      <Dialog {...{ open, onClose, title }}>
         <View style={styles.head} onLayout={(e) => measure('head', e.nativeEvent.layout.height)}>
           <View style={styles.handle} />
           <View style={styles.bar}>
@@ -119,7 +131,7 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
         >
           {footer && <View style={styles.body}>{footer}</View>}
         </View>
-      </View>
+      </Dialog>
     </BottomSheetModal>
   );
 }
