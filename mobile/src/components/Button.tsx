@@ -19,12 +19,14 @@ interface Props extends Omit<TouchableProps, 'children'> {
   variant?: Exclude<keyof typeof LOOKS, 'disabled'>;
   icon?: IconName;
   busy?: boolean;
+  /** Ignores taps, and looks as usual. */
+  held?: boolean;
   /** 44 points high instead of 52, for cards and rows. */
   compact?: boolean;
 }
 
 export function Button(props: Props) {
-  const { label, variant = 'primary', icon, busy, compact, disabled, style, ...rest } = props;
+  const { label, variant = 'primary', icon, busy, held, compact, disabled, style, ...rest } = props;
   const look = LOOKS[disabled ? 'disabled' : variant];
   const raised = look === LOOKS.primary;
 
@@ -32,7 +34,7 @@ export function Button(props: Props) {
     <Touchable
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || held}
       style={[
         styles.button,
         { backgroundColor: colors[look.fill] },

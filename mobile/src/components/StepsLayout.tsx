@@ -1,6 +1,6 @@
 // One step of a longer form: a white card on the brand page, with Back and Next pinned below.
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
@@ -26,10 +26,23 @@ interface Props {
   children: ReactNode;
 }
 
+const DOUBLE_TAP_MS = 500;
+
+function useJustArrived(step: number) {
+  const [settled, setSettled] = useState(step);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(step), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [step]);
+  return settled !== step;
+}
+
 export function StepsLayout(props: Props) {
   const { title, step, stepCount, question, onClose, onBack, next, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const formScroll = useFormScroll();
+  // The last button sits where Next was, so a double tap would send the form unseen.
+  const held = useJustArrived(step) && step === stepCount;
   useBackButton(onBack ?? onClose);
 
   return (
@@ -64,7 +77,7 @@ export function StepsLayout(props: Props) {
             {onBack && (
               <Button label="Back" variant="tinted" onPress={onBack} style={styles.fill} />
             )}
-            <Button {...next} label={next.label ?? 'Next'} style={styles.next} />
+            <Button {...next} held={held} label={next.label ?? 'Next'} style={styles.next} />
           </View>
         </View>
       </AboveKeyboard>
