@@ -60,6 +60,13 @@ export const foldForSearch = (text: string) =>
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
     .trim();
 
+// Hebrew, Arabic and their neighbours, with their presentation forms.
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** For a name or title that opens a sentence: a right-to-left one would turn all of it round. */
+export const isolated = (text: string) =>
+  RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069` : text;
+
 /** "a", "a or b", "a, b or c". */
 export function listInWords(items: readonly string[], conjunction: 'and' | 'or') {
   if (items.length < 2) return items.join('');

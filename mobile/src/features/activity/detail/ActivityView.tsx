@@ -61,7 +61,7 @@ export function ActivityView({ activity, detail, onRetry }: Props) {
           <HostCard host={activity.host} />
           {activity.description !== '' && (
             <Card title="About">
-              <Text selectable variant="caption">
+              <Text prose selectable variant="caption">
                 {activity.description}
               </Text>
             </Card>
