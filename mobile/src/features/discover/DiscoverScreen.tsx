@@ -33,7 +33,7 @@ export function DiscoverScreen() {
         <DiscoverMap discover={discover} onClose={() => setOnMap(false)} />
       ) : (
         <>
-          <OfflineBanner style={styles.banner} />
+          {discover.activities && <OfflineBanner style={styles.banner} />}
           <DiscoverList key={search.name} discover={discover} onChooseTown={chooseTown} />
         </>
       )}

@@ -26,6 +26,9 @@ export function RadiusField({
       />
       <Slider
         accessibilityLabel="Radius in kilometres"
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
         minimumValue={min}
         maximumValue={max}
         step={RADIUS_STEP_KM}
