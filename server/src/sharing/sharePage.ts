@@ -1,4 +1,5 @@
 // The page behind a shared link. Mustache escapes every value, so people's text stays text.
+import { PALETTE } from '@nearby/core';
 import Mustache from 'mustache';
 
 export interface SharedActivity {
@@ -15,25 +16,40 @@ export interface SharedActivity {
   summary: string;
 }
 
+const {
+  crimson,
+  rose,
+  magenta,
+  ink,
+  muted,
+  white,
+  page,
+  card,
+  tint,
+  hairline,
+  danger,
+  dangerSoft,
+} = PALETTE;
+
 const STYLE = `
   * { box-sizing: border-box; margin: 0 }
-  body { min-height: 100vh; padding: 0 16px 32px; color: #111827; font: 600 16px/1.4 system-ui, sans-serif;
-    background: linear-gradient(#b1123c, #b5179e) top / 100% 200px no-repeat, #f7f7fb }
+  body { min-height: 100vh; padding: 0 16px 32px; color: ${ink}; font: 600 16px/1.4 system-ui, sans-serif;
+    background: linear-gradient(${crimson}, ${magenta}) top / 100% 200px no-repeat, ${page} }
   header, main { max-width: 440px; margin: auto }
-  header { padding: 24px 4px 16px; color: #fff; font-size: 22px; font-weight: 900 }
-  main { overflow: hidden; border-radius: 24px; background: #fff; box-shadow: 0 8px 28px #11182722 }
+  header { padding: 24px 4px 16px; color: ${white}; font-size: 22px; font-weight: 900 }
+  main { overflow: hidden; border-radius: 24px; background: ${card}; box-shadow: 0 8px 28px ${hairline} }
   img { display: block; width: 100%; aspect-ratio: 3 / 2; object-fit: cover }
   section { display: grid; gap: 10px; padding: 20px; overflow-wrap: anywhere }
   h1 { font-size: 24px; font-weight: 900; line-height: 1.2 }
-  p { color: #4b5563 }
-  .chip { display: inline-block; padding: 5px 12px; border-radius: 99px; color: #b1123c;
-    background: #b1123c14; font-size: 13px; font-weight: 800 }
-  .notice { color: #b91c1c; background: #fef2f2 }
+  p { color: ${muted} }
+  .chip { display: inline-block; padding: 5px 12px; border-radius: 99px; color: ${crimson};
+    background: ${tint}; font-size: 13px; font-weight: 800 }
+  .notice { color: ${danger}; background: ${dangerSoft} }
   .cancelled { text-decoration: line-through }
   a { display: grid; place-items: center; min-height: 52px; padding: 8px 16px; border-radius: 16px;
-    color: #b1123c; background: #b1123c14; font-weight: 800; text-align: center; text-decoration: none }
+    color: ${crimson}; background: ${tint}; font-weight: 800; text-align: center; text-decoration: none }
   a:active { transform: scale(0.98) }
-  .main { margin-top: 8px; color: #fff; background: linear-gradient(135deg, #d8345f, #b5179e) }`;
+  .main { margin-top: 8px; color: ${white}; background: linear-gradient(135deg, ${rose}, ${magenta}) }`;
 
 const TEMPLATE = `<!doctype html>
 <html lang="en">
@@ -41,7 +57,7 @@ const TEMPLATE = `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
-<meta name="theme-color" content="#b1123c">
+<meta name="theme-color" content="${crimson}">
 {{#activity}}
 <title>{{title}} · Nearby</title>
 <meta name="description" content="{{summary}}">
