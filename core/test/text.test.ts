@@ -4,9 +4,19 @@ import {
   cleanText,
   digitsOnly,
   foldForSearch,
+  isolated,
   listInWords,
   profileSchema,
 } from '../src';
+
+test.each([
+  ['Ana', 'Ana'],
+  ['美', '美'],
+  ['ليلى', '\u200E\u2068ليلى\u2069'],
+  ['נועה', '\u200E\u2068נועה\u2069'],
+])('%s opens a sentence without turning it round', (name, opening) => {
+  expect(isolated(name)).toBe(opening);
+});
 
 describe('typed text', () => {
   test.each([

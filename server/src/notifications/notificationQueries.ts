@@ -1,5 +1,5 @@
 // Stores and reads notifications, and puts them into words.
-import { LIMITS, type Notification, type NotificationType } from '@nearby/core';
+import { isolated, LIMITS, type Notification, type NotificationType } from '@nearby/core';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Db } from '../db/database';
 import { readPrepared } from '../db/readPrepared';
@@ -69,12 +69,12 @@ export async function markRead(db: Db, userId: string, ids?: readonly string[]) 
 const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   edited: (row) => row.detail,
   cancelled: () => 'This activity was cancelled.',
-  joined: (row) => `${row.actorName ?? 'Someone'} joined.`,
+  joined: (row) => `${isolated(row.actorName ?? 'Someone')} joined.`,
   removed: () => 'The host removed you from this activity.',
   promoted: () => 'A spot opened up, and you are in.',
   restored: () => 'This activity is back on.',
   reminder: () => 'This activity starts soon.',
-  reviewPrompt: () => `How was it? You have ${LIMITS.reviewWindowDays} days to review the others.`,
+  reviewPrompt: () => `How was it? Reviews close ${LIMITS.reviewWindowDays} days after the end.`,
 };
 
 export const toNotification = (row: NotificationRow): Notification => ({

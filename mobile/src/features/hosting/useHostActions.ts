@@ -1,5 +1,5 @@
 // Cancelling an activity and removing a guest. Both ask first, since neither can be undone.
-import { countOf, type ActivityDetail, type PublicUser } from '@nearby/core';
+import { countOf, isolated, type ActivityDetail, type PublicUser } from '@nearby/core';
 import { useMutation } from '@tanstack/react-query';
 import { confirm, toast } from '@/components';
 import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
@@ -21,7 +21,7 @@ export function useHostActions(activity: ActivityDetail) {
     onError,
     onSuccess(changed, guest) {
       storeActivity(changed);
-      toast.success(`${guest.displayName} was removed.`);
+      toast.success(`${isolated(guest.displayName)} was removed.`);
     },
   });
 

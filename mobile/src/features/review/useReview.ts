@@ -1,5 +1,5 @@
 // The review screen's state: who is left, what has been chosen, and the submit.
-import { isNegative, toMs } from '@nearby/core';
+import { isNegative, isolated, toMs } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { ApiError, isRetryable } from '@/api/errors';
@@ -33,7 +33,9 @@ export function useReview(activityId: string) {
 
   return {
     query,
-    subtitle: [title, sheet && timeLeft(sheet.closesAt, now)].filter(Boolean).join(' · '),
+    subtitle: [title && isolated(title), sheet && timeLeft(sheet.closesAt, now)]
+      .filter(Boolean)
+      .join(' · '),
     refusal: refusalIn(query.error) ?? (expired ? 'The time for reviews has run out.' : undefined),
     waiting: people.filter((person) => !person.reviewed),
     done,

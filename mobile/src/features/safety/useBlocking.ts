@@ -1,5 +1,5 @@
 // Blocking and unblocking one person, each after a question.
-import type { BlockedPerson } from '@nearby/core';
+import { isolated, type BlockedPerson } from '@nearby/core';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '@/api/client';
 import { confirm, toast } from '@/components';
@@ -13,7 +13,7 @@ const BLOCK = {
   async run(person: BlockedPerson) {
     await api.post('/blocks', { userId: person.id });
     showBlock(person);
-    toast.success(`${person.displayName} is blocked.`);
+    toast.success(`${isolated(person.displayName)} is blocked.`);
   },
 };
 
@@ -23,7 +23,7 @@ const UNBLOCK = {
   async run(person: BlockedPerson) {
     await api.delete(`/blocks/${person.id}`);
     showUnblock(person);
-    toast.success(`${person.displayName} is unblocked.`);
+    toast.success(`${isolated(person.displayName)} is unblocked.`);
   },
 };
 

@@ -8,6 +8,7 @@ import {
   formatStart,
   overlaps,
   toWallTime,
+  isolated,
 } from '@nearby/core';
 import { Notice } from '@/components';
 import { useOwnUpcoming } from '../ownActivities';
@@ -49,7 +50,8 @@ export function OverlapNotice({ form }: StepProps) {
   if (clashes.length === 0) return null;
 
   const lines = clashes.map(
-    ({ title, startAt, timezone }) => `${title} · ${formatStart(startAt, timezone, form.reader)}`,
+    ({ title, startAt, timezone }) =>
+      `${isolated(title)} · ${formatStart(startAt, timezone, form.reader)}`,
   );
   return (
     <Notice tone="warning" title="This overlaps with your other plans" message={lines.join('\n')} />
