@@ -1,7 +1,7 @@
 // A MapLibre map, driven by the same props as the phone's.
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './ornaments.css';
-import { Map as LibreMap, ScaleControl } from 'maplibre-gl';
+import { Map as LibreMap, ScaleControl, setWorkerCount } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
@@ -11,6 +11,9 @@ import { MOVE_MS, ZOOM, type SurfaceProps } from '../surface';
 import { LibreMarker } from './LibreMarker';
 import { drawOutlineMap, OUTLINE_STYLE } from './outlineMap';
 import { tileStyle } from './tileStyle';
+
+// With one worker, the town names would wait seconds for the coasts to be cut into tiles.
+setWorkerCount(2);
 
 /** Throws where the browser has no WebGL. */
 function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
