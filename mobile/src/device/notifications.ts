@@ -45,14 +45,16 @@ export const whenDenied: { message: string; action?: { label: string; onPress: (
   action: { label: 'Open Settings', onPress: () => void Linking.openSettings() },
 };
 
+/** False without the permission. */
 async function submit(banner: Banner, trigger: Notifications.NotificationTriggerInput) {
-  if ((await notificationPermission()) !== 'granted') return;
+  if ((await notificationPermission()) !== 'granted') return false;
   const { id, title, body, type, activityId } = banner;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { type, activityId } },
     trigger,
   });
+  return true;
 }
 
 export const showBanner = async (banner: Banner) =>
@@ -71,7 +73,11 @@ export async function scheduledBanners() {
   return requests.map(({ identifier: id, content: { title, body } }) => ({ id, title, body }));
 }
 
-export const unscheduleBanner = (id: string) => Notifications.cancelScheduledNotificationAsync(id);
+/** Whether it is still to come or already in the tray. */
+export async function withdrawBanner(id: string) {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.dismissNotificationAsync(id);
+}
 
 export const dismissBanners = () => Notifications.dismissAllNotificationsAsync();
 

@@ -51,18 +51,23 @@ export async function showBanner(banner: Banner) {
   }
 }
 
-export async function unscheduleBanner(id: string) {
+export async function withdrawBanner(id: string) {
   window.clearTimeout(scheduled.get(id)?.timer);
   scheduled.delete(id);
+  for (const notification of shown) if (notification.tag === id) notification.close();
 }
 
 export async function scheduleBanner(banner: Banner, at: number) {
-  void unscheduleBanner(banner.id);
-  const wait = at - Date.now();
-  if (wait <= 0) return showBanner(banner);
-  // In short steps: a timer stands still while the computer sleeps, and overflows at 25 days.
-  const timer = window.setTimeout(() => void scheduleBanner(banner, at), Math.min(wait, MINUTE_MS));
-  scheduled.set(banner.id, { ...banner, timer });
+  void withdrawBanner(banner.id);
+  const wait = Math.min(at - Date.now(), MINUTE_MS);
+  if (wait > 0) {
+    // In short steps: a timer stands still while the computer sleeps, and overflows at 25 days.
+    const timer = window.setTimeout(() => void scheduleBanner(banner, at), wait);
+    scheduled.set(banner.id, { ...banner, timer });
+  } else {
+    await showBanner(banner);
+  }
+  return true;
 }
 
 export const scheduledBanners = async () => [...scheduled.values()];

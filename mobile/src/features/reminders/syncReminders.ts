@@ -1,7 +1,8 @@
 // The one place that schedules and cancels reminders.
+import { hasStarted } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
 import { currentReader } from '@/device/clock';
-import { scheduleBanner, scheduledBanners, unscheduleBanner } from '@/device/notifications';
+import { scheduleBanner, scheduledBanners, withdrawBanner } from '@/device/notifications';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 import { inTurn } from '@/features/notifications/inTurn';
 import { createAccountStore, hydrated, onSignOut } from '@/store/accountStorage';
@@ -15,37 +16,37 @@ const MARGIN_MS = 2000;
 const usePlan = createAccountStore('reminders', () => ({ reminders: [] as Reminder[] }));
 
 /** Undefined while the activities are unknown, which is not the same as having none. */
-async function wantedReminders(now: number) {
-  const [settings, earlier] = await Promise.all([readLocalSettings(), hydrated(usePlan)]);
-  if (!useSession.getState().token || !settings.notify.reminders) return [];
+async function wantedReminders(now: number, earlier: readonly Reminder[]) {
+  const { notify, reminderLeadMin: leadMin } = await readLocalSettings();
+  if (!useSession.getState().token || !notify.reminders) return [];
   const activities = queryClient.getQueryData(upcomingActivitiesQuery.queryKey);
-  return (
-    activities &&
-    planReminders(activities, {
-      leadMin: settings.reminderLeadMin,
-      reader: { ...currentReader(), now },
-      earlier: earlier.reminders,
-    })
-  );
+  const reader = { ...currentReader(), now };
+  return activities && planReminders(activities, { leadMin, reader, earlier });
 }
 
-/** Makes the device's scheduled reminders match the upcoming activities in the query cache. */
+type Worded = Awaited<ReturnType<typeof scheduledBanners>>[number];
+
+const holds = (list: readonly Worded[], { id, title, body }: Worded) =>
+  list.some((other) => other.id === id && other.title === title && other.body === body);
+
+/** Makes the device's reminders match the upcoming activities in the query cache. */
 export const syncReminders = () =>
   inTurn(async () => {
     const now = Date.now() + MARGIN_MS;
-    const reminders = await wantedReminders(now);
-    if (!reminders) return;
+    const { reminders: earlier } = await hydrated(usePlan);
+    const wanted = await wantedReminders(now, earlier);
+    if (!wanted) return;
 
     const pending = await scheduledBanners();
-    for (const { id } of pending) {
-      if (!reminders.some((reminder) => reminder.id === id)) await unscheduleBanner(id);
+    const inTray = earlier.filter((old) => old.at <= now && !hasStarted(old, now));
+    for (const old of [...pending, ...inTray]) {
+      if (!holds(wanted, old)) await withdrawBanner(old.id);
     }
-    // One that is due is left alone: it has been shown, or Android is late with it.
-    for (const reminder of reminders.filter(({ at }) => at > now)) {
-      const set = pending.find(({ id }) => id === reminder.id);
-      if (set?.title !== reminder.title || set.body !== reminder.body) {
-        await scheduleBanner(reminder, reminder.at);
-      }
+    const reminders: Reminder[] = [];
+    for (const reminder of wanted) {
+      // One that is due is left alone: it has been shown, or Android is late with it.
+      const isSet = reminder.at <= now || holds(pending, reminder);
+      if (isSet || (await scheduleBanner(reminder, reminder.at))) reminders.push(reminder);
     }
     await usePlan.setState({ reminders });
   });

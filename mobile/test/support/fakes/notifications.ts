@@ -71,6 +71,8 @@ jest.mock('expo-notifications', () => {
     },
     getAllScheduledNotificationsAsync: async () => [...mockCentre.pending.values()],
     cancelScheduledNotificationAsync: async (id: string) => void mockCentre.pending.delete(id),
+    dismissNotificationAsync: async (id: string) =>
+      void (mockCentre.tray = mockCentre.tray.filter(({ identifier }) => identifier !== id)),
     dismissAllNotificationsAsync: async () => void (mockCentre.tray = []),
     getLastNotificationResponse: () => mockCentre.lastTap,
     clearLastNotificationResponse: () => void (mockCentre.lastTap = null),
