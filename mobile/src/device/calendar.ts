@@ -27,21 +27,28 @@ export const mayUseCalendar = async () => (await Calendar.getCalendarPermissions
 export const askForCalendar = async () =>
   (await Calendar.requestCalendarPermissionsAsync()).granted;
 
-/** Android has no default calendar, and lists read-only and hidden ones too. */
+/** Only Android has hidden calendars. */
+async function usableCalendars() {
+  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+  return calendars.filter((one) => one.allowsModifications && one.isVisible !== false);
+}
+
+/** Android has no default calendar. */
 export async function writableCalendarId() {
   if (Platform.OS === 'ios') {
     return (await Calendar.getDefaultCalendarAsync().catch(nullOn(NO_DEFAULT_CALENDAR)))?.id;
   }
-  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
-  const usable = calendars.filter((one) => one.allowsModifications && one.isVisible);
+  const usable = await usableCalendars();
   return (usable.find((one) => one.isPrimary) ?? usable[0])?.id;
 }
 
 /** Null when it has been deleted. Any other failure rejects, or it would lead to a second entry. */
 export const readEntry = (id: string) => Calendar.getEventAsync(id).catch(nullOn(NOT_FOUND));
 
-export const entriesBetween = (calendarId: string, from: Date, to: Date) =>
-  Calendar.getEventsAsync([calendarId], from, to);
+export async function entriesBetween(from: Date, to: Date) {
+  const calendarIds = (await usableCalendars()).map(({ id }) => id);
+  return calendarIds.length > 0 ? Calendar.getEventsAsync(calendarIds, from, to) : [];
+}
 
 /** Without `endTimeZone`, Android ends the entry in the device's zone. */
 const detailsOf = (entry: CalendarEntry) => ({

@@ -1,6 +1,9 @@
 import { deviceTimeZone, toWallTime } from '@nearby/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { queryClient } from '@/api/queryClient';
+import { socket } from '@/api/socket';
+import { addToCalendar } from '@/features/calendar/addToCalendar';
 import { syncCalendar } from '@/features/calendar/syncCalendar';
 import { useLocalSettings } from '@/store/localSettings';
 import { tap } from '../support/actions';
@@ -86,6 +89,41 @@ it('finds its entry again when the id was lost, as at sign-out', async () => {
   await tap(ADD);
   await screen.findByText(/already in your calendar/);
   expect(entries()).toHaveLength(1);
+});
+
+it('follows an entry that was moved to another calendar, which gives it a new id', async () => {
+  const { path } = await openAndAdd();
+  phoneCalendar.calendars.push({ ...phoneCalendar.calendars[0], id: '2', isPrimary: false });
+  Object.assign(entries()[0], { id: '77', calendarId: '2' });
+  const startAt = hoursFromNow(50);
+  await host.call('PATCH', path, { startAt });
+  await waitFor(() => expect(entries()).toMatchObject([{ id: '77', startDate: startAt }]));
+});
+
+it('corrects an entry whose activity moved while the phone asked for permission', async () => {
+  const { path } = await open({ joined: false });
+  const asTapped = await guest.call('GET', path);
+  await host.call('PATCH', path, { title: 'Sunset hike' });
+  await waitFor(() => {
+    expect(screen.queryAllByText('Sunset hike')).not.toEqual([]);
+    expect([socket.connected, queryClient.isFetching()]).toEqual([true, 0]);
+  });
+  await act(() => addToCalendar(asTapped));
+  await waitFor(() => expect(entries()).toMatchObject([{ title: 'Sunset hike' }]));
+});
+
+it('says when an entry cannot follow, because the phone fails or access is off', async () => {
+  const { path } = await openAndAdd();
+  phoneCalendar.failing = 'saveEventAsync';
+  await host.call('PATCH', path, { title: 'Sunset hike' });
+  await screen.findByText('Your calendar could not be updated.');
+  phoneCalendar.failing = '';
+  await tap('Retry');
+  await waitFor(() => expect(entries()).toMatchObject([{ title: 'Sunset hike' }]));
+
+  phoneCalendar.permission = 'denied';
+  await host.call('POST', `${path}/cancel`);
+  await screen.findByText(/^Calendar access is off/);
 });
 
 it.each([

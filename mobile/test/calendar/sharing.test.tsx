@@ -70,7 +70,9 @@ it('keeps any text as text in a calendar file', async () => {
   fc.assert(
     fc.property(typed.map(cleanLine), typed.map(cleanText), (line, description) => {
       const fields = { title: line, placeName: line, address: line, description };
-      const events = eventsIn(calendarFileOf({ ...plain, ...fields }).text);
+      const file = Buffer.from(calendarFileOf({ ...plain, ...fields }).text).toString();
+      expect(file.split('\r\n').filter((row) => Buffer.byteLength(row) > 75)).toEqual([]);
+      const events = eventsIn(file);
       expect(events.map((one) => [one.summary, one.location, one.description])).toEqual([
         [line, line, `${description}\n\nLatest details on Nearby: ${activityLink(plain.id)}`],
       ]);

@@ -1,25 +1,14 @@
 // Puts an activity in the phone's calendar, once, and says how that went.
-import { DAY_MS, endOf, toMs, type Activity } from '@nearby/core';
+import type { Activity } from '@nearby/core';
 import { Linking } from 'react-native';
 import { confirm, toast } from '@/components';
 import * as calendar from '@/device/calendar';
-import { entryOf, isEntryOf } from './activityEntry';
-import { findKeptEntry, inTurn, keepEntry } from './keptEntries';
-
-const SEARCH_MS = 31 * DAY_MS;
-
-/** An entry from before a sign-out or a new install, whose id the app no longer has. */
-async function findLostEntry(activity: Activity, calendarId: string) {
-  const from = new Date(toMs(activity.startAt) - SEARCH_MS);
-  const to = new Date(toMs(endOf(activity)) + SEARCH_MS);
-  const entries = await calendar.entriesBetween(calendarId, from, to);
-  return entries.find((entry) => isEntryOf(activity.id, entry));
-}
+import { entryOf } from './activityEntry';
+import { findEntry, inTurn, keepEntry } from './keptEntries';
 
 async function saveEntry(activity: Activity) {
   const calendarId = await calendar.writableCalendarId();
-  const kept = await findKeptEntry(activity.id);
-  const saved = kept ?? (calendarId && (await findLostEntry(activity, calendarId)));
+  const saved = await findEntry(activity.id, activity.startAt);
 
   if (saved) {
     keepEntry(activity, await calendar.updateEntry(saved, entryOf(activity)));

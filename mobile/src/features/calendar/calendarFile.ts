@@ -6,6 +6,7 @@ import { entryOf } from './activityEntry';
 /** A SEQUENCE is a 32-bit number, so it counts the seconds from here. */
 const SEQUENCE_START_MS = Date.UTC(2020, 0);
 const NAME_LENGTH = 40;
+const LINE_BYTES = 75;
 
 /** Otherwise a tiny coordinate is written with an exponent, which the format does not allow. */
 const rounded = (degrees: number) => Number(degrees.toFixed(6));
@@ -14,6 +15,21 @@ function fileNameOf(title: string) {
   const words = [...foldForSearch(title)].slice(0, NAME_LENGTH).join('').trim();
   return `${words.replaceAll(' ', '-') || 'activity'}.ics`;
 }
+
+function foldLine(line: string) {
+  const utf8 = new TextEncoder();
+  let used = 0;
+  return line.replace(/[^]/gu, (character) => {
+    const size = utf8.encode(character).length;
+    used += size;
+    if (used <= LINE_BYTES) return character;
+    used = 1 + size;
+    return `\r\n ${character}`;
+  });
+}
+
+/** The library folds lines by characters, but the format counts bytes. */
+const refold = (text: string) => text.replaceAll('\r\n\t', '').replace(/[^\r\n]+/g, foldLine);
 
 export function calendarFileOf(activity: Activity) {
   const { title, notes, location, startDate, endDate } = entryOf(activity);
@@ -31,5 +47,5 @@ export function calendarFileOf(activity: Activity) {
     end: endDate.getTime(),
   });
   if (!text) throw new Error('The calendar file could not be written.');
-  return { name: fileNameOf(title), text };
+  return { name: fileNameOf(title), text: refold(text) };
 }

@@ -1,6 +1,6 @@
 // Which activities have a calendar entry, and what each entry was last written from.
-import type { Activity } from '@nearby/core';
-import { readEntry } from '@/device/calendar';
+import { DAY_MS, toMs, type Activity } from '@nearby/core';
+import { entriesBetween, readEntry } from '@/device/calendar';
 import { createAccountStore, hydrated } from '@/store/accountStorage';
 import { readLocalSettings, useLocalSettings } from '@/store/localSettings';
 import { oneAtATime } from '@/store/oneAtATime';
@@ -8,6 +8,7 @@ import { entryVersion, isEntryOf } from './activityEntry';
 
 interface Written {
   version: string;
+  startAt: string;
   state: Activity['viewer']['state'];
 }
 
@@ -15,14 +16,24 @@ const useWritten = createAccountStore<Record<string, Written | undefined>>('cale
 
 export const lastWritten = async (activityId: string) => (await hydrated(useWritten))[activityId];
 
-export async function findKeptEntry(activityId: string) {
+const SEARCH_MS = 31 * DAY_MS;
+
+/**
+ * By its id, or else by its link near `startAt`. The app loses the id at sign-out, and the phone
+ * changes it when the entry moves to another calendar or the account is synced afresh.
+ */
+export async function findEntry(activityId: string, startAt: string) {
   const entryId = (await readLocalSettings()).calendarEventIds[activityId];
-  const entry = entryId ? await readEntry(entryId) : null;
-  return entry && isEntryOf(activityId, entry) ? entry : null;
+  const kept = entryId ? await readEntry(entryId) : null;
+  if (kept && isEntryOf(activityId, kept)) return kept;
+  const start = toMs(startAt);
+  const near = await entriesBetween(new Date(start - SEARCH_MS), new Date(start + SEARCH_MS));
+  return near.find((entry) => isEntryOf(activityId, entry));
 }
 
 export function keepEntry(activity: Activity, entryId: string) {
-  const written = { version: entryVersion(activity), state: activity.viewer.state };
+  const { startAt, viewer } = activity;
+  const written = { version: entryVersion(activity), startAt, state: viewer.state };
   useWritten.setState({ [activity.id]: written });
   useLocalSettings.setState(({ calendarEventIds }) => ({
     calendarEventIds: { ...calendarEventIds, [activity.id]: entryId },

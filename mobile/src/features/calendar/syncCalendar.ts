@@ -1,11 +1,11 @@
 // Makes calendar entries follow their activities. Only the server's own answer changes an entry.
-import { hasEnded, toMs, type Activity } from '@nearby/core';
+import { hasEnded, hasStarted, toMs, type Activity } from '@nearby/core';
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { deleteEntry, mayUseCalendar, updateEntry, type SavedEntry } from '@/device/calendar';
 import { readLocalSettings } from '@/store/localSettings';
 import { entryOf, entryVersion } from './activityEntry';
-import { findKeptEntry, forgetEntry, inTurn, keepEntry, lastWritten } from './keptEntries';
+import { findEntry, forgetEntry, inTurn, keepEntry, lastWritten } from './keptEntries';
 
 /** Null for one that is gone or hidden. A proxy's own 404 has another code, and rejects. */
 const fetchActivity = (id: string) =>
@@ -32,7 +32,8 @@ async function removeUnlessPast(activityId: string, entry: SavedEntry) {
 }
 
 async function follow(activityId: string, known: Activity | undefined) {
-  const entry = await findKeptEntry(activityId);
+  const written = await lastWritten(activityId);
+  const entry = written && (await findEntry(activityId, written.startAt));
   if (!entry) return forgetEntry(activityId);
   // A copy on the device may be old, so it only tells whether to ask.
   if (known && !(await neededChange(known))) return;
@@ -48,15 +49,21 @@ async function follow(activityId: string, known: Activity | undefined) {
   if (hasEnded(activity, Date.now())) forgetEntry(activityId);
 }
 
-/** Never asks for permission and never rejects: what fails is tried again at the next sync. */
+/**
+ * Resolves to what the phone has refused, if anything, and never asks for permission. What fails
+ * is tried again at the next sync.
+ */
 export async function syncCalendar(known: readonly Activity[]) {
-  const activityIds = Object.keys((await readLocalSettings()).calendarEventIds);
-  await Promise.allSettled(
-    activityIds.map((activityId) =>
-      inTurn(async () => {
-        const copy = known.find(({ id }) => id === activityId);
-        if (await mayUseCalendar()) await follow(activityId, copy);
-      }),
-    ),
-  );
+  let problem: 'denied' | 'failed' | undefined;
+  for (const activityId of Object.keys((await readLocalSettings()).calendarEventIds)) {
+    const copy = known.find(({ id }) => id === activityId);
+    await inTurn(async () => {
+      if (await mayUseCalendar()) return follow(activityId, copy);
+      const plan = copy ?? (await lastWritten(activityId));
+      if (plan && !hasStarted(plan, Date.now())) problem = 'denied';
+    }).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) problem = 'failed';
+    });
+  }
+  return problem;
 }

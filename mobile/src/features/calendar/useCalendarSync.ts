@@ -1,26 +1,44 @@
 // Syncs the calendar whenever the app hears of the person's activities, or of one with an entry.
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { Linking } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { queryClient } from '@/api/queryClient';
+import { toast } from '@/components/toast';
 import { activityKeys } from '@/features/activity/activityKeys';
 import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
 import { useLocalSettings } from '@/store/localSettings';
 import { syncCalendar } from './syncCalendar';
 
-const isDetailWithEntry = (queryKey: readonly unknown[]) =>
-  Object.keys(useLocalSettings.getState().calendarEventIds).some(
-    (id) => String(activityKeys.detail(id)) === String(queryKey),
-  );
+const reportDenied = () =>
+  toast.error('Calendar access is off, so your entries no longer follow changes.', {
+    label: 'Open Settings',
+    onPress: () => void Linking.openSettings(),
+  });
 
 export function useCalendarSync() {
   const { data: upcoming, dataUpdatedAt } = useUpcomingActivities();
+  // A new entry is checked too: the activity may have moved while the phone asked for permission.
+  const added = useLocalSettings(({ calendarEventIds }) => Object.keys(calendarEventIds).join());
+  const toldOfDenial = useRef(false);
+
+  const sync = useLatestCallback(async function syncOrReport() {
+    const problem = await syncCalendar(upcoming ?? []);
+    if (problem === 'failed') {
+      toast.retry('Your calendar could not be updated.', () => void syncOrReport());
+    } else if (problem === 'denied' && !toldOfDenial.current) {
+      toldOfDenial.current = true;
+      reportDenied();
+    }
+  });
 
   useEffect(() => {
-    if (!upcoming) return;
-    void syncCalendar(upcoming);
+    if (!added) return;
+    void sync();
     // An activity that was added without joining is in no list of the person's.
+    const details = added.split(',').map((id) => String(activityKeys.detail(id)));
     return queryClient.getQueryCache().subscribe((event) => {
       const answered = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
-      if (answered && isDetailWithEntry(event.query.queryKey)) void syncCalendar(upcoming);
+      if (answered && details.includes(String(event.query.queryKey))) void sync();
     });
-  }, [upcoming, dataUpdatedAt]);
+  }, [added, upcoming, dataUpdatedAt, sync]);
 }

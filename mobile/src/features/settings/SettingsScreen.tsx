@@ -17,7 +17,8 @@ const LEADS = REMINDER_LEADS_MIN.map((value) => ({ value, label: LEAD_LABELS[val
 async function confirmSignOut() {
   const agreed = await confirm({
     title: 'Sign out?',
-    message: 'Drafts and reminders on this device are erased.',
+    message:
+      'Drafts and reminders on this device are erased. Calendar entries stay, but no longer follow changes.',
     confirmLabel: 'Sign out',
     destructive: true,
   });

@@ -37,7 +37,7 @@ function mockNativeCalendar() {
   const guarded = {
     getCalendarsAsync(type: string | null) {
       if (ios && type !== 'event') throw failure('ERR_MISSION_PERMISSIONS');
-      return phone.calendars;
+      return phone.calendars.map((one) => (ios ? { ...one, isVisible: undefined } : one));
     },
     ...(ios && {
       getDefaultCalendarAsync() {
