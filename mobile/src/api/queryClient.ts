@@ -1,6 +1,6 @@
 // The cache of server data, and what every query and mutation does when it fails.
 import { DAY_MS } from '@nearby/core';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { toast } from '@/components/toast';
 import { ApiError, isRetryable } from './errors';
 
@@ -37,3 +37,9 @@ export const queryClient = new QueryClient({
     },
   }),
 });
+
+/** Drops a read that is under way, since it may have begun before the change. */
+export async function readAgain({ queryKey }: { queryKey: QueryKey }) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}

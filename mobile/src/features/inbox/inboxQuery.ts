@@ -7,7 +7,8 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { api } from '@/api/client';
-import { queryClient } from '@/api/queryClient';
+import { queryClient, readAgain } from '@/api/queryClient';
+import { useSession } from '@/store/session';
 
 export const INBOX_PAGE_SIZE = 50;
 
@@ -21,12 +22,6 @@ export const inboxQuery = infiniteQueryOptions({
 });
 
 const { queryKey } = inboxQuery;
-
-export async function refreshInbox() {
-  // A read that is under way may have begun before the news.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 /** Every page that was ever scrolled to would otherwise be read again at each refresh. */
 export function forgetOlderPages() {
@@ -59,11 +54,13 @@ export const useMarkRead = () =>
       await queryClient.cancelQueries({ queryKey });
       const before = queryClient.getQueryData<InfiniteData<InboxPage>>(queryKey);
       if (before) queryClient.setQueryData(queryKey, withRead(before, id));
-      return before;
+      return { before, token: useSession.getState().token };
     },
-    onError(_error, _which, before) {
-      // Not after a sign-out, which has emptied the cache.
-      queryClient.setQueryData(queryKey, (inbox) => inbox && before);
+    onError(_error, _which, saved) {
+      // After a sign-out, the cache is empty or someone else's.
+      if (saved?.token === useSession.getState().token) {
+        queryClient.setQueryData(queryKey, saved.before);
+      }
     },
-    onSettled: () => void refreshInbox(),
+    onSettled: () => void readAgain(inboxQuery),
   }).mutate;

@@ -1,11 +1,12 @@
 // What a closed app does when the system wakes it: news, reminders and calendar entries.
 import { queryClient } from '@/api/queryClient';
 import { queriesSaved } from '@/api/savedQueries';
-import { defineBackgroundSync } from '@/device/backgroundSync';
+import { defineBackgroundSync, stopBackgroundSync } from '@/device/backgroundSync';
 import { syncCalendar } from '@/features/calendar/syncCalendar';
 import { inboxQuery } from '@/features/inbox/inboxQuery';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 import { syncReminders } from '@/features/reminders/syncReminders';
+import { onSignOut } from '@/store/accountStorage';
 import { restoreSession, useSession } from '@/store/session';
 import { presentMissed } from './presentNews';
 
@@ -21,8 +22,8 @@ async function syncNews() {
 async function syncPlans() {
   await queryClient.cancelQueries(upcomingActivitiesQuery);
   const upcoming = await queryClient.fetchQuery({ ...upcomingActivitiesQuery, ...AT_ONCE });
-  await syncCalendar(upcoming);
-  await syncReminders();
+  // Reminders first: the calendar may wait for the server, and the system ends a slow task.
+  await syncReminders().finally(() => syncCalendar(upcoming));
 }
 
 defineBackgroundSync(async () => {
@@ -35,3 +36,5 @@ defineBackgroundSync(async () => {
   await queriesSaved();
   await Promise.all(jobs);
 });
+
+onSignOut(stopBackgroundSync);

@@ -1,8 +1,8 @@
 // Shows each inbox entry as a notification once, whichever way and however often it arrives.
 import type { Notification, NotificationType } from '@nearby/core';
-import { showBanner } from '@/device/notifications';
+import { dismissBanners, showBanner } from '@/device/notifications';
 import { INBOX_PAGE_SIZE } from '@/features/inbox/inboxQuery';
-import { createAccountStore, hydrated } from '@/store/accountStorage';
+import { createAccountStore, hydrated, onSignOut } from '@/store/accountStorage';
 import { readLocalSettings, type LocalSettings } from '@/store/localSettings';
 import { useSession } from '@/store/session';
 import { inTurn } from './inTurn';
@@ -53,3 +53,5 @@ export const presentMissed = (entries: readonly Notification[]) =>
       await useSeen.setState({ caughtUp: true });
     }
   });
+
+onSignOut(() => inTurn(dismissBanners));

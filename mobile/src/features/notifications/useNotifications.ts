@@ -1,33 +1,34 @@
 // Keeps the inbox current and presents its news, for as long as someone is signed in.
 import { focusManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryClient } from '@/api/queryClient';
+import { queryClient, readAgain } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
 import { toast } from '@/components/toast';
-import { startBackgroundSync, stopBackgroundSync } from '@/device/backgroundSync';
-import { dismissBanners } from '@/device/notifications';
+import { startBackgroundSync } from '@/device/backgroundSync';
 import { activityKeys } from '@/features/activity/activityKeys';
-import { forgetOlderPages, inboxQuery, refreshInbox } from '@/features/inbox/inboxQuery';
-import { onSignOut } from '@/store/accountStorage';
-import { inTurn } from './inTurn';
+import { forgetOlderPages, inboxQuery } from '@/features/inbox/inboxQuery';
+import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 import { checkPermission } from './permission';
 import { presentEntry, presentMissed } from './presentNews';
 import { registerDevice } from './registerDevice';
 import { useBannerTaps } from './useBannerTaps';
-
-onSignOut(() => inTurn(dismissBanners));
-onSignOut(stopBackgroundSync);
 
 const reportUnshown = () => toast.error('A notification could not be shown. See your inbox.');
 
 const reportNoBackground = () =>
   toast.error('Nearby cannot check for changes while it is closed. Open it before you set off.');
 
+/** Reminders and calendar entries follow the second list, so it never lags behind the news. */
+function catchUp() {
+  void readAgain(inboxQuery);
+  void readAgain(upcomingActivitiesQuery);
+}
+
 /** A suspended app hears nothing, although its socket may still look connected. */
 function catchUpOnReturn(focused: boolean) {
   if (!focused) return;
   void checkPermission();
-  void refreshInbox();
+  void readAgain(inboxQuery);
   void queryClient.invalidateQueries({ queryKey: activityKeys.all });
 }
 
@@ -42,10 +43,10 @@ export function useNotifications() {
   useQuery({ queryKey: ['device'], queryFn: registerDevice, staleTime: Infinity });
   useBannerTaps();
 
-  useSocketEvent('connect', () => void refreshInbox());
+  useSocketEvent('connect', catchUp);
   useSocketEvent('notification.created', (entry) => {
     presentEntry(entry).catch(reportUnshown);
-    void refreshInbox();
+    catchUp();
   });
 
   const { data, dataUpdatedAt } = useInfiniteQuery(inboxQuery);
