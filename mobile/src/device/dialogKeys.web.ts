@@ -7,7 +7,7 @@ const isInDialog = (target: EventTarget | null) =>
   target instanceof Element && target.closest('[aria-modal]') !== null;
 
 const isInFront = (dialog: HTMLElement) =>
-  [...document.querySelectorAll('[aria-modal]')].at(-1) === dialog;
+  Array.from(document.querySelectorAll('[aria-modal]')).at(-1) === dialog;
 
 export const useDialogKeys: UseDialogKeys = (ref, onEscape) => {
   const active = onEscape !== undefined;
