@@ -201,6 +201,14 @@ describe('the draft', () => {
 });
 
 describe('Publish', () => {
+  it('takes no second tap that was meant for Skip', async () => {
+    await openDraftAt('photo');
+    await tap('Skip');
+    const button = () => screen.getByRole('button', { name: 'Publish' });
+    expect(button()).toBeDisabled();
+    await waitFor(() => expect(button()).toBeEnabled());
+  });
+
   it('makes one activity, with the latest changes, when its first answer was lost', async () => {
     const { host } = await openDraftAt('preview');
     loseNextAnswer();
