@@ -43,7 +43,10 @@ function Toast() {
 export function ToastHost() {
   // Below the title bar, so that a toast never covers Back.
   const top = useSafeAreaInsets().top + sizes.touch + space.gutter;
-  return <FlashMessage position={{ top, left: 0, right: 0 }} MessageComponent={Toast} />;
+  // The library's closing animation ends by wiping the message, even a new one shown meanwhile.
+  return (
+    <FlashMessage animated={false} position={{ top, left: 0, right: 0 }} MessageComponent={Toast} />
+  );
 }
 
 const styles = StyleSheet.create({
