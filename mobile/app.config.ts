@@ -110,7 +110,7 @@ const config: ExpoConfig = {
   web: { output: 'single', name: 'Nearby', favicon: './assets/favicon.png', themeColor: BRAND },
   experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/app' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     'expo-background-task',
     '@rnmapbox/maps',
