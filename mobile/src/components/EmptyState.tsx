@@ -1,6 +1,6 @@
 // An icon, a title, one line and the buttons that help.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, space, type IconName } from '@/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -16,10 +16,12 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, action, children }: Props) {
+  // On a short phone the icon gives way, so that the button shows without scrolling.
+  const isShort = useWindowDimensions().height < sizes.shortWindow;
   return (
-    <View style={styles.state}>
-      <View style={styles.halo}>
-        <Icon name={icon} size={36} />
+    <View style={[styles.state, isShort && styles.tight]}>
+      <View style={[styles.halo, isShort && styles.smallHalo]}>
+        <Icon name={icon} size={isShort ? 24 : 36} />
       </View>
       <Text role="heading" variant="cardTitle" center>
         {title}
@@ -54,5 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.tint,
   },
+  tight: { padding: space.sm },
+  smallHalo: { width: sizes.control, height: sizes.control, marginBottom: 0 },
   actions: { minWidth: 220, marginTop: space.lg, gap: space.md },
 });

@@ -41,7 +41,13 @@ export const radii = {
 
 export const space = { xs: 4, sm: 8, md: 10, lg: 12, gutter: 16, xl: 24 } as const;
 
-export const sizes = { control: 52, touch: 44, dialog: 420, column: 600 } as const;
+export const sizes = {
+  control: 52,
+  touch: 44,
+  dialog: 420,
+  column: 600,
+  shortWindow: 660,
+} as const;
 
 export const shadows = {
   card: { boxShadow: '0 6px 16px rgba(17, 24, 39, 0.07)' },

@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
   host: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 178,
+    flexBasis: 160,
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',

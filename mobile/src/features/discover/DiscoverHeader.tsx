@@ -17,9 +17,6 @@ const SCOPES = [
 
 const LINE_HEIGHT = 18;
 
-/** In a shorter window, the full header and a pin's card would leave no map to see. */
-const ROOMY_HEIGHT = 660;
-
 interface Props {
   search: Search;
   onMap: boolean;
@@ -44,7 +41,8 @@ export function DiscoverHeader({ search, onMap, onToggleMap, onFilters, onChoose
   const { scope, filters, problem, device } = search;
   const where = useWhereWords(search);
   const count = countFilters(filters);
-  const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && onMap;
+  // The full header and a pin's card would leave no map to see.
+  const isCramped = useWindowDimensions().height < sizes.shortWindow && onMap;
 
   function changeScope(chosen: Scope) {
     if (chosen === 'global' || !problem) chooseScope(chosen);

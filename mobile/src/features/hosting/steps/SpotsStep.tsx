@@ -8,6 +8,7 @@ import type { StepProps } from '../useHostingForm';
 import { wholeNumber } from './wholeNumber';
 
 const PRESETS = [2, 4, 6, 10, 20, 50];
+const FEW_SEATS = 12;
 
 export const describeSpots = (spots: number) => `You + ${countOf(spots - 1, 'other')}`;
 
@@ -96,7 +97,7 @@ export function SpotsStep({
             <Icon
               key={seat}
               name={seat < joined ? 'person-circle' : 'person-circle-outline'}
-              size={30}
+              size={count <= FEW_SEATS ? 46 : 30}
               color={seat < joined ? 'crimson' : 'outline'}
             />
           ))}
