@@ -19,6 +19,8 @@ const project = (platform) => ({
   displayName: platform,
   roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/app', '<rootDir>/../core/src'],
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  // A file named `*.ios.test.*` or `*.android.test.*` runs under that preset alone.
+  testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   setupFiles: ['<rootDir>/test/support/loadFakes.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/lifecycle.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`],

@@ -37,12 +37,13 @@ it('gives the keyboard its room, and takes all of it back', async () => {
 });
 
 // iOS announces its keyboard again for each field.
-(Platform.OS === 'android' ? it : it.skip)('clears a keyboard that was open before', async () => {
-  await showKeyboard();
-  render(<AboveKeyboard testID="page" />);
-  await layOut(0, WINDOW);
-  expect(screen.getByTestId('page')).toHaveStyle({ paddingBottom: 300 });
-});
+if (Platform.OS === 'android')
+  it('clears a keyboard that was open before', async () => {
+    await showKeyboard();
+    render(<AboveKeyboard testID="page" />);
+    await layOut(0, WINDOW);
+    expect(screen.getByTestId('page')).toHaveStyle({ paddingBottom: 300 });
+  });
 
 it.each([
   ['a field at the top stays put', { top: 40, tall: 52 }, 0],

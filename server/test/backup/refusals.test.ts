@@ -9,7 +9,7 @@ import type { Entry, Manifest } from '../../src/backup/format';
 import { restore } from '../../src/backup/restore';
 import { withSource } from '../../src/backup/storage';
 import { writeArchive } from '../../src/backup/writeArchive';
-import { freshStorage, onPostgres, scratchFolder, startTestServer } from '../support';
+import { freshStorage, scratchFolder, startTestServer } from '../support';
 import { everythingIn, FIRST_RELEASE, jobOn, newFile } from './support';
 
 const good = await readFile(FIRST_RELEASE);
@@ -56,7 +56,7 @@ async function fileOf(bytes: Uint8Array | string) {
 }
 
 // These are refused before any database is opened.
-describe.skipIf(onPostgres)('a bad file', () => {
+describe('a bad file', () => {
   async function expectRefusal(bytes: Uint8Array | string, message: string | RegExp) {
     const DATA_DIR = await scratchFolder();
     await expect(restore(jobOn({ DATA_DIR }), await fileOf(bytes))).rejects.toThrow(message);

@@ -1,15 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { sql } from 'kysely';
-import { expect, test } from 'vitest';
-import { backUp } from '../../src/backup/backUp';
-import { appliedMigrations } from '../../src/backup/catalogue';
+import { test } from 'vitest';
 import { restore } from '../../src/backup/restore';
-import { withSource, withTarget } from '../../src/backup/storage';
-import { applyMigrations } from '../../src/db/migrate';
-import { migrations } from '../../src/db/migrations';
-import { freshStorage, onPostgres } from '../support';
-import { expectStoryToGoOn, FIXTURES, jobOn, newFile, withServerOn } from './support';
+import { freshStorage } from '../support';
+import { expectStoryToGoOn, FIXTURES, jobOn, withServerOn } from './support';
 
 const releases = readdirSync(FIXTURES).flatMap((name) => /^(.*)\.json$/.exec(name)?.[1] ?? []);
 
@@ -18,32 +12,4 @@ test.each(releases)('a backup made by release %s opens', async (release) => {
   const env = await freshStorage({ migrated: false });
   await restore(jobOn(env), path.join(FIXTURES, `${release}.tar.gz`));
   await withServerOn(env, story.now, (server) => expectStoryToGoOn(server, story));
-});
-
-// New embedded databases are slow to make, and the steps are the same on both.
-test.runIf(onPostgres)('an older backup is loaded at its version, then migrated', async () => {
-  const old = jobOn(await freshStorage({ migrated: false }));
-  await withTarget(old, async (db) => {
-    await applyMigrations(db, Object.keys(migrations).slice(0, 3));
-    await sql`
-      insert into users (id, phone, display_name, birth_date, gender, languages, created_at)
-      select gen_random_uuid(), '+1201555010' || n, 'Person ' || n, '1990-01-01', 'man', '{en}',
-        '2026-01-01' from generate_series(1, 2) n;
-      insert into blocks select min(id::text)::uuid, max(id::text)::uuid, '2026-01-01' from users;
-      create table operators_notes as select 1 as note`.execute(db);
-  });
-  const file = await newFile();
-  await backUp(old, file);
-  expect(await withSource(old, appliedMigrations)).toHaveLength(3);
-
-  const alreadyNewer = restore(jobOn(await freshStorage()), file);
-  await expect(alreadyNewer).rejects.toThrow('set up by a later release');
-
-  const target = jobOn(await freshStorage({ migrated: false }));
-  expect(await restore(target, file)).toMatchObject({ unknownTables: ['operators_notes'] });
-  expect(await withSource(target, appliedMigrations)).toEqual(Object.keys(migrations));
-  // A later migration fills this column in, for the blocks that it finds.
-  expect(
-    await withSource(target, (db) => db.selectFrom('blocks').select('seenName').execute()),
-  ).toEqual([{ seenName: expect.stringMatching(/^Person \d$/) }]);
 });

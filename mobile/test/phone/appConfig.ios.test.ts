@@ -2,7 +2,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Platform } from 'react-native';
 
 const APP = path.join(__dirname, '../..');
 const MODULES = path.join(APP, '../node_modules');
@@ -33,10 +32,7 @@ function androidPermissions(listed: { $: Record<string, string> }[]) {
   return [...names].map((name) => name.replace('android.permission.', '')).sort();
 }
 
-// One run covers both platforms.
-const once = Platform.OS === 'ios' ? it : it.skip;
-
-once('a production build has only the permissions that we use, and no plain HTTP', () => {
+it('a production build has only the permissions that we use, and no plain HTTP', () => {
   const { name, infoPlist, entitlements, manifest } = introspect({});
   const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
@@ -68,7 +64,7 @@ once('a production build has only the permissions that we use, and no plain HTTP
   expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
 });
 
-once('a development build has its own id, its settings, and plain HTTP to the network', () => {
+it('a development build has its own id, its settings, and plain HTTP to the network', () => {
   const { ios, android, extra, infoPlist, manifest } = introspect({
     APP_VARIANT: 'development',
     SERVER_URL: ' http://192.168.1.20:3000 ',
@@ -88,7 +84,7 @@ once('a development build has its own id, its settings, and plain HTTP to the ne
   expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
 });
 
-once('a preview build for a plain HTTP server is refused', () => {
+it('a preview build for a plain HTTP server is refused', () => {
   const settings = { APP_VARIANT: 'preview', SERVER_URL: 'http://192.168.1.20:3000' };
   expect(() => introspect(settings)).toThrow();
   expect(introspect({ ...settings, SERVER_URL: 'https://nearby.example' }).name).toBe(

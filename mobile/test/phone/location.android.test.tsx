@@ -1,14 +1,11 @@
 // In a file of its own, since the app remembers until it closes that it has asked.
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { tap } from '../support/actions';
 import { gps } from '../support/fakes/location';
 import { renderApp } from '../support/renderApp';
 import { LISBON, newPerson } from '../support/server';
 
-const onAndroid = Platform.OS === 'android' ? it : it.skip;
-
-onAndroid('offers the question again after "Only this time" has run out', async () => {
+it('offers the question again after "Only this time" has run out', async () => {
   Object.assign(gps, { permission: 'denied', lapsed: true, position: LISBON });
   renderApp('/', { as: await newPerson() });
   await tap('Allow location');
