@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { changedFields, LIMITS, type ActivityFields } from '@nearby/core';
 import { holdCaller } from '../activities/activityAccess';
+import { assertRoomToHost } from '../activities/hostingLimit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
@@ -15,21 +16,7 @@ export const publishedUnder = (db: Db, hostId: string, key: string) =>
     .where('idempotencyKey', '=', key)
     .executeTakeFirst();
 
-async function checkHostingLimit(db: Db, hostId: string, now: Date) {
-  const { upcoming } = await db
-    .selectFrom('activities')
-    .select((rows) => rows.fn.countAll<number>().as('upcoming'))
-    .where('hostId', '=', hostId)
-    .where('status', '=', 'published')
-    .where('endAt', '>', now)
-    .executeTakeFirstOrThrow();
-  if (upcoming < LIMITS.upcomingHosted) return;
-  throw new HttpError(
-    409,
-    'hosting_limit',
-    `You can host at most ${LIMITS.upcomingHosted} upcoming activities. Cancel one, or wait until one has ended.`,
-  );
-}
+const AT_LIMIT = `You can host at most ${LIMITS.upcomingHosted} upcoming activities. Cancel one, or wait until one has ended.`;
 
 interface Publication {
   hostId: string;
@@ -54,7 +41,7 @@ export const publish = (context: Context, { hostId, fields, key }: Publication) 
       );
     }
     await checkFields(tx.db, hostId, fields, now);
-    await checkHostingLimit(tx.db, hostId, now);
+    await assertRoomToHost(tx.db, hostId, now, AT_LIMIT);
 
     const id = randomUUID();
     await tx.db
