@@ -131,7 +131,7 @@ test('offline the list stays and recovers, and a cold start paints it before any
 
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(stored).toContain('Ski');
-  expect(await stored()).not.toContain(String(at.lat));
+  expect(await stored()).not.toMatch(new RegExp(`${at.lat}|distanceKm`));
   // Nothing but the app's own files is ever answered.
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
@@ -139,4 +139,5 @@ test('offline the list stays and recovers, and a cold start paints it before any
   );
   await page.reload();
   await expectListed(page, 'Skate', 'Ski');
+  await expect(card(page, 'Ski')).toHaveAccessibleName(/, 14 km,/);
 });

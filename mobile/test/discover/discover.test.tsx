@@ -1,11 +1,13 @@
+import { addDays, dateIn, instantsAt, type Activity, type Page } from '@nearby/core';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { config } from '@/config';
-import { useReader } from '@/device/clock';
+import { currentReader, useReader } from '@/device/clock';
 import { askForLocation } from '@/device/location';
+import { changeFilters } from '@/features/discover/searchStore';
 import { tap } from '../support/actions';
 import { motion } from '../support/fakes/animation';
 import { gps } from '../support/fakes/location';
@@ -171,6 +173,36 @@ it('keeps Nearby with neither network nor position, but not what has started', a
   await lists('Swim', 'Sail');
   act(() => useReader.setState({ now: Date.parse(hoursFromNow(25)) }));
   expect(at.listed()).toEqual(['Sail']);
+});
+
+it('does not show today’s activities under Tomorrow after a midnight offline', async () => {
+  const { now, timeZone } = currentReader();
+  const inDays = (days: number, time: string) =>
+    instantsAt(`${addDays(dateIn(now, timeZone), days)}T${time}`, timeZone)[0]!;
+  await at.plant('Sail', 5, { startAt: inDays(1, '12:00').toISOString(), category: 'sports' });
+  at.allowLocation();
+  changeFilters({ when: 'tomorrow', categories: ['sports'] });
+  open();
+  await lists('Sail');
+
+  act(() => setConnected(false));
+  act(() => useReader.setState({ now: +inDays(1, '06:00') }));
+  expect(at.listed()).toEqual([]);
+});
+
+it('goes on to the next page when everything on the first has started', async () => {
+  await at.plant('Sail', 5, { startAt: hoursFromNow(48) });
+  at.allowLocation();
+  const { get } = api;
+  watched(jest.spyOn(api, 'get')).mockImplementation(async (url, options) => {
+    if (url !== '/activities') return get(url, options);
+    const params = { ...options?.params, limit: 1 };
+    const page = await get<Page<Activity>>(url, { ...options, params });
+    const started = (item: Activity) => ({ ...item, startAt: hoursFromNow(-1) });
+    return params.cursor ? page : { ...page, items: page.items.map(started) };
+  });
+  open();
+  await lists('Sail');
 });
 
 it('opens a pin’s card, and measures a searched area’s distances from the person', async () => {

@@ -23,7 +23,8 @@ const savedList = (scope: Scope) =>
 
 export const useSavedList = (scope: Scope) => useQuery(savedList(scope)).data;
 
+/** Without their distances, any three of which would give the device's position away. */
 export function saveList(scope: Scope, { name, items }: SavedList, updatedAt: number) {
-  const list = { name, items: items.slice(0, MOST_SAVED) };
+  const list = { name, items: items.slice(0, MOST_SAVED).map(({ distanceKm, ...item }) => item) };
   queryClient.setQueryData(savedList(scope).queryKey, list, { updatedAt });
 }

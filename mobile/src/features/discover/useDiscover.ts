@@ -20,17 +20,18 @@ export function useDiscover() {
   }, [items, dataUpdatedAt, scope, name, mapArea]);
 
   const saved = useSavedList(scope);
-  const standIn = saved?.name === name ? asShown(saved.items, search, now) : [];
-  // An empty saved list is not worth a "nothing here" that the next moment may take back.
-  const fallback = standIn.length > 0 ? standIn : undefined;
+  const known = items ?? (saved?.name === name ? saved.items : []);
+  const shown = asShown(known, search, now);
+  // Only the server's last page can tell that there is nothing.
+  const isWhole = items !== undefined && !results.hasNextPage;
 
   return {
     search,
     results,
     /** Undefined while there is nothing to show yet. */
-    activities: items ? asShown(items, search, now) : fallback,
+    activities: shown.length > 0 || isWhole ? shown : undefined,
     loadMore() {
-      const count = (items ?? standIn).length;
+      const count = known.length;
       if (count >= wanted) setReached({ name, count });
     },
   };

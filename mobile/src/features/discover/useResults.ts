@@ -10,6 +10,7 @@ import {
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '@/api/client';
+import { useReader } from '@/device/clock';
 import { activityKeys } from '@/features/activity/activityKeys';
 import type { Search } from './useSearch';
 
@@ -39,7 +40,10 @@ export function useResults({ params, ready }: Search, pageSize: number, wanted: 
   // Waiting for a refresh to end, rather than ignoring the wish, keeps paging from getting stuck.
   const { data, hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = results;
   const loaded = data?.length ?? 0;
-  const isDue = hasNextPage && loaded < wanted && fetchStatus === 'idle' && !isFetchNextPageError;
+  // With no card left there is nothing to scroll, so nothing else would ask for the next page.
+  const isSpent = useReader(({ now }) => data?.every((activity) => hasStarted(activity, now)));
+  const needsMore = loaded < wanted || isSpent;
+  const isDue = hasNextPage && needsMore && fetchStatus === 'idle' && !isFetchNextPageError;
   useEffect(() => {
     if (isDue) void fetchNextPage();
   }, [isDue, loaded, fetchNextPage]);
@@ -47,9 +51,16 @@ export function useResults({ params, ready }: Search, pageSize: number, wanted: 
   return results;
 }
 
-/** Leaves out what has started since it was loaded, and measures from the person, not the map. */
-export function asShown(activities: Activity[], { origin, mapArea }: Search, now: Instant) {
-  const coming = activities.filter((activity) => !hasStarted(activity, now));
+/**
+ * Leaves out what has started since it was loaded, or is no longer on the chosen days, and
+ * measures from the person, not the map.
+ */
+export function asShown(activities: Activity[], { origin, mapArea, params }: Search, now: Instant) {
+  const { from, to } = params;
+  const coming = activities.filter(
+    (item) =>
+      !hasStarted(item, now) && (!from || item.startAt >= from) && (!to || item.startAt < to),
+  );
   if (!origin && !mapArea) return coming;
   return coming.map((item) => ({ ...item, distanceKm: origin && haversineKm(origin, item) }));
 }
