@@ -1,5 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { api } from '@/api/client';
+import { queryClient } from '@/api/queryClient';
+import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
 import { renderApp } from '../support/renderApp';
@@ -28,7 +31,6 @@ beforeEach(async () => {
 
 it('joins with one request however often Join is tapped, and leaves only once confirmed', async () => {
   const activity = await publish(host);
-  const { api } = require('@/api/client');
   const post = jest.spyOn(api, 'post');
   open(activity, guest);
   await Promise.all([tap('Join'), tap('Join')]);
@@ -44,11 +46,34 @@ it('joins with one request however often Join is tapped, and leaves only once co
   expect(await screen.findByText('3 of 4 spots left')).toBeOnTheScreen();
 });
 
-it('says when a join overlaps another of the person’s activities', async () => {
+it('says when a join overlaps, and changes the plans, though no list loads again', async () => {
   await publish(guest, { title: 'Chess', startAt: hoursFromNow(25) });
+  const plans = () =>
+    queryClient.getQueryData(upcomingActivitiesQuery.queryKey)?.map(({ title }) => title);
   open(await publish(host), guest);
-  await tap('Join');
-  expect(await screen.findByText("You're in, but it overlaps with “Chess”.")).toBeOnTheScreen();
+  await waitFor(() => expect(plans()).toEqual(['Chess']));
+  const get = jest.spyOn(api, 'get').mockReturnValue(new Promise(() => undefined));
+
+  try {
+    await tap('Join');
+    await screen.findByText("You're in, but it overlaps with “Chess”.");
+    expect(plans()).toEqual(['Sunrise hike', 'Chess']);
+    await tap('Leave');
+    await tap('Leave activity');
+    await waitFor(() => expect(plans()).toEqual(['Chess']));
+  } finally {
+    get.mockRestore();
+  }
+});
+
+it('warns that leaving is for good once the restrictions have been tightened', async () => {
+  const activity = await publish(host);
+  await join(guest, activity);
+  await host.call('PATCH', `/activities/${activity.id}`, { genders: ['woman'] });
+  open(activity, guest);
+  await tap('Leave');
+  expect(await screen.findByText(/you could not join again/)).toBeOnTheScreen();
+  await tap('Stay');
 });
 
 it('answers Join on a full activity, and offers no waitlist once that has closed', async () => {

@@ -1,10 +1,13 @@
 // Shows a change to an activity at once, in every list and detail screen that holds it.
-import type { Activity, ActivityDetail } from '@nearby/core';
+import { hasEnded, hasStarted, type Activity, type ActivityDetail } from '@nearby/core';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
-import { MY_ACTIVITIES_KEY } from '@/features/myActivities/useUpcomingActivities';
+import {
+  MY_ACTIVITIES_KEY,
+  upcomingActivitiesQuery,
+} from '@/features/myActivities/useUpcomingActivities';
 import { activityKeys } from './activityKeys';
 import {
   cachedDetails,
@@ -16,7 +19,7 @@ import {
 } from './cachedLists';
 
 /** What decides whether, and where, an activity is among the person's own. */
-const standingOf = (activity?: Activity) =>
+const placeInMine = (activity?: Activity) =>
   activity && activity.viewer.state !== 'none'
     ? [activity.viewer.state, activity.status, activity.startAt, activity.durationMin].join()
     : null;
@@ -24,11 +27,30 @@ const standingOf = (activity?: Activity) =>
 const knownCopy = (id: string) =>
   findListed(id) ?? queryClient.getQueryData<ActivityDetail>(activityKeys.detail(id));
 
+/**
+ * Puts an activity among the person's upcoming ones, or takes it out, and tells whether it did.
+ * The network may be gone before that list reloads, and reminders are planned from it.
+ */
+function updatePlans(fresh: Activity) {
+  const { queryKey } = upcomingActivitiesQuery;
+  const { data: plans, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  const { state } = fresh.viewer;
+  const isPlanned = state === 'joined' || state === 'waiting';
+  const isOver = (state === 'waiting' ? hasStarted : hasEnded)(fresh, Date.now());
+  if (!plans || isOver || isPlanned === plans.some(({ id }) => id === fresh.id)) return false;
+
+  const changed = isPlanned
+    ? [...plans, fresh].sort((a, b) => a.startAt.localeCompare(b.startAt))
+    : plans.filter(({ id }) => id !== fresh.id);
+  queryClient.setQueryData(queryKey, changed, { updatedAt: dataUpdatedAt });
+  return true;
+}
+
 function updateLists(detail: ActivityDetail) {
   const { participants, waitlistCount, hostMeetsRestrictions, blockedPersonGoing, ...fresh } =
     detail;
   const isSame = ({ id }: Activity) => id === fresh.id;
-  const reshapesMine = standingOf(knownCopy(fresh.id)) !== standingOf(fresh);
+  const reshapesMine = placeInMine(knownCopy(fresh.id)) !== placeInMine(fresh);
   // Only the server can measure a list's distances again, or put it back in order.
   const outdated = listsHolding(
     (old) =>
@@ -40,7 +62,7 @@ function updateLists(detail: ActivityDetail) {
     rewriteList(list, (old) => (isSame(old) ? { ...fresh, distanceKm: old.distanceKm } : old));
   }
   outdated.forEach(refetchList);
-  if (reshapesMine) {
+  if (updatePlans(fresh) || reshapesMine) {
     void queryClient.invalidateQueries({ queryKey: MY_ACTIVITIES_KEY });
   }
 }

@@ -5,7 +5,7 @@ import { toast } from '@/components';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 
 export async function announceJoin(joined: Activity) {
-  const plans = await queryClient.fetchQuery(upcomingActivitiesQuery).catch(() => []);
+  const plans = await queryClient.ensureQueryData(upcomingActivitiesQuery).catch(() => []);
   const clash = plans.find(
     (other) =>
       other.id !== joined.id &&

@@ -40,11 +40,17 @@ function standingOf(activity: Activity, me: Traits & { id: string }, now: Instan
   return { kind: 'refused', brief, reason: refusal.message };
 }
 
-/** Worked out on the device, so a saved card follows the clock and a changed profile. */
-export function useStanding(activity: Activity) {
+/** The signed-in person, as restrictions see them. */
+export function useJoiner() {
   const me = useMe();
-  const now = useReader((reader) => reader.now);
   if (!me?.ageGroup || !me.gender) return null;
   const { id, ageGroup, gender, languages } = me;
-  return standingOf(activity, { id, ageGroup, gender, languages }, now);
+  return { id, ageGroup, gender, languages };
+}
+
+/** Worked out on the device, so a saved card follows the clock and a changed profile. */
+export function useStanding(activity: Activity) {
+  const me = useJoiner();
+  const now = useReader((reader) => reader.now);
+  return me && standingOf(activity, me, now);
 }

@@ -1,5 +1,11 @@
 // Joining, leaving and the waitlist, for one activity.
-import { isWaitlistOpen, type Activity, type ActivityDetail } from '@nearby/core';
+import {
+  isWaitlistOpen,
+  unmetRestriction,
+  type Activity,
+  type ActivityDetail,
+  type Traits,
+} from '@nearby/core';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { api } from '@/api/client';
 import { useOnline } from '@/api/connection';
@@ -9,6 +15,7 @@ import { confirm, toast } from '@/components';
 import { haptics } from '@/device/haptics';
 import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
 import { announceJoin } from './announceJoin';
+import { useJoiner } from './standing';
 
 const REQUESTS = {
   join: (id: string) => api.post<ActivityDetail>(`/activities/${id}/join`),
@@ -32,7 +39,10 @@ function announce(move: Move, activity: ActivityDetail) {
   }
 }
 
-function leavingCosts(activity: Activity) {
+function leavingCosts(activity: Activity, me: Traits | null) {
+  if (me && unmetRestriction(activity, me)) {
+    return 'You no longer meet its restrictions, so you could not join again.';
+  }
   const mayBeTaken = activity.joinedCount >= activity.spots && isWaitlistOpen(activity, Date.now());
   return mayBeTaken
     ? 'If someone is on the waitlist, your spot goes to them at once.'
@@ -41,6 +51,7 @@ function leavingCosts(activity: Activity) {
 
 export function useJoining(activity: Activity) {
   const { id } = activity;
+  const me = useJoiner();
   // Keyed by activity: a recycled card shows no other's spinner, and two screens share one request.
   const mutationKey = ['joining', id];
   const { mutate } = useMutation({
@@ -84,7 +95,7 @@ export function useJoining(activity: Activity) {
       () =>
         void makeIfConfirmed('leave', {
           title: 'Leave this activity?',
-          message: leavingCosts(activity),
+          message: leavingCosts(activity, me),
           confirmLabel: 'Leave activity',
         }),
     ),

@@ -1,19 +1,19 @@
 // The time and the place, with a still map and the way there.
-import { formatDistance, formatSpan, type Activity } from '@nearby/core';
+import { formatDistance, formatSpan, haversineKm, type Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
 import { isMapAvailable, MapPreview } from '@/device/map';
+import { useDevicePosition } from '@/device/useDevicePosition';
 import { AddToCalendarButton } from '@/features/calendar/AddToCalendarButton';
 import { space } from '@/theme';
-import { useDistanceTo } from './useDistanceTo';
 
 export function WhenWhereCard({ activity }: { activity: Activity }) {
   const { placeName, address, timezone, category, lat, lon } = activity;
   const { headline, detail } = formatSpan(activity, timezone, useReader());
-  const distanceKm = useDistanceTo(activity);
-  const away = distanceKm !== undefined && `${formatDistance(distanceKm)} away`;
+  const { position } = useDevicePosition();
+  const away = position && `${formatDistance(haversineKm(position, activity))} away`;
   const showTheWay = () =>
     void openDirections(activity).catch(() => toast.error('This device has no maps app.'));
 
