@@ -1,6 +1,10 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// The web build inlines the app's config, so the cache would keep an earlier token or address.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
 // Metro keeps unused exports. zod only passes these on; it imports its English messages apart.
 const ZOD_EXTRAS = /\/(locales\/index|compile|serialize|from-json-schema)\.c?js$/;
