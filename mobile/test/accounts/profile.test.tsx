@@ -88,7 +88,7 @@ test('an HDR HEIC file named .jpg goes up as a JPEG of 1600 px, after a retry', 
   await screen.findByText(/cannot be reached/);
   act(() => setConnected(true));
   await tap('Retry');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
   await tap('Save');
 
   await screen.findByText('Profile saved.');

@@ -120,7 +120,7 @@ it('removes a guest and cancels, each only after a question', async () => {
   expect(await read()).toMatchObject({ status: 'published', joinedCount: 2 });
   await tap('Cancel activity');
   await tap('Yes, cancel it');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen());
   expect((await read()).status).toBe('cancelled');
 });
 

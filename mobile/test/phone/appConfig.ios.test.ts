@@ -91,3 +91,7 @@ it('a preview build for a plain HTTP server is refused', () => {
     'Nearby Preview',
   );
 });
+
+it('a secret Mapbox token is kept out of the app', () => {
+  expect(() => introspect({ MAPBOX_TOKEN: 'sk.test' })).toThrow('must be a public token');
+});

@@ -34,7 +34,7 @@ test('upcoming marks waiting and cancelled ones, and filters and ends them offli
   act(() => setConnected(false));
   await screen.findByText('Offline');
   await tap('Hosting', 'checkbox');
-  await waitFor(() => expect(screen.queryByText('Tennis')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Tennis')).not.toBeOnTheScreen());
   expect(screen.getByText('My picnic')).toBeOnTheScreen();
 
   skip(2 * DAY_MS);

@@ -79,7 +79,7 @@ test('declining the question blocks nobody', async () => {
   await chooseBlock();
   await tap('Cancel');
 
-  await waitFor(() => expect(screen.queryByText('Block Tom?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Block Tom?')).not.toBeOnTheScreen());
   expect(post).not.toHaveBeenCalledWith('/blocks', expect.anything());
 });
 

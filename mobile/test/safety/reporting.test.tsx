@@ -61,7 +61,7 @@ test('what was typed outlives a failure and a closed sheet, until it is discarde
 
   await tap('Cancel');
   await tap('Discard');
-  await waitFor(() => expect(screen.queryByLabelText(NOTE)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(NOTE)).not.toBeOnTheScreen());
   await tap('Report');
   expect(await screen.findByLabelText(NOTE)).toHaveDisplayValue('');
 });

@@ -3,7 +3,8 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-configure({ asyncUtilTimeout: 15_000 });
+// On a cold cache, the first wait also covers compiling the screen.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Answers from a real server arrive whenever they do, which React would report as outside act().
 const reportError = console.error;
