@@ -1,11 +1,12 @@
 import fs from 'node:fs';
-import { mkdir, stat } from 'node:fs/promises';
+import { chmod, mkdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { FolderInUseError, lockFolder } from '../../src/db/folderLock';
-import { maintainEmbedded } from '../../src/db/openDatabase';
-import { scratchFolder, testServer } from '../support';
+import { maintainEmbedded, openDatabase } from '../../src/db/openDatabase';
+import { readSettings } from '../../src/settings';
+import { freshStorage, scratchFolder, testServer } from '../support';
 
 const { db, context } = await testServer();
 const { database } = context;
@@ -19,6 +20,14 @@ test('every commit is synced to the disk before it is acknowledged', async () =>
     await sql`insert into notes values (${id})`.execute(db);
     expect(sync).toHaveBeenCalled();
   }
+});
+
+test('the database’s folder is for its owner alone, even in a DATA_DIR that is open to all', async () => {
+  const env = await freshStorage();
+  const folder = path.join(env.DATA_DIR, 'database');
+  for (const open of [env.DATA_DIR, folder]) await chmod(open, 0o755);
+  await (await openDatabase(readSettings(env), context.log)).close();
+  expect((await stat(folder)).mode & 0o777).toBe(0o700);
 });
 
 test('maintenance gives back the space of deleted rows', async () => {
