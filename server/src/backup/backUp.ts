@@ -1,5 +1,6 @@
 // Writes every table and photo to one file, as they were at one instant.
 import { smallPhotoUrl } from '@nearby/core';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../db/database';
@@ -60,8 +61,12 @@ async function* rowEntries(job: Job, db: Db, { tables }: Manifest): AsyncGenerat
 async function writeBackup(job: Job, db: Db, file: string) {
   await prepareTransaction(db);
   const manifest = await describe(db, job.clock.now());
-  const media = folderMediaStore(mediaFolder(job.settings));
+  const folder = mediaFolder(job.settings);
+  const media = folderMediaStore(folder);
   const total = 2 * (manifest.tables.find(({ name }) => name === 'media')?.rows ?? 0);
+  if (total > 0 && !existsSync(folder)) {
+    throw new Error(`The photos' folder ${folder} is missing. Set DATA_DIR as for the server.`);
+  }
   const files = { saved: 0, missing: 0 };
 
   async function* entries(): AsyncGenerator<Entry> {
@@ -86,6 +91,8 @@ export async function backUp(job: Job, file: string) {
   assertNewFile(file);
   return withSource(job, (source) =>
     source
+      // The catalogue's names are to be used as they are, capitals too.
+      .withoutPlugins()
       .transaction()
       .setIsolationLevel('repeatable read')
       .setAccessMode('read only')

@@ -5,15 +5,15 @@ import { constants } from 'node:fs';
 import { copyFile, mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { TaskContext } from '../cli/task';
+import { databaseFolder } from '../db/databaseFolder';
 import type { Settings } from '../settings';
 
 // The coarsest clock that a file system keeps.
 const FILE_TIME_STEP_MS = 2000;
 
-type Folders = Pick<Settings, 'dataDir'>;
-
-export const databaseFolder = ({ dataDir }: Folders) => path.join(dataDir, 'database');
-export const snapshotsFolder = ({ dataDir }: Folders) => path.join(dataDir, 'backup', 'snapshots');
+/** Each backup empties it, so its name is not one under which an operator would keep backups. */
+export const snapshotsFolder = ({ dataDir }: Pick<Settings, 'dataDir'>) =>
+  path.join(dataDir, 'backup-temp', 'snapshots');
 
 /** Makes `to` equal `from`, taking it that what is there and unchanged `since` is right. */
 async function mirror(from: string, to: string, since: number): Promise<void> {

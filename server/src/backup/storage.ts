@@ -5,11 +5,12 @@ import path from 'node:path';
 import { runTask } from '../cli/runTask';
 import type { TaskContext } from '../cli/task';
 import type { Db } from '../db/database';
+import { databaseFolder } from '../db/databaseFolder';
 import { databaseOn } from '../db/databaseOn';
 import type { Engine } from '../db/engine';
 import { connectToHolder, FolderInUseError, lockFolder } from '../db/folderLock';
 import { postgresEngine } from '../db/postgresEngine';
-import { databaseFolder, snapshotsFolder } from './snapshot';
+import { snapshotsFolder } from './snapshot';
 
 /** Its `report` may throw, which stops the job. */
 export type Job = Omit<TaskContext, 'database' | 'signal'>;

@@ -34,9 +34,11 @@ function runJob<T>(work: (job: Job) => Promise<T>): Promise<T> {
 const contents = ({ rowsByTable: { users = 0, activities = 0 }, photoFiles }: Summary) =>
   `${countOf(users, 'account')}, ${countOf(activities, 'activity', 'activities')} and ${countOf(photoFiles, 'photo file')}`;
 
-async function backUpTo(file: string): Promise<void> {
+async function backUpTo(name: string): Promise<void> {
+  // Named in full, since `npm run` works from the checkout's root wherever it is called.
+  const file = path.resolve(name);
   const { backUp } = await import('../backup/backUp');
-  const summary = await runJob((job) => backUp(job, path.resolve(file)));
+  const summary = await runJob((job) => backUp(job, file));
   console.log(`Saved ${contents(summary)} to ${file}.`);
   if (summary.missingPhotoFiles > 0) {
     const files = countOf(summary.missingPhotoFiles, 'photo file');

@@ -1,11 +1,11 @@
 // Opens and migrates the database that the settings choose.
-import path from 'node:path';
 import { sql } from 'kysely';
 import type { Log } from '../log';
 import { repeat } from '../repeat';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import { databaseOn } from './databaseOn';
+import { databaseFolder } from './databaseFolder';
 import { type FolderLock, lockFolder } from './folderLock';
 import { migrate } from './migrate';
 import { postgresEngine } from './postgresEngine';
@@ -32,7 +32,7 @@ async function openEmbedded(dataDir: string, log: Log): Promise<OpenDatabase> {
   const lock = await lockFolder(dataDir);
   try {
     const { embeddedEngine } = await import('./embeddedEngine');
-    const engine = await embeddedEngine(path.join(dataDir, 'database'));
+    const engine = await embeddedEngine(databaseFolder({ dataDir }));
     const database = databaseOn(engine, 'embedded', log);
     const maintenance = repeat('Database maintenance', MAINTENANCE_EVERY_MS, log, () =>
       maintainEmbedded(database),

@@ -1,5 +1,5 @@
 import { existsSync, writeFileSync } from 'node:fs';
-import { cp, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { cp, mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
@@ -22,7 +22,9 @@ test('a backup of a running server carries every table, in a file for its owner 
   const empty = Object.keys(before.rows).filter((table) => before.rows[table]?.length === 0);
   expect(empty, 'Add these tables to the story').toEqual([]);
 
-  const file = await newFile();
+  const operators = path.join(env.DATA_DIR, 'backup', 'snapshots');
+  await mkdir(operators, { recursive: true });
+  const file = path.join(operators, 'my backup.tar.gz');
   await backUp(jobOn(env), file);
   expect((await stat(file)).mode & 0o777).toBe(0o600);
   expect(await besides(file)).toEqual([path.basename(file)]);
@@ -101,6 +103,9 @@ test('wrong settings do not pass for a good backup', async () => {
   await expect(nothingThere).rejects.toThrow('There is no Nearby data');
 
   await rm(mediaFolder(context.settings), { recursive: true });
+  await expect(backUp(jobOn(env), await newFile())).rejects.toThrow('Set DATA_DIR');
+
+  await mkdir(mediaFolder(context.settings));
   const summary = await backUp(jobOn(env), await newFile());
   expect(summary).toMatchObject({ photoFiles: 0, missingPhotoFiles: 2 });
 });

@@ -19,7 +19,7 @@ test('an older backup is loaded at its version, then migrated', async () => {
       select gen_random_uuid(), '+1201555010' || n, 'Person ' || n, '1990-01-01', 'man', '{en}',
         '2026-01-01' from generate_series(1, 2) n;
       insert into blocks select min(id::text)::uuid, max(id::text)::uuid, '2026-01-01' from users;
-      create table operators_notes as select 1 as note`.execute(db);
+      create table "MyNotes" as select 1 as note`.execute(db);
   });
   const file = await newFile();
   await backUp(old, file);
@@ -29,7 +29,7 @@ test('an older backup is loaded at its version, then migrated', async () => {
   await expect(alreadyNewer).rejects.toThrow('set up by a later release');
 
   const target = jobOn(await freshStorage({ migrated: false }));
-  expect(await restore(target, file)).toMatchObject({ unknownTables: ['operators_notes'] });
+  expect(await restore(target, file)).toMatchObject({ unknownTables: ['MyNotes'] });
   expect(await withSource(target, appliedMigrations)).toEqual(Object.keys(migrations));
   // A later migration fills this column in, for the blocks that it finds.
   expect(
