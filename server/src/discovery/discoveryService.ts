@@ -25,8 +25,11 @@ export type Finder = (
   query: DiscoverQuery,
 ) => Promise<FoundRow[]>;
 
-/** Rings read activities at all times, and cells only those within the window. */
-const WIDEST_SORTED_WINDOW_MS = 10 * DAY_MS;
+/**
+ * Rings read activities at all times, and cells only those within the window. A category leaves
+ * cells less to sort, and sends rings further out.
+ */
+const widestSortedWindowMs = ({ category }: DiscoverQuery) => (category?.length ? 10 : 3) * DAY_MS;
 
 const positionOf = ({ lat, lon }: DiscoverQuery) =>
   lat === undefined || lon === undefined ? undefined : { lat, lon };
@@ -64,7 +67,7 @@ function requestedPage(seeker: Seeker, query: DiscoverQuery, now: Date): Search 
 function candidatesFor({ centre, radiusKm, after, before, beyond }: Search, query: DiscoverQuery) {
   if (!centre || !radiusKm) return soonestInCells(WHOLE_WORLD);
   if (!isByDistance(query)) return soonestInCells(coverCircle(centre, radiusKm, 'merged'));
-  return before && before.getTime() - after.startMs <= WIDEST_SORTED_WINDOW_MS
+  return before && before.getTime() - after.startMs <= widestSortedWindowMs(query)
     ? nearestInCells(coverCircle(centre, radiusKm, 'sorted'))
     : nearestInRings(ringsAround(centre, radiusKm, beyond?.chord));
 }

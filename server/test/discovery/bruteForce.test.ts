@@ -27,8 +27,8 @@ const searches = fc.record({
   ),
   sort: fc.constantFrom('soonest', 'nearest'),
   category: fc.subarray(categories),
-  // Distance order is found one way within a short window, and another way without one.
-  windowHours: fc.constantFrom(undefined, 4),
+  // Distance order is found one way within a short window, and another way in a long one or none.
+  windowHours: fc.constantFrom(undefined, 4, 4, 500),
   limit: fc.integer({ min: 7, max: 100 }),
 });
 
@@ -64,7 +64,7 @@ test.each([
       // Keeps the viewer within the requests allowed in a minute.
       server.clock.advance(MINUTE_MS);
       const centre = destination({ lat, lon }, offset.km, offset.bearing);
-      const endMs = startMs + (windowHours ?? Infinity) * HOUR_MS;
+      const endMs = windowHours ? startMs + 4 * HOUR_MS : Infinity;
       const matching = all
         .filter(({ startAt }) => startAt.getTime() < endMs)
         .filter((activity) => category.length === 0 || category.includes(activity.category))
@@ -75,7 +75,7 @@ test.each([
         .sort((a, b) => Number(a[key]) - Number(b[key]) || (a.id < b.id ? -1 : 1));
 
       const window = windowHours && {
-        from: new Date(startMs).toISOString(),
+        from: new Date(endMs - windowHours * HOUR_MS).toISOString(),
         to: new Date(endMs).toISOString(),
       };
       const search = { ...query, ...centre, ...window, category: category.join() };
