@@ -28,9 +28,9 @@ async function askHolder(socket: Socket, request: object, { report }: RunOptions
 }
 
 /** Opens the data in this process. A running server on the embedded database makes it refuse. */
-export async function withOwnDatabase<T>(
+async function withOwnDatabase<T>(
   work: (context: TaskContext) => Promise<T>,
-  { report = () => undefined, settings = readSettings(process.env) }: RunOptions = {},
+  { report = () => undefined, settings = readSettings(process.env) }: RunOptions,
 ): Promise<T> {
   const { openDatabase } = await import('../db/openDatabase');
   const log = createLog('warn', process.stderr);

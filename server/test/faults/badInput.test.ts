@@ -36,13 +36,13 @@ const operations = operationsOf({
   ...pages,
 });
 
-async function answerTo(message: Message, { url } = local) {
-  const answer = await send(url, message);
+async function answerTo(message: Message, server = local) {
+  const answer = await send(server.url, message);
   expect(errors.splice(0)).toEqual([]);
   expect(answer.status).toBeLessThan(500);
   if (answer.json?.error?.code !== 'too_many_requests') return answer;
-  local.clock.advance(MINUTE_MS);
-  return answerTo(message);
+  server.clock.advance(MINUTE_MS);
+  return answerTo(message, server);
 }
 
 /** What a write has stored must not break a read either, so `thenRead` follows it. */

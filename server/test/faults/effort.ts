@@ -1,4 +1,4 @@
-// How hard these tests try. `npm run test:faults` raises it; the defaults suit every commit.
+// How hard these tests try. `npm run test:soak` and `test:input` raise the defaults.
 const setting = (name: string, fallback: number) => Number(process.env[name] ?? fallback);
 
 export const SEED = setting('FAULT_SEED', 2027);
