@@ -31,6 +31,11 @@ if (serverUrl && !/^https?:\/\/[^\s/]\S*$/i.test(serverUrl)) {
   throw new Error(`SERVER_URL must start with https:// or http://, unlike "${serverUrl}".`);
 }
 
+const mapboxToken = setting('MAPBOX_TOKEN');
+if (mapboxToken && !mapboxToken.startsWith('pk.')) {
+  throw new Error('MAPBOX_TOKEN must be a public token (pk.…): anyone can read it in the app.');
+}
+
 /** Checked for phones only, since the web build talks to the server that serves it. */
 function checkServerUrl(platform: 'ios' | 'android') {
   if (isDevelopment) return;
@@ -150,7 +155,7 @@ const config: ExpoConfig = {
   extra: {
     variant: variant.key,
     serverUrl,
-    mapboxToken: setting('MAPBOX_TOKEN'),
+    mapboxToken,
     sentryDsn: setting('SENTRY_DSN'),
   },
 };

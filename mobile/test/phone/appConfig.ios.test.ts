@@ -6,11 +6,15 @@ import path from 'node:path';
 const APP = path.join(__dirname, '../..');
 const MODULES = path.join(APP, '../node_modules');
 
-function introspect(settings: Record<string, string>) {
-  const command = [path.join(MODULES, 'expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+function expoConfig(settings: Record<string, string>, ...flags: string[]) {
+  const command = [path.join(MODULES, 'expo/bin/cli'), 'config', '--type', 'introspect', ...flags];
   const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...settings };
-  const output = execFileSync(process.execPath, command, { cwd: APP, env, stdio: 'pipe' });
-  const config = JSON.parse(String(output));
+  return String(execFileSync(process.execPath, command, { cwd: APP, env, stdio: 'pipe' }));
+}
+
+/** With `--json`, Expo keeps the reason for a refusal to itself. */
+function introspect(settings: Record<string, string>) {
+  const config = JSON.parse(expoConfig(settings, '--json'));
   const { ios, android } = config._internal.modResults;
   return { ...config, ...ios, manifest: android.manifest.manifest };
 }
@@ -86,12 +90,12 @@ it('a development build has its own id, its settings, and plain HTTP to the netw
 
 it('a preview build for a plain HTTP server is refused', () => {
   const settings = { APP_VARIANT: 'preview', SERVER_URL: 'http://192.168.1.20:3000' };
-  expect(() => introspect(settings)).toThrow();
+  expect(() => expoConfig(settings)).toThrow('must use https');
   expect(introspect({ ...settings, SERVER_URL: 'https://nearby.example' }).name).toBe(
     'Nearby Preview',
   );
 });
 
 it('a secret Mapbox token is kept out of the app', () => {
-  expect(() => introspect({ MAPBOX_TOKEN: 'sk.test' })).toThrow('must be a public token');
+  expect(() => expoConfig({ MAPBOX_TOKEN: 'sk.test' })).toThrow('must be a public token');
 });
