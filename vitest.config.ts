@@ -8,6 +8,9 @@ const serverProject = (name: string, otherEngine: string) => ({
     include: ['server/test/**/*.test.ts'],
     exclude: [`**/*.${otherEngine}.test.ts`],
     globalSetup: ['server/test/support/globalSetup.ts'],
+    // Files share a worker's modules, since loading the server takes longer than most of them.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000, interval: 20 } },
@@ -16,6 +19,8 @@ const serverProject = (name: string, otherEngine: string) => ({
 
 export default defineConfig({
   test: {
+    // The tests often wait for a database or a process, so no core is kept free.
+    maxWorkers: '100%',
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 30_000 } },
       serverProject('server', 'postgres'),

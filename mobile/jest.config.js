@@ -38,5 +38,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
+  // The tests often wait for the server, so two cores can keep three of them busy.
+  maxWorkers: 3,
   testTimeout: 180_000,
 };

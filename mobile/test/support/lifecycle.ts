@@ -6,6 +6,9 @@ import path from 'node:path';
 // On a cold cache, the first wait also covers compiling the screen.
 configure({ asyncUtilTimeout: 60_000 });
 
+// React records a stack for every element, and Jest would have each be 100 frames deep.
+Error.stackTraceLimit = 15;
+
 // Answers from a real server arrive whenever they do, which React would report as outside act().
 const reportError = console.error;
 console.error = (...details) => {

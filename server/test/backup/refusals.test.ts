@@ -9,7 +9,7 @@ import type { Entry, Manifest } from '../../src/backup/format';
 import { restore } from '../../src/backup/restore';
 import { withSource } from '../../src/backup/storage';
 import { writeArchive } from '../../src/backup/writeArchive';
-import { freshStorage, scratchFolder, startTestServer } from '../support';
+import { freshStorage, onPostgres, scratchFolder, startTestServer } from '../support';
 import { everythingIn, FIRST_RELEASE, jobOn, newFile } from './support';
 
 const good = await readFile(FIRST_RELEASE);

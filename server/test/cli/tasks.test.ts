@@ -1,21 +1,16 @@
 import { expect, test, vi } from 'vitest';
 import { runTask } from '../../src/cli/runTask';
-import type { Task } from '../../src/cli/task';
+import * as tasks from '../../src/cli/tasks';
 import { startTestServer } from '../support';
 
-const task = vi.hoisted(() => vi.fn<Task<unknown, unknown>>());
-vi.mock('../../src/cli/tasks', () => ({
-  performTask: (context: Parameters<typeof task>[0], _name: string, args: unknown) =>
-    task(context, args),
-}));
-
 test('a task reports progress, results and errors, with or without a running server', async () => {
+  const task = vi.spyOn(tasks, 'performTask');
   const server = await startTestServer();
   await server.signUp({ displayName: 'Zoë' });
 
   async function succeedThenFail() {
     const options = { report: vi.fn(), settings: server.context.settings };
-    task.mockImplementationOnce(async ({ database, report }, args) => {
+    task.mockImplementationOnce(async ({ database, report }, _name, args) => {
       report({ label: 'Reading', done: 1, total: 2 });
       return [args, await database.db.selectFrom('users').select('displayName').execute()];
     });
