@@ -3,6 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 // The web build inlines the app's config, so the cache would keep an earlier token or address.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
