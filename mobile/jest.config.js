@@ -38,7 +38,9 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/support/startServer.js',
   globalTeardown: '<rootDir>/test/support/stopServer.js',
-  // The tests often wait for the server, so two cores can keep three of them busy.
-  maxWorkers: 3,
+  // One for each preset: a third would compile the same libraries again.
+  maxWorkers: 2,
+  // A worker's heap grows with every file that opens the app, and slows it down.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 180_000,
 };

@@ -16,8 +16,8 @@ const candidates = [
 
 export const launchOptions = {
   executablePath: candidates.find((file) => existsSync(file)),
-  // The map needs WebGL, also on a machine without a graphics card.
-  args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+  // The map needs WebGL, also on a machine without a graphics card. The rest is quicker without it.
+  args: ['--disable-quic', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
 };
 
 export const PHONE = {
