@@ -1,13 +1,13 @@
 // A bottom sheet as tall as its content, with a title, a scrolling body and a pinned footer.
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,7 @@ interface Props {
   children: ReactNode;
 }
 
+const SLIDE_MS = 250;
 const DRAG_SLOP: [number, number] = [-10, 10];
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -61,30 +62,24 @@ function Dialog({ open, onClose, title, children }: Props) {
   );
 }
 
-export function Sheet({ open, onClose, title, action, pinned, footer, tall, children }: Props) {
-  const modal = useRef<BottomSheetModal>(null);
-  const presented = useRef(false);
+function Panel(props: Props) {
+  const { open, onClose, title, action, pinned, footer, tall, children } = props;
+  const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const limit = useWindowDimensions().height - insets.top - space.xl;
   const [heights, setHeights] = useState({ head: 72, body: 240, foot: 0 });
   const measure = (part: keyof typeof heights, height: number) =>
     setHeights((known) => ({ ...known, [part]: Math.ceil(height) }));
-  const duration = useReducedMotion() ? 1 : 250;
+  const duration = useReducedMotion() ? 1 : SLIDE_MS;
   const formScroll = useFormScroll<BottomSheetScrollViewMethods>();
 
   useEffect(() => {
-    if (open === presented.current) return;
-    presented.current = open;
-    Keyboard.dismiss();
-    if (open) modal.current?.present();
-    else modal.current?.dismiss();
+    if (!open) sheet.current?.forceClose();
   }, [open]);
-  useBackButton(open ? onClose : undefined);
-  useCoversApp(open);
 
   return (
-    <BottomSheetModal
-      ref={modal}
+    <BottomSheet
+      ref={sheet}
       snapPoints={[tall ? limit : Math.min(limit, heights.head + heights.body + heights.foot)]}
       enableDynamicSizing={false}
       topInset={insets.top}
@@ -102,11 +97,8 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
-      onDismiss={() => {
-        if (!presented.current) return;
-        presented.current = false;
-        onClose();
-      }}
+      enablePanDownToClose
+      onClose={open ? onClose : undefined}
     >
       <Dialog {...{ open, onClose, title }}>
         <View style={styles.head} onLayout={(e) => measure('head', e.nativeEvent.layout.height)}>
@@ -132,7 +124,31 @@ export function Sheet({ open, onClose, title, action, pinned, footer, tall, chil
           {footer && <View style={styles.body}>{footer}</View>}
         </View>
       </Dialog>
-    </BottomSheetModal>
+    </BottomSheet>
+  );
+}
+
+/** The library's own modal can miss a dismissal while it moves, so `open` alone removes this one. */
+export function Sheet(props: Props) {
+  const { open, onClose } = props;
+  const id = useId();
+  const [last, setLast] = useState({ open, turn: 0, leaving: false });
+  if (open !== last.open) setLast({ open, turn: last.turn + Number(open), leaving: !open });
+
+  useEffect(() => {
+    if (last.open || last.leaving) Keyboard.dismiss();
+    if (!last.leaving) return;
+    const timer = setTimeout(() => setLast({ ...last, leaving: false }), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [last]);
+  useBackButton(open ? onClose : undefined);
+  useCoversApp(open);
+
+  if (!open && !last.leaving) return null;
+  return (
+    <Portal>
+      <Panel key={`${id}${last.turn}`} {...props} />
+    </Portal>
   );
 }
 

@@ -1,5 +1,5 @@
 // The providers around every screen, and the gate in front of them.
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,11 +22,11 @@ export function AppShell() {
   return (
     <GestureHandlerRootView style={styles.root}>
       <QueryClientProvider client={queryClient}>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <BehindSheets>
             <Gate />
           </BehindSheets>
-        </BottomSheetModalProvider>
+        </PortalProvider>
         <ConfirmHost />
         <ToastHost />
       </QueryClientProvider>

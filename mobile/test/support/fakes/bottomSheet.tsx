@@ -1,34 +1,16 @@
-// The sheet without its animation. Unlike the library's mock, it shows content only while open,
-// and through the library's own portal, so away from its screen and a render late.
-import { Portal as MockPortal } from '@gorhom/portal';
+// The sheet without its animation. Unlike the library's mock, it is gone once it has been closed.
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View as MockView } from 'react-native';
 
-interface Props {
-  ref: Ref<unknown>;
-  onDismiss?: () => void;
-  children: ReactNode;
-}
-
-function MockModal({ ref, onDismiss, children }: Props) {
-  const [open, setOpen] = useState(false);
-  useImperativeHandle(ref, () => ({
-    present: () => setOpen(true),
-    dismiss() {
-      setOpen(false);
-      onDismiss?.();
-    },
-  }));
-  return open ? (
-    <MockPortal>
-      <MockView>{children}</MockView>
-    </MockPortal>
-  ) : null;
+function MockSheet({ ref, children }: { ref: Ref<unknown>; children: ReactNode }) {
+  const [open, setOpen] = useState(true);
+  useImperativeHandle(ref, () => ({ forceClose: () => setOpen(false) }));
+  return open ? <MockView>{children}</MockView> : null;
 }
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
-  BottomSheetModalProvider: require('@gorhom/portal').PortalProvider,
-  BottomSheetModal: MockModal,
+  __esModule: true,
+  default: MockSheet,
   useBottomSheetInternal: () => null,
 }));
