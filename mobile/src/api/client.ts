@@ -14,9 +14,11 @@ const http = axios.create({
 async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
   const { token } = useSession.getState();
   const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...request.headers };
+  const sentOffline = !onlineManager.isOnline();
   try {
     const { data } = await http.request<Body>({ ...request, headers });
-    onlineManager.setOnline(true);
+    // An answer that was under way when the network went does not show that it is back.
+    if (sentOffline) onlineManager.setOnline(true);
     return data;
   } catch (cause) {
     if (!isAxiosError(cause) || isCancel(cause)) throw cause;
