@@ -22,6 +22,7 @@ afterEach(async () => {
   await act(() => endSession());
   useSession.setState(useSession.getInitialState(), true);
   onlineManager.setOnline(true);
+  await require('./server').cancelPublished();
   const folder = path.join(__dirname, 'fakes');
   for (const file of readdirSync(folder)) require(path.join(folder, file)).reset?.();
 });
