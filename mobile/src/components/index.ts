@@ -11,6 +11,7 @@ export { goBack, Header } from './Header';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { LanguagePicker } from './LanguagePicker';
+export { List } from './List';
 export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PhotoField } from './PhotoField';

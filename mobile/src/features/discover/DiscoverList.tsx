@@ -1,14 +1,11 @@
 // The results as an endless list of cards, with what explains them above and below.
 import type { Activity } from '@nearby/core';
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { Notice, QueryState, Spinner } from '@/components';
+import { List, Notice, QueryState, Spinner } from '@/components';
 import { ActivityCard, ActivityCardSkeleton } from '@/features/activity/ActivityCard';
-import { colors, space } from '@/theme';
+import { space } from '@/theme';
 import { ActiveFilters } from './ActiveFilters';
 import { LocationCard } from './LocationCard';
 import { ListEnd, NothingFound } from './NothingFound';
@@ -28,8 +25,6 @@ interface Props {
 
 export function DiscoverList({ discover, onChooseTown }: Props) {
   const { search, results, activities, loadMore } = discover;
-  const list = useRef<FlashListRef<Activity>>(null);
-  useScrollToTop(list);
   const { refreshing, onRefresh } = useScreenRefresh(DISCOVER_KEY);
   const online = useOnline();
   const failed = online && results.isError && !results.isFetching;
@@ -62,20 +57,17 @@ export function DiscoverList({ discover, onChooseTown }: Props) {
   }
 
   return (
-    <FlashList
-      ref={list}
+    <List
       data={activities}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer()}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
-      refreshControl={
-        <RefreshControl tintColor={colors.crimson} refreshing={refreshing} onRefresh={pull} />
-      }
+      refreshing={refreshing}
+      onRefresh={pull}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,14 +1,12 @@
 // The Inbox tab: what has happened to the person's activities, newest first.
 import type { Notification } from '@nearby/core';
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useRef } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   Header,
   IconButton,
+  List,
   Notice,
   OfflineBanner,
   QueryState,
@@ -17,7 +15,7 @@ import {
   Spinner,
 } from '@/components';
 import { PermissionNotice } from '@/features/notifications/PermissionNotice';
-import { colors, radii, space } from '@/theme';
+import { radii, space } from '@/theme';
 import { InboxEntry } from './InboxEntry';
 import type { useInbox } from './useInbox';
 
@@ -52,17 +50,11 @@ const Failure = ({ message, retry }: { message: string; retry: () => unknown }) 
 );
 
 function Entries({ entries, inbox }: { entries: Notification[]; inbox: Inbox }) {
-  const list = useRef<FlashListRef<Notification>>(null);
-  useScrollToTop(list);
-
   return (
-    <FlashList
-      ref={list}
+    <List
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <InboxEntry entry={item} onPress={() => inbox.open(item)} />}
-      // Otherwise an entry that arrives at the top is added out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <OfflineBanner style={styles.notice} />
@@ -82,7 +74,7 @@ function Entries({ entries, inbox }: { entries: Notification[]; inbox: Inbox }) 
       }
       ListEmptyComponent={Empty}
       onEndReached={() => void inbox.loadMore()}
-      refreshControl={<RefreshControl tintColor={colors.crimson} {...inbox.refresh} />}
+      {...inbox.refresh}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,13 +1,11 @@
 // A list of the person's activities by day, with its loading, empty, error and offline states.
 import type { Activity } from '@nearby/core';
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ComponentProps, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { OfflineBanner, QueryState, Skeleton, Text } from '@/components';
+import { List, OfflineBanner, QueryState, Skeleton, Text } from '@/components';
 import { useReader } from '@/device/clock';
-import { colors, radii, space } from '@/theme';
+import { radii, space } from '@/theme';
 import { toAgenda, type AgendaRow } from './agenda';
 import { AgendaEntry } from './AgendaEntry';
 import { MY_ACTIVITIES_KEY } from './useUpcomingActivities';
@@ -45,27 +43,22 @@ const loading = (
 export function AgendaList({ query, empty, header, footer, onEndReached }: Props) {
   const reader = useReader();
   const refresh = useScreenRefresh(MY_ACTIVITIES_KEY);
-  const list = useRef<FlashListRef<AgendaRow>>(null);
-  useScrollToTop(list);
 
   return (
     <QueryState query={query} loading={loading}>
       {(activities) => (
         <>
           <OfflineBanner style={styles.banner} />
-          <FlashList
-            ref={list}
+          <List
             data={toAgenda(activities, reader)}
             keyExtractor={(row) => row.key}
             getItemType={(row) => row.kind}
             renderItem={renderRow}
-            // Otherwise an entry that arrives at the top is added out of sight.
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={header}
             ListFooterComponent={footer}
             ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
             onEndReached={onEndReached}
-            refreshControl={<RefreshControl tintColor={colors.crimson} {...refresh} />}
+            {...refresh}
             contentContainerStyle={styles.content}
           />
         </>

@@ -1,0 +1,50 @@
+// A tab's long list: recycled rows, pull to refresh, and back to the top on a tap of its tab.
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { createContext, use, useRef, type RefObject } from 'react';
+import { RefreshControl, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { colors } from '@/theme';
+
+type Layouts = Pick<FlashListRef<unknown>, 'getLayout'>;
+
+const LayoutsContext = createContext<RefObject<Layouts | null>>({ current: null });
+
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }) {
+  const layouts = use(LayoutsContext);
+
+  // A row's size can arrive after the list has shrunk, and FlashList then throws.
+  function reportSize(event: LayoutChangeEvent) {
+    if (layouts.current?.getLayout(index)) onLayout?.(event);
+  }
+
+  return <View {...view} onLayout={reportSize} />;
+}
+
+interface Props<Item> extends FlashListProps<Item> {
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function List<Item>({ refreshing, onRefresh, ...props }: Props<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
+
+  return (
+    <LayoutsContext value={list}>
+      <FlashList
+        {...props}
+        ref={list}
+        CellRendererComponent={Cell}
+        // Otherwise an entry that arrives at the top is added out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={
+          <RefreshControl
+            tintColor={colors.crimson}
+            refreshing={refreshing}
+            onRefresh={onRefresh}
+          />
+        }
+      />
+    </LayoutsContext>
+  );
+}
