@@ -17,10 +17,14 @@ const TOKYO = { lat: 35.68, lon: 139.69 };
 test('the demo account sees the samples from the other side of the world', async ({ openApp }) => {
   test.slow();
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'nearby-demo-'));
-  const demo = spawn(process.execPath, ['--import', 'tsx', 'server/src/demo/main.ts', 'Porto'], {
-    env: { ...process.env, DATA_DIR, CACHE_DIR: 'node_modules/.cache/nearby', PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const demo = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'server/src/app/demo/main.ts', 'Porto'],
+    {
+      env: { ...process.env, DATA_DIR, CACHE_DIR: 'node_modules/.cache/nearby', PORT: '0' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   const exited = once(demo, 'exit');
   let printed = '';
   demo.stdout.on('data', (text) => (printed += text));

@@ -10,7 +10,7 @@ import { press } from './hosting';
 export const changeRole = ({ dataDir }: TestServer, change: 'add' | 'remove', phone: string) =>
   promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', 'server/src/cli/main.ts', 'moderator', change, phone],
+    ['--import', 'tsx', 'server/src/app/cli/main.ts', 'moderator', change, phone],
     { env: { ...process.env, DATA_DIR: dataDir, DATABASE_URL: undefined } },
   );
 

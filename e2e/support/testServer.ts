@@ -6,11 +6,11 @@ import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { migrations } from '../../server/src/db/migrations';
-import { openDatabase } from '../../server/src/db/openDatabase';
-import { createLog } from '../../server/src/log';
-import { startServer } from '../../server/src/server';
-import { readSettings } from '../../server/src/settings';
+import { migrations } from '../../server/src/platform/db/migrations';
+import { openDatabase } from '../../server/src/platform/db/openDatabase';
+import { createLog } from '../../server/src/platform/log';
+import { startServer } from '../../server/src/app/server';
+import { readSettings } from '../../server/src/platform/settings';
 import { PAST_SERVER_LAG_MS } from './api';
 
 const dataDir = await mkdtemp(path.join(tmpdir(), 'nearby-e2e-'));

@@ -4,8 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { HOUR_MS } from '@nearby/core';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { webhookSms } from '../../src/auth/smsSender';
-import { createLog } from '../../src/log';
+import { webhookSms } from '../../src/platform/smsSender';
+import { createLog } from '../../src/platform/log';
 import { httpClient, newPhone, startTestServer, testServer } from '../support';
 import { TYPED_NUMBERS } from './typedNumbers';
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nearby/core';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { revokeSessions } from '../../src/auth/sessions';
+import { revokeSessions } from '../../src/model/accounts/sessions';
 import { httpClient, newPhone, PROFILE, startTestServer, testServer } from '../support';
 
 const texts = new Map<string, string>();

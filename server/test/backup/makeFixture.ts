@@ -3,10 +3,10 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { backUp } from '../../src/backup/backUp';
-import { createLog } from '../../src/log';
-import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
+import { backUp } from '../../src/app/backup/backUp';
+import { createLog } from '../../src/platform/log';
+import { startServer } from '../../src/app/server';
+import { readSettings } from '../../src/platform/settings';
 import release from '../../../package.json' with { type: 'json' };
 import { fakeClock } from '../support/clock';
 import { actOutStory } from './story';

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { backUp } from '../../src/backup/backUp';
-import { appliedMigrations } from '../../src/backup/catalogue';
-import { restore } from '../../src/backup/restore';
-import { withSource, withTarget } from '../../src/backup/storage';
-import { applyMigrations } from '../../src/db/migrate';
-import { migrations } from '../../src/db/migrations';
+import { backUp } from '../../src/app/backup/backUp';
+import { appliedMigrations } from '../../src/app/backup/catalogue';
+import { restore } from '../../src/app/backup/restore';
+import { withSource, withTarget } from '../../src/app/backup/storage';
+import { applyMigrations } from '../../src/platform/db/migrate';
+import { migrations } from '../../src/platform/db/migrations';
 import { freshStorage } from '../support';
 import { jobOn, newFile } from './support';
 

@@ -5,10 +5,10 @@ import { buffer } from 'node:stream/consumers';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import tar from 'tar-stream';
 import { describe, expect, test } from 'vitest';
-import type { Entry, Manifest } from '../../src/backup/format';
-import { restore } from '../../src/backup/restore';
-import { withSource } from '../../src/backup/storage';
-import { writeArchive } from '../../src/backup/writeArchive';
+import type { Entry, Manifest } from '../../src/app/backup/format';
+import { restore } from '../../src/app/backup/restore';
+import { withSource } from '../../src/app/backup/storage';
+import { writeArchive } from '../../src/app/backup/writeArchive';
 import { freshStorage, onPostgres, scratchFolder, startTestServer } from '../support';
 import { everythingIn, FIRST_RELEASE, jobOn, newFile } from './support';
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'vitest';
-import { restore } from '../../src/backup/restore';
+import { restore } from '../../src/app/backup/restore';
 import { freshStorage } from '../support';
 import { expectStoryToGoOn, FIXTURES, jobOn, withServerOn } from './support';
 

@@ -1,8 +1,8 @@
 // Puts some of everything on a server, the way people would.
 import { DAY_MS, HOUR_MS, type NewActivity } from '@nearby/core';
 import sharp from 'sharp';
-import { addPlaces } from '../../src/places/imported/addPlaces';
-import type { RunningServer } from '../../src/server';
+import { addPlaces } from '../../src/model/places/imported/addPlaces';
+import type { RunningServer } from '../../src/app/server';
 import { httpClient, succeeded } from '../support/client';
 import type { fakeClock } from '../support/clock';
 import { activityBodyAt, BERLIN, type Person, PROFILE, signUpAt } from '../support/people';

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
-import { runTask } from '../../src/cli/runTask';
-import * as tasks from '../../src/cli/tasks';
+import { runTask } from '../../src/app/tasks/runTask';
+import * as tasks from '../../src/app/tasks/tasks';
 import { startTestServer } from '../support';
 
 test('a task reports progress, results and errors, with or without a running server', async () => {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
-import { migrate } from '../../src/db/migrate';
+import { migrate } from '../../src/platform/db/migrate';
 import { testServer } from '../support';
 
 const { context, db } = await testServer();

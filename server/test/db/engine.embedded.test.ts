@@ -3,9 +3,9 @@ import { chmod, mkdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { FolderInUseError, lockFolder } from '../../src/db/folderLock';
-import { maintainEmbedded, openDatabase } from '../../src/db/openDatabase';
-import { readSettings } from '../../src/settings';
+import { FolderInUseError, lockFolder } from '../../src/platform/db/folderLock';
+import { maintainEmbedded, openDatabase } from '../../src/platform/db/openDatabase';
+import { readSettings } from '../../src/platform/settings';
 import { freshStorage, scratchFolder, testServer } from '../support';
 
 const { db, context } = await testServer();

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, geohash, type Activity } from '@nearby/core';
 import type { Insertable } from 'kysely';
-import type { ActivitiesTable } from '../../src/db/tables';
+import type { ActivitiesTable } from '../../src/platform/db/tables';
 import { succeeded, type Client, type TestServer } from '../support';
 
 export type Fields = Partial<Insertable<ActivitiesTable>>;

@@ -3,7 +3,7 @@
 import { discoverQuerySchema, errorSchema, MINUTE_MS } from '@nearby/core';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
-import { cursorKey } from '../../src/discovery/discoveryCursor';
+import { cursorKey } from '../../src/features/discovery/discoveryCursor';
 import { BERLIN } from '../support';
 import { CASES, SEED } from './effort';
 import { oddForm, spoiled } from './input/envelopes';

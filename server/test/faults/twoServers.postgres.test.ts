@@ -7,7 +7,7 @@ import { DAY_MS, smallPhotoUrl } from '@nearby/core';
 import pg from 'pg';
 import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
-import { migrations } from '../../src/db/migrations';
+import { migrations } from '../../src/platform/db/migrations';
 import { activityBodyAt, connectSocket, fakeClock, freshStorage, httpClient } from '../support';
 import { newPhone, startTestServer, succeeded } from '../support';
 import { inboxTypes, outcome, scene, tally } from '../support/scene';

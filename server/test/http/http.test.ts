@@ -4,7 +4,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { errorSchema, MINUTE_MS } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
-import { localModeRefusal } from '../../src/http/localMode';
+import { localModeRefusal } from '../../src/platform/http/localMode';
 import { connectSocket, scratchFolder, testServer } from '../support';
 
 const WEB_DIR = await scratchFolder();

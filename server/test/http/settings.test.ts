@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/settings';
 
 test('the defaults are safe, and an empty variable is an unset one', () => {
   expect(readSettings({ PORT: '', DATABASE_URL: ' ', LOCAL: 'true' })).toMatchObject({

@@ -2,9 +2,9 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
-import type { Tx } from '../../src/db/database';
-import { holdActivity } from '../../src/joining/heldActivity';
-import { releaseFutureSpots } from '../../src/joining/releaseSpots';
+import type { Tx } from '../../src/platform/db/database';
+import { holdActivity } from '../../src/model/roster/heldActivity';
+import { releaseFutureSpots } from '../../src/model/roster/releaseSpots';
 import { onPostgres, testServer, type Person } from '../support';
 import { inboxTypes, outcome, scene, signUpMany, tally } from '../support/scene';
 

@@ -2,8 +2,8 @@ import { readdir } from 'node:fs/promises';
 import { DAY_MS, smallPhotoUrl } from '@nearby/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { mediaFolder } from '../../src/media/mediaStore';
-import { erasePhotos } from '../../src/media/photos';
+import { mediaFolder } from '../../src/model/media/mediaStore';
+import { erasePhotos } from '../../src/model/media/photos';
 import { type Person, PROFILE, succeeded, testServer } from '../support';
 
 const { url, signIn, signUp, publish, nobody, clock, context, runChores } = await testServer();

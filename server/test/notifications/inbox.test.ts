@@ -1,8 +1,8 @@
 // The inbox, devices, and the events that reach open apps.
 import { DAY_MS } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
-import { cancelActivity } from '../../src/hosting/cancelling';
-import { holdActivity } from '../../src/joining/heldActivity';
+import { cancelActivity } from '../../src/model/roster/cancelling';
+import { holdActivity } from '../../src/model/roster/heldActivity';
 import { testServer, type Person } from '../support';
 import {
   allPages,

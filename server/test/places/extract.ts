@@ -3,7 +3,7 @@ import { deflateSync } from 'node:zlib';
 import { Blob, BlobHeader } from 'osm-pbf-parser-node/proto/fileformat.js';
 import { HeaderBlock, PrimitiveBlock } from 'osm-pbf-parser-node/proto/osmformat.js';
 import Pbf from 'pbf';
-import type { OsmElement, Tags } from '../../src/places/osm/pbfFile';
+import type { OsmElement, Tags } from '../../src/model/places/osm/pbfFile';
 
 const ELEMENTS_PER_BLOCK = 8000;
 const TYPES = ['node', 'way', 'relation'];

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { addPlaces } from '../../src/places/imported/addPlaces';
-import { readExtract } from '../../src/places/osm/readExtract';
+import { addPlaces } from '../../src/model/places/imported/addPlaces';
+import { readExtract } from '../../src/model/places/osm/readExtract';
 import { runCommand, scratchFolder, testServer } from '../support';
 import { byType, dataFrames, extractOf, headerFrame, mapBuilder } from './extract';
 import { placesFor } from './support';

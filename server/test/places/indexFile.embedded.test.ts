@@ -1,7 +1,7 @@
 import { copyFile, readdir, stat, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { loadTowns, prepareTowns } from '../../src/places/towns/indexFile';
+import { loadTowns, prepareTowns } from '../../src/model/places/towns/indexFile';
 import { freshStorage, scratchFolder } from '../support';
 
 test('an index file is left alone at start-up, and built again if it turns out damaged', async () => {

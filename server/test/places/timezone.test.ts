@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { timezoneAt } from '../../src/places/timezone';
+import { timezoneAt } from '../../src/model/places/timezone';
 
 test.each([
   ['New York', 'America/New_York', 40.7128, -74.006],

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { townAt } from '../../src/places/townAt';
+import { townAt } from '../../src/model/places/townAt';
 import { testServer } from '../support';
 import { placesFor } from './support';
 

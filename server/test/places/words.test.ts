@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { termQueries, termsOf } from '../../src/places/imported/terms';
-import { FIT, queryWords, wordFit } from '../../src/places/words';
+import { termQueries, termsOf } from '../../src/model/places/imported/terms';
+import { FIT, queryWords, wordFit } from '../../src/model/places/words';
 
 const mistypings = fc
   .tuple(fc.stringMatching(/^[a-f]{5,10}$/), fc.nat(), fc.constantFrom(...'abcxyz'), fc.nat(3))

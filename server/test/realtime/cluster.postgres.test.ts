@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { createLog } from '../../src/log';
+import { createLog } from '../../src/platform/log';
 import { freshStorage, type Person, PROFILE, startTestServer, type TestServer } from '../support';
 import { databaseRelay } from '../support/relay';
 import { outcome, tally } from '../support/scene';

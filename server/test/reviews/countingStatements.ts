@@ -1,7 +1,7 @@
 // A context that counts the statements run inside its transactions.
 import type { KyselyPlugin } from 'kysely';
-import type { Context } from '../../src/context';
-import type { Database } from '../../src/db/database';
+import type { Context } from '../../src/model/context';
+import type { Database } from '../../src/platform/db/database';
 
 export function countingStatements(context: Context) {
   let statements = 0;

@@ -2,8 +2,8 @@
 import { endOf, REVIEW_TAGS, type Activity } from '@nearby/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Database } from '../../src/db/database';
-import { submitReviews } from '../../src/reviews/reviewService';
+import type { Database } from '../../src/platform/db/database';
+import { submitReviews } from '../../src/features/reviews/reviewService';
 import { succeeded, testServer, type Person } from '../support';
 import { countingStatements } from './countingStatements';
 import { expectedTotals, gather, meet, profileOf, rating, review, signUpMany } from './support';

@@ -1,7 +1,7 @@
 // Completion: each activity is counted once, and each participant is prompted once.
 import { DAY_MS, endOf, type Activity } from '@nearby/core';
 import { expect, test } from 'vitest';
-import { sweep } from '../../src/reviews/sweep';
+import { sweep } from '../../src/features/reviews/sweep';
 import { startTestServer, succeeded, testServer, type Person } from '../support';
 import { erase, gather, meet, profileOf, setStatus, signUpMany } from './support';
 

@@ -1,6 +1,6 @@
 // Which words count as a mention of a person.
 import { expect, test } from 'vitest';
-import { striker } from '../../src/safety/mentions';
+import { striker } from '../../src/features/safety/mentions';
 
 const PHONE = '+12025550177';
 

@@ -1,7 +1,7 @@
 // Moderators, reports and decisions for tests.
 import type { Decision, ModerationAction, NewReport, QueuedReport } from '@nearby/core';
 import sharp from 'sharp';
-import { setModerator } from '../../src/people/moderatorRole';
+import { setModerator } from '../../src/features/people/moderatorRole';
 import { succeeded, type Client, type Person, type TestServer } from '../support';
 import { allPages } from '../support/scene';
 

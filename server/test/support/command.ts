@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished, vi } from 'vitest';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+const MAIN = fileURLToPath(new URL('../../src/app/cli/main.ts', import.meta.url));
 const FROM_SOURCE = ['--import', 'tsx', MAIN];
 
 type Env = Record<string, string>;

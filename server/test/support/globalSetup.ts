@@ -4,8 +4,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { openDatabase } from '../../src/db/openDatabase';
-import { createLog } from '../../src/log';
+import { openDatabase } from '../../src/platform/db/openDatabase';
+import { createLog } from '../../src/platform/log';
 import { administer, urlOfDatabase } from './postgres';
 
 declare module 'vitest' {

@@ -1,9 +1,9 @@
 // A real server on a real port, with a fresh database and a clock that the test moves.
 import type { Activity, NewActivity } from '@nearby/core';
 import { afterAll } from 'vitest';
-import { createLog } from '../../src/log';
-import { type Overrides, startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
+import { createLog } from '../../src/platform/log';
+import { type Overrides, startServer } from '../../src/app/server';
+import { readSettings } from '../../src/platform/settings';
 import { type Client, httpClient, succeeded } from './client';
 import { fakeClock } from './clock';
 import { activityBodyAt, signInAt, signUpAt } from './people';

@@ -1,6 +1,6 @@
 // Saves every table, so that each generated request meets the same data whatever came before it.
 import { sql } from 'kysely';
-import type { Db } from '../../../src/db/database';
+import type { Db } from '../../../src/platform/db/database';
 
 /** Resolves to the function that puts the data back. */
 export async function snapshot(db: Db) {

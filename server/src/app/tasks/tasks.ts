@@ -1,0 +1,16 @@
+// The tasks that commands can ask for, by name.
+import type { Task, TaskContext } from '../../platform/task';
+
+const tasks = {
+  moderator: async () => (await import('../../features/people/moderatorRole')).setModerator,
+  places: async () => (await import('../../features/places/importTask')).importExtract,
+  backup: async () => (await import('../../platform/db/snapshot')).takeSnapshot,
+};
+
+export type TaskName = keyof typeof tasks;
+export type TaskNamed<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
+
+export async function performTask(context: TaskContext, name: TaskName, args: unknown) {
+  const task = (await tasks[name]()) as Task<unknown, unknown>;
+  return task(context, args);
+}

@@ -1,0 +1,71 @@
+// A guest's side of an activity: joining, leaving and waiting. Each can be safely repeated.
+import { frozenRefusal, HOST_STAYS, joinRefusal, waitlistRefusal, type Joiner } from '@nearby/core';
+import {
+  changeActivity,
+  refuseIf,
+  type Caller,
+  type Target,
+} from '../../model/activities/activityAccess';
+import { traitsOf } from '../../model/activities/activityView';
+import type { Context } from '../../model/context';
+import { announceChange, tellHostOfJoins } from '../../model/roster/announcements';
+import type { HeldActivity } from '../../model/roster/heldActivity';
+import {
+  giveUpSpot,
+  startWaiting,
+  stopWaiting,
+  takeSpots,
+} from '../../model/roster/participations';
+import { admitWaiting } from '../../model/roster/waitlist';
+
+const asJoiner = (caller: Caller, now: Date): Joiner => ({
+  ...traitsOf(caller, now),
+  state: caller.state,
+});
+
+export async function join(context: Context, target: Target) {
+  const refusal = await changeActivity(context, target, async (held, caller) => {
+    const check = () => joinRefusal(held.activity, asJoiner(caller, held.now), held.now);
+    refuseIf(check());
+    if (caller.state === 'joined') return null;
+
+    // Someone who was passed over may qualify by now, and a newcomer must not jump them.
+    const isAdmitted = (await admitWaiting(held, caller.id)).includes(caller.id);
+    const outrun = isAdmitted ? null : check();
+    if (!isAdmitted && !outrun) {
+      await takeSpots(held, [caller.id]);
+      await tellHostOfJoins(held, [caller.id]);
+    }
+    await announceChange(held);
+    return outrun;
+  });
+  // Only now, so that the people who were let in stay in.
+  refuseIf(refusal);
+}
+
+async function quitWaiting(held: HeldActivity, caller: Caller) {
+  if (caller.state !== 'waiting') return;
+  await stopWaiting(held, [caller.id]);
+  await announceChange(held, caller.id);
+}
+
+export const leave = (context: Context, target: Target) =>
+  changeActivity(context, target, async (held, caller) => {
+    if (caller.state !== 'joined') return quitWaiting(held, caller);
+    refuseIf(frozenRefusal(held.activity, held.now));
+    if (caller.id === held.activity.hostId) refuseIf(HOST_STAYS);
+    await giveUpSpot(held, caller.id, 'left');
+    await admitWaiting(held);
+    await announceChange(held, caller.id);
+  });
+
+export const enterWaitlist = (context: Context, target: Target) =>
+  changeActivity(context, target, async (held, caller) => {
+    refuseIf(waitlistRefusal(held.activity, asJoiner(caller, held.now), held.now));
+    if (caller.state === 'waiting') return;
+    await startWaiting(held, caller.id);
+    await announceChange(held);
+  });
+
+export const leaveWaitlist = (context: Context, target: Target) =>
+  changeActivity(context, target, quitWaiting);

@@ -1,0 +1,69 @@
+// Routes for uploading and fetching photos.
+import multipart from '@fastify/multipart';
+import { LIMITS, uploadedPhotoSchema } from '@nearby/core';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Routes } from '../../model/context';
+import { HttpError, invalidField, notFound } from '../../platform/http/errors';
+import { readPhoto, uploadPhoto } from '../../model/media/photos';
+
+const uploadForm = z.object({
+  file: z.file().meta({ description: 'JPEG, PNG, WebP, GIF or AVIF' }),
+});
+
+const tooLarge = () =>
+  new HttpError(413, 'photo_too_large', `A photo can be at most ${LIMITS.photo.bytes >> 20} MB.`);
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const declaredBytes = Number(request.headers['content-length']);
+  if (declaredBytes > LIMITS.photo.bytes + LIMITS.jsonBodyBytes) throw tooLarge();
+  try {
+    const part = await request.file();
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+  }
+  throw invalidField('file', 'Send one whole photo, as the multipart field "file".');
+}
+
+export const mediaRoutes: Routes = async (app, context) => {
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.photo.bytes, files: 1, fields: 8, fieldSize: 1024 },
+  });
+
+  app.post(
+    '/media',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Upload a photo',
+        consumes: ['multipart/form-data'],
+        body: uploadForm,
+        response: { 200: uploadedPhotoSchema },
+      },
+      // The form is a stream, which `readUpload` checks; its schema is for the API document.
+      validatorCompiler: () => () => true,
+    },
+    async (request) => uploadPhoto(context, request.session.userId, await readUpload(request)),
+  );
+
+  app.get(
+    '/media/:file',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Fetch a photo: ID.jpg, or ID-small.jpg for lists',
+        params: z.object({ file: z.string().regex(/^[\w-]+\.jpg$/) }),
+      },
+    },
+    async (request, reply) => {
+      const photo = await readPhoto(context, `/media/${request.params.file}`);
+      if (!photo) throw notFound('That photo is no longer here.');
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=31536000, immutable')
+        .header('cross-origin-resource-policy', 'cross-origin')
+        .send(photo);
+    },
+  );
+};

@@ -1,0 +1,29 @@
+// A person's inbox.
+import type { InboxPage, PageQuery } from '@nearby/core';
+import { z } from 'zod';
+import type { Context } from '../../model/context';
+import { readCursor, toPage } from '../../platform/http/paging';
+import {
+  countUnread,
+  inboxRows,
+  markRead,
+  toNotification,
+} from '../../model/inbox/notificationQueries';
+
+export async function readInbox(
+  { database }: Context,
+  userId: string,
+  { limit, cursor }: PageQuery,
+): Promise<InboxPage> {
+  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await inboxRows(database, userId, before, limit + 1);
+  return {
+    ...toPage(rows, { limit, keyOf: (row) => row.sequence, toItem: toNotification }),
+    unreadCount: await countUnread(database, userId),
+  };
+}
+
+export async function markInboxRead({ database }: Context, userId: string, ids?: string[]) {
+  await markRead(database.db, userId, ids);
+  return { unreadCount: await countUnread(database, userId) };
+}

@@ -1,0 +1,50 @@
+// A person's own account: reading it, and saving the profile.
+import { birthDateProblem, type OwnUser, type Profile, utcDate } from '@nearby/core';
+import type { Selectable } from 'kysely';
+import { signInRequired } from '../../model/accounts/sessions';
+import type { Context } from '../../model/context';
+import type { UsersTable } from '../../platform/db/tables';
+import { invalidField } from '../../platform/http/errors';
+import { assertOwnPhoto } from '../../model/media/photos';
+import { toPublicUser } from '../../model/accounts/publicUser';
+
+function toOwnUser(row: Selectable<UsersTable> | undefined, now: Date): OwnUser {
+  // The account was deleted while this request was on its way.
+  if (!row?.phone) throw signInRequired();
+  const { displayName, phone, birthDate, gender, status, isModerator } = row;
+  return {
+    ...toPublicUser(row, now),
+    displayName,
+    phone,
+    birthDate,
+    gender,
+    status,
+    isModerator,
+    createdAt: row.createdAt.toISOString(),
+    isNew: displayName === null,
+  };
+}
+
+export async function readOwnUser({ database, clock }: Context, userId: string) {
+  const row = await database.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return toOwnUser(row, clock.now());
+}
+
+export async function saveProfile({ database, clock }: Context, userId: string, profile: Profile) {
+  const now = clock.now();
+  const problem = birthDateProblem(profile.birthDate, utcDate(now));
+  if (problem) throw invalidField('birthDate', problem);
+  await assertOwnPhoto(database.db, userId, profile.photoUrl);
+  const row = await database.db
+    .updateTable('users')
+    .set(profile)
+    .where('id', '=', userId)
+    .where('status', '=', 'active')
+    .returningAll()
+    .executeTakeFirst();
+  return toOwnUser(row, now);
+}

@@ -1,0 +1,70 @@
+// Deletes an account in one transaction. An empty row stays, for past activities and scores.
+import { forgetSignIns } from '../auth/signIn';
+import { signInRequired, suspended } from '../../model/accounts/sessions';
+import type { Context } from '../../model/context';
+import type { Db } from '../../platform/db/database';
+import { releaseFutureSpots } from '../../model/roster/releaseSpots';
+import { erasePhotos } from '../../model/media/photos';
+import { eraseTexts } from './eraseTexts';
+import { rememberNumberIfNeeded } from '../../model/accounts/formerNumbers';
+
+/** The number's lock comes before the account's, as it does when signing in. */
+async function holdOwnAccount(db: Db, id: string) {
+  const account = db
+    .selectFrom('users')
+    .select(['phone', 'displayName', 'status'])
+    .where('id', '=', id);
+  const { phone } = await account.executeTakeFirstOrThrow();
+  if (!phone) throw signInRequired();
+  await forgetSignIns(db, phone);
+
+  const { displayName, status } = await account.forNoKeyUpdate().executeTakeFirstOrThrow();
+  if (status !== 'active') throw status === 'suspended' ? suspended(401) : signInRequired();
+  return { id, phone, displayName };
+}
+
+async function removeOwnRows(db: Db, id: string) {
+  for (const table of ['sessions', 'devices', 'notifications'] as const) {
+    await db.deleteFrom(table).where('userId', '=', id).execute();
+  }
+  await db.deleteFrom('blocks').where('blockerId', '=', id).execute();
+}
+
+/** What they wrote keeps counting, without an author; what others saw of their profile goes. */
+async function anonymise(db: Db, id: string) {
+  await db.updateTable('reviews').set({ reviewerId: null }).where('reviewerId', '=', id).execute();
+  await db.updateTable('reports').set({ reporterId: null }).where('reporterId', '=', id).execute();
+  await db.updateTable('reports').set({ seenPhotoUrl: null }).where('subjectId', '=', id).execute();
+  await db
+    .updateTable('blocks')
+    .set({ seenName: null, seenPhotoUrl: null })
+    .where('blockedId', '=', id)
+    .execute();
+  await db
+    .updateTable('users')
+    .set({
+      status: 'deleted',
+      phone: null,
+      phoneVerified: false,
+      displayName: null,
+      birthDate: null,
+      gender: null,
+      languages: [],
+      photoUrl: null,
+      isModerator: false,
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+export const deleteAccount = (context: Context, userId: string) =>
+  context.database.transact(async (tx) => {
+    const account = await holdOwnAccount(tx.db, userId);
+    await releaseFutureSpots(context, tx, userId);
+    await eraseTexts(tx.db, account);
+    await anonymise(tx.db, userId);
+    await removeOwnRows(tx.db, userId);
+    await rememberNumberIfNeeded(tx.db, userId, account.phone);
+    tx.afterCommit(() => context.live.disconnectUser(userId, 'deleted'));
+    await erasePhotos(tx.db, context.media, userId);
+  });

@@ -1,0 +1,25 @@
+// The route behind a shared link, which needs no account.
+import { z } from 'zod';
+import type { Routes } from '../../model/context';
+import { publicUrlOf } from '../../platform/http/publicUrl';
+import { renderSharePage } from './sharePage';
+import { findShared } from './shareService';
+
+export const shareRoutes: Routes = (app, context) => {
+  app.get(
+    '/a/:id',
+    {
+      config: { access: 'public' },
+      // Any id is taken, so that a cut-off link gets the page and not a JSON error.
+      schema: { summary: 'The share page of an activity', params: z.object({ id: z.string() }) },
+    },
+    async (request, reply) => {
+      const activity = await findShared(context, request.params.id);
+      return reply
+        .status(activity ? 200 : 404)
+        .header('cache-control', 'no-cache')
+        .type('text/html; charset=utf-8')
+        .send(renderSharePage(activity, publicUrlOf(request, context.settings)));
+    },
+  );
+};

@@ -1,0 +1,49 @@
+// What anyone with the link may know of an activity: no exact place, and no people.
+import {
+  CATEGORY_LABELS,
+  formatFixedStart,
+  idSchema,
+  statusAt,
+  type ActivityStatus,
+} from '@nearby/core';
+import type { Context } from '../../model/context';
+import { townAt } from '../../model/places/townAt';
+import type { SharedActivity } from './sharePage';
+
+const NOTICES: Partial<Record<ActivityStatus, string>> = {
+  cancelled: 'Cancelled',
+  completed: 'Ended',
+};
+
+export async function findShared(
+  context: Context,
+  id: string,
+): Promise<SharedActivity | undefined> {
+  if (!idSchema.safeParse(id).success) return undefined;
+  const row = await context.database.db
+    .selectFrom('activities as a')
+    .innerJoin('users as host', 'host.id', 'a.hostId')
+    .selectAll('a')
+    .where('a.id', '=', id)
+    .where('a.status', '<>', 'hidden')
+    .where('host.status', '=', 'active')
+    .executeTakeFirst();
+  if (!row) return undefined;
+
+  const status = statusAt(row, context.clock.now());
+  const notice = NOTICES[status] ?? null;
+  const category = CATEGORY_LABELS[row.category];
+  const when = formatFixedStart(row.startAt, row.timezone);
+  const town = await townAt(context, row);
+  return {
+    id,
+    title: row.title,
+    photoUrl: row.photoUrl,
+    category,
+    when,
+    town,
+    notice,
+    isCancelled: status === 'cancelled',
+    summary: [notice, category, when, town].filter(Boolean).join(' · '),
+  };
+}

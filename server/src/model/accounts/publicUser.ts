@@ -1,0 +1,35 @@
+// The only shape in which one person is shown to another.
+import { ageGroupOn, utcDate, type PublicUser } from '@nearby/core';
+import { sql, type Selectable } from 'kysely';
+import type { UsersTable } from '../../platform/db/tables';
+
+/** Holds the birth date, so it must pass through `toPublicUser` before it leaves the server. */
+export type PersonRow = Pick<
+  Selectable<UsersTable>,
+  Exclude<keyof PublicUser, 'ageGroup'> | 'birthDate'
+>;
+
+/** The `users` row named `alias` as one JSON column, which a trigger keeps up to date. */
+export const personJson = (alias: string) => sql<PersonRow>`${sql.raw(alias)}.as_json`;
+
+export const DELETED_NAME = 'Deleted account';
+
+const NO_TAGS = { friendly: 0, punctual: 0, fun: 0, trustworthy: 0, helpful: 0, respectful: 0 };
+
+export const toPublicUser = (row: PersonRow, now: Date): PublicUser => ({
+  id: row.id,
+  displayName: row.displayName ?? DELETED_NAME,
+  photoUrl: row.photoUrl,
+  ageGroup: row.birthDate === null ? null : ageGroupOn(row.birthDate, utcDate(now)),
+  languages: row.languages,
+  phoneVerified: row.phoneVerified,
+  trustScore: row.trustScore,
+  ratingAvg: row.ratingAvg,
+  ratingCount: row.ratingCount,
+  reviewerCount: row.reviewerCount,
+  positiveCount: row.positiveCount,
+  negativeCount: row.negativeCount,
+  tagCounts: { ...NO_TAGS, ...row.tagCounts },
+  activitiesAttended: row.activitiesAttended,
+  activitiesHosted: row.activitiesHosted,
+});

@@ -1,0 +1,67 @@
+// The checks that come before every change of an activity, and the refusals they answer with.
+import { REFUSAL_STATUS, type Refusal, type ViewerState } from '@nearby/core';
+import { sql } from 'kysely';
+import { signInRequired, suspended } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Tx } from '../../platform/db/database';
+import { HttpError, notFound } from '../../platform/http/errors';
+import { holdAccounts, holdActivity, type HeldActivity } from '../roster/heldActivity';
+import { activityVisible } from '../visibility';
+import type { PrivateTraits } from './activityView';
+
+export const activityNotFound = () => notFound('This activity is no longer available.');
+
+export function refuseIf(refusal: Refusal | null) {
+  if (refusal) throw new HttpError(REFUSAL_STATUS[refusal.code], refusal.code, refusal.message);
+}
+
+/** Holds the caller's account, so that no change slips past its suspension or deletion. */
+export async function holdCaller(
+  tx: Tx,
+  userId: string,
+  mode: 'shared' | 'sole',
+): Promise<PrivateTraits> {
+  const [account] = await holdAccounts(tx.db, [userId], mode);
+  if (account?.status !== 'active' || !account.birthDate || !account.gender) {
+    throw account?.status === 'suspended' ? suspended(401) : signInRequired();
+  }
+  return { birthDate: account.birthDate, gender: account.gender, languages: account.languages };
+}
+
+export interface Caller extends PrivateTraits {
+  id: string;
+  state: ViewerState;
+}
+
+export interface Target {
+  activityId: string;
+  userId: string;
+}
+
+/** Runs `change` in one transaction, on an activity that the caller can see. */
+export const changeActivity = <Result>(
+  context: Context,
+  { activityId, userId }: Target,
+  change: (held: HeldActivity, caller: Caller) => Promise<Result>,
+) =>
+  context.database.transact(async (tx) => {
+    const traits = await holdCaller(tx, userId, 'shared');
+    const held = await holdActivity(context, tx, activityId);
+    // A statement of its own: the one that waited for the lock saw other tables as they were.
+    const { rows } = await sql<{ state: ViewerState }>`
+      select coalesce(mine.state, 'none') as state from activities a
+      left join participations mine on mine.activity_id = a.id and mine.user_id = ${userId}
+      where a.id = ${activityId} and ${activityVisible('a', userId)}`.execute(tx.db);
+    if (!held || !rows[0]) throw activityNotFound();
+    return change(held, { ...traits, id: userId, state: rows[0].state });
+  });
+
+export const changeAsHost = (
+  context: Context,
+  target: Target,
+  change: (held: HeldActivity) => Promise<void>,
+) =>
+  changeActivity(context, target, (held, caller) => {
+    if (held.activity.hostId === caller.id) return change(held);
+    throw new HttpError(403, 'not_host', 'Only the host can do that.');
+  });

@@ -1,0 +1,87 @@
+// One activity in full, and a person's own activities: one statement each.
+import type { MyActivitiesQuery } from '@nearby/core';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/db/database';
+import { readPrepared } from '../../platform/db/readPrepared';
+import type { TimeCursor } from '../../platform/http/timeCursor';
+import { personJson, type PersonRow } from '../accounts/publicUser';
+import { activityVisible, participantVisible } from '../visibility';
+import { cardColumns, activityJoins, type CardRow, type PrivateTraits } from './activityView';
+import { reviewsPending } from './reviewsPending';
+import { unpackCard, type Packed } from './storedFields';
+
+interface DetailRow extends CardRow {
+  visible: boolean;
+  participants: PersonRow[];
+  waitlistCount: number;
+  /** Null once the host's account is deleted. */
+  hostTraits: PrivateTraits | null;
+  blockedPersonGoing: boolean;
+}
+
+const viewer = sql`q.viewer`;
+
+const askedBy = (viewerId: string, now: Date) =>
+  sql`(select ${viewerId}::uuid as viewer, ${now}::timestamptz as now) q`;
+
+const columns = sql`${cardColumns}, ${reviewsPending(viewer, sql`q.now`)} as reviews_pending`;
+
+// No block hides a guest from the host, who answers for who comes and may need to remove them.
+const participants = sql`
+  select coalesce(json_agg(${personJson('u')} order by p.turn), '[]')
+  from participations p join users u on u.id = p.user_id
+  where p.activity_id = a.id and p.state = 'joined' and (p.role = 'host'
+    or (a.host_id = ${viewer} and u.status = 'active') or ${participantVisible('p', 'u', viewer)})`;
+
+const detailColumns = sql`
+  ${columns}, ${activityVisible('a', viewer)} as visible, (${participants}) as participants,
+  (select count(*) from participations where activity_id = a.id and state = 'waiting')
+    as waitlist_count,
+  case when host.birth_date is not null then json_build_object(
+    'birthDate', host.birth_date, 'gender', host.gender, 'languages', host.languages)
+  end as host_traits,
+  exists (select from participations p join blocks b on b.blocked_id = p.user_id
+    where p.activity_id = a.id and p.state = 'joined' and b.blocker_id = ${viewer})
+    as blocked_person_going`;
+
+export async function findDetail(database: Database, id: string, viewerId: string, now: Date) {
+  const query = sql<Packed<DetailRow>>`
+    select ${detailColumns}
+    from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
+    where a.id = ${id}`;
+  return (await readPrepared(database, query)).map(unpackCard).at(0);
+}
+
+const LISTS = {
+  upcoming: {
+    holds: sql`(mine.state = 'joined' and a.end_at > q.now
+      or mine.state = 'waiting' and a.start_at > q.now)`,
+    beyond: sql`>`,
+    order: sql`a.start_at, a.id`,
+  },
+  past: {
+    holds: sql`mine.state = 'joined' and a.end_at <= q.now`,
+    beyond: sql`<`,
+    order: sql`a.start_at desc, a.id desc`,
+  },
+};
+
+interface OwnList extends Omit<MyActivitiesQuery, 'cursor'> {
+  viewerId: string;
+  now: Date;
+  after?: TimeCursor;
+}
+
+/** Up to one more than `limit`. */
+export async function findOwnActivities(database: Database, list: OwnList) {
+  const { viewerId, now, after, hosting, limit } = list;
+  const { holds, beyond, order } = LISTS[list.when];
+  const query = sql<Packed<CardRow>>`
+    select ${columns}
+    from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
+    where ${holds} and ${activityVisible('a', viewer)}
+      ${hosting ? sql`and a.host_id = ${viewer}` : sql``}
+      ${after ? sql`and (a.start_at, a.id) ${beyond} (${after[0]}, ${after[1]})` : sql``}
+    order by ${order} limit ${limit + 1}`;
+  return (await readPrepared(database, query)).map(unpackCard);
+}

@@ -1,0 +1,66 @@
+// Reads activities for the person who is signed in.
+import {
+  unmetRestriction,
+  type ActivityDetail,
+  type MyActivitiesQuery,
+  type Point,
+} from '@nearby/core';
+import type { Viewer } from '../accounts/sessions';
+import type { Context } from '../context';
+import { toPage } from '../../platform/http/paging';
+import { readTimeCursor } from '../../platform/http/timeCursor';
+import { toPublicUser } from '../accounts/publicUser';
+import { activityNotFound } from './activityAccess';
+import { findDetail, findOwnActivities } from './activityQueries';
+import { toActivity, traitsOf } from './activityView';
+
+async function describe(context: Context, viewer: Viewer, id: string, position?: Point) {
+  const now = context.clock.now();
+  const row = await findDetail(context.database, id, viewer.id, now);
+  if (!row || row.fields.status === 'hidden') throw activityNotFound();
+
+  const detail: ActivityDetail = {
+    ...toActivity(row, { traits: traitsOf(viewer, now), now, position }),
+    participants: row.participants.map((person) => toPublicUser(person, now)),
+    waitlistCount: row.waitlistCount,
+    hostMeetsRestrictions:
+      !row.hostTraits || !unmetRestriction(row.fields, traitsOf(row.hostTraits, now)),
+    blockedPersonGoing: row.blockedPersonGoing,
+  };
+  return { detail, visible: row.visible };
+}
+
+export async function readActivity(context: Context, viewer: Viewer, id: string, position?: Point) {
+  const { detail, visible } = await describe(context, viewer, id, position);
+  if (!visible) throw activityNotFound();
+  return detail;
+}
+
+/** Leaving can put an activity out of sight, behind a block. The change still succeeded. */
+export async function readChanged(context: Context, viewer: Viewer, id: string) {
+  const { detail, visible } = await describe(context, viewer, id);
+  if (visible) return detail;
+  const { code, message } = activityNotFound();
+  return { ...detail, viewer: { ...detail.viewer, joinRefusal: { code, message } } };
+}
+
+export async function listOwnActivities(
+  context: Context,
+  viewer: Viewer,
+  query: MyActivitiesQuery,
+) {
+  const now = context.clock.now();
+  const after = readTimeCursor(query.cursor);
+  const rows = await findOwnActivities(context.database, {
+    ...query,
+    viewerId: viewer.id,
+    now,
+    after,
+  });
+  const traits = traitsOf(viewer, now);
+  return toPage(rows, {
+    limit: query.limit,
+    keyOf: ({ fields }) => [fields.startAt, fields.id],
+    toItem: (row) => toActivity(row, { traits, now }),
+  });
+}

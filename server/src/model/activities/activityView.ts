@@ -1,0 +1,68 @@
+// An activity as one viewer sees it: the columns to select, and the answer made from them.
+import {
+  ageGroupOn,
+  haversineKm,
+  joinRefusal,
+  statusAt,
+  utcDate,
+  type Activity,
+  type Gender,
+  type Point,
+  type Traits,
+  type ViewerState,
+} from '@nearby/core';
+import { sql } from 'kysely';
+import { personJson, toPublicUser, type PersonRow } from '../accounts/publicUser';
+import type { UserRef } from '../visibility';
+import type { ActivityFields } from './storedFields';
+
+export interface CardRow {
+  fields: ActivityFields;
+  host: PersonRow;
+  viewerState: ViewerState;
+  waitlistPosition: number | null;
+  /** Selected only where an activity can have ended. */
+  reviewsPending?: number;
+}
+
+/** Over `activities a` followed by `activityJoins`. `unpackCard` makes a `CardRow` of them. */
+export const cardColumns = sql`
+  a.as_json as fields, ${personJson('host')} as host,
+  coalesce(mine.state, 'none') as "viewerState",
+  case when mine.state = 'waiting' then (select count(*) from participations ahead
+    where ahead.activity_id = a.id and ahead.state = 'waiting' and ahead.turn <= mine.turn)
+  end as "waitlistPosition"`;
+
+export const activityJoins = (viewer: UserRef) => sql`
+  join users host on host.id = a.host_id
+  left join participations mine on mine.activity_id = a.id and mine.user_id = ${viewer}`;
+
+export interface PrivateTraits {
+  birthDate: string;
+  gender: Gender;
+  languages: readonly string[];
+}
+
+export const traitsOf = ({ birthDate, gender, languages }: PrivateTraits, now: Date): Traits => ({
+  ageGroup: ageGroupOn(birthDate, utcDate(now)),
+  gender,
+  languages,
+});
+
+export interface Viewpoint {
+  traits: Traits;
+  now: Date;
+  position?: Point;
+}
+
+export function toActivity(row: CardRow, { traits, now, position }: Viewpoint): Activity {
+  const { fields, viewerState: state, waitlistPosition, reviewsPending = 0 } = row;
+  const refusal = joinRefusal(fields, { ...traits, state }, now);
+  return {
+    ...fields,
+    status: statusAt(fields, now),
+    host: toPublicUser(row.host, now),
+    distanceKm: position && Math.round(haversineKm(position, fields) * 1000) / 1000,
+    viewer: { state, joinRefusal: refusal, waitlistPosition, reviewsPending },
+  };
+}

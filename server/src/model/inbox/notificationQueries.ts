@@ -1,0 +1,89 @@
+// Stores and reads notifications, and puts them into words.
+import { isolated, LIMITS, type Notification, type NotificationType } from '@nearby/core';
+import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
+import type { Database, Db } from '../../platform/db/database';
+import { readPrepared } from '../../platform/db/readPrepared';
+import type { Tables } from '../../platform/db/tables';
+import { personVisible } from '../visibility';
+
+type Stored = Selectable<Tables['notifications']>;
+
+interface NotificationRow extends Stored {
+  activityTitle: string;
+  actorName: string | null;
+}
+
+/** `source` yields rows of `notifications`. An actor whom the reader may not see has no name. */
+const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
+  select n.*, a.title as activity_title, actor.display_name as actor_name
+  from ${source} n join activities a on a.id = n.activity_id
+  left join users actor on actor.id = n.actor_id and ${personVisible('actor', sql`n.user_id`)}`;
+
+type NewNotification = Insertable<Tables['notifications']>;
+
+/**
+ * The rows travel as one value, so a long waitlist cannot run out of parameters. A deleted account
+ * stays listed on an activity that has started, but is told nothing more.
+ */
+export async function saveNotifications(db: Db, entries: readonly NewNotification[]) {
+  const { rows } = await sql<NotificationRow>`
+    with saved as (
+      insert into notifications (id, user_id, type, activity_id, actor_id, detail, created_at)
+      select * from json_to_recordset(${JSON.stringify(entries)}) entry (id uuid, "userId" uuid,
+        type text, "activityId" uuid, "actorId" uuid, detail text, "createdAt" timestamptz)
+      where (select status from users where id = entry."userId") <> 'deleted'
+      returning *)
+    ${withNames(sql`saved`)} order by n.sequence`.execute(db);
+  return rows;
+}
+
+export const inboxRows = (database: Database, userId: string, before: number, count: number) =>
+  readPrepared(
+    database,
+    sql<NotificationRow>`${withNames(sql`notifications`)}
+      where n.user_id = ${userId} and n.sequence < ${before}
+      order by n.sequence desc limit ${count}`,
+  );
+
+export async function countUnread(database: Database, userId: string) {
+  const [unread] = await readPrepared(
+    database,
+    sql<{
+      count: number;
+    }>`select count(*) from notifications where user_id = ${userId} and not read`,
+  );
+  return unread?.count ?? 0;
+}
+
+/** Without `ids`, the whole inbox. */
+export async function markRead(db: Db, userId: string, ids?: readonly string[]) {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('userId', '=', userId)
+    .where(sql<boolean>`not read`)
+    .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any(${ids})`))
+    .execute();
+}
+
+const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
+  edited: (row) => row.detail,
+  cancelled: () => 'This activity was cancelled.',
+  joined: (row) => `${isolated(row.actorName ?? 'Someone')} joined.`,
+  removed: () => 'The host removed you from this activity.',
+  promoted: () => 'A spot opened up, and you are in.',
+  restored: () => 'This activity is back on.',
+  reminder: () => 'This activity starts soon.',
+  reviewPrompt: () => `How was it? Reviews close ${LIMITS.reviewWindowDays} days after the end.`,
+};
+
+export const toNotification = (row: NotificationRow): Notification => ({
+  id: row.id,
+  userId: row.userId,
+  type: row.type,
+  activityId: row.activityId,
+  activityTitle: row.activityTitle,
+  message: MESSAGES[row.type](row),
+  read: row.read,
+  createdAt: row.createdAt.toISOString(),
+});

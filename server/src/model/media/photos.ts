@@ -1,0 +1,99 @@
+// Who owns which photo: uploading, checking ownership, and erasing.
+import { randomBytes } from 'node:crypto';
+import { DAY_MS, fullPhotoUrl, smallPhotoUrl } from '@nearby/core';
+import { sql } from 'kysely';
+import { signInRequired } from '../accounts/sessions';
+import { after } from '../../platform/clock';
+import type { Context } from '../context';
+import { assertUnderDailyLimit } from '../dailyLimit';
+import type { Db } from '../../platform/db/database';
+import { readPrepared } from '../../platform/db/readPrepared';
+import { invalidField } from '../../platform/http/errors';
+import { encodePhoto } from './encodePhoto';
+import type { MediaStore } from './mediaStore';
+
+// Longer than a draft on a phone would sensibly wait for Publish.
+const KEEP_UNUSED_DAYS = 30;
+const CLEAN_UP_BATCH = 500;
+
+async function ownsPhoto(db: Db, ownerId: string, url: string): Promise<boolean> {
+  const photo = db.selectFrom('media').select('url').where('url', '=', url);
+  return Boolean(await photo.where('ownerId', '=', ownerId).executeTakeFirst());
+}
+
+async function removeFiles(media: MediaStore, photos: { url: string }[]): Promise<void> {
+  const urls = photos.flatMap(({ url }) => [url, smallPhotoUrl(url)]);
+  await Promise.all(urls.map((url) => media.remove(url)));
+}
+
+export async function uploadPhoto(context: Context, ownerId: string, upload: Buffer) {
+  const { database, clock, media } = context;
+  const createdAt = clock.now();
+  await assertUnderDailyLimit(database.db, 'photos', ownerId, createdAt);
+  const { full, small } = await encodePhoto(upload);
+  const url = `/media/${randomBytes(16).toString('hex')}.jpg`;
+
+  // The row comes before the files, so that no crash can leave a file that nobody owns.
+  await database.transact(async ({ db }) => {
+    const owner = db.selectFrom('users').select('status').where('id', '=', ownerId);
+    const { status } = await owner.forNoKeyUpdate().executeTakeFirstOrThrow();
+    if (status !== 'active') throw signInRequired();
+    await assertUnderDailyLimit(db, 'photos', ownerId, createdAt);
+    await db.insertInto('media').values({ url, ownerId, createdAt }).execute();
+  });
+  await Promise.all([media.save(url, full), media.save(smallPhotoUrl(url), small)]);
+  if (await ownsPhoto(database.db, ownerId, url)) return { url };
+
+  // The account was deleted while the files were being written.
+  await removeFiles(media, [{ url }]);
+  throw signInRequired();
+}
+
+/** A photo that only hidden activities show is hidden with them. */
+export async function readPhoto({ database, media }: Context, url: string) {
+  const [photo] = await readPrepared(
+    database,
+    sql<{ isHidden: boolean | null }>`
+      select bool_and(a.status = 'hidden' and u.photo_url is distinct from m.url) as is_hidden
+      from media m join users u on u.id = m.owner_id
+      join activities a on a.host_id = m.owner_id and a.photo_url = m.url
+      where m.url = ${fullPhotoUrl(url)}`,
+  );
+  return photo?.isHidden ? undefined : media.read(url);
+}
+
+/** No photo at all is fine too. */
+export async function assertOwnPhoto(db: Db, userId: string, url: string | null | undefined) {
+  if (!url || (await ownsPhoto(db, userId, url))) return;
+  const message = 'The photo must be one that you uploaded. Choose it again.';
+  throw invalidField('photoUrl', message, 'unknown_photo');
+}
+
+/**
+ * Erases every photo of a person, and takes them off the activities that showed them. Call it as
+ * the last step of a transaction: removed files do not roll back.
+ */
+export async function erasePhotos(db: Db, media: MediaStore, ownerId: string): Promise<void> {
+  await db
+    .updateTable('activities')
+    .set({ photoUrl: null })
+    .where('hostId', '=', ownerId)
+    .where('photoUrl', 'is not', null)
+    .execute();
+  const photos = db.deleteFrom('media').where('ownerId', '=', ownerId).returning('url');
+  await removeFiles(media, await photos.execute());
+}
+
+export async function removeUnusedPhotos({ database, clock, media }: Context): Promise<void> {
+  const unused = sql<{ url: string }>`
+    delete from media where url in (
+      select url from media m
+      where created_at < ${after(clock.now(), -KEEP_UNUSED_DAYS * DAY_MS)}
+        and not exists (select from users where id = m.owner_id and photo_url = m.url)
+        and not exists (select from activities where host_id = m.owner_id and photo_url = m.url)
+        and not exists (select from reports
+          where subject_id = m.owner_id and state = 'open' and seen_photo_url = m.url)
+      limit ${CLEAN_UP_BATCH})
+    returning url`;
+  await database.transact(async ({ db }) => removeFiles(media, (await unused.execute(db)).rows));
+}

@@ -1,0 +1,149 @@
+// The statements on imported places.
+import type { PlaceKind, Point } from '@nearby/core';
+import { sql } from 'kysely';
+import type { Database, Db } from '../../../platform/db/database';
+import { NEARNESS } from '../ranking';
+
+export interface StoredPlace extends Point {
+  kind: Exclude<PlaceKind, 'town'>;
+  name: string;
+  address: string;
+  town: string | null;
+  timezone: string;
+  prominence: number;
+  /** Folded, the main name first, separated by "|". */
+  nameForms: string;
+}
+
+interface PlaceRow extends StoredPlace {
+  id: string;
+  terms: string;
+  importId: string;
+  /** The length of the part, such as one way of a street, that gave the place its point. */
+  partKm: number;
+}
+
+interface ShapeRow {
+  id: string;
+  placeId: string;
+  shape: string;
+  cells: string;
+}
+
+export interface PlacePart {
+  place: PlaceRow;
+  shape: ShapeRow;
+}
+
+declare module '../../../platform/db/tables' {
+  interface Tables {
+    places: PlaceRow;
+    placeShapes: ShapeRow;
+  }
+}
+
+const COLUMNS = 'kind, name, address, town, timezone, lat, lon, prominence, name_forms';
+const MOST = { wide: 120, narrow: 50, returned: 25 };
+const KM_PER_DEGREE = 111;
+
+// Parameters are read through subqueries, which hides their values and lets one plan serve all.
+const ROUGH_SCORE = `
+  prominence - 0.03::float8 * octet_length(name) - coalesce(${NEARNESS.weight}::float8 * log(
+    1 + ${KM_PER_DEGREE / NEARNESS.withinKm}::float8 *
+    sqrt((lat - (select $3::float8)) ^ 2 + ((lon - (select $4::float8)) * (select cosd($3))) ^ 2)
+  ), 0)`;
+
+// Materialized, so that the limit never tempts the planner into scanning the table.
+const firstHits = (query: string, limit: number) => `
+  with hits as materialized (
+    select ctid as location, ${ROUGH_SCORE} as score from places where terms @@ ${query}
+  )
+  select * from hits limit ${limit}`;
+
+const CANDIDATES = `
+  with wide as (${firstHits('(select $1::tsquery)', MOST.wide)}),
+  narrow as (
+    select found.*
+    from unnest((select $2::tsquery[])) as ring,
+      lateral (${firstHits('((select $1::tsquery) && ring)', MOST.narrow)}) as found
+    where (select count(*) from wide) = ${MOST.wide}
+  )
+  select ${COLUMNS} from places
+  where ctid = any (array(
+    select location from (select * from wide union select * from narrow) as candidates
+    order by score desc, location limit ${MOST.returned}
+  ))
+  order by id`;
+
+/** The likeliest few, by a read that is bounded however much is imported. */
+export const selectCandidates = (
+  database: Database,
+  { wide, narrow }: { wide: string; narrow: string[] },
+  near?: Point,
+) =>
+  database.prepared<StoredPlace>(CANDIDATES, [wide, narrow, near?.lat ?? null, near?.lon ?? null]);
+
+const SHAPES_IN_CELLS = `
+  select ${COLUMNS}, shape
+  from place_shapes join places on places.id = place_id
+  where cells @@ $1::tsquery
+  order by place_shapes.id`;
+
+export const selectShapes = (database: Database, cells: string) =>
+  database.prepared<StoredPlace & { shape: string }>(SHAPES_IN_CELLS, [cells]);
+
+const takeNew = (columns: string) =>
+  sql.raw(columns.replace(/\w+/g, (column) => `${column} = excluded.${column}`));
+
+/** The rows as one parameter, which is far quicker than a parameter for each value. */
+function rowsOf(table: string, rows: object[]) {
+  const snakeCase = (key: string) =>
+    key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+  const records = rows.map((row) =>
+    Object.fromEntries(Object.entries(row).map(([key, value]) => [snakeCase(key), value])),
+  );
+  return sql`json_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(records)}::json)`;
+}
+
+/** A newer import replaces a place. Within one import, its longest part speaks for it. */
+export async function upsertParts(db: Db, parts: PlacePart[]): Promise<void> {
+  await sql`
+    insert into places
+    select distinct on (id) * from ${rowsOf(
+      'places',
+      parts.map(({ place }) => place),
+    )}
+    order by id, part_km desc
+    on conflict (id) do update set ${takeNew(`${COLUMNS}, terms, import_id, part_km`)}
+    where places.import_id <> excluded.import_id or places.part_km < excluded.part_km`.execute(db);
+  await sql`
+    insert into place_shapes
+    select distinct on (id) * from ${rowsOf(
+      'place_shapes',
+      parts.map(({ shape }) => shape),
+    )}
+    order by id
+    on conflict (id) do update set ${takeNew('place_id, shape, cells')}
+    where (place_shapes.place_id, place_shapes.shape) <> (excluded.place_id, excluded.shape)`.execute(
+    db,
+  );
+}
+
+export const refreshStatistics = (db: Db) => sql`analyze places, place_shapes`.execute(db);
+
+/** Drops streets and houses whose every part now belongs to another name, and counts this import. */
+export async function finishImport(db: Db, importId: string) {
+  await refreshStatistics(db);
+  await sql`
+    delete from places
+    where not exists (select from place_shapes where place_id = places.id)`.execute(db);
+  const rows = await db
+    .selectFrom('places')
+    .select(({ fn }) => ['kind', fn.countAll<number>().as('count')])
+    .where('importId', '=', importId)
+    .groupBy('kind')
+    .execute();
+  const counts = { venue: 0, street: 0, address: 0 };
+  for (const { kind, count } of rows) counts[kind] = count;
+  return counts;
+}
