@@ -1,16 +1,22 @@
-// The colours that the app and the web pages share.
+// The colours that the app and the web pages share, in light and in dark.
 
 export const PALETTE = {
+  /** Fills under white text. They are the same in the dark, where they are too dim for text. */
   crimson: '#b1123c',
   rose: '#d8345f',
   magenta: '#b5179e',
+  white: '#ffffff',
+  /** Text, icons and lines in the brand's colour. */
+  brand: '#b1123c',
+  headerTop: '#b1123c',
+  headerBottom: '#b5179e',
   ink: '#111827',
   muted: '#4b5563',
-  white: '#ffffff',
+  placeholder: '#666d7a',
   page: '#f7f7fb',
   card: '#ffffff',
-  field: '#fff7fa',
-  fieldBorder: 'rgba(177, 18, 60, 0.22)',
+  field: '#f7f7fb',
+  outline: 'rgba(17, 24, 39, 0.18)',
   tint: 'rgba(177, 18, 60, 0.08)',
   hairline: 'rgba(17, 24, 39, 0.08)',
   disabled: '#f0f1f4',
@@ -23,4 +29,29 @@ export const PALETTE = {
   /** Controls and cards that sit on the brand gradient. */
   glass: 'rgba(17, 24, 39, 0.24)',
   backdrop: 'rgba(17, 24, 39, 0.5)',
-} as const;
+};
+
+export const DARK_PALETTE: typeof PALETTE = {
+  ...PALETTE,
+  brand: '#ff8fab',
+  headerTop: '#7d0d2b',
+  headerBottom: '#6f0f62',
+  ink: '#f6f1f5',
+  muted: '#b9afbd',
+  placeholder: '#a59ba9',
+  page: '#120e14',
+  card: '#211a24',
+  field: '#19131c',
+  outline: 'rgba(246, 241, 245, 0.22)',
+  tint: 'rgba(255, 143, 171, 0.13)',
+  hairline: 'rgba(246, 241, 245, 0.08)',
+  disabled: '#312935',
+  success: '#6ee7b7',
+  successSoft: '#0b3b2e',
+  danger: '#ff9b8f',
+  dangerSoft: '#451616',
+  warning: '#fcd34d',
+  warningSoft: '#3a2a0a',
+  glass: 'rgba(0, 0, 0, 0.28)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
+};

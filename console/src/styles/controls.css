@@ -142,7 +142,7 @@ input {
   width: 100%;
   min-height: 52px;
   padding: 0 14px;
-  border: 1px solid var(--fieldBorder);
+  border: 1px solid var(--outline);
   border-radius: 16px;
   color: inherit;
   background: var(--field);

@@ -1,8 +1,9 @@
 import { Tabs } from 'expo-router';
 import { TabBar } from '@/features/shell/TabBar';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 export default function TabsLayout() {
+  const { colors } = useTheme();
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}

@@ -1,16 +1,16 @@
 // A labelled button. `busy` shows a spinner and ignores taps.
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, gradients, radii, shadows, sizes, space, type IconName } from '@/theme';
+import { radii, shadows, sizes, space, useTheme, type IconName } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LOOKS = {
   primary: { fill: 'rose', ink: 'white' },
-  tinted: { fill: 'tint', ink: 'crimson' },
+  tinted: { fill: 'tint', ink: 'brand' },
   danger: { fill: 'dangerSoft', ink: 'danger' },
-  plain: { fill: 'transparent', ink: 'crimson' },
+  plain: { fill: 'transparent', ink: 'brand' },
   disabled: { fill: 'disabled', ink: 'muted' },
 } as const;
 
@@ -26,6 +26,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function Button(props: Props) {
+  const { colors, gradients } = useTheme();
   const { label, variant = 'primary', icon, busy, held, compact, disabled, style, ...rest } = props;
   const look = LOOKS[disabled ? 'disabled' : variant];
   const raised = look === LOOKS.primary;

@@ -1,9 +1,10 @@
 // A white card, with an optional heading.
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, shadows, space } from '@/theme';
+import { View, type ViewProps } from 'react-native';
+import { makeStyles, radii, shadows, space } from '@/theme';
 import { Text } from './Text';
 
 export function Card({ title, style, children, ...rest }: ViewProps & { title?: string }) {
+  const styles = useStyles();
   return (
     <View style={[styles.card, style]} {...rest}>
       {title && (
@@ -16,7 +17,7 @@ export function Card({ title, style, children, ...rest }: ViewProps & { title?: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: {
     backgroundColor: colors.card,
     borderRadius: radii.card,
@@ -26,4 +27,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     ...shadows.card,
   },
-});
+}));

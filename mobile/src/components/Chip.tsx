@@ -1,6 +1,6 @@
 // Round chips: Chip is a choice that can be tapped, Tag only states something.
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space, type IconName } from '@/theme';
+import { radii, sizes, space, useTheme, type IconName } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,6 +27,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 }
 
 export function Chip({ label, icon, selected, glass, ...rest }: ChipProps) {
+  const { colors } = useTheme();
   const look =
     rest.disabled && !selected
       ? CHIP_LOOKS.disabled
@@ -53,7 +54,7 @@ export function Chip({ label, icon, selected, glass, ...rest }: ChipProps) {
 
 const TAG_LOOKS = {
   glass: { fill: 'darkGlass', ink: 'white' },
-  brand: { fill: 'tint', ink: 'crimson' },
+  brand: { fill: 'tint', ink: 'brand' },
   success: { fill: 'successSoft', ink: 'success' },
   warning: { fill: 'warningSoft', ink: 'warning' },
   danger: { fill: 'dangerSoft', ink: 'danger' },
@@ -67,6 +68,7 @@ interface TagProps {
 }
 
 export function Tag({ label, icon, tone = 'brand' }: TagProps) {
+  const { colors } = useTheme();
   const look = TAG_LOOKS[tone];
   return (
     <View style={[styles.pill, styles.tag, { backgroundColor: colors[look.fill] }]}>

@@ -1,9 +1,10 @@
 // A small count on the corner of a control, whose label says it in words.
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles, radii, space } from '@/theme';
 import { Text } from './Text';
 
 export function CountBadge({ count }: { count: number }) {
+  const styles = useStyles();
   if (count === 0) return null;
   return (
     <View aria-hidden style={styles.badge}>
@@ -14,7 +15,7 @@ export function CountBadge({ count }: { count: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
     top: -5,
@@ -27,4 +28,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+}));

@@ -1,7 +1,7 @@
 // An icon, a title, one line and the buttons that help.
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, sizes, space, type IconName } from '@/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { makeStyles, radii, sizes, space, type IconName } from '@/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, action, children }: Props) {
+  const styles = useStyles();
   // On a short phone the icon gives way, so that the button shows without scrolling.
   const isShort = useWindowDimensions().height < sizes.shortWindow;
   return (
@@ -37,7 +38,7 @@ export function EmptyState({ icon, title, message, action, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   state: {
     flexGrow: 1,
     alignSelf: 'center',
@@ -59,4 +60,4 @@ const styles = StyleSheet.create({
   tight: { padding: space.sm },
   smallHalo: { width: sizes.control, height: sizes.control, marginBottom: 0 },
   actions: { minWidth: 220, marginTop: space.lg, gap: space.md },
-});
+}));

@@ -1,7 +1,7 @@
 // What every form field shares: its label, its box and the error or hint beneath it.
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space, typography } from '@/theme';
+import { makeStyles, radii, sizes, space, typography } from '@/theme';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -46,7 +46,7 @@ export function FieldError({ message }: { message?: string }) {
   );
 }
 
-export const fieldStyles = StyleSheet.create({
+export const useFieldStyles = makeStyles(({ colors }) => ({
   box: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -55,10 +55,10 @@ export const fieldStyles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.fieldBorder,
+    borderColor: colors.outline,
     backgroundColor: colors.field,
   },
-  focused: { borderColor: colors.crimson, boxShadow: `0 0 0 1px ${colors.crimson}` },
+  focused: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
   invalid: { borderColor: colors.danger },
   // The box shows the focus, so the browser's own outline is turned off.
   input: {
@@ -70,7 +70,7 @@ export const fieldStyles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+}));
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

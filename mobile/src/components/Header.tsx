@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { gradients, radii, sizes, space } from '@/theme';
+import { radii, sizes, space, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -23,6 +23,7 @@ interface Props {
 }
 
 export function Header({ title, subtitle, back, actions, children }: Props) {
+  const { gradients } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient {...gradients.header} style={[styles.header, { paddingTop: top + space.lg }]}>

@@ -1,7 +1,7 @@
 // Decorative icons: screen readers skip them, so the control around one carries the label.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
-import { colors, radii, sizes, type ColorName, type IconName } from '@/theme';
+import { View, type StyleProp, type TextStyle } from 'react-native';
+import { makeStyles, radii, sizes, useTheme, type ColorName, type IconName } from '@/theme';
 
 interface Props {
   name: IconName;
@@ -10,12 +10,14 @@ interface Props {
   style?: StyleProp<TextStyle>;
 }
 
-export function Icon({ name, size = 20, color = 'crimson', style }: Props) {
+export function Icon({ name, size = 20, color = 'brand', style }: Props) {
+  const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
 }
 
 /** An icon on a tinted square, as it leads a row. */
 export function IconTile(props: Pick<Props, 'name' | 'color'>) {
+  const styles = useStyles();
   return (
     <View style={styles.tile}>
       <Icon {...props} />
@@ -23,7 +25,7 @@ export function IconTile(props: Pick<Props, 'name' | 'color'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   tile: {
     width: sizes.touch,
     height: sizes.touch,
@@ -32,4 +34,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+}));

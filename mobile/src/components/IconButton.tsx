@@ -1,6 +1,6 @@
 // A square button with only an icon: `glass` on the brand gradient, `photo` on pictures.
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, type IconName } from '@/theme';
+import { radii, sizes, useTheme, type IconName } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const LOOKS = {
   glass: { fill: 'glass', ink: 'white' },
   photo: { fill: 'darkGlass', ink: 'white' },
-  tinted: { fill: 'tint', ink: 'crimson' },
+  tinted: { fill: 'tint', ink: 'brand' },
   plain: { fill: 'transparent', ink: 'muted' },
   disabled: { fill: 'disabled', ink: 'placeholder' },
 } as const;
@@ -21,6 +21,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({ icon, label, variant = 'glass', badge = 0, style, ...rest }: Props) {
+  const { colors } = useTheme();
   const look = LOOKS[rest.disabled ? 'disabled' : variant];
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { createContext, use, useRef, type RefObject } from 'react';
 import { RefreshControl, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 type Layouts = Pick<FlashListRef<unknown>, 'getLayout'>;
 
@@ -26,6 +26,7 @@ interface Props<Item> extends FlashListProps<Item> {
 }
 
 export function List<Item>({ refreshing, onRefresh, ...props }: Props<Item>) {
+  const { colors } = useTheme();
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
 
@@ -38,11 +39,7 @@ export function List<Item>({ refreshing, onRefresh, ...props }: Props<Item>) {
         // Otherwise an entry that arrives at the top is added out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={
-          <RefreshControl
-            tintColor={colors.crimson}
-            refreshing={refreshing}
-            onRefresh={onRefresh}
-          />
+          <RefreshControl tintColor={colors.brand} refreshing={refreshing} onRefresh={onRefresh} />
         }
       />
     </LayoutsContext>

@@ -1,12 +1,12 @@
 // A tinted banner that explains something, with an optional way out.
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, space, type IconName } from '@/theme';
+import { radii, sizes, space, useTheme, type IconName } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TONES = {
-  info: { fill: 'tint', ink: 'crimson', icon: 'information-circle' },
+  info: { fill: 'tint', ink: 'brand', icon: 'information-circle' },
   success: { fill: 'successSoft', ink: 'success', icon: 'checkmark-circle' },
   warning: { fill: 'warningSoft', ink: 'warning', icon: 'warning' },
   danger: { fill: 'dangerSoft', ink: 'danger', icon: 'alert-circle' },
@@ -22,6 +22,7 @@ export interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'info', icon, action, style }: NoticeProps) {
+  const { colors } = useTheme();
   const look = TONES[tone];
   return (
     <View

@@ -1,8 +1,8 @@
 // Shows a form's photo with its upload's progress, and lets it be added, replaced or removed.
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { PhotoUpload } from '@/device/usePhotoUpload';
-import { colors, radii, space } from '@/theme';
+import { makeStyles, radii, space } from '@/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function PhotoField({ photo, round }: { photo: PhotoUpload; round?: boolean }) {
+  const styles = useStyles();
   const shape = round ? styles.round : styles.wide;
   return (
     <View style={styles.field}>
@@ -19,7 +20,7 @@ export function PhotoField({ photo, round }: { photo: PhotoUpload; round?: boole
       ) : (
         <Touchable onPress={photo.pick} style={[shape, styles.empty]}>
           <Icon name="camera" size={36} />
-          <Text variant="strong" color="crimson" center>
+          <Text variant="strong" color="brand" center>
             Add a photo
           </Text>
         </Touchable>
@@ -54,7 +55,7 @@ export function PhotoField({ photo, round }: { photo: PhotoUpload; round?: boole
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   field: { gap: space.lg },
   round: { alignSelf: 'center', width: 168, height: 168, borderRadius: radii.round },
   wide: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.card },
@@ -64,8 +65,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderWidth: 2,
     borderStyle: 'dashed',
-    borderColor: colors.fieldBorder,
+    borderColor: colors.outline,
     backgroundColor: colors.field,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.md },
-});
+}));

@@ -1,8 +1,9 @@
 // A pill filled to a fraction between 0 and 1.
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles, radii, space } from '@/theme';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -19,7 +20,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   track: { height: space.sm, borderRadius: radii.round, backgroundColor: colors.blush },
   filled: { height: '100%', borderRadius: radii.round, backgroundColor: colors.rose },
-});
+}));

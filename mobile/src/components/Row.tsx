@@ -20,7 +20,7 @@ export function Row({ title, subtitle, icon, leading, trailing, danger, style, .
   const chevron = rest.onPress && <Icon name="chevron-forward" size={18} color="muted" />;
   const content = (
     <>
-      {icon ? <IconTile name={icon} color={danger ? 'danger' : 'crimson'} /> : leading}
+      {icon ? <IconTile name={icon} color={danger ? 'danger' : 'brand'} /> : leading}
       <View style={styles.texts}>
         <Text variant="strong" color={danger ? 'danger' : 'ink'}>
           {title}

@@ -1,16 +1,9 @@
 // A page: header, scrolling content and a pinned footer, clear of the keyboard and the home bar.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import {
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { RefreshControl, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '@/theme';
+import { makeStyles, space, useTheme } from '@/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { useFormScroll } from './useFormScroll';
 
@@ -25,6 +18,8 @@ interface Props {
 }
 
 export function Screen({ header, footer, scroll = true, refresh, contentStyle, children }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const homeBar = aboveTabBar ? 0 : insets.bottom;
@@ -37,7 +32,7 @@ export function Screen({ header, footer, scroll = true, refresh, contentStyle, c
       {scroll ? (
         <ScrollView
           {...formScroll}
-          refreshControl={refresh && <RefreshControl tintColor={colors.crimson} {...refresh} />}
+          refreshControl={refresh && <RefreshControl tintColor={colors.brand} {...refresh} />}
           contentContainerStyle={[
             styles.content,
             { paddingBottom: clearance + space.gutter },
@@ -56,7 +51,7 @@ export function Screen({ header, footer, scroll = true, refresh, contentStyle, c
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, padding: space.gutter, gap: space.lg },
@@ -68,4 +63,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-});
+}));

@@ -1,6 +1,6 @@
 // A switch between a few views, drawn for the brand gradient.
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles, radii, sizes, space } from '@/theme';
 import type { Option } from './ChipGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +13,7 @@ interface Props<Value> {
 }
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
+  const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -38,9 +39,9 @@ export function Segmented<Value extends string>({ label, options, value, onChang
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.round, backgroundColor: colors.glass },
   segment: { flex: 1, minHeight: sizes.touch, padding: space.xs },
   thumb: { flexGrow: 1, borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
   selected: { backgroundColor: colors.white },
-});
+}));

@@ -1,7 +1,7 @@
 // A field that shows a value and opens a picker.
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/theme';
-import { Field, fieldStyles, type FieldProps } from './Field';
+import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +14,7 @@ interface Props extends FieldProps {
 }
 
 export function SelectField({ icon, value, placeholder, onPress, ...field }: Props) {
+  const fieldStyles = useFieldStyles();
   return (
     <Field {...field}>
       <Touchable
@@ -21,7 +22,7 @@ export function SelectField({ icon, value, placeholder, onPress, ...field }: Pro
         onPress={onPress}
         style={[fieldStyles.box, !!field.error && fieldStyles.invalid]}
       >
-        {icon && <Icon name={icon} />}
+        {icon && <Icon name={icon} color="muted" />}
         <Text variant="input" color={value ? 'ink' : 'placeholder'} style={styles.value}>
           {value ?? placeholder}
         </Text>

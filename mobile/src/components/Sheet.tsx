@@ -8,12 +8,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
 import { useDialogKeys } from '@/device/dialogKeys';
-import { colors, radii, space } from '@/theme';
+import { makeStyles, radii, space } from '@/theme';
 import { useCoversApp } from './BehindSheets';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,11 +41,13 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 );
 
 // The library's own background announces itself as a slider.
-const Background = ({ style }: BottomSheetBackgroundProps) => (
-  <View style={[style, styles.sheet]} />
-);
+function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.sheet]} />;
+}
 
 function Dialog({ open, onClose, title, children }: Props) {
+  const styles = useStyles();
   const dialog = useRef<View>(null);
   useDialogKeys(dialog, open ? onClose : undefined);
   return (
@@ -63,6 +65,7 @@ function Dialog({ open, onClose, title, children }: Props) {
 }
 
 function Panel(props: Props) {
+  const styles = useStyles();
   const { open, onClose, title, action, pinned, footer, tall, children } = props;
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
@@ -152,7 +155,7 @@ export function Sheet(props: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   sheet: {
     backgroundColor: colors.card,
@@ -169,4 +172,4 @@ const styles = StyleSheet.create({
   },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   body: { paddingHorizontal: space.gutter, paddingVertical: space.lg, gap: space.lg },
-});
+}));

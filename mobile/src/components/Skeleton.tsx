@@ -1,13 +1,13 @@
 // Stand-ins for content that is loading: a pulsing block, and a spinner.
 import { useEffect } from 'react';
-import { ActivityIndicator, StyleSheet, type DimensionValue } from 'react-native';
+import { ActivityIndicator, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { colors, space } from '@/theme';
+import { makeStyles, space, useTheme } from '@/theme';
 
 interface Props {
   height: number;
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function Skeleton({ height, width = '100%', radius = space.sm }: Props) {
+  const styles = useStyles();
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
@@ -31,18 +32,20 @@ export function Skeleton({ height, width = '100%', radius = space.sm }: Props) {
 }
 
 export function Spinner() {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <ActivityIndicator
       accessible
       accessibilityLabel="Loading"
       size="large"
-      color={colors.crimson}
+      color={colors.brand}
       style={styles.spinner}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   block: { backgroundColor: colors.skeleton },
   spinner: { flexGrow: 1, padding: space.xl },
-});
+}));

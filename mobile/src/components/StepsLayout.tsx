@@ -1,10 +1,10 @@
 // One step of a longer form: a white card on the brand page, with Back and Next pinned below.
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
-import { colors, gradients, radii, space } from '@/theme';
+import { makeStyles, radii, space, useTheme } from '@/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -38,6 +38,8 @@ function useJustArrived(step: number) {
 }
 
 export function StepsLayout(props: Props) {
+  const styles = useStyles();
+  const { gradients } = useTheme();
   const { title, step, stepCount, question, onClose, onBack, next, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const formScroll = useFormScroll();
@@ -85,7 +87,7 @@ export function StepsLayout(props: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   bar: {
     flexDirection: 'row',
@@ -106,4 +108,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.gutter, gap: 14 },
   buttons: { flexDirection: 'row', gap: space.md, padding: space.gutter, paddingTop: space.sm },
   next: { flex: 2 },
-});
+}));

@@ -1,6 +1,6 @@
 // A row that turns something on or off.
 import { Switch } from 'react-native';
-import { colors, type IconName } from '@/theme';
+import { useTheme, type IconName } from '@/theme';
 import { Row } from './Row';
 
 interface Props {
@@ -11,14 +11,14 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
-// `activeThumbColor` is the web's, where the thumb would be teal.
-const SWITCH_COLORS = {
-  trackColor: { false: colors.placeholder, true: colors.crimson },
-  thumbColor: colors.white,
-  activeThumbColor: colors.white,
-};
-
 export function SwitchRow({ value, onChange, ...row }: Props) {
+  const { colors } = useTheme();
+  // `activeThumbColor` is the web's, where the thumb would be teal.
+  const switchColors = {
+    trackColor: { false: colors.placeholder, true: colors.rose },
+    thumbColor: colors.white,
+    activeThumbColor: colors.white,
+  };
   // The whole row takes a tap; screen readers and keyboards get the switch alone.
   return (
     <Row
@@ -33,7 +33,7 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
           accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
-          {...SWITCH_COLORS}
+          {...switchColors}
           style={{ alignSelf: 'center' }}
         />
       }

@@ -1,6 +1,6 @@
 // Text in one of the theme's styles and colours.
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, typography, type ColorName } from '@/theme';
+import { typography, useTheme, type ColorName } from '@/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -11,6 +11,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color, center, prose, style, ...rest }: Props) {
+  const { colors } = useTheme();
   const tone = colors[color ?? (variant === 'caption' ? 'muted' : 'ink')];
   // Left to itself, a right-to-left name would move away from its avatar.
   const textAlign = center ? 'center' : prose ? undefined : 'left';

@@ -3,8 +3,8 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import { characterCount } from '@nearby/core';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, type IconName } from '@/theme';
-import { Field, fieldStyles, type FieldProps } from './Field';
+import { useTheme, type IconName } from '@/theme';
+import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 
 interface Props extends FieldProps, TextInputProps {
@@ -15,7 +15,9 @@ interface Props extends FieldProps, TextInputProps {
 }
 
 export function TextField(props: Props) {
+  const { colors } = useTheme();
   const { label, hideLabel, error, hint, icon, limit, trailing, style, ...rest } = props;
+  const fieldStyles = useFieldStyles();
   const [focused, setFocused] = useState(false);
   // A sheet rises with the keyboard only for its own input, which throws on blur in a browser.
   const inSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
@@ -27,11 +29,12 @@ export function TextField(props: Props) {
       <View
         style={[fieldStyles.box, focused && fieldStyles.focused, !!error && fieldStyles.invalid]}
       >
-        {icon && <Icon name={icon} />}
+        {icon && <Icon name={icon} color="muted" />}
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.placeholder}
+          cursorColor={colors.ink}
           maxFontSizeMultiplier={2}
           {...rest}
           onFocus={(event) => {

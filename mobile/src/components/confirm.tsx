@@ -1,8 +1,8 @@
 // Asks before something that is hard to undo. Alert.alert would do nothing in a browser.
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { onSignOut } from '@/store/accountStorage';
-import { colors, sizes, space } from '@/theme';
+import { makeStyles, sizes, space } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -30,6 +30,7 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function ConfirmHost() {
+  const styles = useStyles();
   const { asked } = useAsked();
   if (!asked) return null;
   const decline = () => answerConfirm(false);
@@ -61,9 +62,9 @@ export function ConfirmHost() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: { width: '100%', maxWidth: sizes.dialog, padding: 20, paddingBottom: space.md },
   first: { marginTop: space.sm },
-});
+}));

@@ -1,9 +1,9 @@
 // Short messages at the top of the screen, which screen readers speak too.
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { colors, shadows, sizes, space } from '@/theme';
+import { makeStyles, shadows, sizes, space } from '@/theme';
 import { Notice, type NoticeProps } from './Notice';
 
 type Action = NoticeProps['action'];
@@ -25,6 +25,7 @@ export const toast = {
 };
 
 function Toast() {
+  const styles = useStyles();
   const { message, tone, action } = useToast();
   const act = () => {
     hideMessage();
@@ -49,6 +50,6 @@ export function ToastHost() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   toast: { marginHorizontal: space.lg, backgroundColor: colors.card, ...shadows.floating },
-});
+}));

@@ -88,7 +88,6 @@ export function DateTimeField(props: DateTimeFieldProps) {
             {...picker}
             testID={`${mode}-picker`}
             display="spinner"
-            themeVariant="light"
             style={{ alignSelf: 'center' }}
           />
           <Button label="Done" variant="tinted" compact onPress={done} />

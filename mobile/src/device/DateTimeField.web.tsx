@@ -1,8 +1,8 @@
 // The browser's own date or time input, since the native picker draws nothing there.
 import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
-import { Field, fieldStyles } from '@/components/Field';
-import { colors, sizes, typography } from '@/theme';
+import { Field, useFieldStyles } from '@/components/Field';
+import { sizes, typography, useTheme } from '@/theme';
 import type { DateTimeFieldProps } from './DateTimeField';
 
 const inputStyle: CSSProperties = {
@@ -13,11 +13,12 @@ const inputStyle: CSSProperties = {
   border: 0,
   outline: 0,
   background: 'none',
-  color: colors.ink,
   fontFamily: 'system-ui, sans-serif',
 };
 
 export function DateTimeField({ mode, value, onChange, min, max, ...field }: DateTimeFieldProps) {
+  const { colors } = useTheme();
+  const fieldStyles = useFieldStyles();
   const [focused, setFocused] = useState(false);
   return (
     <Field {...field}>
@@ -36,7 +37,7 @@ export function DateTimeField({ mode, value, onChange, min, max, ...field }: Dat
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={inputStyle}
+          style={{ ...inputStyle, color: colors.ink }}
         />
       </View>
     </Field>

@@ -1,2 +1,4 @@
 export * from './categories';
 export * from './tokens';
+export type { ColorName, Colors, Theme } from './themes';
+export * from './useTheme';

@@ -1,32 +1,5 @@
-// Every colour, size and text style of the app.
-import { PALETTE } from '@nearby/core';
+// What is the same in light and in dark: sizes, shadows, text styles and avatars' colours.
 import type { TextStyle } from 'react-native';
-
-export const colors = {
-  ...PALETTE,
-  /** Decoration only: white text on it is too faint. */
-  coral: '#e9486a',
-  /** A resting tile of the tab bar. */
-  tile: '#c3224c',
-  placeholder: '#666d7a',
-  /** The unfilled part of a progress bar, and the sign-in page's circles. */
-  blush: '#ffe3ee',
-  outline: 'rgba(17, 24, 39, 0.18)',
-  skeleton: '#e5e7eb',
-  star: '#b45309',
-  /** Controls that sit on a photo, which may be white. */
-  darkGlass: 'rgba(17, 24, 39, 0.62)',
-  lightGlass: 'rgba(255, 255, 255, 0.16)',
-  transparent: 'transparent',
-} as const;
-export type ColorName = keyof typeof colors;
-
-/** Spread one into a LinearGradient. */
-export const gradients = {
-  header: { colors: [colors.crimson, colors.magenta] },
-  button: { colors: [colors.rose, colors.magenta], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
-  scrim: { colors: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.78)'] },
-} as const;
 
 export const avatarColors = ['#b5179e', '#047857', '#1e3a8a', '#9a3412', '#6d28d9', '#0e7490'];
 

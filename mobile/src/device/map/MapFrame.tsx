@@ -1,9 +1,8 @@
 // What surrounds a map engine: the ground that shows until it has drawn, and the zoom buttons.
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { colors, shadows, space } from '@/theme';
-import { mapColors } from '@/theme/map';
+import { makeStyles, shadows, space } from '@/theme';
 import { isMapAvailable } from './MapSurface';
 
 interface Props {
@@ -13,6 +12,7 @@ interface Props {
 }
 
 export function MapFrame({ onZoom, style, children }: Props) {
+  const styles = useStyles();
   const button = { variant: 'tinted', style: styles.button } as const;
   return (
     <View style={[styles.frame, style]}>
@@ -27,8 +27,8 @@ export function MapFrame({ onZoom, style, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: mapColors.land },
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.land },
   zoom: { position: 'absolute', top: space.md, right: space.md, gap: space.xs },
   button: { backgroundColor: colors.card, ...shadows.card },
-});
+}));

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/Text';
 import { config } from '@/config';
-import { colors, space } from '@/theme';
+import { makeStyles, space } from '@/theme';
 import { fromLonLat, toLonLat } from './geometry';
 import { MapNotice } from './MapNotice';
 import { MOVE_MS, ZOOM, type Marker, type SurfaceProps } from './surface';
@@ -23,6 +23,7 @@ export function MapSurface(props: SurfaceProps) {
 }
 
 function MapboxSurface({ camera, markers, still, bottomInset = 0, onTap, onRest }: SurfaceProps) {
+  const styles = useStyles();
   const lens = useRef<ComponentRef<typeof Camera>>(null);
   const touched = useRef(false);
   const animationDuration = useReducedMotion() || still ? 0 : MOVE_MS;
@@ -102,7 +103,7 @@ function drawMarker({ key, point, view, raised, onDrop }: Marker) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   credit: {
     position: 'absolute',
     right: 0,
@@ -110,4 +111,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     backgroundColor: colors.card,
   },
-});
+}));

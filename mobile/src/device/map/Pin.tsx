@@ -1,10 +1,9 @@
 // The round marks on a map: a category's pin, a cluster's count, and the device's own place.
 import type { Category } from '@nearby/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { categoryLooks, colors, radii, shadows, sizes } from '@/theme';
-import { mapColors } from '@/theme/map';
+import { categoryLooks, makeStyles, radii, shadows, sizes } from '@/theme';
 
 interface PinProps {
   category?: Category;
@@ -14,6 +13,7 @@ interface PinProps {
 }
 
 export function Pin({ category, selected, draggable }: PinProps) {
+  const styles = useStyles();
   return (
     <View style={[styles.pin, !draggable && shadows.floating, selected && styles.selected]}>
       <Icon name={category ? categoryLooks[category].icon : 'location'} color="white" />
@@ -22,6 +22,7 @@ export function Pin({ category, selected, draggable }: PinProps) {
 }
 
 export function ClusterPin({ count, selected }: { count: number; selected: boolean }) {
+  const styles = useStyles();
   return (
     <View style={[styles.pin, styles.cluster, selected && styles.selected]}>
       <Text variant="heading" color="white" allowFontScaling={false}>
@@ -32,10 +33,11 @@ export function ClusterPin({ count, selected }: { count: number; selected: boole
 }
 
 export function HereDot() {
+  const styles = useStyles();
   return <View accessible role="img" aria-label="You are here" style={styles.here} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   pin: {
     width: sizes.touch,
     height: sizes.touch,
@@ -52,9 +54,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     borderWidth: 3,
     borderColor: colors.white,
-    backgroundColor: mapColors.here,
+    backgroundColor: colors.here,
     ...shadows.floating,
   },
   cluster: { backgroundColor: colors.crimson, ...shadows.floating },
   selected: { width: sizes.control, height: sizes.control, backgroundColor: colors.magenta },
-});
+}));

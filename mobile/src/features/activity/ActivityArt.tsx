@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { mediaUri } from '@/api/media';
 import { Icon, Tag, Text } from '@/components';
-import { categoryLooks, gradients, space } from '@/theme';
+import { categoryLooks, space, useTheme } from '@/theme';
 import { isCancelled } from './activityWords';
 
 export type Pictured = Pick<Activity, 'category' | 'photoUrl' | 'title' | 'status'>;
@@ -23,6 +23,7 @@ interface Props {
 }
 
 export function ActivityArt({ activity, large, top, overline, style }: Props) {
+  const { gradients } = useTheme();
   const { category, photoUrl, title } = activity;
   const { icon, gradient } = categoryLooks[category];
 

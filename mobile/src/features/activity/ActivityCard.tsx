@@ -8,11 +8,11 @@ import {
   type Reader,
 } from '@nearby/core';
 import { router } from 'expo-router';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Avatar, Skeleton, Tag, Text, Touchable, TrustBadge } from '@/components';
 import { useReader } from '@/device/clock';
 import { JoinButton } from '@/features/joining/JoinButton';
-import { colors, radii, shadows, sizes, space } from '@/theme';
+import { makeStyles, radii, shadows, sizes, space } from '@/theme';
 import { ActivityArt, CategoryTag, type Pictured } from './ActivityArt';
 import { isCancelled, isOpen, spotsLeftInWords, type Occupancy } from './activityWords';
 
@@ -35,6 +35,7 @@ function wordsFor(activity: CardFacts, reader: Reader) {
 }
 
 export function ActivityCard({ activity }: { activity: Activity }) {
+  const styles = useStyles();
   const { id, title, category } = activity;
   const words = wordsFor(activity, useReader());
   const open = () => router.navigate(`/activity/${id}`);
@@ -64,6 +65,7 @@ export function ActivityCard({ activity }: { activity: Activity }) {
 
 /** The card as others will see it, with nothing to tap. */
 export function ActivityCardPreview({ activity }: { activity: CardFacts }) {
+  const styles = useStyles();
   return (
     <View role="article" style={styles.card}>
       <Summary activity={activity} words={wordsFor(activity, useReader())} />
@@ -77,6 +79,7 @@ export function ActivityCardPreview({ activity }: { activity: CardFacts }) {
 }
 
 export function ActivityCardSkeleton() {
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.card}>
       <View style={styles.art}>
@@ -94,6 +97,7 @@ export function ActivityCardSkeleton() {
 }
 
 function Summary({ activity, words }: { activity: CardFacts; words: ReturnType<typeof wordsFor> }) {
+  const styles = useStyles();
   const cancelled = isCancelled(activity);
   return (
     <>
@@ -110,7 +114,7 @@ function Summary({ activity, words }: { activity: CardFacts; words: ReturnType<t
       <View style={styles.line}>
         <Text
           variant="strong"
-          color={cancelled ? 'muted' : 'crimson'}
+          color={cancelled ? 'muted' : 'brand'}
           style={[styles.shrink, cancelled && styles.struck]}
         >
           {words.when}
@@ -122,6 +126,7 @@ function Summary({ activity, words }: { activity: CardFacts; words: ReturnType<t
 }
 
 function Host({ host }: Pick<CardFacts, 'host'>) {
+  const styles = useStyles();
   return (
     <>
       <Avatar person={host} size={32} />
@@ -147,7 +152,7 @@ const row = {
   columnGap: space.sm,
 } as const;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: { backgroundColor: colors.card, borderRadius: radii.photo, ...shadows.card },
   art: {
     minHeight: ART_HEIGHT,
@@ -169,4 +174,4 @@ const styles = StyleSheet.create({
   action: { marginStart: 'auto', maxWidth: '100%' },
   shrink: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
-});
+}));

@@ -1,16 +1,18 @@
 // The sign-in page: the logo over one card, which asks for the number and then for the code.
 import { LinearGradient } from 'expo-linear-gradient';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Icon, Text } from '@/components';
 import { AboveKeyboard } from '@/components/AboveKeyboard';
 import { useFormScroll } from '@/components/useFormScroll';
-import { colors, gradients, radii, shadows, sizes, space } from '@/theme';
+import { makeStyles, radii, shadows, sizes, space, useTheme } from '@/theme';
 import { CodeForm } from './CodeForm';
 import { PhoneForm } from './PhoneForm';
 import { useSignIn } from './useSignIn';
 
 export function SignInFlow() {
+  const styles = useStyles();
+  const { gradients } = useTheme();
   const signIn = useSignIn();
   const { top, bottom } = useSafeAreaInsets();
   const formScroll = useFormScroll();
@@ -28,7 +30,7 @@ export function SignInFlow() {
             <LinearGradient {...gradients.button} style={styles.logo}>
               <Icon name="location" size={40} color="white" />
             </LinearGradient>
-            <Text variant="display" color="crimson">
+            <Text variant="display" color="brand">
               Nearby
             </Text>
             <Text color="muted" center>
@@ -48,8 +50,8 @@ export function SignInFlow() {
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.white },
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.card },
   fill: { flex: 1 },
   circle: {
     position: 'absolute',
@@ -78,4 +80,4 @@ const styles = StyleSheet.create({
     padding: space.gutter,
     gap: 14,
   },
-});
+}));

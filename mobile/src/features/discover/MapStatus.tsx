@@ -1,8 +1,8 @@
 // What sits under the map while no pin is selected: how many results there are, or why none.
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { Button, Card, Row, Text } from '@/components';
-import { colors, radii, shadows, space } from '@/theme';
+import { makeStyles, radii, shadows, space } from '@/theme';
 import { useWaysOnward } from './NothingFound';
 import { searchArea } from './searchStore';
 import type { useResults } from './useResults';
@@ -44,6 +44,7 @@ function NoPins({ search }: { search: Search }) {
 }
 
 function Pill({ words, action }: { words: string; action?: { label: string; onPress(): void } }) {
+  const styles = useStyles();
   return (
     <View role="status" style={[styles.pill, action && styles.withAction]}>
       <Text variant="chip" style={styles.words}>
@@ -54,7 +55,7 @@ function Pill({ words, action }: { words: string; action?: { label: string; onPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   pill: {
     alignSelf: 'center',
     maxWidth: '100%',
@@ -67,4 +68,4 @@ const styles = StyleSheet.create({
   },
   withAction: { paddingEnd: 0 },
   words: { flexShrink: 1, paddingVertical: space.md },
-});
+}));

@@ -3,7 +3,7 @@ import { LIMITS } from '@nearby/core';
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components';
-import { colors, sizes, space } from '@/theme';
+import { sizes, space, useTheme } from '@/theme';
 import { RADIUS_STEP_KM } from './filters';
 
 const { min, max } = LIMITS.radiusKm;
@@ -15,6 +15,7 @@ export function RadiusField({
   value: number;
   onChange: (km: number) => void;
 }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.row}>
       <IconButton
@@ -35,9 +36,9 @@ export function RadiusField({
         value={value}
         onValueChange={onChange}
         tapToSeek
-        minimumTrackTintColor={colors.crimson}
+        minimumTrackTintColor={colors.brand}
         maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.crimson}
+        thumbTintColor={colors.brand}
         style={styles.slider}
       />
       <IconButton

@@ -8,19 +8,19 @@ import {
   type NotificationType,
   type Reader,
 } from '@nearby/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { useReader } from '@/device/clock';
-import { colors, radii, space, type ColorName, type IconName } from '@/theme';
+import { makeStyles, radii, space, useTheme, type ColorName, type IconName } from '@/theme';
 
 const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
-  edited: { icon: 'create', color: 'magenta' },
+  edited: { icon: 'create', color: 'accent' },
   cancelled: { icon: 'close-circle', color: 'danger' },
   joined: { icon: 'person-add', color: 'success' },
   removed: { icon: 'person-remove', color: 'danger' },
   promoted: { icon: 'ticket', color: 'success' },
   restored: { icon: 'refresh-circle', color: 'success' },
-  reminder: { icon: 'alarm', color: 'crimson' },
+  reminder: { icon: 'alarm', color: 'brand' },
   reviewPrompt: { icon: 'star', color: 'star' },
 };
 
@@ -33,6 +33,8 @@ function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {
 }
 
 export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: () => void }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { type, activityTitle, message, read, createdAt } = entry;
   const { icon, color } = LOOKS[type];
   const when = useReader((reader) => timeAgo(createdAt, reader));
@@ -46,7 +48,7 @@ export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: (
     >
       <View style={[styles.stripe, { backgroundColor: colors[color] }]} />
       <View style={[styles.disc, { backgroundColor: colors[color] }]}>
-        <Icon name={icon} size={18} color="white" />
+        <Icon name={icon} size={18} color="card" />
       </View>
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={2}>
@@ -55,7 +57,7 @@ export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: (
         <Text variant="caption" color={read ? 'muted' : 'ink'}>
           {message}
         </Text>
-        <Text variant="label" color={read ? 'muted' : 'crimson'} style={styles.when}>
+        <Text variant="label" color={read ? 'muted' : 'brand'} style={styles.when}>
           {when}
         </Text>
       </View>
@@ -64,7 +66,7 @@ export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: (
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   entry: {
     flexDirection: 'row',
     gap: space.lg,
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  unread: { backgroundColor: colors.tint, borderColor: colors.fieldBorder },
+  unread: { backgroundColor: colors.tint, borderColor: colors.tint },
   stripe: { position: 'absolute', top: 0, bottom: 0, start: 0, width: space.xs },
   disc: {
     width: 36,
@@ -93,6 +95,6 @@ const styles = StyleSheet.create({
     height: space.md,
     marginTop: space.xs,
     borderRadius: radii.round,
-    backgroundColor: colors.crimson,
+    backgroundColor: colors.brand,
   },
-});
+}));

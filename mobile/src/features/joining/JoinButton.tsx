@@ -1,12 +1,13 @@
 // A card's Join button, or in a few words why there is none.
 import type { Activity } from '@nearby/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Tag, Text, Touchable } from '@/components';
-import { colors, radii, sizes, space } from '@/theme';
+import { makeStyles, radii, sizes, space } from '@/theme';
 import { useStanding } from './standing';
 import { useJoining } from './useJoining';
 
 export function JoinButton({ activity }: { activity: Activity }) {
+  const styles = useStyles();
   const standing = useStanding(activity);
   const { join, wait } = useJoining(activity);
   const joinProps = {
@@ -71,7 +72,7 @@ export function JoinButton({ activity }: { activity: Activity }) {
   }
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   refused: {
     minHeight: sizes.touch,
     maxWidth: 140,
@@ -81,4 +82,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.disabled,
   },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
+}));

@@ -50,7 +50,7 @@ export function AgendaEntry({ activity }: { activity: Activity }) {
       <Touchable role="link" onPress={() => router.push(`/activity/${id}`)} style={styles.row}>
         <Thumbnail activity={activity} />
         <View style={styles.texts}>
-          <Text variant="chip" color={cancelled || ended ? 'muted' : 'crimson'}>
+          <Text variant="chip" color={cancelled || ended ? 'muted' : 'brand'}>
             {whenInWords(activity, reader)}
           </Text>
           <Text

@@ -7,7 +7,7 @@ import { withLayoutContext } from 'expo-router';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip, Header, Segmented } from '@/components';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 import { HostingFilter } from './useMyActivities';
 
 const TopTabs = withLayoutContext(createMaterialTopTabNavigator().Navigator);
@@ -18,6 +18,7 @@ const SEGMENTS = [
 ];
 
 export function MyActivitiesTabs() {
+  const { colors } = useTheme();
   const [hosting, setHosting] = useState(false);
   const animationEnabled = !useReducedMotion();
 

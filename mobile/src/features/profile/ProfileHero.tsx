@@ -1,11 +1,12 @@
 // Who a person is, on a glass card in the profile's header.
 import { AGE_GROUP_LABELS, languageName, type PublicUser } from '@nearby/core';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar, Icon, IconButton, Text } from '@/components';
-import { colors, radii, space } from '@/theme';
+import { makeStyles, radii, space } from '@/theme';
 
 export function ProfileHero({ person, own }: { person: PublicUser; own: boolean }) {
+  const styles = useStyles();
   const { ageGroup, languages } = person;
   const facts = [ageGroup && AGE_GROUP_LABELS[ageGroup], languages.map(languageName).join(', ')];
 
@@ -39,7 +40,7 @@ export function ProfileHero({ person, own }: { person: PublicUser; own: boolean 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   hero: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 3 },
   verified: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});
+}));

@@ -1,10 +1,10 @@
 // A profile, the person's own or someone else's.
 import { router } from 'expo-router';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
 import { PersonMenu } from '@/features/safety/PersonMenu';
-import { colors, space } from '@/theme';
+import { makeStyles, space, useTheme } from '@/theme';
 import { ProfileHero } from './ProfileHero';
 import { ActivityCounts, TagSpread } from './ProfileTotals';
 import { ProfileUnavailable } from './ProfileUnavailable';
@@ -17,6 +17,8 @@ interface Props {
 }
 
 export function ProfileScreen({ profile: { userId, own, met, query, refresh }, back }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const person = query.data;
 
@@ -37,7 +39,7 @@ export function ProfileScreen({ profile: { userId, own, met, query, refresh }, b
   // The hero scrolls with the rest: with a long name or large text it can fill a small screen.
   return (
     <Screen scroll={false}>
-      <ScrollView refreshControl={<RefreshControl tintColor={colors.crimson} {...refresh} />}>
+      <ScrollView refreshControl={<RefreshControl tintColor={colors.brand} {...refresh} />}>
         <Header title="Profile" back={back} actions={actions}>
           <ProfileHero person={person} own={own} />
         </Header>
@@ -53,8 +55,8 @@ export function ProfileScreen({ profile: { userId, own, met, query, refresh }, b
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   // Keeps the status bar's light text readable over cards that scroll beneath it.
-  statusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.crimson },
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.headerTop },
   cards: { padding: space.gutter, gap: space.lg },
-});
+}));

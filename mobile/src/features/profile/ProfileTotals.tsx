@@ -42,7 +42,7 @@ export function TagSpread({ person: { tagCounts, ratingCount } }: { person: Publ
 function Count({ count, label }: { count: number; label: string }) {
   return (
     <Card accessible role="img" aria-label={`Activities ${label}: ${count}`} style={styles.tile}>
-      <Text variant="title" color="crimson">
+      <Text variant="title" color="brand">
         {count}
       </Text>
       <Text variant="caption">{label}</Text>

@@ -37,7 +37,7 @@ export function TrustCard({ person }: { person: PublicUser }) {
           </>
         )}
         <Touchable onPress={() => setExplaining(true)} style={styles.link}>
-          <Text variant="strong" color="crimson">
+          <Text variant="strong" color="brand">
             How it works
           </Text>
         </Touchable>

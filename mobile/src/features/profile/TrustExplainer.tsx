@@ -1,8 +1,8 @@
 // "How it works": the formula as a sum, filled in with this person's own totals.
 import { countOf, LIMITS, TRUST, trustTerms, type PublicUser } from '@nearby/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Row, Sheet, Text } from '@/components';
-import { colors, space, type ColorName, type IconName } from '@/theme';
+import { makeStyles, space, type ColorName, type IconName } from '@/theme';
 
 interface TermProps {
   icon: IconName;
@@ -32,6 +32,7 @@ interface Props {
 }
 
 export function TrustExplainer({ person, open, onClose }: Props) {
+  const styles = useStyles();
   const { positiveCount, negativeCount, ratingCount, trustScore } = person;
   const { gained, lost, sum } = trustTerms(person);
   const clamped = `The sum is ${sum}, but scores stay between ${TRUST.min} and ${TRUST.max}.`;
@@ -75,6 +76,6 @@ export function TrustExplainer({ person, open, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   total: { paddingTop: space.lg, borderTopWidth: 1, borderTopColor: colors.outline },
-});
+}));

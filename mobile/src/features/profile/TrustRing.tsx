@@ -3,26 +3,27 @@ import { TRUST, type PublicUser } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components';
-import { colors } from '@/theme';
+import { useTheme, type ColorName } from '@/theme';
 
 const SIZE = 104;
 const STROKE = 10;
 const RADIUS = (SIZE - STROKE) / 2;
 const LENGTH = 2 * Math.PI * RADIUS;
 
-function colorOf({ trustScore, ratingCount }: PublicUser) {
-  if (ratingCount === 0) return colors.placeholder;
-  return trustScore >= TRUST.start ? colors.success : colors.star;
+function colorOf({ trustScore, ratingCount }: PublicUser): ColorName {
+  if (ratingCount === 0) return 'placeholder';
+  return trustScore >= TRUST.start ? 'success' : 'star';
 }
 
 export function TrustRing({ person }: { person: PublicUser }) {
+  const { colors } = useTheme();
   const score = person.trustScore;
   const circle = {
     cx: SIZE / 2,
     cy: SIZE / 2,
     r: RADIUS,
     fill: 'none',
-    stroke: colorOf(person),
+    stroke: colors[colorOf(person)],
     strokeWidth: STROKE,
   };
 

@@ -1,13 +1,14 @@
 // Leads to the review screen, until everyone is reviewed or the window closes.
 import { reviewsCloseAt, type Activity } from '@nearby/core';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { useReader } from '@/device/clock';
-import { colors, radii, sizes, space } from '@/theme';
+import { makeStyles, radii, sizes, space } from '@/theme';
 import { awaitsReviews, timeLeft } from './reviewWindow';
 
 export function ReviewBadge({ activity }: { activity: Activity }) {
+  const styles = useStyles();
   const { now } = useReader();
   if (!awaitsReviews(activity, now)) return null;
   const left = timeLeft(reviewsCloseAt(activity), now);
@@ -20,10 +21,10 @@ export function ReviewBadge({ activity }: { activity: Activity }) {
     >
       <Icon name="star" size={16} />
       <View style={styles.texts}>
-        <Text variant="strong" color="crimson">
+        <Text variant="strong" color="brand">
           Review participants
         </Text>
-        <Text variant="caption" color="crimson">
+        <Text variant="caption" color="brand">
           {left}
         </Text>
       </View>
@@ -32,7 +33,7 @@ export function ReviewBadge({ activity }: { activity: Activity }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   badge: {
     minHeight: sizes.touch,
     flexDirection: 'row',
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-});
+}));

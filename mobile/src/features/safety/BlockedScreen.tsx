@@ -16,7 +16,7 @@ import {
   Spinner,
   Text,
 } from '@/components';
-import { colors, space } from '@/theme';
+import { space, useTheme } from '@/theme';
 import { BlockButton } from './BlockButton';
 import { BLOCKED_KEY, useBlockedPeople } from './blockedPeople';
 
@@ -40,6 +40,7 @@ const nobody = (
 );
 
 export function BlockedScreen() {
+  const { colors } = useTheme();
   const query = useBlockedPeople();
   const refresh = useScreenRefresh(BLOCKED_KEY);
   const loadMore = () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }));
@@ -72,7 +73,7 @@ export function BlockedScreen() {
             ListEmptyComponent={nobody}
             ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : retry}
             onEndReached={loadMore}
-            refreshControl={<RefreshControl tintColor={colors.crimson} {...refresh} />}
+            refreshControl={<RefreshControl tintColor={colors.brand} {...refresh} />}
             contentContainerStyle={styles.list}
           />
         )}

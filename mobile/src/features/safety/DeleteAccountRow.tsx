@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 import { deleteAccount } from '@/api/account';
 import { confirm, Row, toast } from '@/components';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 const CONSEQUENCES = [
   'Your phone number, name, birth date and photos are erased, and your trust score is lost.',
@@ -13,6 +13,7 @@ const CONSEQUENCES = [
 ];
 
 export function DeleteAccountRow() {
+  const { colors } = useTheme();
   const { mutate, isPending } = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => toast.success('Your account has been deleted.'),

@@ -1,6 +1,6 @@
 // The report sheet: the target, a reason and a note. Once it is sent, it offers Block.
 import { LIMITS, REPORT_REASON_LABELS, REPORT_REASONS } from '@nearby/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import {
   Avatar,
@@ -14,7 +14,7 @@ import {
   Text,
   TextField,
 } from '@/components';
-import { categoryLooks, colors, radii, space } from '@/theme';
+import { categoryLooks, makeStyles, radii, space } from '@/theme';
 import { BlockButton } from './BlockButton';
 import { useBlocked } from './blockedPeople';
 import { changeDraft, noteProblem, useDraft } from './reportDrafts';
@@ -28,6 +28,7 @@ const REASONS = REPORT_REASONS.map((value) => ({ value, label: REPORT_REASON_LAB
 
 /** Reads the draft itself: props cross the sheet's portal a render late, which moves the caret. */
 function Form({ report: { person, activity, targetId, tried, sending } }: Props) {
+  const styles = useStyles();
   const { reason, note } = useDraft(targetId);
   const target = activity
     ? {
@@ -67,6 +68,7 @@ function Form({ report: { person, activity, targetId, tried, sending } }: Props)
 }
 
 function FormActions({ report: { failure, sending, cancel, submit } }: Props) {
+  const styles = useStyles();
   const online = useOnline();
   return (
     <>
@@ -87,6 +89,7 @@ function FormActions({ report: { failure, sending, cancel, submit } }: Props) {
 }
 
 function Sent({ report: { person } }: Props) {
+  const styles = useStyles();
   const blocked = useBlocked(person.id);
   return (
     <>
@@ -117,8 +120,8 @@ export function ReportSheet({ report }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   target: { padding: space.lg, borderRadius: radii.card, backgroundColor: colors.page },
   buttons: { flexDirection: 'row', gap: space.md },
   main: { flex: 1 },
-});
+}));

@@ -2,7 +2,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { watchConnection } from '@/api/connection';
 import { queryClient } from '@/api/queryClient';
@@ -11,10 +10,11 @@ import { ConfirmHost } from '@/components/confirm';
 import { ToastHost } from '@/components/toast';
 import { watchClock } from '@/device/clock';
 import { restoreSession } from '@/store/session';
-import { colors, sizes } from '@/theme';
+import { makeStyles, sizes } from '@/theme';
 import { Gate } from './Gate';
 
 export function AppShell() {
+  const styles = useStyles();
   useEffect(() => void restoreSession(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchClock(), []);
@@ -34,7 +34,7 @@ export function AppShell() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   // In a wide window the app stays a column.
   root: {
     flex: 1,
@@ -44,4 +44,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.page,
   },
-});
+}));

@@ -10,7 +10,7 @@ import { QueryState } from '@/components/QueryState';
 import { SignInFlow } from '@/features/auth/SignInFlow';
 import { ProfileSetup } from '@/features/profileSetup/ProfileSetup';
 import { useSession } from '@/store/session';
-import { colors } from '@/theme';
+import { makeStyles } from '@/theme';
 import { SignedInServices } from './SignedInServices';
 
 const useAdmitted = () => useSession(({ me }) => me !== null && !me.isNew);
@@ -21,14 +21,16 @@ function Guarded({ children }: { children: ReactNode }) {
 
 const guard = ({ children }: { children: ReactNode }) => <Guarded>{children}</Guarded>;
 
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.page } };
-
 export function Gate() {
+  const styles = useStyles();
   const { restored, token, me } = useSession();
   return (
     <>
-      <StatusBar style={me ? 'light' : 'dark'} />
-      <Stack screenLayout={guard} screenOptions={SCREEN_OPTIONS} />
+      <StatusBar style={me ? 'light' : 'auto'} />
+      <Stack
+        screenLayout={guard}
+        screenOptions={{ headerShown: false, contentStyle: styles.page }}
+      />
       {token && <Account />}
       {restored && !token && (
         <View style={styles.cover}>
@@ -40,6 +42,7 @@ export function Gate() {
 }
 
 function Account() {
+  const styles = useStyles();
   const me = useSession((session) => session.me);
   const query = useQuery({ queryKey: ['me'], queryFn: refreshMe });
 
@@ -53,6 +56,7 @@ function Account() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
   cover: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.page },
-});
+}));

@@ -1,7 +1,7 @@
 // The crimson bar of tiles. Create is not a tab: it opens the steps over the current one.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import { useUnreadCount } from '@/features/inbox/inboxQuery';
-import { colors, radii, space } from '@/theme';
+import { makeStyles, radii, space } from '@/theme';
 
 const TILES = [
   { name: 'index', label: 'Discover', icon: 'compass' },
@@ -20,6 +20,7 @@ const TILES = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   const unread = useUnreadCount();
   const online = useOnline();
 
@@ -76,12 +77,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: space.sm,
     paddingHorizontal: space.xs,
-    backgroundColor: colors.crimson,
+    backgroundColor: colors.tabBar,
   },
   // On narrow phones the longest label takes room from the others.
   tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: space.xs },
@@ -95,7 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selected: { backgroundColor: colors.rose, borderColor: colors.blush },
+  selected: { backgroundColor: colors.rose, borderColor: colors.tileEdge },
   dimmed: { opacity: 0.45 },
   label: { fontSize: 11 },
-});
+}));

@@ -5,21 +5,22 @@ import { Map as LibreMap, ScaleControl, setWorkerCount } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
+import { useTheme, type Theme } from '@/theme';
 import { fromLonLat, toLonLat } from '../geometry';
 import { MapNotice } from '../MapNotice';
 import { MOVE_MS, ZOOM, type SurfaceProps } from '../surface';
 import { LibreMarker } from './LibreMarker';
-import { drawOutlineMap, OUTLINE_STYLE } from './outlineMap';
+import { drawOutlineMap, outlineStyle } from './outlineMap';
 import { tileStyle } from './tileStyle';
 
 // With one worker, the town names would wait seconds for the coasts to be cut into tiles.
 setWorkerCount(2);
 
 /** Throws where the browser has no WebGL. */
-function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
+function createMap(container: HTMLElement, { camera, still }: SurfaceProps, { colors }: Theme) {
   const map = new LibreMap({
     container,
-    style: config.mapboxToken ? tileStyle(config.mapboxToken) : OUTLINE_STYLE,
+    style: config.mapboxToken ? tileStyle(config.mapboxToken) : outlineStyle(colors),
     center: toLonLat(camera.center),
     zoom: camera.zoom,
     minZoom: ZOOM.min,
@@ -33,19 +34,20 @@ function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
   map.keyboard.disableRotation();
   if (!still) map.addControl(new ScaleControl({ maxWidth: 64 }), 'top-left');
   if (!config.mapboxToken)
-    map.once('style.load', () => drawOutlineMap(map, { hasCentralPin: still }));
+    map.once('style.load', () => drawOutlineMap(map, colors, { hasCentralPin: still }));
   return map;
 }
 
 export function LibreSurface(props: SurfaceProps) {
   const { camera, markers, still, bottomInset = 0, onTap, onRest } = props;
+  const theme = useTheme();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap | 'unsupported'>();
   const ready = typeof map === 'object' ? map : undefined;
 
   const open = useLatestCallback((element: HTMLElement) => {
     try {
-      const opened = createMap(element, props);
+      const opened = createMap(element, props, theme);
       setMap(opened);
       return () => opened.remove();
     } catch {

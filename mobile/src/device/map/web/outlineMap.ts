@@ -2,8 +2,7 @@
 import type { Bounds, Page, TownLabel } from '@nearby/core';
 import type { GeoJSONSource, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
 import { api } from '@/api/client';
-import { colors } from '@/theme';
-import { mapColors } from '@/theme/map';
+import type { Colors } from '@/theme';
 import { toLonLat, wrapLon } from '../geometry';
 
 const GRID_SIZE = 64;
@@ -11,15 +10,15 @@ const PIN_SIZE = 36;
 
 const NOTHING: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
 
-export const OUTLINE_STYLE: StyleSpecification = {
+export const outlineStyle = (colors: Colors): StyleSpecification => ({
   version: 8,
   sources: {
     land: { type: 'geojson', data: NOTHING, maxzoom: 10, attribution: 'Natural Earth' },
     towns: { type: 'geojson', data: NOTHING, attribution: '© GeoNames' },
   },
   layers: [
-    { id: 'ground', type: 'background', paint: { 'background-color': mapColors.land } },
-    { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': mapColors.land } },
+    { id: 'ground', type: 'background', paint: { 'background-color': colors.land } },
+    { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.land } },
     {
       id: 'towns',
       type: 'symbol',
@@ -34,19 +33,19 @@ export const OUTLINE_STYLE: StyleSpecification = {
       },
       paint: {
         'text-color': colors.muted,
-        'text-halo-color': mapColors.land,
+        'text-halo-color': colors.land,
         'text-halo-width': 1.5,
       },
     },
   ],
-};
+});
 
-export function drawOutlineMap(map: LibreMap, { hasCentralPin = false }) {
-  drawGrid(map);
+export function drawOutlineMap(map: LibreMap, colors: Colors, { hasCentralPin = false }) {
+  drawGrid(map, colors);
   if (hasCentralPin) makeRoomForPin(map);
   // Whatever fails to load leaves plain ground, on which the pins still work.
   const ignore = () => undefined;
-  drawCoasts(map).catch(ignore);
+  drawCoasts(map, colors).catch(ignore);
 
   let request: AbortController | undefined;
   const nameTowns = () => {
@@ -59,10 +58,10 @@ export function drawOutlineMap(map: LibreMap, { hasCentralPin = false }) {
 }
 
 /** Squared paper shows that the map is moving where there is nothing else to see. */
-function drawGrid(map: LibreMap) {
+function drawGrid(map: LibreMap, colors: Colors) {
   const pen = new OffscreenCanvas(GRID_SIZE, GRID_SIZE).getContext('2d');
   if (!pen) return;
-  pen.fillStyle = mapColors.grid;
+  pen.fillStyle = colors.grid;
   pen.fillRect(0, 0, GRID_SIZE, 1);
   pen.fillRect(0, 1, 1, GRID_SIZE);
   map.addImage('grid', pen.getImageData(0, 0, GRID_SIZE, GRID_SIZE));
@@ -80,14 +79,14 @@ function makeRoomForPin(map: LibreMap) {
   map.setLayoutProperty('towns', 'text-radial-offset', 2.4);
 }
 
-async function drawCoasts(map: LibreMap) {
+async function drawCoasts(map: LibreMap, colors: Colors) {
   const { land } = await import('./land');
   await map.getSource<GeoJSONSource>('land')?.setData(land, true);
   // Until the land has been drawn, a blue ground would put every town at sea.
   map.triggerRepaint();
   await map.once('idle');
   // The coast is right to about a kilometre, so close up it fades rather than drown a harbour.
-  const { water, land: ground } = mapColors;
+  const { water, land: ground } = colors;
   const fading = ['interpolate', ['linear'], ['zoom'], 12, water, 13.5, ground];
   map.setPaintProperty('ground', 'background-color', fading);
 }

@@ -1,11 +1,11 @@
 // Who is going, and a dashed ring for each spot that is still free.
 import { countOf, type Activity, type ActivityDetail, type PublicUser } from '@nearby/core';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar, Card, Icon, Text, Touchable, TrustBadge } from '@/components';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
-import { colors, radii, sizes, space } from '@/theme';
+import { makeStyles, radii, sizes, space } from '@/theme';
 import { isOpen, spotsLeftInWords } from '../activityWords';
 
 /** Past this many, one ring counts the rest, so that 50 spots do not bury the page. */
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function ParticipantsCard({ activity, detail }: Props) {
+  const styles = useStyles();
   const { spots, joinedCount, host } = activity;
   const open = isOpen(
     activity,
@@ -73,6 +74,7 @@ export function ParticipantsCard({ activity, detail }: Props) {
 }
 
 function Participant({ person }: { person: PublicUser }) {
+  const styles = useStyles();
   const isMe = useMe()?.id === person.id;
   const isDeleted = person.ageGroup === null;
   return (
@@ -93,7 +95,7 @@ function Participant({ person }: { person: PublicUser }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -113,4 +115,4 @@ const styles = StyleSheet.create({
   },
   taken: { backgroundColor: colors.skeleton },
   free: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.placeholder },
-});
+}));

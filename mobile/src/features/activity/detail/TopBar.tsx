@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, IconButton, Text } from '@/components';
 import { ReportButton } from '@/features/safety/ReportButton';
 import { ShareButton } from '@/features/sharing/ShareButton';
-import { colors, space } from '@/theme';
+import { makeStyles, space } from '@/theme';
 
 export function TopBar({ activity, solid }: { activity: Activity; solid: boolean }) {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: top + space.md }, solid ? styles.solid : styles.clear]}>
@@ -27,7 +28,7 @@ export function TopBar({ activity, solid }: { activity: Activity; solid: boolean
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   bar: {
     position: 'absolute',
     top: 0,
@@ -41,7 +42,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   clear: { pointerEvents: 'box-none' },
-  solid: { backgroundColor: colors.crimson },
+  solid: { backgroundColor: colors.headerTop },
   shade: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.backdrop },
   title: { flex: 1, pointerEvents: 'none' },
-});
+}));

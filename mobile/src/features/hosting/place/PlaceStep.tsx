@@ -5,7 +5,7 @@ import { IconButton, Notice, Row, Text, TextField } from '@/components';
 import { isMapAvailable, MovablePinMap } from '@/device/map';
 import { PlaceCredits } from '@/features/places/PlaceCredits';
 import { PlaceRow } from '@/features/places/PlaceRow';
-import { colors, space } from '@/theme';
+import { space, useTheme } from '@/theme';
 import type { StepProps } from '../useHostingForm';
 import { SearchResults } from './SearchResults';
 import { usePlaceStep } from './usePlaceStep';
@@ -17,6 +17,7 @@ const HOW_TO_PIN = isMapAvailable
   : 'Use your location there, or paste its coordinates or a map link above.';
 
 export function PlaceStep({ form }: StepProps) {
+  const { colors } = useTheme();
   const { draft, errors, lookUp } = form;
   const { point, middleOf } = draft;
   const place = usePlaceStep(form);
@@ -25,7 +26,7 @@ export function PlaceStep({ form }: StepProps) {
   // The request for the exact point has a notice of its own, which a search hides.
   const pointError = middleOf && !searching ? undefined : errors.lat;
   const centre = point ?? near;
-  const spinner = <ActivityIndicator aria-hidden color={colors.crimson} />;
+  const spinner = <ActivityIndicator aria-hidden color={colors.brand} />;
 
   return (
     <>

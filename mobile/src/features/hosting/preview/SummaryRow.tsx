@@ -33,7 +33,7 @@ export function SummaryRow({
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile name={icon} color={problem ? 'danger' : 'crimson'} />
+      <IconTile name={icon} color={problem ? 'danger' : 'brand'} />
       <View style={styles.texts}>
         <Text variant="strong">{answer}</Text>
         {Boolean(problem ?? detail) && (

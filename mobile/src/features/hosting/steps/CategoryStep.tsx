@@ -1,15 +1,16 @@
 // The 15 categories as tiles, in the colours that their cards will have.
 import { CATEGORIES, CATEGORY_LABELS } from '@nearby/core';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FieldError, Icon, Text, Touchable } from '@/components';
-import { categoryLooks, colors, radii, sizes, space } from '@/theme';
+import { categoryLooks, makeStyles, radii, sizes, space } from '@/theme';
 import type { StepProps } from '../useHostingForm';
 
 /** Fits the longest word, "Photography". */
 const TILE_WIDTH = 96;
 
 export function CategoryStep({ form: { draft, errors, change } }: StepProps) {
+  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const flexBasis = TILE_WIDTH * Math.min(fontScale, 2);
   return (
@@ -32,7 +33,7 @@ export function CategoryStep({ form: { draft, errors, change } }: StepProps) {
               <LinearGradient colors={gradient} style={styles.badge}>
                 <Icon name={icon} size={22} color="white" />
               </LinearGradient>
-              <Text variant="label" color={selected ? 'crimson' : 'ink'} center>
+              <Text variant="label" color={selected ? 'brand' : 'ink'} center>
                 {CATEGORY_LABELS[category]}
               </Text>
               {selected && <Icon name="checkmark-circle" style={styles.tick} />}
@@ -44,7 +45,7 @@ export function CategoryStep({ form: { draft, errors, change } }: StepProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     backgroundColor: colors.page,
   },
-  selected: { borderColor: colors.crimson, backgroundColor: colors.field },
+  selected: { borderColor: colors.brand, backgroundColor: colors.tint },
   badge: {
     width: sizes.touch,
     height: sizes.touch,
@@ -67,4 +68,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   tick: { position: 'absolute', top: space.xs, right: space.xs },
-});
+}));

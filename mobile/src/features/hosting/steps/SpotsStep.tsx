@@ -71,7 +71,7 @@ export function SpotsStep({
         {problems.spots ? (
           <FieldError message={problems.spots} />
         ) : (
-          <Text variant="cardTitle" color="crimson" aria-live="polite">
+          <Text variant="cardTitle" color="brand" aria-live="polite">
             {describeSpots(count)}
           </Text>
         )}
@@ -98,7 +98,7 @@ export function SpotsStep({
               key={seat}
               name={seat < joined ? 'person-circle' : 'person-circle-outline'}
               size={count <= FEW_SEATS ? 46 : 30}
-              color={seat < joined ? 'crimson' : 'outline'}
+              color={seat < joined ? 'brand' : 'outline'}
             />
           ))}
         </View>
