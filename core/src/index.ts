@@ -1,5 +1,8 @@
 // Rules and contract shared by the app, the server and the console.
 export * from './age';
+export * from './calls';
+export type { Call, Method } from './calls/call';
+export * from './calls/request';
 export * from './cellCover';
 export * from './distance';
 export * from './edits';

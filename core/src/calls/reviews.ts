@@ -1,0 +1,18 @@
+// Calls for reviews.
+import { idParamsSchema } from '../contract/common';
+import { reviewBatchSchema, reviewSheetSchema } from '../contract/reviews';
+import type { CallTable } from './call';
+
+const onSheet = { params: idParamsSchema, answer: reviewSheetSchema };
+
+export const reviewCalls = {
+  'GET /activities/:id/reviews': {
+    summary: 'List the people whom you may review, and which are done',
+    ...onSheet,
+  },
+  'POST /activities/:id/reviews': {
+    summary: 'Save reviews, all or none',
+    ...onSheet,
+    body: reviewBatchSchema,
+  },
+} as const satisfies CallTable;
