@@ -1,5 +1,5 @@
 // Deletes an account in one transaction. An empty row stays, for past activities and scores.
-import { forgetSignIns } from '../auth/signIn';
+import { forgetSignIns } from '../../model/accounts/signInRecords';
 import { signInRequired, suspended } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
