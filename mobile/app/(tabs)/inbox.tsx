@@ -1,5 +1,5 @@
-import { InboxScreen } from '@/features/inbox/InboxScreen';
-import { useInbox } from '@/features/inbox/useInbox';
+import { InboxScreen } from '@/features/notifications/inbox/InboxScreen';
+import { useInbox } from '@/features/notifications/inbox/useInbox';
 
 export default function InboxRoute() {
   return <InboxScreen {...useInbox()} />;

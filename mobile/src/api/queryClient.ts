@@ -1,7 +1,7 @@
 // The cache of server data, and what every query and mutation does when it fails.
 import { DAY_MS } from '@nearby/core';
 import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { toast } from '@/components/toast';
+import { toast } from '@/device/toast';
 import { ApiError, isRetryable } from './errors';
 
 declare module '@tanstack/react-query' {

@@ -29,6 +29,6 @@ export { StepsLayout } from './StepsLayout';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { toast } from './toast';
+export { toast } from '@/device/toast';
 export { Touchable } from './Touchable';
 export { TrustBadge } from './TrustBadge';

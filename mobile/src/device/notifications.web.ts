@@ -1,7 +1,7 @@
 // Notifications in a browser, for as long as the tab is open: the browser's own, or else a toast.
 import { MINUTE_MS } from '@nearby/core';
-import { toast } from '@/components/toast';
 import type { Banner, NotificationPermission, Subject } from './notificationShapes';
+import { toast } from './toast';
 
 const scheduled = new Map<string, Banner & { timer: number }>();
 const shown = new Set<Notification>();

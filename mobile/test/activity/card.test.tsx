@@ -2,7 +2,7 @@ import type { Activity } from '@nearby/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
-import { ActivityCard } from '@/features/activity/ActivityCard';
+import { ActivityCard } from '@/components/activity/ActivityCard';
 import { useSession } from '@/store/session';
 import { tap } from '../support/actions';
 import { hoursFromNow, newPerson, publish } from '../support/server';

@@ -2,8 +2,8 @@ import { haversineKm } from '@nearby/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { config } from '@/config';
-import type * as MapModule from '@/device/map';
-import { flatRing } from '@/device/map/web/flatRing';
+import type * as MapModule from '@/components/map';
+import { flatRing } from '@/components/map/web/flatRing';
 import { tap } from '../support/actions';
 import { mockMapbox, panMapTo, pointFeature, tapMapAt } from '../support/fakes/mapbox';
 import { kmNorthOf, LISBON } from '../support/server';
@@ -15,7 +15,7 @@ const {
   MapPreview,
   MovablePinMap,
   PinsMap,
-}: typeof MapModule = require('@/device/map');
+}: typeof MapModule = require('@/components/map');
 
 const area = { center: LISBON, radiusKm: 25 };
 const pinAt = (id: string, point = LISBON) => ({

@@ -5,7 +5,7 @@ import ICAL from 'ical.js';
 import { Share } from 'react-native';
 import { metaQuery } from '@/api/meta';
 import { queryClient } from '@/api/queryClient';
-import { activityLink } from '@/features/sharing/activityLink';
+import { activityLink } from '@/data/activityLink';
 import { calendarFileOf } from '@/features/calendar/calendarFile';
 import { tap } from '../support/actions';
 import { sharedFiles } from '../support/fakes/shareSheet';

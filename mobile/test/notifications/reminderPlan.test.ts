@@ -1,6 +1,6 @@
 // When reminders fire, and what they say.
 import { HOUR_MS, MINUTE_MS } from '@nearby/core';
-import { planReminders } from '@/features/reminders/reminderPlan';
+import { planReminders } from '@/features/notifications/reminders/reminderPlan';
 
 const NOON = Date.parse('2027-01-06T12:00Z');
 

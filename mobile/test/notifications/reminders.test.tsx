@@ -1,7 +1,7 @@
 // The phone's scheduled reminders follow the person's plans and settings.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { syncReminders } from '@/features/reminders/syncReminders';
+import { syncReminders } from '@/features/notifications/reminders/syncReminders';
 import { useLocalSettings } from '@/store/localSettings';
 import { tap } from '../support/actions';
 import { setAppState } from '../support/fakes/appState';

@@ -2,7 +2,7 @@
 import { HOUR_MS } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
-import { syncReminders } from '@/features/reminders/syncReminders';
+import { syncReminders } from '@/features/notifications/reminders/syncReminders';
 import { useSession } from '@/store/session';
 import { notificationCentre } from '../support/fakes/notifications';
 import { pending, reminderTimes } from './scene';

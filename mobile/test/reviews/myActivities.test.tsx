@@ -5,7 +5,7 @@ import { queryClient } from '@/api/queryClient';
 import { useReader } from '@/device/clock';
 import { toAgenda } from '@/features/myActivities/agenda';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
-import { timeLeft } from '@/features/review/reviewWindow';
+import { timeLeft } from '@/components/activity/reviewWindow';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
 import { renderApp } from '../support/renderApp';

@@ -1,7 +1,7 @@
 // What a calendar says about an activity.
 import { endOf, type Activity } from '@nearby/core';
+import { activityLink } from '@/data/activityLink';
 import type { CalendarEntry } from '@/device/calendar';
-import { activityLink } from '@/features/sharing/activityLink';
 
 const LINK_LABEL = 'Latest details on Nearby:';
 

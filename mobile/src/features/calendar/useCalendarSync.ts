@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { queryClient } from '@/api/queryClient';
-import { toast } from '@/components/toast';
+import { toast } from '@/device/toast';
 import { activityKeys } from '@/features/activity/activityKeys';
 import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
 import { useLocalSettings } from '@/store/localSettings';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
 import { List, Notice, QueryState, Spinner } from '@/components';
-import { ActivityCard, ActivityCardSkeleton } from '@/features/activity/ActivityCard';
+import { ActivityCard, ActivityCardSkeleton } from '@/components/activity/ActivityCard';
 import { space } from '@/theme';
 import { ActiveFilters } from './ActiveFilters';
 import { LocationCard } from './LocationCard';

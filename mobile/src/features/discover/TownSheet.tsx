@@ -1,9 +1,9 @@
 // Chooses what Nearby is measured from: a town, or the device.
 import { useState } from 'react';
 import { Icon, Notice, Row, Sheet, Spinner, Text, TextField } from '@/components';
+import { PlaceCredits } from '@/components/PlaceCredits';
+import { PlaceRow } from '@/components/PlaceRow';
 import { LOCATION_PROBLEMS } from '@/device/locationAnswers';
-import { PlaceCredits } from '@/features/places/PlaceCredits';
-import { PlaceRow } from '@/features/places/PlaceRow';
 import { usePlaceSearch } from '@/features/places/usePlaceSearch';
 import { WHY_LOCATION } from './LocationCard';
 import { lookAround, type Town } from './searchStore';

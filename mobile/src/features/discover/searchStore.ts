@@ -1,6 +1,6 @@
 // What the person has chosen to look for. All but the map's area is remembered on the device.
 import type { Point } from '@nearby/core';
-import type { Area } from '@/device/map';
+import type { Area } from '@/components/map';
 import { createAccountStore } from '@/store/accountStorage';
 import { NO_FILTERS, type Filters, type Scope } from './filters';
 

@@ -1,7 +1,7 @@
 // Which area the map shows: the search's results, until the person takes the map in hand.
 import type { Point } from '@nearby/core';
 import { useState } from 'react';
-import { areaAround, type Area } from '@/device/map';
+import { areaAround, type Area } from '@/components/map';
 import type { Search } from './useSearch';
 
 const WORLD: Area = { center: { lat: 20, lon: 0 }, radiusKm: 8000 };

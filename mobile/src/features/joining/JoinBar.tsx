@@ -2,8 +2,8 @@
 import { LIMITS, type Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text } from '@/components';
+import type { Standing } from '@/data/standing';
 import { space } from '@/theme';
-import type { Standing } from './standing';
 import { useJoining } from './useJoining';
 
 const WAITLIST_CLOSED = `The waitlist closed ${LIMITS.waitlistClosesHours} hours before the start. If a spot opens, the first to join gets it.`;

@@ -2,8 +2,8 @@
 import type { Activity } from '@nearby/core';
 import { View } from 'react-native';
 import { Button, Tag, Text, Touchable } from '@/components';
+import { useStanding } from '@/data/standing';
 import { makeStyles, radii, sizes, space } from '@/theme';
-import { useStanding } from './standing';
 import { useJoining } from './useJoining';
 
 export function JoinButton({ activity }: { activity: Activity }) {

@@ -12,10 +12,10 @@ import { useOnline } from '@/api/connection';
 import { isRetryable } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { confirm, toast } from '@/components';
+import { useJoiner } from '@/data/standing';
 import { haptics } from '@/device/haptics';
 import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
 import { announceJoin } from './announceJoin';
-import { useJoiner } from './standing';
 
 const REQUESTS = {
   join: (id: string) => api.post<ActivityDetail>(`/activities/${id}/join`),

@@ -13,8 +13,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, SmallPhoto, Tag, Text, Touchable } from '@/components';
+import { ReviewBadge } from '@/components/activity/ReviewBadge';
 import { useReader } from '@/device/clock';
-import { ReviewBadge } from '@/features/review/ReviewBadge';
 import { useMe } from '@/store/session';
 import { categoryLooks, radii, space } from '@/theme';
 

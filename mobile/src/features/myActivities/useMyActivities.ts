@@ -1,8 +1,8 @@
 // The two lists of My activities. An activity moves to Past at its end, offline too.
 import { hasEnded, type Activity } from '@nearby/core';
 import { createContext, use } from 'react';
+import { awaitsReviews } from '@/components/activity/reviewWindow';
 import { useReader } from '@/device/clock';
-import { awaitsReviews } from '@/features/review/reviewWindow';
 import { useMe } from '@/store/session';
 import { usePastActivities } from './usePastActivities';
 import { useUpcomingActivities } from './useUpcomingActivities';

@@ -5,10 +5,10 @@ import { defineBackgroundSync, stopBackgroundSync } from '@/device/backgroundSyn
 import { syncCalendar } from '@/features/calendar/syncCalendar';
 import { inboxQuery } from '@/features/inbox/inboxQuery';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
-import { syncReminders } from '@/features/reminders/syncReminders';
 import { onSignOut } from '@/store/accountStorage';
 import { restoreSession, useSession } from '@/store/session';
 import { presentMissed } from './presentNews';
+import { syncReminders } from './reminders/syncReminders';
 
 // A query that waits for a connection, or to be retried, would wait until the app is opened.
 const AT_ONCE = { staleTime: 0, networkMode: 'always', retry: false } as const;

@@ -1,6 +1,5 @@
 // Whether the device lets Nearby show notifications, and the two ways in which it is asked.
 import { create } from 'zustand';
-import { toast } from '@/components/toast';
 import {
   askForNotifications,
   mayAskWithoutTap,
@@ -8,6 +7,7 @@ import {
   whenDenied,
 } from '@/device/notifications';
 import type { NotificationPermission } from '@/device/notificationShapes';
+import { toast } from '@/device/toast';
 import { createAccountStore, hydrated } from '@/store/accountStorage';
 
 /** Undefined until the device has answered. */

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { watchBannerTaps } from '@/device/notifications';
 import type { Subject } from '@/device/notificationShapes';
-import { useOpenEntry } from '@/features/inbox/useOpenEntry';
 import { createAccountStore, hydrated } from '@/store/accountStorage';
+import { useOpenEntry } from './inbox/useOpenEntry';
 
 const REMEMBERED = 50;
 

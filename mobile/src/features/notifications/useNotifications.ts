@@ -3,8 +3,8 @@ import { focusManager, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react';
 import { queryClient, readAgain } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
-import { toast } from '@/components/toast';
 import { startBackgroundSync } from '@/device/backgroundSync';
+import { toast } from '@/device/toast';
 import { activityKeys } from '@/features/activity/activityKeys';
 import { forgetOlderPages, inboxQuery } from '@/features/inbox/inboxQuery';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';

@@ -1,7 +1,7 @@
 // The profile's fields. Setup shows one a step, and the edit screen all of them.
 import { GENDER_LABELS, GENDERS, LIMITS } from '@nearby/core';
 import { ChipGroup, Field, LanguagePicker, PhotoField, TextField } from '@/components';
-import { DateTimeField } from '@/device/DateTimeField';
+import { DateTimeField } from '@/components/DateTimeField';
 import type { ProfileForm } from './useProfileForm';
 
 interface Props {

@@ -1,9 +1,9 @@
 // On a past activity's detail screen: asks for the reviews that are still open.
 import { countOf, type Activity } from '@nearby/core';
 import { Card, Text } from '@/components';
+import { ReviewBadge } from '@/components/activity/ReviewBadge';
+import { awaitsReviews } from '@/components/activity/reviewWindow';
 import { useReader } from '@/device/clock';
-import { ReviewBadge } from './ReviewBadge';
-import { awaitsReviews } from './reviewWindow';
 
 export function ReviewCallout({ activity }: { activity: Activity }) {
   const { now } = useReader();

@@ -3,11 +3,11 @@ import { isNegative, isolated, toMs } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { ApiError, isRetryable } from '@/api/errors';
+import { timeLeft } from '@/components/activity/reviewWindow';
 import { useReader } from '@/device/clock';
 import { useActivity } from '@/features/activity/useActivity';
 import { reviewSheetQuery } from './reviewApi';
 import { changeDraft, chosenReviews, useDraft, type Choice, type Draft } from './reviewDrafts';
-import { timeLeft } from './reviewWindow';
 import { useSubmitReviews } from './useSubmitReviews';
 
 /** Why the server takes no reviews from this person, if it said so. */

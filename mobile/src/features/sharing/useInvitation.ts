@@ -2,7 +2,7 @@
 import { formatFixedStart, type Activity } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
 import { metaQuery } from '@/api/meta';
-import { activityLink } from './activityLink';
+import { activityLink } from '@/data/activityLink';
 
 export function useInvitation({ id, title, startAt, timezone }: Activity) {
   useQuery(metaQuery);

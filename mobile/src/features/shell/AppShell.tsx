@@ -7,7 +7,7 @@ import { watchConnection } from '@/api/connection';
 import { queryClient } from '@/api/queryClient';
 import { BehindSheets } from '@/components/BehindSheets';
 import { ConfirmHost } from '@/components/confirm';
-import { ToastHost } from '@/components/toast';
+import { ToastHost } from '@/components/ToastHost';
 import { watchClock } from '@/device/clock';
 import { restoreSession } from '@/store/session';
 import { makeStyles, sizes } from '@/theme';

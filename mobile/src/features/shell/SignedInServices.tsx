@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { openSocket } from '@/api/socket';
 import { useActivityUpdates } from '@/features/activity/useActivityUpdates';
 import { useCalendarSync } from '@/features/calendar/useCalendarSync';
+import { useReminders } from '@/features/notifications/reminders/useReminders';
 import { useNotifications } from '@/features/notifications/useNotifications';
-import { useReminders } from '@/features/reminders/useReminders';
 
 export function SignedInServices() {
   useEffect(() => openSocket(), []);

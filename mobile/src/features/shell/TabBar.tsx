@@ -6,8 +6,8 @@ import { useOnline } from '@/api/connection';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
+import { toast } from '@/device/toast';
 import { useUnreadCount } from '@/features/inbox/inboxQuery';
 import { makeStyles, radii, space } from '@/theme';
 

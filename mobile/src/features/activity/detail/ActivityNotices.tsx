@@ -2,7 +2,7 @@
 import type { ActivityDetail } from '@nearby/core';
 import { useOnline } from '@/api/connection';
 import { Notice, OfflineBanner } from '@/components';
-import type { Standing } from '@/features/joining/standing';
+import type { Standing } from '@/data/standing';
 
 interface Props {
   standing: Standing | null;

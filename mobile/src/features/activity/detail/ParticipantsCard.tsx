@@ -3,10 +3,10 @@ import { countOf, type Activity, type ActivityDetail, type PublicUser } from '@n
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, Text, Touchable, TrustBadge } from '@/components';
+import { isOpen, spotsLeftInWords } from '@/components/activity/activityWords';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { makeStyles, radii, sizes, space } from '@/theme';
-import { isOpen, spotsLeftInWords } from '../activityWords';
 
 /** Past this many, one ring counts the rest, so that 50 spots do not bury the page. */
 const MOST_RINGS = 9;

@@ -2,9 +2,9 @@
 import { formatDistance, formatSpan, haversineKm, type Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
+import { isMapAvailable, MapPreview } from '@/components/map';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
-import { isMapAvailable, MapPreview } from '@/device/map';
 import { useDevicePosition } from '@/device/useDevicePosition';
 import { AddToCalendarButton } from '@/features/calendar/AddToCalendarButton';
 import { space } from '@/theme';

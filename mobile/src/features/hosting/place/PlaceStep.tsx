@@ -2,9 +2,9 @@
 import { formatPoint } from '@nearby/core';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { IconButton, Notice, Row, Text, TextField } from '@/components';
-import { isMapAvailable, MovablePinMap } from '@/device/map';
-import { PlaceCredits } from '@/features/places/PlaceCredits';
-import { PlaceRow } from '@/features/places/PlaceRow';
+import { isMapAvailable, MovablePinMap } from '@/components/map';
+import { PlaceCredits } from '@/components/PlaceCredits';
+import { PlaceRow } from '@/components/PlaceRow';
 import { space, useTheme } from '@/theme';
 import type { StepProps } from '../useHostingForm';
 import { SearchResults } from './SearchResults';

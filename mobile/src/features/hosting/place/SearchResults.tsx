@@ -1,7 +1,7 @@
 // What the typed text leads to: a pasted point, the places found, or what to try instead.
 import { formatPoint } from '@nearby/core';
 import { Notice, Row, Text } from '@/components';
-import { PlaceRow } from '@/features/places/PlaceRow';
+import { PlaceRow } from '@/components/PlaceRow';
 import type { PlaceStepState } from './usePlaceStep';
 
 export function SearchResults({

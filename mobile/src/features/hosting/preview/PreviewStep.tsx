@@ -10,7 +10,7 @@ import {
   type OwnUser,
 } from '@nearby/core';
 import { Notice } from '@/components';
-import { ActivityCardPreview } from '@/features/activity/ActivityCard';
+import { ActivityCardPreview } from '@/components/activity/ActivityCard';
 import { useMe } from '@/store/session';
 import { problemOn, STEP_FIELDS, type StepName } from '../stepOrder';
 import { OverlapNotice } from '../steps/timeNotices';

@@ -11,7 +11,7 @@ import {
   quickDates,
 } from '@nearby/core';
 import { Button, ChipGroup } from '@/components';
-import { DateTimeField } from '@/device/DateTimeField';
+import { DateTimeField } from '@/components/DateTimeField';
 import type { StepProps } from '../useHostingForm';
 import { DurationField } from './DurationField';
 import { EndNotice, OverlapNotice } from './timeNotices';

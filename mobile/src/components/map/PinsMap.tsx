@@ -2,7 +2,7 @@
 import { CATEGORY_LABELS, LIMITS, type Point } from '@nearby/core';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '../Touchable';
 import { cameraOver, clamp, kmPerPoint, pointBeside, type Area } from './geometry';
 import { MapFrame } from './MapFrame';
 import { MapSurface } from './MapSurface';

@@ -1,28 +1,9 @@
-// Short messages at the top of the screen, which screen readers speak too.
-import { AccessibilityInfo } from 'react-native';
-import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+// Draws the current toast.
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
+import { useToast } from '@/device/toast';
 import { makeStyles, shadows, sizes, space } from '@/theme';
-import { Notice, type NoticeProps } from './Notice';
-
-type Action = NoticeProps['action'];
-
-const useToast = create<NoticeProps>(() => ({ message: '' }));
-
-const show = (tone: NoticeProps['tone']) => (message: string, action?: Action) => {
-  useToast.setState({ message, tone, action });
-  showMessage({ message, duration: action ? 8000 : 4000 });
-  AccessibilityInfo.announceForAccessibility(message);
-};
-
-export const toast = {
-  success: show('success'),
-  info: show('info'),
-  error: show('danger'),
-  retry: (message: string, onPress: () => void) =>
-    show('danger')(message, { label: 'Retry', onPress }),
-};
+import { Notice } from './Notice';
 
 function Toast() {
   const styles = useStyles();

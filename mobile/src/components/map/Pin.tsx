@@ -1,9 +1,9 @@
 // The round marks on a map: a category's pin, a cluster's count, and the device's own place.
 import type { Category } from '@nearby/core';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { categoryLooks, makeStyles, radii, shadows, sizes } from '@/theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 interface PinProps {
   category?: Category;

@@ -1,8 +1,8 @@
 // Stands in the map's place and says why there is none.
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { space } from '@/theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 export function MapNotice({ message }: { message: string }) {
   return (

@@ -2,7 +2,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { inboxQuery, useMarkRead, useUnreadCount } from './inboxQuery';
+import { inboxQuery, useMarkRead, useUnreadCount } from '@/features/inbox/inboxQuery';
 import { useOpenEntry } from './useOpenEntry';
 
 export function useInbox() {

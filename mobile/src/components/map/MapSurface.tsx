@@ -3,9 +3,9 @@ import Mapbox, { Camera, MapView, MarkerView, PointAnnotation } from '@rnmapbox/
 import { useEffect, useRef, type ComponentRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Text } from '@/components/Text';
 import { config } from '@/config';
 import { makeStyles, space } from '@/theme';
+import { Text } from '../Text';
 import { fromLonLat, toLonLat } from './geometry';
 import { MapNotice } from './MapNotice';
 import { MOVE_MS, ZOOM, type Marker, type SurfaceProps } from './surface';

@@ -1,5 +1,5 @@
 // The credit that the licences of the places index ask for, wherever its results show.
-import { Text } from '@/components';
+import { Text } from './Text';
 
 export function PlaceCredits() {
   return (

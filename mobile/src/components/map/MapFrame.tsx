@@ -1,8 +1,8 @@
 // What surrounds a map engine: the ground that shows until it has drawn, and the zoom buttons.
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { IconButton } from '@/components/IconButton';
 import { makeStyles, shadows, space } from '@/theme';
+import { IconButton } from '../IconButton';
 import { isMapAvailable } from './MapSurface';
 
 interface Props {

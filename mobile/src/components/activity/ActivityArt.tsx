@@ -5,8 +5,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { mediaUri } from '@/api/media';
-import { Icon, Tag, Text } from '@/components';
 import { categoryLooks, space, useTheme } from '@/theme';
+import { Tag } from '../Chip';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { isCancelled } from './activityWords';
 
 export type Pictured = Pick<Activity, 'category' | 'photoUrl' | 'title' | 'status'>;

@@ -4,10 +4,10 @@ import { queryClient } from '@/api/queryClient';
 import { currentReader } from '@/device/clock';
 import { scheduleBanner, scheduledBanners, withdrawBanner } from '@/device/notifications';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
-import { inTurn } from '@/features/notifications/inTurn';
 import { createAccountStore, hydrated, onSignOut } from '@/store/accountStorage';
 import { readLocalSettings } from '@/store/localSettings';
 import { useSession } from '@/store/session';
+import { inTurn } from '../inTurn';
 import { planReminders, type Reminder } from './reminderPlan';
 
 /** iOS refuses a time that has passed by the moment it is handed over. */

@@ -2,9 +2,11 @@
 import { reviewsCloseAt, type Activity } from '@nearby/core';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii, sizes, space } from '@/theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { awaitsReviews, timeLeft } from './reviewWindow';
 
 export function ReviewBadge({ activity }: { activity: Activity }) {

@@ -8,10 +8,10 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { Button } from '@/components/Button';
-import type { FieldProps } from '@/components/Field';
-import { SelectField } from '@/components/SelectField';
-import { useReader, useToday } from './clock';
+import { useReader, useToday } from '@/device/clock';
+import { Button } from './Button';
+import type { FieldProps } from './Field';
+import { SelectField } from './SelectField';
 
 export interface DateTimeFieldProps extends FieldProps {
   mode: 'date' | 'time';

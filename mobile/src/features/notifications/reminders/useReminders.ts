@@ -1,10 +1,10 @@
 // Syncs the reminders whenever anything that they depend on changes.
 import { useEffect } from 'react';
-import { toast } from '@/components/toast';
 import { useReader } from '@/device/clock';
+import { toast } from '@/device/toast';
 import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
-import { offerNotifications, usePermission } from '@/features/notifications/permission';
 import { useLocalSettings } from '@/store/localSettings';
+import { offerNotifications, usePermission } from '../permission';
 import { isGoingTo } from './reminderPlan';
 import { syncReminders } from './syncReminders';
 

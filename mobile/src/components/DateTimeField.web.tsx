@@ -1,9 +1,9 @@
 // The browser's own date or time input, since the native picker draws nothing there.
 import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
-import { Field, useFieldStyles } from '@/components/Field';
 import { sizes, typography, useTheme } from '@/theme';
 import type { DateTimeFieldProps } from './DateTimeField';
+import { Field, useFieldStyles } from './Field';
 
 const inputStyle: CSSProperties = {
   ...typography.input,

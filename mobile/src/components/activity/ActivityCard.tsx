@@ -9,10 +9,15 @@ import {
 } from '@nearby/core';
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
-import { Avatar, Skeleton, Tag, Text, Touchable, TrustBadge } from '@/components';
 import { useReader } from '@/device/clock';
 import { JoinButton } from '@/features/joining/JoinButton';
 import { makeStyles, radii, shadows, sizes, space } from '@/theme';
+import { Avatar } from '../Avatar';
+import { Tag } from '../Chip';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { TrustBadge } from '../TrustBadge';
 import { ActivityArt, CategoryTag, type Pictured } from './ActivityArt';
 import { isCancelled, isOpen, spotsLeftInWords, type Occupancy } from './activityWords';
 

@@ -1,7 +1,7 @@
 // A place to choose, with what tells it from its namesakes.
 import { formatDistance, type Place } from '@nearby/core';
-import { Row } from '@/components';
 import type { IconName } from '@/theme';
+import { Row } from './Row';
 
 const ICONS: Record<Place['kind'], IconName> = {
   town: 'business',

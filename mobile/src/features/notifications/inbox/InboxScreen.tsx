@@ -14,8 +14,8 @@ import {
   Skeleton,
   Spinner,
 } from '@/components';
-import { PermissionNotice } from '@/features/notifications/PermissionNotice';
 import { radii, space } from '@/theme';
+import { PermissionNotice } from '../PermissionNotice';
 import { InboxEntry } from './InboxEntry';
 import type { useInbox } from './useInbox';
 

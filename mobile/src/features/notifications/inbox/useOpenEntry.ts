@@ -2,7 +2,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { Subject } from '@/device/notificationShapes';
-import { useMarkRead } from './inboxQuery';
+import { useMarkRead } from '@/features/inbox/inboxQuery';
 
 export function useOpenEntry() {
   const markRead = useMarkRead();
