@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { townAt } from '../../src/model/places/townAt';
+import { areaAt, townAt } from '../../src/model/places/townAt';
 import { testServer } from '../support';
 import { placesFor } from './support';
 
@@ -145,6 +145,15 @@ describe('naming a point', () => {
     expect(await reverse(lat, lon)).toMatchObject({ placeName, town: null, lat, lon, timezone });
     expect(await townAt(server.context, { lat, lon })).toBeNull();
   });
+});
+
+test.each([
+  [51.5362, -0.103, 'Near Islington, London', LONDON],
+  [52.4995, 13.4035, 'Near Kreuzberg, Berlin', 'Berlin, Germany'],
+  [40.744, -74.03, 'Near Hoboken', 'Hoboken, New Jersey, United States'],
+  [-16.8, -179.99, 'Near Labasa', 'Labasa, Northern, Fiji'],
+])('the area of %d, %d is "%s"', async (lat, lon, placeName, address) => {
+  expect(await areaAt(server.context, { lat, lon })).toEqual({ placeName, address });
 });
 
 test('map labels are the largest towns in the box, also across the 180th meridian', async () => {

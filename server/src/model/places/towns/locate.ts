@@ -66,8 +66,8 @@ export function localityAt(index: TownIndex, point: Point, timezone: string): nu
   return candidates.find((town) => timezoneAt(pointOf(index, town)) === timezone) ?? candidates[0];
 }
 
-export function nearestTown(index: TownIndex, point: Point): number {
-  return bestAround(index, point, { reachKm: Infinity }, (_, km) => -km)[0] ?? 0;
+export function nearestTown(index: TownIndex, point: Point, reachKm = Infinity): number {
+  return bestAround(index, point, { reachKm }, (_, km) => -km)[0] ?? 0;
 }
 
 /** West above east is a box across the 180th meridian. */
