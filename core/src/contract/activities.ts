@@ -73,7 +73,8 @@ export type NewActivity = z.input<typeof newActivitySchema>;
 export const activityEditSchema = activityFieldsSchema.partial();
 export type ActivityEdit = z.output<typeof activityEditSchema>;
 
-export const activitySchema = z.object({
+/** The one list of an activity's own fields. The server reads each from the column of its name. */
+export const storedActivitySchema = z.object({
   id: z.string(),
   hostId: z.string(),
   category: z.enum(CATEGORIES),
@@ -95,6 +96,10 @@ export const activitySchema = z.object({
   languages: z.array(z.string()),
   status: z.enum(ACTIVITY_STATUSES),
   updatedAt: z.string(),
+});
+export type StoredActivity = z.output<typeof storedActivitySchema>;
+
+export const activitySchema = storedActivitySchema.extend({
   host: publicUserSchema,
   distanceKm: z.number().optional(),
   viewer: z.object({

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 
 const NOT_DATA = ['schema_migrations', 'socket_io_attachments'];
-const WRITTEN_BY_TRIGGERS = ['as_json'];
 
 export interface Table {
   name: string;
@@ -18,7 +17,7 @@ export async function listTables(db: Db): Promise<Table[]> {
         order by attnum) as columns
     from pg_class join pg_attribute on attrelid = pg_class.oid
     where relkind = 'r' and relnamespace = current_schema()::regnamespace
-      and relname <> all(${NOT_DATA}) and attname <> all(${WRITTEN_BY_TRIGGERS})
+      and relname <> all(${NOT_DATA})
       and attnum > 0 and not attisdropped and attgenerated = ''
       and not exists (select from pg_depend
         where classid = 'pg_class'::regclass and objid = pg_class.oid and deptype = 'e')

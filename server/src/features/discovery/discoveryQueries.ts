@@ -1,7 +1,6 @@
 // One prepared statement a page: candidates in order, read and checked until the page is full.
 import { sql, type RawBuilder } from 'kysely';
 import { cardColumns, activityJoins, type CardRow } from '../../model/activities/activityView';
-import { unpackCard, type Packed } from '../../model/activities/storedFields';
 import type { Database } from '../../platform/db/database';
 import { cardVisible } from '../../model/visibility';
 import { soonestInCells, type Candidates } from './candidates';
@@ -39,23 +38,20 @@ interface Statement {
 
 const texts = new Map<string, string>();
 
-function runSearch<Row>(database: Database, statement: Statement, search: Search) {
+export function runSearch<Row>(database: Database, statement: Statement, search: Search) {
   const { name, area, select } = statement;
   const text =
     texts.get(name) ??
     sql`select found.* from ${searchRow}, lateral (${select()}) found`.compile(database.db).sql;
   texts.set(name, text);
-  return database.prepared<Row>(text, searchValues(search, area));
+  return database.prepared<Row>(text, searchValues({ ...search, ...area }));
 }
-
-export const readCards = async (database: Database, statement: Statement, search: Search) =>
-  (await runSearch<Packed<FoundRow>>(database, statement, search)).map(unpackCard);
 
 export function findActivities(database: Database, candidates: Candidates, search: Search) {
   const { name, area, byDistance, rows } = candidates;
   const select = () =>
     sql`select card.* ${byDistance ? sql`, c.chord` : sql``} ${cardsOf(rows())} limit q.size`;
-  return readCards(database, { name, area, select }, search);
+  return runSearch<FoundRow>(database, { name, area, select }, search);
 }
 
 /** Whether over 500 activities anywhere match in time and category. */

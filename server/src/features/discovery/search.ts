@@ -1,6 +1,7 @@
 // One search, and its values as SQL sees them: a single row named `q`.
 import { unitChord, type Category, type Point, type Traits } from '@nearby/core';
 import { sql } from 'kysely';
+import { namedParameters } from '../../platform/db/namedParameters';
 
 export interface Search {
   viewerId: string;
@@ -29,34 +30,32 @@ export const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const LONGER_THAN_ANY_CHORD = 3;
 
+const parameters = namedParameters<Search & Area>({
+  viewer: ['uuid', (s) => s.viewerId],
+  age_group: ['text', (s) => s.joinableBy?.ageGroup],
+  gender: ['text', (s) => s.joinableBy?.gender],
+  languages: ['text[]', (s) => s.joinableBy?.languages],
+  categories: ['text[]', (s) => (s.categories?.length ? s.categories : null)],
+  after_start: ['timestamptz', (s) => new Date(s.after.startMs).toISOString()],
+  after_id: ['uuid', (s) => s.after.id],
+  before: ['timestamptz', (s) => s.before?.toISOString() ?? 'infinity'],
+  lat: ['float8', (s) => s.centre?.lat],
+  lon: ['float8', (s) => s.centre?.lon],
+  max_chord: ['float8', (s) => (s.radiusKm ? unitChord(s.radiusKm) : LONGER_THAN_ANY_CHORD)],
+  beyond_chord: ['float8', (s) => s.beyond?.chord ?? -1],
+  beyond_id: ['uuid', (s) => s.beyond?.id ?? LOWEST_ID],
+  size: ['bigint', (s) => s.size],
+  cells: ['text[]', (s) => s.cells],
+  boxes: ['text[]', (s) => s.boxes],
+  chords: ['float8[]', (s) => s.chords],
+});
+
 /**
  * `offset 0` hides the values from the planner. It then sees no gain in planning each search
  * afresh, which would take longer than running it.
  */
-export const searchRow = sql`(select
-  $1::uuid as viewer, $2::text as age_group, $3::text as gender, $4::text[] as languages,
-  $5::text[] as categories, $6::timestamptz as after_start, $7::uuid as after_id,
-  $8::timestamptz as before, unit_vector($9, $10) as centre, $10 as lon, $11::float8 as max_chord,
-  $12::float8 as beyond_chord, $13::uuid as beyond_id, $14::bigint as size, $15::text[] as cells,
-  $16::text[] as boxes, $17::float8[] as chords, null::bigint as no_limit
-  offset 0) q`;
+export const searchRow = sql`(
+  select *, unit_vector(lat, lon) as centre, null::bigint as no_limit
+  from ${parameters.row} given offset 0) q`;
 
-export const searchValues = (search: Search, area: Area) => [
-  search.viewerId,
-  search.joinableBy?.ageGroup,
-  search.joinableBy?.gender,
-  search.joinableBy?.languages,
-  search.categories?.length ? search.categories : null,
-  new Date(search.after.startMs).toISOString(),
-  search.after.id,
-  search.before?.toISOString() ?? 'infinity',
-  search.centre?.lat,
-  search.centre?.lon,
-  search.radiusKm === undefined ? LONGER_THAN_ANY_CHORD : unitChord(search.radiusKm),
-  search.beyond?.chord ?? -1,
-  search.beyond?.id ?? LOWEST_ID,
-  search.size,
-  area.cells,
-  area.boxes,
-  area.chords,
-];
+export const searchValues = parameters.valuesOf;

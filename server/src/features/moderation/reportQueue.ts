@@ -5,10 +5,11 @@ import {
   type QueuedReport,
   type Report,
   type ReportQueue,
+  type StoredActivity,
 } from '@nearby/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { unpackFields } from '../../model/activities/storedFields';
+import { activityJson } from '../../model/activities/storedFields';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { readCursor, toPage } from '../../platform/http/paging';
@@ -41,7 +42,8 @@ const queueRows = (db: Db, moderatorId: string, after: number, count: number) =>
     .select(['u.displayName', 'u.photoUrl', 'u.status', 'u.trustScore', 'u.ratingCount'])
     .select([
       reportJson('r').as('report'),
-      sql<unknown[] | null>`(select as_json from activities where id = r.target_id)`.as('activity'),
+      sql<StoredActivity | null>`(select ${activityJson('a')} from activities a
+        where a.id = r.target_id)`.as('activity'),
       sql<Report[]>`to_json(array(select ${reportJson('other')} ${othersOnTarget}
         order by other.sequence desc limit ${OTHER_REPORTS_SHOWN}))`.as('otherReports'),
       sql<number>`(select count(*) ${othersOnTarget})`.as('otherReportCount'),
@@ -59,8 +61,7 @@ const toReport = (report: Report) => ({
 });
 
 function toQueued(row: QueueRow, now: Date): QueuedReport {
-  const { targetType, targetId, seenName, status, trustScore, ratingCount } = row;
-  const activity = row.activity && unpackFields(row.activity);
+  const { targetType, targetId, seenName, status, trustScore, ratingCount, activity } = row;
   const seen = { description: row.seenDescription, place: row.seenPlace };
   return {
     ...toReport(row.report),

@@ -1,16 +1,18 @@
 // The only shape in which one person is shown to another.
-import { ageGroupOn, utcDate, type PublicUser } from '@nearby/core';
-import { sql, type Selectable } from 'kysely';
+import { ageGroupOn, publicUserSchema, utcDate, type PublicUser } from '@nearby/core';
+import type { Selectable } from 'kysely';
+import { rowJson } from '../../platform/db/rowJson';
 import type { UsersTable } from '../../platform/db/tables';
 
-/** Holds the birth date, so it must pass through `toPublicUser` before it leaves the server. */
-export type PersonRow = Pick<
-  Selectable<UsersTable>,
-  Exclude<keyof PublicUser, 'ageGroup'> | 'birthDate'
->;
+/** Each is the column of its name. Those left out are worked out by `toPublicUser`. */
+const SHOWN = publicUserSchema.keyof().exclude(['ageGroup']).options;
+const FIELDS = [...SHOWN, 'birthDate'] as const;
 
-/** The `users` row named `alias` as one JSON column, which a trigger keeps up to date. */
-export const personJson = (alias: string) => sql<PersonRow>`${sql.raw(alias)}.as_json`;
+/** Holds the birth date, so it must pass through `toPublicUser` before it leaves the server. */
+export type PersonRow = Pick<Selectable<UsersTable>, (typeof FIELDS)[number]>;
+
+/** For the `users` row named `alias`. */
+export const personJson = (alias: string) => rowJson<PersonRow>(alias, FIELDS);
 
 export const DELETED_NAME = 'Deleted account';
 

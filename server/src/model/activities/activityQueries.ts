@@ -8,7 +8,6 @@ import { personJson, type PersonRow } from '../accounts/publicUser';
 import { activityVisible, participantVisible } from '../visibility';
 import { cardColumns, activityJoins, type CardRow, type PrivateTraits } from './activityView';
 import { reviewsPending } from './reviewsPending';
-import { unpackCard, type Packed } from './storedFields';
 
 interface DetailRow extends CardRow {
   visible: boolean;
@@ -45,11 +44,11 @@ const detailColumns = sql`
     as blocked_person_going`;
 
 export async function findDetail(database: Database, id: string, viewerId: string, now: Date) {
-  const query = sql<Packed<DetailRow>>`
+  const query = sql<DetailRow>`
     select ${detailColumns}
     from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
     where a.id = ${id}`;
-  return (await readPrepared(database, query)).map(unpackCard).at(0);
+  return (await readPrepared(database, query)).at(0);
 }
 
 const LISTS = {
@@ -73,15 +72,15 @@ interface OwnList extends Omit<MyActivitiesQuery, 'cursor'> {
 }
 
 /** Up to one more than `limit`. */
-export async function findOwnActivities(database: Database, list: OwnList) {
+export function findOwnActivities(database: Database, list: OwnList) {
   const { viewerId, now, after, hosting, limit } = list;
   const { holds, beyond, order } = LISTS[list.when];
-  const query = sql<Packed<CardRow>>`
+  const query = sql<CardRow>`
     select ${columns}
     from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
     where ${holds} and ${activityVisible('a', viewer)}
       ${hosting ? sql`and a.host_id = ${viewer}` : sql``}
       ${after ? sql`and (a.start_at, a.id) ${beyond} (${after[0]}, ${after[1]})` : sql``}
     order by ${order} limit ${limit + 1}`;
-  return (await readPrepared(database, query)).map(unpackCard);
+  return readPrepared(database, query);
 }

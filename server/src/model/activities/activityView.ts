@@ -8,16 +8,17 @@ import {
   type Activity,
   type Gender,
   type Point,
+  type StoredActivity,
   type Traits,
   type ViewerState,
 } from '@nearby/core';
 import { sql } from 'kysely';
 import { personJson, toPublicUser, type PersonRow } from '../accounts/publicUser';
 import type { UserRef } from '../visibility';
-import type { ActivityFields } from './storedFields';
+import { activityJson } from './storedFields';
 
 export interface CardRow {
-  fields: ActivityFields;
+  fields: StoredActivity;
   host: PersonRow;
   viewerState: ViewerState;
   waitlistPosition: number | null;
@@ -25,9 +26,9 @@ export interface CardRow {
   reviewsPending?: number;
 }
 
-/** Over `activities a` followed by `activityJoins`. `unpackCard` makes a `CardRow` of them. */
+/** A `CardRow`, over `activities a` followed by `activityJoins`. */
 export const cardColumns = sql`
-  a.as_json as fields, ${personJson('host')} as host,
+  ${activityJson('a')} as fields, ${personJson('host')} as host,
   coalesce(mine.state, 'none') as "viewerState",
   case when mine.state = 'waiting' then (select count(*) from participations ahead
     where ahead.activity_id = a.id and ahead.state = 'waiting' and ahead.turn <= mine.turn)

@@ -9,6 +9,7 @@ import storedJson from './007-stored-json';
 import moderation from './008-moderation';
 import search from './009-search';
 import lookups from './010-lookups';
+import plainFields from './011-plain-fields';
 
 export const migrations: Record<string, readonly string[]> = {
   '001-data-model': dataModel,
@@ -21,4 +22,5 @@ export const migrations: Record<string, readonly string[]> = {
   '008-moderation': moderation,
   '009-search': search,
   '010-lookups': lookups,
+  '011-plain-fields': plainFields,
 };
