@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { get } from 'node:http';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { errorSchema, MINUTE_MS } from '@nearby/core';
+import { CALLS, errorSchema, MINUTE_MS } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
 import { localModeRefusal } from '../../src/platform/http/localMode';
 import { connectSocket, scratchFolder, testServer } from '../support';
@@ -81,6 +81,15 @@ test('the API document describes bodies, errors and access', async () => {
   expect(Object.keys(responses)).toEqual(['200', 'default']);
   expect([security, paths['/auth/phone'].post.security]).toEqual([[{ token: [] }], []]);
   expect(paths['/media'].post.requestBody.content).toHaveProperty(['multipart/form-data']);
+});
+
+test('every call of the contract is served', async () => {
+  const { paths } = (await nobody.get('/openapi.json')).body;
+  const unserved = Object.keys(CALLS).filter((call) => {
+    const [method, route] = call.replace(/:(\w+)/g, '{$1}').split(' ');
+    return !paths[route]?.[method.toLowerCase()];
+  });
+  expect(unserved).toEqual([]);
 });
 
 test('health and public settings need no token', async () => {

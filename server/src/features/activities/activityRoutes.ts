@@ -1,12 +1,6 @@
 // Routes for reading activities.
-import {
-  activityDetailSchema,
-  activityPageSchema,
-  idParamsSchema,
-  myActivitiesQuerySchema,
-  positionQuerySchema,
-} from '@nearby/core';
 import type { Routes } from '../../model/context';
+import { serve } from '../../platform/http/serve';
 import { invalidField } from '../../platform/http/errors';
 import { listOwnActivities, readActivity } from '../../model/activities/activityService';
 
@@ -17,28 +11,11 @@ function positionOf({ lat, lon }: { lat?: number; lon?: number }) {
 }
 
 export const activityRoutes: Routes = (app, context) => {
-  app.get(
-    '/activities/:id',
-    {
-      schema: {
-        summary: 'Read an activity with its participants',
-        params: idParamsSchema,
-        querystring: positionQuerySchema,
-        response: { 200: activityDetailSchema },
-      },
-    },
-    ({ viewer, params, query }) => readActivity(context, viewer, params.id, positionOf(query)),
+  serve(app, 'GET /activities/:id', ({ viewer, params, query }) =>
+    readActivity(context, viewer, params.id, positionOf(query)),
   );
 
-  app.get(
-    '/me/activities',
-    {
-      schema: {
-        summary: 'List the activities that you have joined, host or wait for',
-        querystring: myActivitiesQuerySchema,
-        response: { 200: activityPageSchema },
-      },
-    },
-    ({ viewer, query }) => listOwnActivities(context, viewer, query),
+  serve(app, 'GET /me/activities', ({ viewer, query }) =>
+    listOwnActivities(context, viewer, query),
   );
 };

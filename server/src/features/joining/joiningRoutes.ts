@@ -1,22 +1,18 @@
 // Routes for joining, leaving and the waitlist.
-import { answerChange, changeSchema } from '../../model/activities/changeRoute';
+import { answerChange } from '../../model/activities/changeRoute';
 import type { Routes } from '../../model/context';
+import { serve } from '../../platform/http/serve';
 import { enterWaitlist, join, leave, leaveWaitlist } from './joiningService';
 
 const CHANGES = [
-  ['POST', 'join', 'Take a spot', join],
-  ['POST', 'leave', 'Give up your spot', leave],
-  ['POST', 'waitlist', 'Wait for a spot in a full activity', enterWaitlist],
-  ['DELETE', 'waitlist', 'Stop waiting for a spot', leaveWaitlist],
+  ['POST /activities/:id/join', join],
+  ['POST /activities/:id/leave', leave],
+  ['POST /activities/:id/waitlist', enterWaitlist],
+  ['DELETE /activities/:id/waitlist', leaveWaitlist],
 ] as const;
 
 export const joiningRoutes: Routes = (app, context) => {
-  for (const [method, action, summary, change] of CHANGES) {
-    app.route({
-      method,
-      url: `/activities/:id/${action}`,
-      schema: changeSchema(summary),
-      handler: (request) => answerChange(context, request, change),
-    });
+  for (const [call, change] of CHANGES) {
+    serve(app, call, (request) => answerChange(context, request, change));
   }
 };

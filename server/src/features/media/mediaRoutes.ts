@@ -1,15 +1,11 @@
 // Routes for uploading and fetching photos.
 import multipart from '@fastify/multipart';
-import { LIMITS, uploadedPhotoSchema } from '@nearby/core';
+import { LIMITS } from '@nearby/core';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
 import type { Routes } from '../../model/context';
+import { serve } from '../../platform/http/serve';
 import { HttpError, invalidField, notFound } from '../../platform/http/errors';
 import { readPhoto, uploadPhoto } from '../../model/media/photos';
-
-const uploadForm = z.object({
-  file: z.file().meta({ description: 'JPEG, PNG, WebP, GIF or AVIF' }),
-});
 
 const tooLarge = () =>
   new HttpError(413, 'photo_too_large', `A photo can be at most ${LIMITS.photo.bytes >> 20} MB.`);
@@ -31,39 +27,17 @@ export const mediaRoutes: Routes = async (app, context) => {
     limits: { fileSize: LIMITS.photo.bytes, files: 1, fields: 8, fieldSize: 1024 },
   });
 
-  app.post(
-    '/media',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: 'Upload a photo',
-        consumes: ['multipart/form-data'],
-        body: uploadForm,
-        response: { 200: uploadedPhotoSchema },
-      },
-      // The form is a stream, which `readUpload` checks; its schema is for the API document.
-      validatorCompiler: () => () => true,
-    },
-    async (request) => uploadPhoto(context, request.session.userId, await readUpload(request)),
+  serve(app, 'POST /media', async (request) =>
+    uploadPhoto(context, request.session.userId, await readUpload(request)),
   );
 
-  app.get(
-    '/media/:file',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Fetch a photo: ID.jpg, or ID-small.jpg for lists',
-        params: z.object({ file: z.string().regex(/^[\w-]+\.jpg$/) }),
-      },
-    },
-    async (request, reply) => {
-      const photo = await readPhoto(context, `/media/${request.params.file}`);
-      if (!photo) throw notFound('That photo is no longer here.');
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'private, max-age=31536000, immutable')
-        .header('cross-origin-resource-policy', 'cross-origin')
-        .send(photo);
-    },
-  );
+  serve(app, 'GET /media/:file', async (request, reply) => {
+    const photo = await readPhoto(context, `/media/${request.params.file}`);
+    if (!photo) throw notFound('That photo is no longer here.');
+    return reply
+      .type('image/jpeg')
+      .header('cache-control', 'private, max-age=31536000, immutable')
+      .header('cross-origin-resource-policy', 'cross-origin')
+      .send(photo);
+  });
 };

@@ -1,18 +1,12 @@
 // Who may call a route. Checked before the body is read; a route that says nothing is for members.
-import type { FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import { authenticate, type Session, signInRequired, type Viewer } from './sessions';
 import type { Context } from '../context';
 import type { App } from '../../platform/http/appType';
 import { HttpError } from '../../platform/http/errors';
 import { requestLimit } from './requestLimit';
 
-/** `account` is signed in; `member` has also saved a profile. */
-type Access = 'public' | 'account' | 'member' | 'moderator';
-
 declare module 'fastify' {
-  interface FastifyContextConfig {
-    access?: Access;
-  }
   interface FastifyRequest {
     /** On every route that is not public. */
     session: Session;
@@ -21,7 +15,7 @@ declare module 'fastify' {
   }
 }
 
-export const accessOf = (config?: { access?: Access }) => config?.access ?? 'member';
+export const accessOf = (config?: FastifyContextConfig) => config?.access ?? 'member';
 
 export function memberOf(session: Session | undefined): Viewer {
   if (!session) throw signInRequired();

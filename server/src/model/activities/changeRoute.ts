@@ -1,15 +1,8 @@
 // The shape of every route that changes an activity: make the change, answer with the activity.
-import { activityDetailSchema, idParamsSchema } from '@nearby/core';
 import type { Viewer } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Target } from './activityAccess';
 import { readChanged } from './activityService';
-
-export const changeSchema = (summary: string) => ({
-  summary,
-  params: idParamsSchema,
-  response: { 200: activityDetailSchema },
-});
 
 export async function answerChange(
   context: Context,
