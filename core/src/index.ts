@@ -14,6 +14,7 @@ export * from './limits';
 export * from './palette';
 export * from './phone';
 export * from './restrictions';
+export * from './safety';
 export * from './text';
 export * from './timeWords';
 export * from './trust';

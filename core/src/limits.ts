@@ -30,7 +30,10 @@ export const LIMITS = {
   code: { length: 6, validMin: 10, resendSec: 60, wrongTries: 5, lockMin: 15 },
   codesSent: { perNumberHour: 5, perNumberDay: 10, perAddressHour: 30 },
   sessionIdleDays: 30,
-  perAccount: { requestsPerMinute: 600, photosPerDay: 60, reportsPerDay: 30 },
+  perAccount: { requestsPerMinute: 600, photosPerDay: 60, reportsPerDay: 30, joinsPerDay: 40 },
+  inbox: { entries: 500, unreadEdits: 5 },
+  formerNumberDays: 30,
+  reportCopyDays: 30,
 } as const;
 
 export const REMINDER_LEADS_MIN = [15, 60, 1440] as const;

@@ -82,6 +82,7 @@ export const NOTIFICATION_TYPES = [
   'edited',
   'cancelled',
   'joined',
+  'blockedJoined',
   'removed',
   'promoted',
   'restored',

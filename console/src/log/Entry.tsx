@@ -1,6 +1,7 @@
 // An action in a sentence, and what can still follow from it.
 import type { ModerationAction } from '@nearby/core';
 import { Button } from '../components/Button';
+import { HideButton } from '../components/HideButton';
 import { SuspendButton } from '../components/SuspendButton';
 import type { Acting } from '../moderation';
 
@@ -8,6 +9,7 @@ const VERBS = {
   dismiss: 'Dismissed a report of',
   hide: 'Hid',
   suspend: 'Suspended',
+  reopen: 'Reopened a report of',
   restore: 'Restored',
   reinstate: 'Reinstated',
 };
@@ -28,7 +30,14 @@ export function FollowUps({ entry, acting }: { entry: ModerationAction; acting: 
       <Button disabled={acting.isPending} onClick={() => acting.mutate({ undo: entry.id })}>
         Undo
       </Button>
-      {entry.action === 'hide' && (
+      {entry.followUp === 'hide' && (
+        <HideButton
+          acting={acting}
+          reportId={entry.reportId}
+          what={`the reported activity of ${entry.targetName}`}
+        />
+      )}
+      {entry.followUp === 'suspend' && (
         <SuspendButton
           acting={acting}
           reportId={entry.reportId}

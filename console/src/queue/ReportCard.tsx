@@ -1,7 +1,7 @@
 // One open report: its target, what was said of it now and before, and the decisions.
 import { countOf, type QueuedReport } from '@nearby/core';
 import { Button } from '../components/Button';
-import { ConfirmButton } from '../components/ConfirmButton';
+import { HideButton } from '../components/HideButton';
 import { SuspendButton } from '../components/SuspendButton';
 import type { Acting } from '../moderation';
 import { Complaint } from './Complaint';
@@ -22,13 +22,7 @@ function Decisions({ report: { id: reportId, activity, current, person }, acting
         Dismiss
       </Button>
       {activity && activity.status !== 'hidden' && (
-        <ConfirmButton
-          label="Hide activity"
-          question={`Hide “${current.name}”?`}
-          consequence="It leaves every list, link and share page, and its participants are told that it is cancelled. You can undo this."
-          disabled={acting.isPending}
-          onConfirm={() => acting.mutate({ reportId, action: 'hide' })}
-        />
+        <HideButton acting={acting} reportId={reportId} what={`“${current.name}”`} />
       )}
       {person.status !== 'suspended' && (
         <SuspendButton
@@ -43,13 +37,15 @@ function Decisions({ report: { id: reportId, activity, current, person }, acting
 }
 
 export function ReportCard({ report, acting }: Props) {
-  const { current, otherReports, otherReportCount } = report;
+  const { current, additions, otherReports, otherReportCount } = report;
   const unlisted = otherReportCount - otherReports.length;
   return (
     <article className="card report" aria-label={current.name}>
       <Target report={report} />
       <div className="stack">
-        <Complaint report={report} />
+        {[report, ...additions].map((said) => (
+          <Complaint key={said.id} report={said} />
+        ))}
         {otherReportCount > 0 && (
           <details>
             <summary>{countOf(otherReportCount, 'other report')}</summary>

@@ -7,6 +7,7 @@ import {
   type ReportedContent,
 } from '@nearby/core';
 import type { ReactNode } from 'react';
+import { Time } from '../components/Time';
 
 const ACTIVITY_NOTES = {
   published: null,
@@ -45,10 +46,24 @@ function Content({ content, children }: { content: ReportedContent; children?: R
   );
 }
 
+const differ = (one: ReportedContent, other: ReportedContent) =>
+  FIELDS.some((field) => one[field] !== other[field]);
+
+/** Each copy that the reports keep and that shows something new, with when it was made. */
+function earlierCopies(report: QueuedReport) {
+  const copies: { id: string; createdAt: string; content: ReportedContent }[] = [];
+  for (const { id, createdAt, reported } of [report, ...report.additions]) {
+    const shown = [report.current, ...copies.map(({ content }) => content)];
+    if (reported && shown.every((content) => differ(content, reported))) {
+      copies.push({ id, createdAt, content: reported });
+    }
+  }
+  return copies;
+}
+
 export function Target({ report }: { report: QueuedReport }) {
-  const { reported, current, person, activity } = report;
+  const { current, person, activity } = report;
   const notes = [activity && ACTIVITY_NOTES[activity.status], ACCOUNT_NOTES[person.status]];
-  const changed = reported && FIELDS.some((field) => reported[field] !== current[field]);
 
   return (
     <div className="target">
@@ -73,12 +88,14 @@ export function Target({ report }: { report: QueuedReport }) {
           <p className="muted">{formatFixedStart(activity.startAt, activity.timezone)}</p>
         )}
       </Content>
-      {changed && (
-        <div className="earlier">
-          <p className="caption">Changed since. When it was reported:</p>
-          <Content content={reported} />
+      {earlierCopies(report).map(({ id, createdAt, content }) => (
+        <div key={id} className="earlier">
+          <p className="caption">
+            Changed since. As reported on <Time at={createdAt} />:
+          </p>
+          <Content content={content} />
         </div>
-      )}
+      ))}
     </div>
   );
 }

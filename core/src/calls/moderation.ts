@@ -31,5 +31,5 @@ export const moderationCalls = {
     ...list,
     answer: moderationLogSchema,
   },
-  'POST /moderation/actions/:id/undo': { summary: 'Undo a hiding or a suspension', ...action },
+  'POST /moderation/actions/:id/undo': { summary: 'Undo a decision', ...action },
 } as const satisfies CallTable;

@@ -101,6 +101,7 @@ export type StoredActivity = z.output<typeof storedActivitySchema>;
 
 export const activitySchema = storedActivitySchema.extend({
   host: publicUserSchema,
+  hostMeetsRestrictions: z.boolean(),
   distanceKm: z.number().optional(),
   viewer: z.object({
     state: z.enum(VIEWER_STATES),
@@ -117,10 +118,9 @@ export const activityPageSchema = pageOf(activitySchema);
 
 /** The answer to reading one activity, and to every change of one. */
 export const activityDetailSchema = activitySchema.extend({
-  /** The host first. Shorter than `joinedCount` when someone is not visible to the viewer. */
+  /** The host first. Shorter than `joinedCount` by those whom the viewer may not know of. */
   participants: z.array(publicUserSchema),
   waitlistCount: z.number(),
-  hostMeetsRestrictions: z.boolean(),
   blockedPersonGoing: z.boolean(),
 });
 export type ActivityDetail = z.output<typeof activityDetailSchema>;

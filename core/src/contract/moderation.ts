@@ -24,6 +24,8 @@ const reportSchema = z.object({
   reporterName: z.string().nullable(),
   reason: z.enum(REPORT_REASONS),
   note: z.string(),
+  /** The target as it was then. Null if it was already deleted, or the copy has expired. */
+  reported: reportedContentSchema.nullable(),
   state: z.enum(['open', 'dismissed', 'actioned']),
   createdAt: z.string(),
 });
@@ -32,8 +34,8 @@ export type Report = z.output<typeof reportSchema>;
 const queuedReportSchema = reportSchema.extend({
   targetType: z.enum(REPORT_TARGET_TYPES),
   targetId: z.string(),
-  /** As it was when it was reported. Null for a profile that has since been deleted. */
-  reported: reportedContentSchema.nullable(),
+  /** What the same person has reported of the target since, oldest first. */
+  additions: z.array(reportSchema),
   current: reportedContentSchema,
   /** Whom `suspend` suspends: the reported person, or the activity's host. */
   person: namedSchema.extend({
@@ -63,8 +65,8 @@ export const decisionSchema = z.object({ action: oneOf('action', DECISIONS) });
 /** An entry of the log, and the answer to a decision or an undo. */
 export const moderationActionSchema = z.object({
   id: z.string(),
-  /** `restore` undoes `hide`, and `reinstate` undoes `suspend`. */
-  action: z.enum([...DECISIONS, 'restore', 'reinstate']),
+  /** `reopen` undoes `dismiss`, `restore` undoes `hide`, and `reinstate` undoes `suspend`. */
+  action: z.enum([...DECISIONS, 'reopen', 'restore', 'reinstate']),
   moderator: namedSchema,
   reportId: z.string(),
   reason: z.enum(REPORT_REASONS),
@@ -72,6 +74,8 @@ export const moderationActionSchema = z.object({
   targetId: z.string(),
   targetName: z.string(),
   canUndo: z.boolean(),
+  /** The other sanction, while the report of an activity can still lead to it. */
+  followUp: z.enum(['hide', 'suspend']).nullable(),
   createdAt: z.string(),
 });
 export type ModerationAction = z.output<typeof moderationActionSchema>;

@@ -1,18 +1,24 @@
 // Profiles. Other people never receive a phone number, birth date or gender.
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { isStandInName } from '../safety';
 import { AGE_GROUPS, GENDERS, REVIEW_TAGS } from '../vocabulary';
 import { languagesSchema, lineSchema, oneOf } from './common';
 import { photoUrlSchema } from './media';
 
 /** The age rule needs today's date, so it is `birthDateProblem`. */
 export const profileSchema = z.object({
-  displayName: lineSchema('name', LIMITS.displayName),
+  displayName: lineSchema('name', LIMITS.displayName).refine(
+    (name) => !isStandInName(name),
+    'That name is reserved. Enter the one that people call you by.',
+  ),
   birthDate: z.iso.date('Enter your birth date as a real date (YYYY-MM-DD).'),
   gender: oneOf('gender', GENDERS),
   languages: languagesSchema.min(1, 'Choose at least one language.'),
   /** Left out, the photo stays; null removes it. */
   photoUrl: photoUrlSchema.nullish(),
+  /** Nameless on a guest list to everyone who has not joined. Left out, the choice stays. */
+  privateGuest: z.boolean('privateGuest must be true or false.').optional(),
 });
 export type Profile = z.output<typeof profileSchema>;
 
@@ -48,5 +54,6 @@ export const ownUserSchema = publicUserSchema.extend({
   createdAt: z.string(),
   isNew: z.boolean(),
   isModerator: z.boolean(),
+  privateGuest: z.boolean(),
 });
 export type OwnUser = z.output<typeof ownUserSchema>;

@@ -2,6 +2,7 @@
 import type { AddressInfo, Socket } from 'node:net';
 import { HOUR_MS } from '@nearby/core';
 import { forgetOldCodes } from '../features/auth/codeLimits';
+import { forgetSettledNumbers } from '../model/accounts/formerNumbers';
 import { forgetIdleSessions } from '../model/accounts/sessions';
 import { smsSenderFor } from '../platform/smsSender';
 import { answerTask } from './tasks/answerTasks';
@@ -14,6 +15,7 @@ import { createLog } from '../platform/log';
 import { folderMediaStore, mediaFolder } from '../model/media/mediaStore';
 import { removeUnusedPhotos } from '../model/media/photos';
 import { localPushGateway } from '../model/inbox/pushGateway';
+import { forgetDecidedCopies } from '../model/reportedContent';
 import { createSockets } from '../features/realtime/sockets';
 import { repeat } from '../platform/repeat';
 import { sweep } from '../features/reviews/sweep';
@@ -39,6 +41,8 @@ export interface RunningServer {
 async function tidyUp(context: Context): Promise<void> {
   await forgetOldCodes(context.database.db, context.clock.now());
   await forgetIdleSessions(context.database.db, context.clock.now());
+  await forgetSettledNumbers(context);
+  await forgetDecidedCopies(context.database.db, context.clock.now());
   await removeUnusedPhotos(context);
 }
 

@@ -1,6 +1,6 @@
 // How much an account may add in any 24 hours. The count is exact while its row is held.
 import { DAY_MS, LIMITS } from '@nearby/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { after } from '../platform/clock';
 import type { Db } from '../platform/db/database';
 import { tooMany } from '../platform/http/errors';
@@ -12,18 +12,34 @@ const COUNTED = {
   reports: { rowsOf: sql`reports where reporter_id`, max: reportsPerDay, verb: 'send' },
 };
 
-export async function assertUnderDailyLimit(
+interface DailyLimit {
+  /** Selects the time of each thing that counts. */
+  times: RawBuilder<unknown>;
+  max: number;
+  code: string;
+  rule: string;
+}
+
+export async function assertRoomToday(db: Db, now: Date, { times, max, code, rule }: DailyLimit) {
+  const { rows } = await sql<{ at: Date }>`
+    select at from (${times}) counted (at) where at > ${after(now, -DAY_MS)}
+    order by at desc offset ${max - 1} limit 1`.execute(db);
+  const [oldestThatFills] = rows;
+  if (!oldestThatFills) return;
+  throw tooMany(code, `${rule} Try again later.`, after(oldestThatFills.at, DAY_MS), now);
+}
+
+export function assertUnderDailyLimit(
   db: Db,
   what: keyof typeof COUNTED,
   userId: string,
   now: Date,
-): Promise<void> {
+) {
   const { rowsOf, max, verb } = COUNTED[what];
-  const { rows } = await sql<{ createdAt: Date }>`
-    select created_at from ${rowsOf} = ${userId} and created_at > ${after(now, -DAY_MS)}
-    order by created_at desc offset ${max - 1} limit 1`.execute(db);
-  const [oldestThatFills] = rows;
-  if (!oldestThatFills) return;
-  const message = `You can ${verb} ${max} ${what} a day. Try again later.`;
-  throw tooMany(`too_many_${what}`, message, after(oldestThatFills.createdAt, DAY_MS), now);
+  return assertRoomToday(db, now, {
+    max,
+    code: `too_many_${what}`,
+    rule: `You can ${verb} ${max} ${what} a day.`,
+    times: sql`select created_at from ${rowsOf} = ${userId}`,
+  });
 }

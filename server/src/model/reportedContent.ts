@@ -1,8 +1,9 @@
 // What a report is about, in the one shape that a profile and an activity share.
-import type { ReportedContent } from '@nearby/core';
+import { DAY_MS, LIMITS, STAND_IN_NAMES, type ReportedContent } from '@nearby/core';
 import type { Selectable } from 'kysely';
+import { after } from '../platform/clock';
+import type { Db } from '../platform/db/database';
 import type { ActivitiesTable, UsersTable } from '../platform/db/tables';
-import { DELETED_NAME } from './accounts/publicUser';
 
 export type ReportedPerson = Pick<Selectable<UsersTable>, 'displayName' | 'photoUrl' | 'status'>;
 
@@ -13,7 +14,7 @@ type ReportedActivity = Pick<
 
 /** A report can follow a number to an account that has no profile yet. */
 export const nameOf = ({ displayName, status }: Omit<ReportedPerson, 'photoUrl'>) =>
-  displayName ?? (status === 'deleted' ? DELETED_NAME : 'New account');
+  displayName ?? (status === 'deleted' ? STAND_IN_NAMES.deleted : STAND_IN_NAMES.new);
 
 export const profileContent = (person: ReportedPerson): ReportedContent => ({
   name: nameOf(person),
@@ -28,3 +29,20 @@ export const activityContent = (activity: ReportedActivity): ReportedContent => 
   place: [activity.placeName, activity.address].filter(Boolean).join(', '),
   photoUrl: activity.photoUrl,
 });
+
+/** The columns in which a report keeps its copy of the content. */
+export const copyOf = (content: ReportedContent | undefined) => ({
+  seenName: content?.name ?? null,
+  seenDescription: content?.description ?? '',
+  seenPlace: content?.place ?? '',
+  seenPhotoUrl: content?.photoUrl ?? null,
+});
+
+export async function forgetDecidedCopies(db: Db, now: Date): Promise<void> {
+  await db
+    .updateTable('reports')
+    .set(copyOf(undefined))
+    .where('seenName', 'is not', null)
+    .where('decidedAt', '<=', after(now, -LIMITS.reportCopyDays * DAY_MS))
+    .execute();
+}

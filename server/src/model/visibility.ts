@@ -54,3 +54,9 @@ export function participantVisible(participation: string, user: string, viewer: 
         where (blocker_id, blocked_id) in ((own.user_id, ${person}.id), (${person}.id, own.user_id))
           and created_at < greatest(own.joined_at, ${entry}.joined_at)))))`;
 }
+
+/** Blocking back earns no warning that the other is near, or it would be a way to find them. */
+export const blockedFirst = (blocker: UserRef, other: UserRef) => sql<boolean>`exists (
+  select from blocks own where own.blocker_id = ${blocker} and own.blocked_id = ${other}
+    and not exists (select from blocks back where back.blocker_id = own.blocked_id
+      and back.blocked_id = own.blocker_id and back.created_at <= own.created_at))`;

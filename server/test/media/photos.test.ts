@@ -133,6 +133,22 @@ test('a profile takes only its owner’s photo, keeps it when left out, and drop
   expect((await save(owner, { photoUrl: null })).photoUrl).toBeNull();
 });
 
+test('a removed or replaced photo is no longer served, and its files go within a day', async () => {
+  const host = await signUp();
+  const [avatar, cover, newCover] = [await upload(host), await upload(host), await upload(host)];
+  await succeeded(host.put('/me', { ...PROFILE, photoUrl: avatar }));
+  const { id } = await publish(host, { photoUrl: cover });
+  await succeeded(host.put('/me', { ...PROFILE, photoUrl: null }));
+  await succeeded(host.patch(`/activities/${id}`, { photoUrl: newCover }));
+  for (const photo of [avatar, cover]) expect(await statusesOf(photo)).toEqual([404, 404]);
+
+  clock.advance(DAY_MS + 1);
+  await runChores();
+  const files = (await readdir(mediaFolder(context.settings))).join();
+  for (const photo of [avatar, cover]) expect(files).not.toContain(photo.slice(7, -4));
+  expect(await statusesOf(newCover)).toEqual([200, 200]);
+});
+
 test('unused uploads go after 30 days, and used ones stay until they are erased', async () => {
   const host = await signUp();
   const [avatar, cover, unused] = [await upload(host), await upload(host), await upload(host)];

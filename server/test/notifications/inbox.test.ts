@@ -1,5 +1,6 @@
 // The inbox, devices, and the events that reach open apps.
 import { DAY_MS } from '@nearby/core';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { cancelActivity } from '../../src/model/roster/cancelling';
 import { holdActivity } from '../../src/model/roster/heldActivity';
@@ -141,5 +142,25 @@ describe('events', () => {
     expect(await guest.waitFor('activity.updated')).toHaveLength(1);
     expect(guest.received('notification.created')).toMatchObject([{ type: 'edited' }]);
     expect(await inboxTypes(guests[0])).toEqual(['edited']);
+  });
+});
+
+test('an inbox keeps the newest 5 unread edits of one activity, and 500 entries in all', async () => {
+  const { activity, path, host, guests } = await scene(server, { guests: 1 });
+  const [guest] = guests;
+  for (let table = 0; table < 8; table++) {
+    await host.patch(path, { placeName: `Table ${table}` });
+    if (table === 0) await guest.post('/notifications/read');
+  }
+  const tables = (await inboxOf(guest)).map(({ message }) => /Table (\d)/.exec(message)?.[1]);
+  expect(tables.join('')).toBe('765430');
+
+  await sql`insert into notifications (id, user_id, type, activity_id, detail, created_at)
+    select gen_random_uuid(), ${guest.id}, 'promoted', ${activity.id}, '', ${server.clock.now()}
+    from generate_series(1, 499)`.execute(server.db);
+  await host.post(`${path}/cancel`);
+  expect((await guest.get('/notifications?limit=1')).body).toMatchObject({
+    items: [{ type: 'cancelled' }],
+    unreadCount: 500,
   });
 });

@@ -45,6 +45,9 @@ test('someone is 18 from the first moment of their birthday in UTC', async () =>
 test.each([
   ['displayName', 'A'],
   ['displayName', 'x'.repeat(41)],
+  ['displayName', 'Deleted account'],
+  ['displayName', ' ＤＥＬÉＴＥＤ  acc\u200Dount.'],
+  ['displayName', 'unavailable account'],
   ['birthDate', '1990-02-30'],
   ['birthDate', '0000-01-01'],
   ['birthDate', '1990-05-01T00:00:00Z'],

@@ -1,8 +1,19 @@
-// Blocks: the list, and what they do to activities.
+// Blocks: the list, what they do to activities, and what a guest list tells outsiders.
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@nearby/core';
 import { expect, test } from 'vitest';
 import { PROFILE, testServer, type Person } from '../support';
-import { allPages, idsOf, inboxOf, outcome, scene, signUpMany, tally } from '../support/scene';
+import {
+  allPages,
+  idsOf,
+  inboxOf,
+  inboxTypes,
+  outcome,
+  scene,
+  signUpMany,
+  tally,
+} from '../support/scene';
+import { report } from './support';
 
 const server = await testServer();
 
@@ -122,4 +133,128 @@ test('elsewhere each is left out of the other’s list, and only the blocker is 
       participants: [{ id: host.id }, { id: viewer.id }],
     });
   }
+});
+
+test('no answer tells someone who blocked you from someone who deleted their account', async () => {
+  const [viewer, blocker, leaver] = await signUpMany(server, 3);
+  const hosted = [await server.publish(blocker), await server.publish(leaver)];
+  await block(blocker, viewer);
+  await leaver.delete('/me');
+  const answers = [];
+  for (const activity of hosted) {
+    const id = activity.hostId;
+    const calls = [
+      await viewer.get(`/users/${id}`),
+      await viewer.get(`/activities/${activity.id}`),
+      await report(viewer, { id }),
+      await report(viewer, activity),
+      await viewer.post('/blocks', { userId: id }),
+      await viewer.get('/blocks'),
+      await viewer.delete(`/blocks/${id}`),
+    ];
+    answers.push(calls.map(({ status, bytes }) => `${status} ${bytes}`.replace(id, 'ID')));
+  }
+  expect(answers[1]).toEqual(answers[0]);
+});
+
+test('whoever blocked first is told when the other joins, also from the waitlist', async () => {
+  const { path, guests, waiting } = await scene(server, { guests: 2, waiting: 1 });
+  const [[first, other], [second]] = [guests, waiting];
+  await block(first, second);
+  await block(second, first);
+  await other.post(`${path}/leave`);
+  for (const person of [second, first]) {
+    for (const move of ['leave', 'join']) await person.post(`${path}/${move}`);
+  }
+  expect(await inboxOf(first)).toMatchObject([
+    { type: 'blockedJoined', message: expect.not.stringContaining('Alex') },
+  ]);
+  expect(await inboxTypes(second)).toEqual(['promoted']);
+});
+
+test('from a blocked host, a new time or place and a cancellation notify, but no description', async () => {
+  const { path, host, guests } = await scene(server, { guests: 2 });
+  await block(guests[0], host);
+  for (const edit of [{ description: 'Talk to me' }, { durationMin: 45 }, { placeName: 'Pier' }]) {
+    await host.patch(path, edit);
+  }
+  await host.post(`${path}/cancel`);
+  expect(await inboxTypes(guests[0])).toEqual(['cancelled', 'edited', 'edited']);
+  expect(await inboxTypes(guests[1])).toEqual(['cancelled', 'edited', 'edited', 'edited']);
+});
+
+test('a number joins 40 different activities a day, also in parallel and across accounts', async () => {
+  const [person, ...hosts] = await signUpMany(server, 6);
+  const [first, last, ...rest] = await Promise.all(
+    Array.from({ length: 43 }, (_, at) =>
+      server.publish(hosts[at % hosts.length], { startAt: server.clock.in(3 * DAY_MS) }),
+    ),
+  );
+  const join = (joiner: Person, { id }: { id: string }) => joiner.post(`/activities/${id}/join`);
+  await join(person, first);
+  await person.post(`/activities/${first.id}/leave`);
+  expect(await tally(rest.map((activity) => join(person, activity)))).toEqual({
+    200: 39,
+    '429 too_many_joins': 2,
+  });
+  expect(await outcome(join(person, first))).toBe('200');
+
+  await person.delete('/me');
+  const back = await server.signUp({ phone: person.phone });
+  expect((await join(back, last)).body.error.message).toContain('40 different activities a day');
+  server.clock.advance(DAY_MS);
+  expect(await outcome(join(back, last))).toBe('200');
+});
+
+test('a first block makes a private guest, whom the blocked person cannot find', async () => {
+  const { path, host, guests, read, participantIds } = await scene(server, { guests: 1 });
+  const [blocker, pursuer, stranger] = await signUpMany(server, 3);
+  await block(blocker, pursuer);
+  await block(pursuer, blocker);
+  await blocker.post(`${path}/join`);
+  expect(await read(pursuer)).toEqual(await read(stranger));
+  expect(await participantIds(stranger)).toEqual([host.id, guests[0].id]);
+  expect(await participantIds(guests[0])).toContain(blocker.id);
+
+  // The choice is theirs again, and neither a later block nor a saved profile undoes it.
+  await blocker.put('/me', { ...PROFILE, privateGuest: false });
+  await block(blocker, await server.signUp());
+  expect(await participantIds(stranger)).toContain(blocker.id);
+  expect((await pursuer.put('/me', PROFILE)).body.privateGuest).toBe(true);
+  expect((await pursuer.post(`${path}/join`)).body.blockedPersonGoing).toBe(false);
+});
+
+test('blocking a private guest shows where they go only to someone who has joined', async () => {
+  const { path, guests, read } = await scene(server, { guests: 1 });
+  const pursuer = await server.signUp();
+  await guests[0].put('/me', { ...PROFILE, privateGuest: true });
+  await block(pursuer, guests[0]);
+  expect((await read(pursuer)).blockedPersonGoing).toBe(false);
+  expect((await pursuer.post(`${path}/join`)).body.blockedPersonGoing).toBe(true);
+});
+
+test('someone whom a restriction or a removal bars sees the host and the count only', async () => {
+  const { path, host, guests, read } = await scene(server, { guests: 2, genders: ['woman'] });
+  const man = await server.signUp({ gender: 'man' });
+  await host.delete(`${path}/participants/${guests[1].id}`);
+  for (const barred of [man, guests[1]]) {
+    const seen = { joinedCount: 2, participants: [{ id: host.id }], blockedPersonGoing: false };
+    expect(await read(barred)).toMatchObject(seen);
+    expect((await barred.post(`${path}/leave`)).body).toMatchObject(seen);
+    await block(barred, guests[0]);
+    expect(await read(barred)).toMatchObject(seen);
+  }
+});
+
+test('a card says that its host does not meet its restrictions', async () => {
+  const [man, woman] = [await server.signUp({ gender: 'man' }), await server.signUp()];
+  const place = { lat: -33.9, lon: 18.4 };
+  for (const host of [man, woman]) {
+    server.clock.advance(1000);
+    await server.publish(host, { ...place, genders: ['woman'] });
+  }
+  expect(await allPages(woman, `/activities?lat=${place.lat}&lon=${place.lon}`)).toMatchObject([
+    { hostId: man.id, hostMeetsRestrictions: false },
+    { hostId: woman.id, hostMeetsRestrictions: true },
+  ]);
 });

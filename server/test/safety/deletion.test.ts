@@ -35,10 +35,19 @@ async function placesHolding(texts: string[]) {
     .sort();
 }
 
+/** In steps, so that the moderator's session does not go idle. */
+async function passDays(days: number, ...awake: Person[]) {
+  for (const step of [days / 2, days / 2]) {
+    clock.advance(step * DAY_MS);
+    for (const person of [moderator, ...awake]) await succeeded(person.get('/me'));
+  }
+  await server.runChores();
+}
+
 const isRemembered = async ({ id }: Person) =>
   (await db.selectFrom('formerNumbers').selectAll().where('userId', '=', id).execute()).length > 0;
 
-test('no table and no file keeps their phone, name or photos, and the scores they gave stand', async () => {
+test('only reports keep their phone, name or photos, and the scores they gave stand', async () => {
   const profile = { ...PROFILE, displayName: 'Zoë Quill', birthDate: '1979-11-23' };
   const zoe = await appoint(server, await server.signUp({ ...profile, phone: '+12025550177' }));
   const [friend, critic] = await signUpMany(server, 2);
@@ -58,8 +67,8 @@ test('no table and no file keeps their phone, name or photos, and the scores the
   await server.runChores();
   const reviews = [{ revieweeId: friend.id, stars: 5, tags: ['fun'] }];
   await succeeded(zoe.post(`${hostedPath}/reviews`, { reviews }));
-  await succeeded(report(zoe, critic, { note: 'I am Zoë Quill.' }));
-  await succeeded(report(critic, zoe, { note: 'Zoë Quill was rude.' }));
+  await succeeded(report(zoe, critic, { note: 'He followed me.' }));
+  await succeeded(report(critic, zoe, { note: 'She was rude.' }));
   await succeeded(report(critic, hosted));
   await block(critic, zoe);
   await succeeded(zoe.decide(await zoe.openCase(friend), 'dismiss'));
@@ -82,50 +91,67 @@ test('no table and no file keeps their phone, name or photos, and the scores the
   const scored = await succeeded(friend.get('/me'));
   await remove(zoe);
 
-  expect(await placesHolding(traces)).toEqual([]);
+  expect(await placesHolding(traces)).toEqual(['media', 'media folder', 'reports']);
+  for (const url of photos) expect((await server.nobody.get(url)).status).toBe(404);
   expect(await placesHolding([zoe.id])).not.toContain('sessions');
   expect(scored).toMatchObject({ trustScore: 53, ratingCount: 1 });
   expect(await succeeded(friend.get('/me'))).toEqual(scored);
   const stored = db.selectFrom('reviews').select('reviewerId').where('revieweeId', '=', friend.id);
   expect(await stored.execute()).toEqual([{ reviewerId: null }]);
   expect(await succeeded(friend.get(hostedPath))).toMatchObject({
-    title: 'Picnic with •••',
+    title: 'Outdoors & hiking',
     description: '',
-    placeName: '•••’s garden',
     host: { displayName: 'Deleted account', photoUrl: null },
   });
   expect(await moderator.reportsOn(critic)).toMatchObject([
-    { reporterId: null, reporterName: null, note: 'I am •••.' },
+    { reporterId: null, reporterName: null, note: 'He followed me.' },
   ]);
-  expect(await moderator.reportsOn(hosted)).toMatchObject([
-    { reported: { description: 'Call ••• or •••.' } },
-  ]);
-  expect(await moderator.reportsOn(zoe)).toMatchObject([{ reported: null, note: '••• was rude.' }]);
+
+  for (const target of [hosted, zoe]) {
+    for (const open of await moderator.reportsOn(target)) {
+      await succeeded(moderator.decide(open, 'dismiss'));
+    }
+  }
+  await passDays(29);
+  expect(await placesHolding(traces)).toContain('reports');
+  await passDays(1);
+  expect(await placesHolding(traces)).toEqual([]);
 });
 
-test('a name that is also a word spoils neither an inbox nor the notes of others', async () => {
-  const [host, guest] = [await server.signUp({ displayName: 'The' }), await server.signUp()];
-  const { id } = await server.publish(host, { title: 'Up the hill' });
-  await succeeded(guest.post(`/activities/${id}/join`));
-  await succeeded(host.patch(`/activities/${id}`, { durationMin: 45, placeName: 'My flat' }));
-  await succeeded(report(guest, host, { note: 'They shouted at the others.' }));
+test('renaming oneself to the words of a report, then deleting, changes none of it', async () => {
+  const [host, guest] = [await server.signUp({ displayName: 'Vic' }), await server.signUp()];
+  const activity = await server.publish(host, { description: 'I bring a knife.' });
+  const note = 'Vic showed a knife.';
+  for (const target of [host, activity]) await succeeded(report(guest, target, { note }));
+  await succeeded(host.put('/me', { ...PROFILE, displayName: 'a knife' }));
   await remove(host);
-  expect(await inboxOf(guest)).toMatchObject([
-    { type: 'cancelled', activityTitle: 'Up the hill' },
-    { type: 'edited', message: 'The host changed this activity.' },
+  expect(await moderator.reportsOn(host)).toMatchObject([{ note, reported: { name: 'Vic' } }]);
+  expect(await moderator.reportsOn(activity)).toMatchObject([
+    { note, reported: { name: 'Morning hike', description: 'I bring a knife.' } },
   ]);
-  expect(await moderator.reportsOn(host)).toMatchObject([{ note: 'They shouted at the others.' }]);
 });
 
-test('an earlier name goes too, and a title that grows by it still fits', async () => {
-  const [host, critic] = [await server.signUp({ displayName: 'Qy' }), await server.signUp()];
-  const { id } = await server.publish(host, { title: `Qy ${'x'.repeat(77)}` });
-  await succeeded(critic.post(`/activities/${id}/join`));
-  await succeeded(report(critic, host, { note: 'Qy lies.' }));
-  await succeeded(host.put('/me', { ...PROFILE, displayName: 'Someone else' }));
+test('a host’s own words go whole, and two homes in one cell become the same place', async () => {
+  const [host, guest] = [
+    await server.signUp({ displayName: 'Helena Berg' }),
+    await server.signUp(),
+  ];
+  const shown = [];
+  for (const lat of [52.5211, 52.5218]) {
+    const dinner = { category: 'food', title: 'Dinner at Helena’s', lat } as const;
+    const { id } = await server.publish(host, dinner);
+    await succeeded(guest.post(`/activities/${id}/join`));
+    await succeeded(host.patch(`/activities/${id}`, { placeName: 'Flat 4', address: 'Oak St 9' }));
+    shown.push(() => succeeded(guest.get(`/activities/${id}`)));
+  }
   await remove(host);
-  expect(await inboxOf(critic)).toMatchObject([{ activityTitle: `••• ${'x'.repeat(76)}` }]);
-  expect(await moderator.reportsOn(host)).toMatchObject([{ reported: null, note: '••• lies.' }]);
+
+  const [one, other] = await Promise.all(shown.map((read) => read()));
+  const { placeName, address, lat, lon } = one;
+  expect(other).toMatchObject({ title: 'Food & drink', placeName, address, lat, lon });
+  expect(placeName).toMatch(/^Near .*Berlin$/);
+  expect(await placesHolding(['Helena', 'Flat 4', 'Oak St', '52.5211', '52.5218'])).toEqual([]);
+  expect((await inboxOf(guest)).at(-1)?.message).toBe('The host changed this activity.');
 });
 
 test('a guest’s avatar is gone, the spot is free, and nothing more is sent to them', async () => {
@@ -160,17 +186,61 @@ test('a failure at the last step undoes all of it', async () => {
 });
 
 describe('the number', () => {
-  test('starts afresh, and no hash is kept, when nothing stands against the account', async () => {
+  test('is forgotten after 30 days, with its own blocks, when nothing stands against it', async () => {
     const [person, other] = await signUpMany(server, 2);
     await block(person, other);
     await succeeded(moderator.decide(await moderator.openCase(person), 'dismiss'));
     await remove(person);
+    await passDays(29, other);
+    expect(await isRemembered(person)).toBe(true);
+    await passDays(1);
     expect(await isRemembered(person)).toBe(false);
-
-    const again = await server.signIn(person.phone);
-    expect([again.isNew, again.id === person.id]).toEqual([true, false]);
-    await remove(again);
+    expect(await placesHolding([person.id])).not.toContain('blocks');
+    const late = await moderator.openCase(person);
+    expect(await outcome(moderator.decide(late, 'suspend'))).toBe('409 account_deleted');
   });
+
+  test('brings its own blocks back, and no blocked list learns the new id', async () => {
+    const [person, pursuer] = await signUpMany(server, 2);
+    await block(person, pursuer);
+    await block(pursuer, person);
+    const listed = await allPages(pursuer, '/blocks');
+    await remove(person);
+    expect(await allPages(pursuer, '/blocks')).toEqual(listed);
+    const back = await server.signUp({ phone: person.phone });
+    await succeeded(pursuer.delete(`/blocks/${back.id}`));
+    expect(await allPages(pursuer, '/blocks')).toEqual(listed);
+
+    // Blocking the new id is no test of who it is: it gets a row of its own.
+    clock.advance(1000);
+    await block(pursuer, back);
+    expect(idsOf(await allPages(pursuer, '/blocks'))).toEqual([back.id, person.id]);
+    for (const { id } of [person, back]) await succeeded(pursuer.delete(`/blocks/${id}`));
+    expect(await allPages(pursuer, '/blocks')).toEqual([]);
+    expect(await outcome(pursuer.get(`/users/${back.id}`))).toBe('404 not_found');
+    expect(idsOf(await allPages(back, '/blocks'))).toEqual([pursuer.id]);
+    expect((await back.get('/me')).body.privateGuest).toBe(true);
+  });
+
+  test.each([false, true])(
+    'of a host who deletes before any report can be blocked and barred (back already: %s)',
+    async (isBack) => {
+      const { host, activity, guests } = await scene(server, { guests: 1 });
+      await remove(host);
+      if (isBack) await server.signUp({ phone: host.phone });
+      await succeeded(report(guests[0], activity));
+      await block(guests[0], host);
+      const [open] = await moderator.reportsOn(activity);
+      const suspension = await succeeded(moderator.decide(open, 'suspend'));
+      expect(await outcome(trySignIn(server, host.phone))).toBe('403 suspended');
+
+      await succeeded(moderator.undo(suspension));
+      clock.advance(HOUR_MS);
+      const back = await server.signUp({ phone: host.phone });
+      expect(await outcome(back.get(`/users/${guests[0].id}`))).toBe('404 not_found');
+      expect(idsOf(await allPages(guests[0], '/blocks'))).toEqual([host.id]);
+    },
+  );
 
   test('brings blocks and open reports along, through two deletions', async () => {
     const { host, activity } = await scene(server);
@@ -179,31 +249,33 @@ describe('the number', () => {
     await succeeded(report(blocker, host));
     await succeeded(report(blocker, activity));
     await remove(host);
-    expect(await allPages(blocker, '/blocks')).toEqual([]);
     await remove(await server.signIn(host.phone));
 
     const back = await server.signUp({ phone: host.phone, displayName: 'New name' });
     expect(await outcome(back.post(`${path}/join`))).toBe('404 not_found');
     expect(await allPages(blocker, '/blocks')).toEqual([
-      { id: back.id, displayName: 'Unavailable account', photoUrl: null },
+      { id: host.id, displayName: 'Unavailable account', photoUrl: null },
     ]);
     for (const target of [back, activity]) {
       expect(await moderator.reportsOn(target)).toMatchObject([{ person: { id: back.id } }]);
     }
-    expect(await isRemembered(host)).toBe(false);
   });
 
   test('is forgotten when the last thing against it ends', async () => {
     const [reported, blocked, blocker] = await signUpMany(server, 3);
     const open = await moderator.openCase(reported);
     await block(blocker, blocked);
+    await block(blocked, blocker);
     for (const person of [reported, blocked]) await remove(person);
+    await passDays(30, blocker);
     expect([await isRemembered(reported), await isRemembered(blocked)]).toEqual([true, true]);
 
     await succeeded(moderator.decide(open, 'dismiss'));
+    await server.runChores();
     expect([await isRemembered(reported), await isRemembered(blocked)]).toEqual([false, true]);
     await remove(blocker);
-    expect(await isRemembered(blocked)).toBe(false);
+    await passDays(30);
+    expect([await isRemembered(blocker), await isRemembered(blocked)]).toEqual([false, false]);
   });
 
   test('can still be suspended by someone who deletes before the decision', async () => {
@@ -211,9 +283,11 @@ describe('the number', () => {
     const open = await moderator.openCase(person);
     await remove(person);
     const suspension = await succeeded(moderator.decide(open, 'suspend'));
+    await passDays(31);
     expect(await outcome(trySignIn(server, person.phone))).toBe('403 suspended');
 
     await succeeded(moderator.undo(suspension));
+    await server.runChores();
     expect(await isRemembered(person)).toBe(false);
     expect((await trySignIn(server, person.phone)).body.isNew).toBe(true);
     expect(idsOf(await moderator.reportsOn(person))).toEqual([]);

@@ -2,10 +2,19 @@
 import { DAY_MS, HOUR_MS, smallPhotoUrl } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
 import { PROFILE, succeeded, testServer, type Person } from '../support';
-import { allPages, idsOf, inboxTypes, outcome, scene, signUpMany, tally } from '../support/scene';
+import {
+  allPages,
+  idsOf,
+  inboxOf,
+  inboxTypes,
+  outcome,
+  scene,
+  signUpMany,
+  tally,
+} from '../support/scene';
 import { newModerator, report, trySignIn, uploadPhoto } from './support';
 
-const server = await testServer();
+const server = await testServer({ env: { CONTACT_EMAIL: 'help@example.org' } });
 const { clock, nobody } = server;
 const moderator = await newModerator(server);
 
@@ -69,6 +78,34 @@ describe('hiding', () => {
     expect(await outcome(moderator.undo(hiding))).toBe('409 not_in_force');
   });
 
+  test('says who did it and whom to write to, and takes the host’s words from inboxes', async () => {
+    const { activity, path, host, guests } = await scene(server, {
+      guests: 1,
+      title: 'Rude title',
+    });
+    await succeeded(host.patch(path, { placeName: 'Rude place' }));
+    const socket = await server.connect(guests[0]);
+    const hiding = await moderator.hide(activity);
+
+    const [own, theirs] = [await inboxOf(host), await inboxOf(guests[0])];
+    expect(own[0].message).toMatch(/^A moderator hid your activity .* help@example\.org\.$/);
+    expect(theirs[0].message).toMatch(/^A moderator hid this activity .*cancelled\.$/);
+    const heard = await socket.waitFor('notification.created');
+    expect(JSON.stringify([own, theirs, heard])).not.toContain('Rude');
+    await succeeded(moderator.undo(hiding));
+    expect((await inboxOf(guests[0]))[0].activityTitle).toBe('Rude title');
+  });
+
+  test('is still offered after its host’s suspension, and the other way round', async () => {
+    const { activity, path, guests } = await scene(server, { guests: 1 });
+    const suspension = await moderator.suspend(activity);
+    expect(suspension.followUp).toBe('hide');
+    const hiding = await succeeded(moderator.decide({ id: suspension.reportId }, 'hide'));
+    expect(await outcome(guests[0].get(path))).toBe('404 not_found');
+    expect(hiding.followUp).toBeNull();
+    expect((await moderator.hide((await scene(server)).activity)).followUp).toBe('suspend');
+  });
+
   test('its photo goes with it, unless something else shows that photo', async () => {
     const host = await server.signUp();
     const photoUrl = await uploadPhoto(host);
@@ -121,7 +158,7 @@ describe('hiding', () => {
     expect(await inboxTypes(guests[0])).toEqual(['cancelled']);
   });
 
-  test('a cancelled or ended one comes back as it was, and nobody is told', async () => {
+  test('a cancelled or ended one comes back as it was, and only its host is told', async () => {
     const [cancelled, ended] = [
       await scene(server, { guests: 1 }),
       await scene(server, { guests: 1 }),
@@ -138,6 +175,7 @@ describe('hiding', () => {
 
     expect((await cancelled.read()).status).toBe('cancelled');
     expect(await inboxTypes(cancelled.guests[0])).toEqual(['cancelled']);
+    expect((await inboxTypes(cancelled.host)).slice(0, 2)).toEqual(['restored', 'cancelled']);
     expect((await ended.read()).status).toBe('completed');
     expect(await inboxTypes(ended.guests[0])).toEqual(['reviewPrompt']);
   });
@@ -146,6 +184,8 @@ describe('hiding', () => {
 describe('suspending', () => {
   test('ends tokens and sockets at once, with the reason, and bars the number', async () => {
     const person = await server.signUp();
+    const photoUrl = await uploadPhoto(person);
+    await succeeded(person.put('/me', { ...PROFILE, photoUrl }));
     const devices = [person, await server.signIn(person.phone)];
     const sockets = await Promise.all(devices.map(server.connect));
     const suspension = await moderator.suspend(person);
@@ -157,7 +197,11 @@ describe('suspending', () => {
     expect(await outcome(person.get('/me'))).toBe('401 suspended');
     await expect(server.connect(person)).rejects.toMatchObject({ data: { code: 'suspended' } });
     expect(await outcome(trySignIn(server, person.phone))).toBe('403 suspended');
+    for (const { body } of [await person.get('/me'), await trySignIn(server, person.phone)]) {
+      expect(body.error.message).toContain('write to help@example.org');
+    }
     expect(await outcome(moderator.get(`/users/${person.id}`))).toBe('404 not_found');
+    expect(await outcome(nobody.get(photoUrl))).toBe('404 not_found');
 
     await succeeded(moderator.undo(suspension));
     expect(await outcome(person.get('/me'))).toBe('401 unauthorized');

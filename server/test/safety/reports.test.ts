@@ -1,6 +1,6 @@
 // Filing reports, and what moderators see of them.
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@nearby/core';
+import { DAY_MS, HOUR_MS, smallPhotoUrl } from '@nearby/core';
 import { expect, test } from 'vitest';
 import { PROFILE, succeeded, testServer } from '../support';
 import { allPages, inboxOf, outcome, scene, signUpMany, tally } from '../support/scene';
@@ -50,6 +50,39 @@ test('repeating an open report adds nothing; after a decision it is a new one', 
   await succeeded(report(reporter, target));
   expect(await moderator.reportsOn(target)).toMatchObject([
     { otherReports: [{ id: only.id, state: 'dismissed' }] },
+  ]);
+});
+
+test('a further report adds its reason, note and copy to the open one', async () => {
+  const [reporter, target] = await signUpMany(server, 2);
+  await succeeded(report(reporter, target, { reason: 'spam' }));
+  await succeeded(target.put('/me', { ...PROFILE, displayName: 'I know where you live' }));
+  const further = { reason: 'unsafe', note: 'He followed me home.' } as const;
+  expect(await tally([1, 2].map(() => report(reporter, target, further)))).toEqual({ 204: 2 });
+  expect(await moderator.reportsOn(target)).toMatchObject([
+    {
+      reason: 'spam',
+      reported: { name: 'Alex' },
+      additions: [{ ...further, reported: { name: 'I know where you live' } }],
+      otherReportCount: 0,
+    },
+  ]);
+});
+
+test('undoing a dismissal reopens the report, with what was added before and since', async () => {
+  const [reporter, target] = await signUpMany(server, 2);
+  for (const note of ['First', 'Second']) await succeeded(report(reporter, target, { note }));
+  const [open] = await moderator.reportsOn(target);
+  const dismissal = await succeeded(moderator.decide(open, 'dismiss'));
+  expect(await moderator.reportsOn(target)).toEqual([]);
+  await succeeded(report(reporter, target, { note: 'Third' }));
+  await succeeded(target.delete('/me'));
+  const back = await server.signUp({ phone: target.phone });
+
+  expect(await succeeded(moderator.undo(dismissal))).toMatchObject({ action: 'reopen' });
+  expect(await outcome(moderator.undo(dismissal))).toBe('409 not_in_force');
+  expect(await moderator.reportsOn(back)).toMatchObject([
+    { id: open.id, note: 'First', additions: [{ note: 'Second' }, { note: 'Third' }] },
   ]);
 });
 
@@ -109,7 +142,7 @@ test('an account sends 30 a day, also in parallel, and a repeat is never refused
   expect(await outcome(report(reporter, hosts[2]))).toBe('429 too_many_reports');
 });
 
-test('an edit hides nothing from moderators, and the photo stays while the report is open', async () => {
+test('an edit hides nothing from moderators, and only they can still fetch a removed photo', async () => {
   const host = await server.signUp({ displayName: 'Rude name' });
   const photoUrl = await uploadPhoto(host);
   await succeeded(host.put('/me', { ...PROFILE, displayName: 'Rude name', photoUrl }));
@@ -125,12 +158,16 @@ test('an edit hides nothing from moderators, and the photo stays while the repor
   for (let weeks = 0; weeks < 2; weeks++) {
     server.clock.advance(20 * DAY_MS);
     expect(await moderator.reportsOn(host)).toMatchObject([
-      { reported: { name: 'Rude name', photoUrl }, current: { name: 'Nice name', photoUrl: null } },
+      { reported: { name: 'Rude name' }, current: { name: 'Nice name', photoUrl: null } },
     ]);
   }
   await server.runChores();
-  expect((await server.nobody.get(photoUrl)).status).toBe(200);
+  const copyUrl = (await moderator.reportsOn(host))[0].reported?.photoUrl ?? '';
+  const served = (url: string) => tally([url, smallPhotoUrl(url)].map((u) => server.nobody.get(u)));
+  expect(await served(photoUrl)).toEqual({ '404 not_found': 2 });
+  expect(await served(copyUrl)).toEqual({ 200: 2 });
   await succeeded(moderator.decide(open, 'dismiss'));
+  server.clock.advance(30 * DAY_MS);
   await server.runChores();
-  expect((await server.nobody.get(photoUrl)).status).toBe(404);
+  expect(await served(copyUrl)).toEqual({ '404 not_found': 2 });
 });

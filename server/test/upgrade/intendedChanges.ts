@@ -25,5 +25,35 @@ export function change(root: unknown, where: object, values: object) {
 
 /** By the release that made the data, in the order in which they apply. */
 export const INTENDED_CHANGES: Record<string, Change[]> = {
-  '0.1.0': [],
+  '0.1.0': [
+    {
+      why: 'A dismissal can be undone',
+      rows: (tables) =>
+        change(tables.moderation_actions, { action: 'dismiss' }, { in_force: 'true' }),
+      answers: (answers) => change(answers, { action: 'dismiss' }, { canUndo: true }),
+    },
+    {
+      why: 'A hidden title leaves the inboxes',
+      answers(answers) {
+        for (const activityId of ['<hidden>', '<hiddenAfterwards>']) {
+          change(answers, { activityId }, { activityTitle: 'Outdoors & hiking' });
+        }
+      },
+    },
+    {
+      why: 'A block of a deleted account still holds, so it stays listed',
+      answers: (answers) =>
+        answers['zoe /blocks'].items.unshift({
+          id: '<deletedBlocked>',
+          displayName: 'Unavailable account',
+        }),
+    },
+    {
+      why: 'Whoever has blocked someone is a private guest',
+      rows({ users = [] }) {
+        for (const user of users)
+          user.private_guest = String(user.id === '<zoe>' || user.id === '<rita>');
+      },
+    },
+  ],
 };

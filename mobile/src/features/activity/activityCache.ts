@@ -47,8 +47,7 @@ function updatePlans(fresh: Activity) {
 }
 
 function updateLists(detail: ActivityDetail) {
-  const { participants, waitlistCount, hostMeetsRestrictions, blockedPersonGoing, ...fresh } =
-    detail;
+  const { participants, waitlistCount, blockedPersonGoing, ...fresh } = detail;
   const isSame = ({ id }: Activity) => id === fresh.id;
   const reshapesMine = placeInMine(knownCopy(fresh.id)) !== placeInMine(fresh);
   // Only the server can measure a list's distances again, or put it back in order.

@@ -13,6 +13,7 @@ const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
   removed: 'changes',
   promoted: 'changes',
   restored: 'changes',
+  blockedJoined: 'changes',
   joined: 'joins',
   reminder: 'reminders',
   reviewPrompt: 'reviews',

@@ -1,30 +1,37 @@
 // The account behind a verified phone number.
 import { randomUUID } from 'node:crypto';
 import type { Tx } from '../../platform/db/database';
-import { carryOver, holdFormerAccount } from '../../model/accounts/formerNumbers';
+import { holdFormerAccount } from '../../model/accounts/formerNumbers';
 import { suspended } from '../../model/accounts/sessions';
+import type { Context } from '../../model/context';
+import { carryOver } from '../../model/accounts/successors';
 
 const ACCOUNT = ['id', 'status', 'displayName'] as const;
 
-async function createAccount({ db }: Tx, phone: string, now: Date) {
+async function createAccount({ clock, settings }: Context, { db }: Tx, phone: string) {
   const former = await holdFormerAccount(db, phone);
-  if (former?.isSuspended) throw suspended(403);
+  if (former?.isSuspended) throw suspended(403, settings.contactEmail);
   const account = await db
     .insertInto('users')
-    .values({ id: randomUUID(), phone, createdAt: now })
+    .values({ id: randomUUID(), phone, createdAt: clock.now() })
     .returning(ACCOUNT)
     .executeTakeFirstOrThrow();
   if (former) await carryOver(db, former.id, account.id);
   return account;
 }
 
-/** Holds the row, so that a suspension or deletion cannot miss the session about to be opened. */
-export async function accountFor(tx: Tx, phone: string, now: Date) {
+/**
+ * Refuses a number that is barred. Holds the row, so that a suspension or deletion cannot miss the
+ * session about to be opened.
+ */
+export async function accountFor(context: Context, tx: Tx, phone: string) {
+  const { settings } = context;
   const existing = await tx.db
     .selectFrom('users')
     .select(ACCOUNT)
     .where('phone', '=', phone)
     .forShare()
     .executeTakeFirst();
-  return existing ?? createAccount(tx, phone, now);
+  if (existing?.status === 'suspended') throw suspended(403, settings.contactEmail);
+  return existing ?? createAccount(context, tx, phone);
 }

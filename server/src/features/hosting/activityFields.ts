@@ -3,7 +3,7 @@ import { geohash, startProblem, type ActivityFields, type Point } from '@nearby/
 import type { Db } from '../../platform/db/database';
 import { invalidField } from '../../platform/http/errors';
 import type { HeldActivity } from '../../model/roster/heldActivity';
-import { assertOwnPhoto } from '../../model/media/photos';
+import { claimPhoto } from '../../model/media/photos';
 import { timezoneAt } from '../../model/places/timezone';
 
 export const fieldsOf = (row: HeldActivity['activity']): ActivityFields => ({
@@ -25,5 +25,5 @@ export async function checkFields(
 ) {
   const problem = startAt && startProblem(startAt, now);
   if (problem) throw invalidField('startAt', problem);
-  await assertOwnPhoto(db, hostId, photoUrl);
+  await claimPhoto(db, hostId, photoUrl);
 }

@@ -4,7 +4,6 @@ import {
   editRefusal,
   frozenRefusal,
   HOST_STAYS,
-  isAnnounced,
   topicsOf,
   type ActivityEdit,
 } from '@nearby/core';
@@ -12,11 +11,11 @@ import { changeAsHost, refuseIf, type Target } from '../../model/activities/acti
 import type { Context } from '../../model/context';
 import { notFound } from '../../platform/http/errors';
 import { announceChange } from '../../model/roster/announcements';
-import { giveUpSpot, markGone, rosterOf, stateOf } from '../../model/roster/participations';
+import { giveUpSpot, markGone, stateOf } from '../../model/roster/participations';
 import { admitWaiting } from '../../model/roster/waitlist';
 import { checkFields, fieldsOf, placeColumns } from './activityFields';
 import { cancelActivity } from '../../model/roster/cancelling';
-import { summariseEdit } from './editSummary';
+import { tellOfEdit } from './editNotices';
 
 export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
   changeAsHost(context, target, async (held) => {
@@ -41,15 +40,7 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    if (topics.some(isAnnounced)) {
-      const detail = summariseEdit(held.activity, changed);
-      // Waiting people too: a free spot would sign them up for a time that they never chose.
-      await context.push.send(
-        (await rosterOf(held)).map((entry) => entry.userId),
-        { type: 'edited', activityId: activity.id, actorId: activity.hostId, detail },
-        tx,
-      );
-    }
+    await tellOfEdit(held, changed);
     await admitWaiting(held);
     await announceChange(held);
   });

@@ -8,7 +8,7 @@ import {
 } from '../../model/activities/activityAccess';
 import { traitsOf } from '../../model/activities/activityView';
 import type { Context } from '../../model/context';
-import { announceChange, tellHostOfJoins } from '../../model/roster/announcements';
+import { announceChange, tellOfJoins } from '../../model/roster/announcements';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 import {
   giveUpSpot,
@@ -17,6 +17,7 @@ import {
   takeSpots,
 } from '../../model/roster/participations';
 import { admitWaiting } from '../../model/roster/waitlist';
+import { assertMayJoinMore } from './joinLimit';
 
 const asJoiner = (caller: Caller, now: Date): Joiner => ({
   ...traitsOf(caller, now),
@@ -28,13 +29,14 @@ export async function join(context: Context, target: Target) {
     const check = () => joinRefusal(held.activity, asJoiner(caller, held.now), held.now);
     refuseIf(check());
     if (caller.state === 'joined') return null;
+    await assertMayJoinMore(held, caller.id);
 
     // Someone who was passed over may qualify by now, and a newcomer must not jump them.
     const isAdmitted = (await admitWaiting(held, caller.id)).includes(caller.id);
     const outrun = isAdmitted ? null : check();
     if (!isAdmitted && !outrun) {
       await takeSpots(held, [caller.id]);
-      await tellHostOfJoins(held, [caller.id]);
+      await tellOfJoins(held, [caller.id]);
     }
     await announceChange(held);
     return outrun;
@@ -63,6 +65,7 @@ export const enterWaitlist = (context: Context, target: Target) =>
   changeActivity(context, target, async (held, caller) => {
     refuseIf(waitlistRefusal(held.activity, asJoiner(caller, held.now), held.now));
     if (caller.state === 'waiting') return;
+    await assertMayJoinMore(held, caller.id);
     await startWaiting(held, caller.id);
     await announceChange(held);
   });

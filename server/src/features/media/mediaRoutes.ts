@@ -5,7 +5,8 @@ import type { FastifyRequest } from 'fastify';
 import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
 import { HttpError, invalidField, notFound } from '../../platform/http/errors';
-import { readPhoto, uploadPhoto } from '../../model/media/photos';
+import { uploadPhoto } from '../../model/media/photos';
+import { readPhoto } from '../../model/media/servedPhotos';
 
 const tooLarge = () =>
   new HttpError(413, 'photo_too_large', `A photo can be at most ${LIMITS.photo.bytes >> 20} MB.`);

@@ -1,11 +1,13 @@
 // The log of what moderators did. Names are read with it, so that none outlives its account.
 import { randomUUID } from 'node:crypto';
 import type { ActivityStatus, ModerationAction, PageQuery } from '@nearby/core';
-import type { Generated, Insertable } from 'kysely';
+import { sql, type Generated, type Insertable } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../platform/db/database';
 import { readCursor, toPage } from '../../platform/http/paging';
+import { suspensionInForce } from '../../model/accounts/formerNumbers';
 import { nameOf } from '../../model/reportedContent';
+import type { Case } from './cases';
 
 interface ActionsTable {
   id: string;
@@ -19,7 +21,7 @@ interface ActionsTable {
   activityId: string | null;
   /** For a hiding: what an undo brings back. */
   statusBefore: ActivityStatus | null;
-  /** A hiding or suspension that has not been undone. */
+  /** A decision that has not been undone. */
   inForce: boolean;
   createdAt: Date;
 }
@@ -36,12 +38,20 @@ const entries = (db: Db) =>
     .innerJoin('reports as r', 'r.id', 'm.reportId')
     .innerJoin('users as moderator', 'moderator.id', 'm.moderatorId')
     .innerJoin('users as subject', 'subject.id', 'm.subjectId')
-    .leftJoin('activities as a', 'a.id', 'm.activityId')
+    .leftJoin('activities as a', 'a.id', 'r.targetId')
     .selectAll('m')
-    .select(['r.reason', 'a.title', 'subject.displayName', 'subject.status'])
+    .select(['r.reason', 'a.title', 'a.status as activityStatus'])
+    .select(['subject.displayName', 'subject.status'])
+    .select(suspensionInForce(sql`m.subject_id`).as('isSuspended'))
     .select(['moderator.displayName as moderatorName', 'moderator.status as moderatorStatus']);
 
 type EntryRow = Awaited<ReturnType<ReturnType<typeof entries>['executeTakeFirstOrThrow']>>;
+
+function followUpOf({ inForce, action, activityStatus, isSuspended }: EntryRow) {
+  if (!inForce || !activityStatus) return null;
+  if (action === 'suspend' && activityStatus !== 'hidden') return 'hide';
+  return action === 'hide' && !isSuspended ? 'suspend' : null;
+}
 
 const toAction = (row: EntryRow): ModerationAction => ({
   id: row.id,
@@ -54,17 +64,19 @@ const toAction = (row: EntryRow): ModerationAction => ({
   reason: row.reason,
   targetType: row.activityId ? 'activity' : 'user',
   targetId: row.activityId ?? row.subjectId,
-  targetName: row.title ?? nameOf(row),
+  targetName: (row.activityId && row.title) ?? nameOf(row),
   canUndo: row.inForce,
+  followUp: followUpOf(row),
   createdAt: row.createdAt.toISOString(),
 });
 
-export async function logAction(db: Db, entry: Omit<Insertable<ActionsTable>, 'id' | 'inForce'>) {
+type Entry = Omit<Insertable<ActionsTable>, 'id' | 'moderatorId' | 'subjectId' | 'createdAt'>;
+
+export async function logAction({ tx: { db }, moderatorId, subject, now }: Case, entry: Entry) {
   const id = randomUUID();
-  const inForce = entry.action === 'hide' || entry.action === 'suspend';
   await db
     .insertInto('moderationActions')
-    .values({ ...entry, id, inForce })
+    .values({ ...entry, id, moderatorId, subjectId: subject.id, createdAt: now })
     .execute();
   return toAction(await entries(db).where('m.id', '=', id).executeTakeFirstOrThrow());
 }

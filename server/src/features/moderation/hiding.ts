@@ -1,5 +1,13 @@
 // Takes an activity out of everyone's sight, and brings it back.
-import { hasEnded, hasStarted, LIMITS, statusAt, type ActivityStatus } from '@nearby/core';
+import {
+  formatFixedStart,
+  hasEnded,
+  hasStarted,
+  howToAppeal,
+  LIMITS,
+  statusAt,
+  type ActivityStatus,
+} from '@nearby/core';
 import { assertRoomToHost } from '../../model/activities/hostingLimit';
 import { announceChange } from '../../model/roster/announcements';
 import type { HeldActivity } from '../../model/roster/heldActivity';
@@ -12,15 +20,26 @@ async function setStatus({ tx, activity, now }: HeldActivity, status: ActivitySt
   Object.assign(activity, change);
 }
 
-async function tellItsPeople(held: HeldActivity, type: 'cancelled' | 'restored', actorId: string) {
+async function guestsOf(held: HeldActivity) {
   const people = (await rosterOf(held)).map((entry) => entry.userId);
-  await held.context.push.send(people, { type, activityId: held.activity.id, actorId }, held.tx);
+  return people.filter((id) => id !== held.activity.hostId);
 }
 
+/** The inbox no longer shows its title, so the entries name it by its start. */
 export async function hideActivity(held: HeldActivity, moderatorId: string) {
-  const isStillOn = statusAt(held.activity, held.now) === 'published';
-  if (isStillOn) await tellItsPeople(held, 'cancelled', moderatorId);
+  const { context, tx, activity, now } = held;
+  const isStillOn = statusAt(activity, now) === 'published';
   await setStatus(held, 'hidden');
+
+  const news = { type: 'cancelled', activityId: activity.id, actorId: moderatorId } as const;
+  const start = formatFixedStart(activity.startAt, activity.timezone);
+  const what = `activity of ${start} after a report${isStillOn ? ', so it is cancelled' : ''}.`;
+  const toHost = `A moderator hid your ${what} ${howToAppeal(context.settings.contactEmail)}`;
+  await context.push.send(activity.hostId, { ...news, detail: toHost }, tx);
+  if (isStillOn) {
+    const detail = `A moderator hid this ${what}`;
+    await context.push.send(await guestsOf(held), { ...news, detail }, tx);
+  }
   await announceChange(held);
 }
 
@@ -39,15 +58,21 @@ interface Restoring {
  */
 export async function restoreActivity(held: HeldActivity, restoring: Restoring) {
   const { moderatorId, hiddenAt, statusBefore, isHostActive } = restoring;
-  const { tx, activity, now } = held;
+  const { context, tx, activity, now } = held;
   const isOver = hasEnded(activity, now);
   const staysOff = (!isHostActive || isOver) && !hasStarted(activity, hiddenAt);
   const status = staysOff ? 'cancelled' : statusBefore;
   const isBackOn = status === 'published' && !isOver;
   if (isBackOn) await assertRoomToHost(tx.db, activity.hostId, now, HOST_IS_FULL);
   await setStatus(held, status);
+
+  const news = { type: 'restored', activityId: activity.id, actorId: moderatorId } as const;
+  const outcome =
+    status === 'cancelled' ? ' It stays cancelled.' : isBackOn ? ' It is back on.' : '';
+  const detail = `A moderator made your activity visible again.${outcome}`;
+  await context.push.send(activity.hostId, { ...news, detail }, tx);
   if (isBackOn) {
-    await tellItsPeople(held, 'restored', moderatorId);
+    await context.push.send(await guestsOf(held), news, tx);
     await admitWaiting(held);
   }
   await announceChange(held);

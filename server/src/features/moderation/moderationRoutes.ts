@@ -2,8 +2,9 @@
 import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
 import { readLog } from './actionLog';
-import { decide, undo } from './moderationService';
+import { decide } from './deciding';
 import { readQueue } from './reportQueue';
+import { undo } from './undoing';
 
 export const moderationRoutes: Routes = (app, context) => {
   serve(app, 'GET /moderation/reports', ({ viewer, query }) =>

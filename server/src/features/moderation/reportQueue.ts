@@ -13,38 +13,49 @@ import { activityJson } from '../../model/activities/storedFields';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { readCursor, toPage } from '../../platform/http/paging';
+import { evidenceUrl, whileServed } from '../../model/media/servedPhotos';
 import { activityContent, nameOf, profileContent } from '../../model/reportedContent';
 
 const OTHER_REPORTS_SHOWN = 10;
 
-/** The `reports` row named `alias`, as a `Report` whose time is still in the database's format. */
+/** Its time is still in the database's format. */
+type StoredReport = Report & { servedPhotoUrl: string | null };
+
+/** The `reports` row named `alias`. */
 function reportJson(alias: string) {
   const report = sql.raw(alias);
-  return sql<Report>`json_build_object('id', ${report}.id, 'reason', ${report}.reason,
+  return sql<StoredReport>`json_build_object('id', ${report}.id, 'reason', ${report}.reason,
     'note', ${report}.note, 'state', ${report}.state, 'createdAt', ${report}.created_at,
     'reporterId', ${report}.reporter_id,
-    'reporterName', (select display_name from users where id = ${report}.reporter_id))`;
+    'reporterName', (select display_name from users where id = ${report}.reporter_id),
+    'servedPhotoUrl', ${whileServed(`${alias}.seenPhotoUrl`)},
+    'reported', case when ${report}.seen_name is not null then json_build_object(
+      'name', ${report}.seen_name, 'description', ${report}.seen_description,
+      'place', ${report}.seen_place, 'photoUrl', ${report}.seen_photo_url) end)`;
 }
 
-const othersOnTarget = sql`from reports other where other.target_id = r.target_id and other.id <> r.id`;
+const othersOnTarget = sql`from reports other
+  where other.target_id = r.target_id and coalesce(other.adds_to, other.id) <> r.id`;
 
 const openReports = (db: Db, moderatorId: string) =>
   db
     .selectFrom('reports as r')
     .where('r.state', '=', sql.lit('open'))
+    .where('r.addsTo', 'is', null)
     .where('r.subjectId', '<>', moderatorId);
 
 const queueRows = (db: Db, moderatorId: string, after: number, count: number) =>
   openReports(db, moderatorId)
     .innerJoin('users as u', 'u.id', 'r.subjectId')
     .select(['r.sequence', 'r.targetType', 'r.targetId', 'r.subjectId'])
-    .select(['r.seenName', 'r.seenDescription', 'r.seenPlace', 'r.seenPhotoUrl'])
     .select(['u.displayName', 'u.photoUrl', 'u.status', 'u.trustScore', 'u.ratingCount'])
     .select([
       reportJson('r').as('report'),
       sql<StoredActivity | null>`(select ${activityJson('a')} from activities a
         where a.id = r.target_id)`.as('activity'),
-      sql<Report[]>`to_json(array(select ${reportJson('other')} ${othersOnTarget}
+      sql<StoredReport[]>`to_json(array(select ${reportJson('added')} from reports added
+        where added.adds_to = r.id order by added.sequence))`.as('additions'),
+      sql<StoredReport[]>`to_json(array(select ${reportJson('other')} ${othersOnTarget}
         order by other.sequence desc limit ${OTHER_REPORTS_SHOWN}))`.as('otherReports'),
       sql<number>`(select count(*) ${othersOnTarget})`.as('otherReportCount'),
     ])
@@ -55,19 +66,22 @@ const queueRows = (db: Db, moderatorId: string, after: number, count: number) =>
 
 type QueueRow = Awaited<ReturnType<typeof queueRows>>[number];
 
-const toReport = (report: Report) => ({
+const toReport = ({ reported, servedPhotoUrl, ...report }: StoredReport): Report => ({
   ...report,
+  reported: reported && {
+    ...reported,
+    photoUrl: reported.photoUrl && (servedPhotoUrl ?? evidenceUrl(report.id)),
+  },
   createdAt: new Date(report.createdAt).toISOString(),
 });
 
 function toQueued(row: QueueRow, now: Date): QueuedReport {
-  const { targetType, targetId, seenName, status, trustScore, ratingCount, activity } = row;
-  const seen = { description: row.seenDescription, place: row.seenPlace };
+  const { targetType, targetId, status, trustScore, ratingCount, activity } = row;
   return {
     ...toReport(row.report),
     targetType,
     targetId,
-    reported: seenName === null ? null : { ...seen, name: seenName, photoUrl: row.seenPhotoUrl },
+    additions: row.additions.map(toReport),
     current: activity ? activityContent(activity) : profileContent(row),
     person: { id: row.subjectId, displayName: nameOf(row), status, trustScore, ratingCount },
     activity: activity && {

@@ -5,13 +5,13 @@ import { signInRequired } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
 import type { UsersTable } from '../../platform/db/tables';
 import { invalidField } from '../../platform/http/errors';
-import { assertOwnPhoto } from '../../model/media/photos';
+import { claimPhoto } from '../../model/media/photos';
 import { toPublicUser } from '../../model/accounts/publicUser';
 
 function toOwnUser(row: Selectable<UsersTable> | undefined, now: Date): OwnUser {
   // The account was deleted while this request was on its way.
   if (!row?.phone) throw signInRequired();
-  const { displayName, phone, birthDate, gender, status, isModerator } = row;
+  const { displayName, phone, birthDate, gender, status, isModerator, privateGuest } = row;
   return {
     ...toPublicUser(row, now),
     displayName,
@@ -20,6 +20,7 @@ function toOwnUser(row: Selectable<UsersTable> | undefined, now: Date): OwnUser 
     gender,
     status,
     isModerator,
+    privateGuest,
     createdAt: row.createdAt.toISOString(),
     isNew: displayName === null,
   };
@@ -38,13 +39,16 @@ export async function saveProfile({ database, clock }: Context, userId: string, 
   const now = clock.now();
   const problem = birthDateProblem(profile.birthDate, utcDate(now));
   if (problem) throw invalidField('birthDate', problem);
-  await assertOwnPhoto(database.db, userId, profile.photoUrl);
-  const row = await database.db
-    .updateTable('users')
-    .set(profile)
-    .where('id', '=', userId)
-    .where('status', '=', 'active')
-    .returningAll()
-    .executeTakeFirst();
-  return toOwnUser(row, now);
+  return database.transact(async ({ db }) => {
+    const row = await db
+      .updateTable('users')
+      .set(profile)
+      .where('id', '=', userId)
+      .where('status', '=', 'active')
+      .returningAll()
+      .executeTakeFirst();
+    const saved = toOwnUser(row, now);
+    await claimPhoto(db, userId, profile.photoUrl);
+    return saved;
+  });
 }

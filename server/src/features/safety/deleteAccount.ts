@@ -6,35 +6,30 @@ import type { Db } from '../../platform/db/database';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
 import { erasePhotos } from '../../model/media/photos';
 import { eraseTexts } from './eraseTexts';
-import { rememberNumberIfNeeded } from '../../model/accounts/formerNumbers';
+import { rememberNumber } from '../../model/accounts/formerNumbers';
 
-/** The number's lock comes before the account's, as it does when signing in. */
+/** Answers its number, whose lock comes before the account's, as it does when signing in. */
 async function holdOwnAccount(db: Db, id: string) {
-  const account = db
-    .selectFrom('users')
-    .select(['phone', 'displayName', 'status'])
-    .where('id', '=', id);
+  const account = db.selectFrom('users').select(['phone', 'status']).where('id', '=', id);
   const { phone } = await account.executeTakeFirstOrThrow();
   if (!phone) throw signInRequired();
   await forgetSignIns(db, phone);
 
-  const { displayName, status } = await account.forNoKeyUpdate().executeTakeFirstOrThrow();
+  const { status } = await account.forNoKeyUpdate().executeTakeFirstOrThrow();
   if (status !== 'active') throw status === 'suspended' ? suspended(401) : signInRequired();
-  return { id, phone, displayName };
+  return phone;
 }
 
 async function removeOwnRows(db: Db, id: string) {
   for (const table of ['sessions', 'devices', 'notifications'] as const) {
     await db.deleteFrom(table).where('userId', '=', id).execute();
   }
-  await db.deleteFrom('blocks').where('blockerId', '=', id).execute();
 }
 
-/** What they wrote keeps counting, without an author; what others saw of their profile goes. */
+/** What they wrote keeps counting, without an author; only reports keep their profile. */
 async function anonymise(db: Db, id: string) {
   await db.updateTable('reviews').set({ reviewerId: null }).where('reviewerId', '=', id).execute();
   await db.updateTable('reports').set({ reporterId: null }).where('reporterId', '=', id).execute();
-  await db.updateTable('reports').set({ seenPhotoUrl: null }).where('subjectId', '=', id).execute();
   await db
     .updateTable('blocks')
     .set({ seenName: null, seenPhotoUrl: null })
@@ -59,12 +54,12 @@ async function anonymise(db: Db, id: string) {
 
 export const deleteAccount = (context: Context, userId: string) =>
   context.database.transact(async (tx) => {
-    const account = await holdOwnAccount(tx.db, userId);
+    const phone = await holdOwnAccount(tx.db, userId);
     await releaseFutureSpots(context, tx, userId);
-    await eraseTexts(tx.db, account);
+    await eraseTexts(context, tx.db, userId);
     await anonymise(tx.db, userId);
     await removeOwnRows(tx.db, userId);
-    await rememberNumberIfNeeded(tx.db, userId, account.phone);
+    await rememberNumber(tx.db, userId, phone, context.clock.now());
     tx.afterCommit(() => context.live.disconnectUser(userId, 'deleted'));
     await erasePhotos(tx.db, context.media, userId);
   });

@@ -1,69 +1,64 @@
 // Filing a report. A block does not stop one, or blocking first would silence the other person.
 import { randomUUID } from 'node:crypto';
 import type { NewReport } from '@nearby/core';
-import { activityNotFound, holdCaller } from '../../model/activities/activityAccess';
+import { activityNotFound } from '../../model/activities/activityAccess';
 import type { Context } from '../../model/context';
 import { assertUnderDailyLimit } from '../../model/dailyLimit';
-import type { Db } from '../../platform/db/database';
-import { invalidField, notFound } from '../../platform/http/errors';
-import { holdAccounts } from '../../model/roster/heldActivity';
-import { activityContent, profileContent } from '../../model/reportedContent';
+import { activityContent, copyOf, profileContent } from '../../model/reportedContent';
+import type { Db, Tx } from '../../platform/db/database';
+import { invalidField } from '../../platform/http/errors';
+import { holdSubject } from './subjects';
 
-async function readTarget(db: Db, { targetType, targetId }: NewReport) {
-  if (targetType === 'user') {
-    const person = await db
-      .selectFrom('users')
-      .select(['displayName', 'photoUrl', 'status'])
-      .where('id', '=', targetId)
-      .executeTakeFirst();
-    if (!person?.displayName) throw notFound('That person could not be found.');
-    return { subjectId: targetId, content: profileContent(person) };
-  }
+async function readActivity(db: Db, id: string) {
   const activity = await db
     .selectFrom('activities')
-    .select(['hostId', 'title', 'description', 'placeName', 'address', 'photoUrl'])
-    .where('id', '=', targetId)
+    .selectAll()
+    .where('id', '=', id)
     .where('status', '<>', 'hidden')
     .executeTakeFirst();
   if (!activity) throw activityNotFound();
-  return { subjectId: activity.hostId, content: activityContent(activity) };
+  return activity;
 }
 
-export const fileReport = ({ database, clock }: Context, reporterId: string, report: NewReport) =>
+/** The subject is held before the copy is made, so that no deletion or decision misses the report. */
+async function holdTarget(tx: Tx, reporterId: string, { targetType, targetId }: NewReport) {
+  if (targetType === 'activity') {
+    const { hostId } = await readActivity(tx.db, targetId);
+    const subjectId = await holdSubject(tx, reporterId, hostId);
+    return { subjectId, targetId, ...copyOf(activityContent(await readActivity(tx.db, targetId))) };
+  }
+  const subjectId = await holdSubject(tx, reporterId, targetId);
+  const person = await tx.db
+    .selectFrom('users')
+    .select(['displayName', 'photoUrl', 'status'])
+    .where('id', '=', targetId)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirst();
+  return { subjectId, targetId: subjectId, ...copyOf(person && profileContent(person)) };
+}
+
+/** A further report is added to the open one. Only an exact repeat, as a retry is, adds nothing. */
+export const fileReport = ({ database, clock }: Context, reporterId: string, sent: NewReport) =>
   database.transact(async (tx) => {
-    const { db } = tx;
-    const { subjectId } = await readTarget(db, report);
-    if (subjectId === reporterId) {
+    const report = { ...sent, ...(await holdTarget(tx, reporterId, sent)) };
+    if (report.subjectId === reporterId) {
       throw invalidField('targetId', 'You cannot report yourself or your own activity.');
     }
-    // The reporter for an exact count; the other so that no deletion or decision misses this report.
-    await holdAccounts(db, [reporterId, subjectId], 'sole');
-    await holdCaller(tx, reporterId, 'sole');
-    const { content } = await readTarget(db, report);
-
-    const earlier = await db
+    const open = await tx.db
       .selectFrom('reports')
-      .select('id')
+      .selectAll()
       .where('targetId', '=', report.targetId)
       .where('reporterId', '=', reporterId)
       .where('state', '=', 'open')
-      .executeTakeFirst();
-    if (earlier) return;
+      .execute();
+    const fields = Object.keys(report) as (keyof typeof report)[];
+    if (open.some((earlier) => fields.every((field) => earlier[field] === report[field]))) return;
 
     const createdAt = clock.now();
-    await assertUnderDailyLimit(db, 'reports', reporterId, createdAt);
-    await db
+    await assertUnderDailyLimit(tx.db, 'reports', reporterId, createdAt);
+    const addsTo = open.find((earlier) => !earlier.addsTo)?.id;
+    await tx.db
       .insertInto('reports')
-      .values({
-        ...report,
-        id: randomUUID(),
-        reporterId,
-        subjectId,
-        seenName: content.name,
-        seenDescription: content.description,
-        seenPlace: content.place,
-        seenPhotoUrl: content.photoUrl,
-        createdAt,
-      })
+      .values({ ...report, id: randomUUID(), reporterId, addsTo, createdAt })
       .execute();
   });

@@ -1,34 +1,41 @@
-// Deleting an account sheds no block, open report or suspension: they follow its number's hash.
-import { sql } from 'kysely';
-import { loadKeyedHash } from './hashes';
+// Deleting an account sheds nothing that stands against it: a keyed hash remembers its number.
+import { DAY_MS, LIMITS } from '@nearby/core';
+import { sql, type Expression, type Generated } from 'kysely';
+import { after } from '../../platform/clock';
 import type { Db } from '../../platform/db/database';
+import type { Context } from '../context';
 import { holdAccounts } from '../roster/heldActivity';
+import type { UserRef } from '../visibility';
+import { loadKeyedHash } from './hashes';
 
 declare module '../../platform/db/tables' {
   interface Tables {
-    formerNumbers: { phoneHash: string; userId: string };
+    formerNumbers: {
+      userId: string;
+      phoneHash: string;
+      deletedAt: Date;
+      /** The newest account on the same number, which may be deleted too. */
+      successorId: Generated<string | null>;
+    };
   }
 }
 
+const FORGET_BATCH = 1000;
+
 const hashOf = async (db: Db, phone: string) => (await loadKeyedHash(db))('former-number', phone);
 
-const suspensionInForce = sql<boolean>`exists (select from moderation_actions
-  where subject_id = former_numbers.user_id and in_force and action = 'suspend')`;
+/** Also of a deleted account, whose number the log's entry bars. */
+export const suspensionInForce = (user: UserRef) => sql<boolean>`exists (
+  select from moderation_actions where subject_id = ${user} and in_force and action = 'suspend')`;
 
-/** A hash stays only while something stands against its account. Call it when that may end. */
-export async function forgetSettledNumbers(db: Db): Promise<void> {
-  await sql`
-    delete from former_numbers
-    where not exists (select from blocks where blocked_id = former_numbers.user_id)
-      and not exists (select from reports
-        where subject_id = former_numbers.user_id and state = 'open')
-      and not ${suspensionInForce}`.execute(db);
-}
+/** Whether the account's number deleted another so lately that it may not write reviews yet. */
+export const isJustBack = (user: UserRef, now: Date | Expression<unknown>) => sql<boolean>`exists (
+  select from former_numbers where successor_id = ${user}
+    and deleted_at + ${sql.raw(`interval '${LIMITS.formerNumberDays * 24} hours'`)} > ${now})`;
 
-export async function rememberNumberIfNeeded(db: Db, userId: string, phone: string): Promise<void> {
+export async function rememberNumber(db: Db, userId: string, phone: string, deletedAt: Date) {
   const phoneHash = await hashOf(db, phone);
-  await db.insertInto('formerNumbers').values({ phoneHash, userId }).execute();
-  await forgetSettledNumbers(db);
+  await db.insertInto('formerNumbers').values({ phoneHash, userId, deletedAt }).execute();
 }
 
 export async function isNumberRemembered(db: Db, userId: string): Promise<boolean> {
@@ -36,32 +43,40 @@ export async function isNumberRemembered(db: Db, userId: string): Promise<boolea
   return Boolean(await row.executeTakeFirst());
 }
 
-/** The deleted account that this number had, held so that no decision on it is missed. */
+/** The last account that this number had, held so that no decision on it is missed. */
 export async function holdFormerAccount(db: Db, phone: string) {
   const former = db
-    .selectFrom('formerNumbers')
-    .select(['userId as id', suspensionInForce.as('isSuspended')])
-    .where('phoneHash', '=', await hashOf(db, phone));
+    .selectFrom('formerNumbers as f')
+    .select(['f.userId as id', suspensionInForce(sql`f.user_id`).as('isSuspended')])
+    .where('f.phoneHash', '=', await hashOf(db, phone))
+    .where('f.successorId', 'is', null);
   const found = await former.executeTakeFirst();
   if (!found) return undefined;
   await holdAccounts(db, [found.id], 'sole');
   return former.executeTakeFirst();
 }
 
-export async function carryOver(db: Db, formerId: string, newId: string): Promise<void> {
-  await db
-    .updateTable('blocks')
-    .set({ blockedId: newId })
-    .where('blockedId', '=', formerId)
-    .execute();
-  await db
-    .updateTable('reports')
-    .set({
-      subjectId: newId,
-      targetId: sql`case target_type when 'user' then ${newId}::uuid else target_id end`,
-    })
-    .where('subjectId', '=', formerId)
-    .where('state', '=', 'open')
-    .execute();
-  await db.deleteFrom('formerNumbers').where('userId', '=', formerId).execute();
+/** For `former_numbers f`. A long-deleted account's block keeps nothing, or two could stay forever. */
+function isSettled(now: Date) {
+  const keptSince = after(now, -LIMITS.formerNumberDays * DAY_MS);
+  return sql<boolean>`f.deleted_at <= ${keptSince}
+    and not exists (select from blocks where blocked_id = f.user_id and not exists (
+      select from former_numbers where user_id = blocker_id and deleted_at <= ${keptSince}))
+    and not exists (select from reports where subject_id = f.user_id and state = 'open')
+    and not ${suspensionInForce(sql`f.user_id`)}`;
 }
+
+/** The account's own blocks go with the hash, since no new account could take them over. */
+export const forgetSettledNumbers = ({ database, clock }: Context) =>
+  database.transact(async ({ db }) => {
+    const settled = isSettled(clock.now());
+    const due = db.selectFrom('formerNumbers as f').select('f.userId').where(settled);
+    const ids = (await due.limit(FORGET_BATCH).execute()).map(({ userId }) => userId);
+    if (ids.length === 0) return;
+    await holdAccounts(db, ids, 'sole');
+    await sql`
+      with forgotten as (
+        delete from former_numbers f where f.user_id = any(${ids}::uuid[]) and ${settled}
+        returning user_id)
+      delete from blocks where blocker_id in (select user_id from forgotten)`.execute(db);
+  });

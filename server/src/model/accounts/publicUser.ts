@@ -1,5 +1,11 @@
 // The only shape in which one person is shown to another.
-import { ageGroupOn, publicUserSchema, utcDate, type PublicUser } from '@nearby/core';
+import {
+  ageGroupOn,
+  publicUserSchema,
+  STAND_IN_NAMES,
+  utcDate,
+  type PublicUser,
+} from '@nearby/core';
 import type { Selectable } from 'kysely';
 import { rowJson } from '../../platform/db/rowJson';
 import type { UsersTable } from '../../platform/db/tables';
@@ -14,13 +20,11 @@ export type PersonRow = Pick<Selectable<UsersTable>, (typeof FIELDS)[number]>;
 /** For the `users` row named `alias`. */
 export const personJson = (alias: string) => rowJson<PersonRow>(alias, FIELDS);
 
-export const DELETED_NAME = 'Deleted account';
-
 const NO_TAGS = { friendly: 0, punctual: 0, fun: 0, trustworthy: 0, helpful: 0, respectful: 0 };
 
 export const toPublicUser = (row: PersonRow, now: Date): PublicUser => ({
   id: row.id,
-  displayName: row.displayName ?? DELETED_NAME,
+  displayName: row.displayName ?? STAND_IN_NAMES.deleted,
   photoUrl: row.photoUrl,
   ageGroup: row.birthDate === null ? null : ageGroupOn(row.birthDate, utcDate(now)),
   languages: row.languages,

@@ -1,6 +1,6 @@
 // Sessions: a random token, stored as its hash, that ends after idle days or when it is revoked.
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, type Gender, HOUR_MS, LIMITS } from '@nearby/core';
+import { DAY_MS, type Gender, HOUR_MS, howToAppeal, LIMITS } from '@nearby/core';
 import { after } from '../../platform/clock';
 import type { Context } from '../context';
 import type { Db, Tx } from '../../platform/db/database';
@@ -41,8 +41,12 @@ const idleLimit = (now: Date) => after(now, -LIMITS.sessionIdleDays * DAY_MS);
 
 export const signInRequired = () => new HttpError(401, 'unauthorized', 'Sign in to continue.');
 
-export const suspended = (status: 401 | 403) =>
-  new HttpError(status, 'suspended', 'This account has been suspended by a moderator.');
+export const suspended = (status: 401 | 403, contactEmail?: string) =>
+  new HttpError(
+    status,
+    'suspended',
+    `This account has been suspended by a moderator. ${howToAppeal(contactEmail)}`,
+  );
 
 export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -53,12 +57,15 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
   return token;
 }
 
-export async function authenticate({ database, clock }: Context, token: unknown): Promise<Session> {
+export async function authenticate(
+  { database, clock, settings }: Context,
+  token: unknown,
+): Promise<Session> {
   if (typeof token !== 'string') throw signInRequired();
   const tokenHash = hashToken(token);
   const now = clock.now();
   const [row] = await database.prepared<SessionRow>(FIND_SESSION, [tokenHash]);
-  if (row?.status === 'suspended') throw suspended(401);
+  if (row?.status === 'suspended') throw suspended(401, settings.contactEmail);
   if (row?.status !== 'active' || row.revoked || row.lastUsedAt <= idleLimit(now)) {
     throw signInRequired();
   }

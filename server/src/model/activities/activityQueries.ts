@@ -4,18 +4,15 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/db/database';
 import { readPrepared } from '../../platform/db/readPrepared';
 import type { TimeCursor } from '../../platform/http/timeCursor';
-import { personJson, type PersonRow } from '../accounts/publicUser';
-import { activityVisible, participantVisible } from '../visibility';
-import { cardColumns, activityJoins, type CardRow, type PrivateTraits } from './activityView';
+import { activityVisible } from '../visibility';
+import { cardColumns, activityJoins, type CardRow } from './activityView';
+import { peopleGoing, type Going } from './guestList';
 import { reviewsPending } from './reviewsPending';
 
 interface DetailRow extends CardRow {
   visible: boolean;
-  participants: PersonRow[];
+  going: Going[];
   waitlistCount: number;
-  /** Null once the host's account is deleted. */
-  hostTraits: PrivateTraits | null;
-  blockedPersonGoing: boolean;
 }
 
 const viewer = sql`q.viewer`;
@@ -25,23 +22,10 @@ const askedBy = (viewerId: string, now: Date) =>
 
 const columns = sql`${cardColumns}, ${reviewsPending(viewer, sql`q.now`)} as reviews_pending`;
 
-// No block hides a guest from the host, who answers for who comes and may need to remove them.
-const participants = sql`
-  select coalesce(json_agg(${personJson('u')} order by p.turn), '[]')
-  from participations p join users u on u.id = p.user_id
-  where p.activity_id = a.id and p.state = 'joined' and (p.role = 'host'
-    or (a.host_id = ${viewer} and u.status = 'active') or ${participantVisible('p', 'u', viewer)})`;
-
 const detailColumns = sql`
-  ${columns}, ${activityVisible('a', viewer)} as visible, (${participants}) as participants,
+  ${columns}, ${activityVisible('a', viewer)} as visible, ${peopleGoing(viewer)} as going,
   (select count(*) from participations where activity_id = a.id and state = 'waiting')
-    as waitlist_count,
-  case when host.birth_date is not null then json_build_object(
-    'birthDate', host.birth_date, 'gender', host.gender, 'languages', host.languages)
-  end as host_traits,
-  exists (select from participations p join blocks b on b.blocked_id = p.user_id
-    where p.activity_id = a.id and p.state = 'joined' and b.blocker_id = ${viewer})
-    as blocked_person_going`;
+    as waitlist_count`;
 
 export async function findDetail(database: Database, id: string, viewerId: string, now: Date) {
   const query = sql<DetailRow>`

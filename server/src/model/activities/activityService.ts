@@ -1,31 +1,24 @@
 // Reads activities for the person who is signed in.
-import {
-  unmetRestriction,
-  type ActivityDetail,
-  type MyActivitiesQuery,
-  type Point,
-} from '@nearby/core';
+import { type ActivityDetail, type MyActivitiesQuery, type Point } from '@nearby/core';
 import type { Viewer } from '../accounts/sessions';
 import type { Context } from '../context';
 import { toPage } from '../../platform/http/paging';
 import { readTimeCursor } from '../../platform/http/timeCursor';
-import { toPublicUser } from '../accounts/publicUser';
 import { activityNotFound } from './activityAccess';
 import { findDetail, findOwnActivities } from './activityQueries';
 import { toActivity, traitsOf } from './activityView';
+import { guestListFor } from './guestList';
 
 async function describe(context: Context, viewer: Viewer, id: string, position?: Point) {
   const now = context.clock.now();
   const row = await findDetail(context.database, id, viewer.id, now);
   if (!row || row.fields.status === 'hidden') throw activityNotFound();
 
+  const traits = traitsOf(viewer, now);
   const detail: ActivityDetail = {
-    ...toActivity(row, { traits: traitsOf(viewer, now), now, position }),
-    participants: row.participants.map((person) => toPublicUser(person, now)),
+    ...toActivity(row, { traits, now, position }),
+    ...guestListFor(row, traits, now),
     waitlistCount: row.waitlistCount,
-    hostMeetsRestrictions:
-      !row.hostTraits || !unmetRestriction(row.fields, traitsOf(row.hostTraits, now)),
-    blockedPersonGoing: row.blockedPersonGoing,
   };
   return { detail, visible: row.visible };
 }

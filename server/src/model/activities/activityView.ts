@@ -4,6 +4,7 @@ import {
   haversineKm,
   joinRefusal,
   statusAt,
+  unmetRestriction,
   utcDate,
   type Activity,
   type Gender,
@@ -20,6 +21,7 @@ import { activityJson } from './storedFields';
 export interface CardRow {
   fields: StoredActivity;
   host: PersonRow;
+  hostGender: Gender | null;
   viewerState: ViewerState;
   waitlistPosition: number | null;
   /** Selected only where an activity can have ended. */
@@ -28,7 +30,7 @@ export interface CardRow {
 
 /** A `CardRow`, over `activities a` followed by `activityJoins`. */
 export const cardColumns = sql`
-  ${activityJson('a')} as fields, ${personJson('host')} as host,
+  ${activityJson('a')} as fields, ${personJson('host')} as host, host.gender as "hostGender",
   coalesce(mine.state, 'none') as "viewerState",
   case when mine.state = 'waiting' then (select count(*) from participations ahead
     where ahead.activity_id = a.id and ahead.state = 'waiting' and ahead.turn <= mine.turn)
@@ -56,6 +58,13 @@ export interface Viewpoint {
   position?: Point;
 }
 
+/** A deleted host has no traits left to fall short. */
+function hostMeetsRestrictions({ fields, host, hostGender: gender }: CardRow, now: Date) {
+  const { birthDate, languages } = host;
+  if (!birthDate || !gender) return true;
+  return !unmetRestriction(fields, traitsOf({ birthDate, gender, languages }, now));
+}
+
 export function toActivity(row: CardRow, { traits, now, position }: Viewpoint): Activity {
   const { fields, viewerState: state, waitlistPosition, reviewsPending = 0 } = row;
   const refusal = joinRefusal(fields, { ...traits, state }, now);
@@ -63,6 +72,7 @@ export function toActivity(row: CardRow, { traits, now, position }: Viewpoint): 
     ...fields,
     status: statusAt(fields, now),
     host: toPublicUser(row.host, now),
+    hostMeetsRestrictions: hostMeetsRestrictions(row, now),
     distanceKm: position && Math.round(haversineKm(position, fields) * 1000) / 1000,
     viewer: { state, joinRefusal: refusal, waitlistPosition, reviewsPending },
   };

@@ -1,5 +1,12 @@
 // Stores and reads notifications, and puts them into words.
-import { isolated, LIMITS, type Notification, type NotificationType } from '@nearby/core';
+import {
+  CATEGORY_LABELS,
+  isolated,
+  LIMITS,
+  type Category,
+  type Notification,
+  type NotificationType,
+} from '@nearby/core';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Db } from '../../platform/db/database';
 import { readPrepared } from '../../platform/db/readPrepared';
@@ -10,12 +17,16 @@ type Stored = Selectable<Tables['notifications']>;
 
 interface NotificationRow extends Stored {
   activityTitle: string;
+  category: Category;
+  /** Nothing that the host wrote is shown of an activity that a moderator has hidden. */
+  isHidden: boolean;
   actorName: string | null;
 }
 
 /** `source` yields rows of `notifications`. An actor whom the reader may not see has no name. */
 const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
-  select n.*, a.title as activity_title, actor.display_name as actor_name
+  select n.*, a.title as activity_title, a.category, a.status = 'hidden' as is_hidden,
+    actor.display_name as actor_name
   from ${source} n join activities a on a.id = n.activity_id
   left join users actor on actor.id = n.actor_id and ${personVisible('actor', sql`n.user_id`)}`;
 
@@ -67,12 +78,13 @@ export async function markRead(db: Db, userId: string, ids?: readonly string[]) 
 }
 
 const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
-  edited: (row) => row.detail,
-  cancelled: () => 'This activity was cancelled.',
+  edited: (row) => (!row.isHidden && row.detail) || 'The host changed this activity.',
+  cancelled: (row) => row.detail || 'This activity was cancelled.',
   joined: (row) => `${isolated(row.actorName ?? 'Someone')} joined.`,
+  blockedJoined: () => 'Someone you blocked has joined. You can leave until it starts.',
   removed: () => 'The host removed you from this activity.',
   promoted: () => 'A spot opened up, and you are in.',
-  restored: () => 'This activity is back on.',
+  restored: (row) => row.detail || 'This activity is back on.',
   reminder: () => 'This activity starts soon.',
   reviewPrompt: () => `How was it? Reviews close ${LIMITS.reviewWindowDays} days after the end.`,
 };
@@ -82,7 +94,7 @@ export const toNotification = (row: NotificationRow): Notification => ({
   userId: row.userId,
   type: row.type,
   activityId: row.activityId,
-  activityTitle: row.activityTitle,
+  activityTitle: row.isHidden ? CATEGORY_LABELS[row.category] : row.activityTitle,
   message: MESSAGES[row.type](row),
   read: row.read,
   createdAt: row.createdAt.toISOString(),

@@ -1,13 +1,12 @@
 // Who owns which photo: uploading, checking ownership, and erasing.
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, fullPhotoUrl, smallPhotoUrl } from '@nearby/core';
+import { DAY_MS, smallPhotoUrl } from '@nearby/core';
 import { sql } from 'kysely';
 import { signInRequired } from '../accounts/sessions';
 import { after } from '../../platform/clock';
 import type { Context } from '../context';
 import { assertUnderDailyLimit } from '../dailyLimit';
 import type { Db } from '../../platform/db/database';
-import { readPrepared } from '../../platform/db/readPrepared';
 import { invalidField } from '../../platform/http/errors';
 import { encodePhoto } from './encodePhoto';
 import type { MediaStore } from './mediaStore';
@@ -15,6 +14,9 @@ import type { MediaStore } from './mediaStore';
 // Longer than a draft on a phone would sensibly wait for Publish.
 const KEEP_UNUSED_DAYS = 30;
 const CLEAN_UP_BATCH = 500;
+
+/** For `media m`. */
+const noReportHasIt = sql<boolean>`not exists (select from reports where seen_photo_url = m.url)`;
 
 async function ownsPhoto(db: Db, ownerId: string, url: string): Promise<boolean> {
   const photo = db.selectFrom('media').select('url').where('url', '=', url);
@@ -49,28 +51,23 @@ export async function uploadPhoto(context: Context, ownerId: string, upload: Buf
   throw signInRequired();
 }
 
-/** A photo that only hidden activities show is hidden with them. */
-export async function readPhoto({ database, media }: Context, url: string) {
-  const [photo] = await readPrepared(
-    database,
-    sql<{ isHidden: boolean | null }>`
-      select bool_and(a.status = 'hidden' and u.photo_url is distinct from m.url) as is_hidden
-      from media m join users u on u.id = m.owner_id
-      join activities a on a.host_id = m.owner_id and a.photo_url = m.url
-      where m.url = ${fullPhotoUrl(url)}`,
-  );
-  return photo?.isHidden ? undefined : media.read(url);
-}
-
-/** No photo at all is fine too. */
-export async function assertOwnPhoto(db: Db, userId: string, url: string | null | undefined) {
-  if (!url || (await ownsPhoto(db, userId, url))) return;
+/** Call it in the transaction that puts the photo on a profile or an activity. None is fine too. */
+export async function claimPhoto(db: Db, ownerId: string, url: string | null | undefined) {
+  if (!url) return;
+  const claimed = await db
+    .updateTable('media')
+    .set({ wasUsed: true })
+    .where('url', '=', url)
+    .where('ownerId', '=', ownerId)
+    .returning('url')
+    .executeTakeFirst();
+  if (claimed) return;
   const message = 'The photo must be one that you uploaded. Choose it again.';
   throw invalidField('photoUrl', message, 'unknown_photo');
 }
 
 /**
- * Erases every photo of a person, and takes them off the activities that showed them. Call it as
+ * Takes a person's photos off their activities, and erases all that no report has. Call it as
  * the last step of a transaction: removed files do not roll back.
  */
 export async function erasePhotos(db: Db, media: MediaStore, ownerId: string): Promise<void> {
@@ -80,19 +77,20 @@ export async function erasePhotos(db: Db, media: MediaStore, ownerId: string): P
     .where('hostId', '=', ownerId)
     .where('photoUrl', 'is not', null)
     .execute();
-  const photos = db.deleteFrom('media').where('ownerId', '=', ownerId).returning('url');
-  await removeFiles(media, await photos.execute());
+  const photos = db.deleteFrom('media as m').where('ownerId', '=', ownerId).where(noReportHasIt);
+  await removeFiles(media, await photos.returning('url').execute());
 }
 
+/** None goes in its first day, in which it counts towards the limit on uploads. */
 export async function removeUnusedPhotos({ database, clock, media }: Context): Promise<void> {
   const unused = sql<{ url: string }>`
     delete from media where url in (
       select url from media m
-      where created_at < ${after(clock.now(), -KEEP_UNUSED_DAYS * DAY_MS)}
+      where created_at < ${after(clock.now(), -DAY_MS)}
+        and (was_used or created_at < ${after(clock.now(), -KEEP_UNUSED_DAYS * DAY_MS)})
         and not exists (select from users where id = m.owner_id and photo_url = m.url)
         and not exists (select from activities where host_id = m.owner_id and photo_url = m.url)
-        and not exists (select from reports
-          where subject_id = m.owner_id and state = 'open' and seen_photo_url = m.url)
+        and ${noReportHasIt}
       limit ${CLEAN_UP_BATCH})
     returning url`;
   await database.transact(async ({ db }) => removeFiles(media, (await unused.execute(db)).rows));

@@ -2,7 +2,7 @@
 import { isWaitlistOpen, joinRefusal } from '@nearby/core';
 import { traitsOf, type PrivateTraits } from '../activities/activityView';
 import { personVisible } from '../visibility';
-import { tellHostOfJoins } from './announcements';
+import { tellOfJoins } from './announcements';
 import type { HeldActivity } from './heldActivity';
 import { takeSpots } from './participations';
 
@@ -32,6 +32,6 @@ export async function admitWaiting(held: HeldActivity, actorId?: string): Promis
 
   await takeSpots(held, admitted);
   await context.push.send(admitted, { type: 'promoted', activityId: activity.id, actorId }, tx);
-  await tellHostOfJoins(held, admitted);
+  await tellOfJoins(held, admitted);
   return admitted;
 }

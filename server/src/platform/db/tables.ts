@@ -33,6 +33,7 @@ export interface UsersTable {
   activitiesHosted: Generated<number>;
   status: Generated<OwnUser['status']>;
   isModerator: Generated<boolean>;
+  privateGuest: Generated<boolean>;
   createdAt: Date;
 }
 
@@ -70,7 +71,13 @@ export interface Tables {
     lastUsedAt: Date;
     revokedAt: Date | null;
   };
-  media: { url: string; ownerId: string; createdAt: Date };
+  media: {
+    url: string;
+    ownerId: string;
+    /** Whether a profile or an activity has ever shown it. */
+    wasUsed: Generated<boolean>;
+    createdAt: Date;
+  };
   activities: ActivitiesTable;
   participations: ParticipationsTable;
   reviews: {
@@ -86,6 +93,10 @@ export interface Tables {
   blocks: {
     blockerId: string;
     blockedId: string;
+    /** The id that was blocked, once the block has followed its number to a new account. */
+    formerId: string | null;
+    /** The only id of the two that the blocker may learn. */
+    listedId: GeneratedAlways<string>;
     /** As the blocker saw them then. Null if they could not, and once the account is deleted. */
     seenName: string | null;
     seenPhotoUrl: string | null;
@@ -97,12 +108,15 @@ export interface Tables {
     reporterId: string | null;
     /** Who answers for it: the reported person, or the activity's host. */
     subjectId: string;
-    /** The target as it was reported. The name is null once a reported profile is deleted. */
+    /** The same reporter's earlier report, with which this one is queued and decided. */
+    addsTo: string | null;
+    /** The target as it was reported. The name is null where there is no such copy. */
     seenName: string | null;
     seenDescription: string;
     seenPlace: string;
     seenPhotoUrl: string | null;
     state: Generated<'open' | 'dismissed' | 'actioned'>;
+    decidedAt: Date | null;
     createdAt: Date;
   };
   notifications: {

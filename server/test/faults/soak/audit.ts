@@ -92,7 +92,7 @@ async function auditInbox(read: Read, { upcoming, sheets }: Ledger, person: Memb
   for (const { id, host, regular, seats, edit } of upcoming) {
     const seat = seats.find(({ guest }) => guest === person);
     if (seat) expectEntries('promoted', id, seat.promotions);
-    if (person === regular) expectEntries('edited', id, edit.number);
+    if (person === regular) expectEntries('edited', id, Math.min(edit.number, 5));
     if (person === host) expectEntries('joined', id, 1 + seats.filter((s) => s.hasJoined).length);
   }
   for (const { reviewer, activityId } of sheets) {

@@ -17,6 +17,7 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
   edited: { icon: 'create', color: 'accent' },
   cancelled: { icon: 'close-circle', color: 'danger' },
   joined: { icon: 'person-add', color: 'success' },
+  blockedJoined: { icon: 'ban', color: 'danger' },
   removed: { icon: 'person-remove', color: 'danger' },
   promoted: { icon: 'ticket', color: 'success' },
   restored: { icon: 'refresh-circle', color: 'success' },

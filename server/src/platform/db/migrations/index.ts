@@ -10,6 +10,7 @@ import moderation from './008-moderation';
 import search from './009-search';
 import lookups from './010-lookups';
 import plainFields from './011-plain-fields';
+import evidence from './012-evidence';
 
 export const migrations: Record<string, readonly string[]> = {
   '001-data-model': dataModel,
@@ -23,4 +24,5 @@ export const migrations: Record<string, readonly string[]> = {
   '009-search': search,
   '010-lookups': lookups,
   '011-plain-fields': plainFields,
+  '012-evidence': evidence,
 };

@@ -1,0 +1,76 @@
+// Undoing a decision gives back the report, visibility or access, but nothing that was cancelled.
+import type { ModerationAction } from '@nearby/core';
+import type { Selectable } from 'kysely';
+import { answeredBy } from '../../model/accounts/successors';
+import type { Context } from '../../model/context';
+import type { Tables } from '../../platform/db/tables';
+import { HttpError } from '../../platform/http/errors';
+import { logAction } from './actionLog';
+import { holdCase, holdReportedActivity, withAdditions, type Case } from './cases';
+import { restoreActivity } from './hiding';
+
+/** What its reporter has sent on the same target since the dismissal is added to it. */
+async function reopen({ tx: { db }, subject }: Case, reportId: string) {
+  const stored = db.selectFrom('reports').selectAll().where('id', '=', reportId);
+  const { targetType, targetId, reporterId } = await stored.executeTakeFirstOrThrow();
+  await db
+    .updateTable('reports')
+    .set({ addsTo: reportId })
+    .where('targetId', '=', targetType === 'user' ? subject.id : targetId)
+    .where('reporterId', '=', reporterId)
+    .where('state', '=', 'open')
+    .execute();
+  await db
+    .updateTable('reports')
+    .set({ ...answeredBy(subject.id), state: 'open', decidedAt: null })
+    .where(withAdditions(reportId))
+    .execute();
+}
+
+/** Several reports may each have led to a suspension, and one undo lifts them all. */
+async function reinstate({ tx: { db }, subject }: Case) {
+  if (subject.status === 'suspended') {
+    await db.updateTable('users').set({ status: 'active' }).where('id', '=', subject.id).execute();
+  }
+  await db
+    .updateTable('moderationActions')
+    .set({ inForce: false })
+    .where('subjectId', '=', subject.id)
+    .where('action', '=', 'suspend')
+    .where('inForce', '=', true)
+    .execute();
+}
+
+async function reverse(held: Case, decision: Selectable<Tables['moderationActions']>) {
+  const { action, reportId, activityId, statusBefore, createdAt: hiddenAt } = decision;
+  const { moderatorId, subject } = held;
+  if (action === 'dismiss') {
+    await reopen(held, reportId);
+    return 'reopen';
+  }
+  if (activityId && statusBefore) {
+    const hidden = await holdReportedActivity(held, activityId);
+    const isHostActive = subject.id === hidden.activity.hostId && subject.status === 'active';
+    await restoreActivity(hidden, { moderatorId, statusBefore, hiddenAt, isHostActive });
+    return 'restore';
+  }
+  await reinstate(held);
+  return 'reinstate';
+}
+
+export const undo = (context: Context, moderatorId: string, actionId: string) =>
+  context.database.transact(async (tx): Promise<ModerationAction> => {
+    const stored = tx.db.selectFrom('moderationActions').selectAll().where('id', '=', actionId);
+    const [held, decision] = await holdCase({ context, tx, moderatorId }, stored);
+    if (!decision.inForce) {
+      throw new HttpError(409, 'not_in_force', 'Only a decision that still stands can be undone.');
+    }
+    const action = await reverse(held, decision);
+    await tx.db
+      .updateTable('moderationActions')
+      .set({ inForce: false })
+      .where('id', '=', actionId)
+      .execute();
+    const { reportId, activityId } = decision;
+    return logAction(held, { action, reportId, activityId, inForce: false });
+  });
