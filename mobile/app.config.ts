@@ -15,7 +15,9 @@ const VARIANTS = [
   { key: 'production', name: 'Nearby', id: 'app.nearby.meetup' },
 ];
 
+// Expo reads this file without a bundler, so it cannot import the palette.
 const BRAND = '#b1123c';
+const DARK_BRAND = '#7d0d2b';
 
 const setting = (name: string) => process.env[name]?.trim() || undefined;
 
@@ -91,7 +93,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   // Android follows this only with expo-system-ui installed.
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: variant.id,
@@ -123,7 +125,12 @@ const config: ExpoConfig = {
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND },
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: BRAND,
+        dark: { image: './assets/splash.png', backgroundColor: DARK_BRAND },
+      },
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,5 +1,5 @@
 // Starts the console, with the app's palette as CSS variables.
-import { PALETTE } from '@nearby/core';
+import { paletteCss } from '@nearby/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { Console } from './Console';
@@ -8,9 +8,7 @@ import './styles/controls.css';
 import './styles/layout.css';
 import './styles/reports.css';
 
-for (const [name, value] of Object.entries(PALETTE)) {
-  document.documentElement.style.setProperty(`--${name}`, value);
-}
+document.head.appendChild(document.createElement('style')).textContent = paletteCss();
 
 createRoot(document.body.appendChild(document.createElement('div'))).render(
   <QueryClientProvider client={queryClient}>

@@ -29,6 +29,7 @@ export const PALETTE = {
   /** Controls and cards that sit on the brand gradient. */
   glass: 'rgba(17, 24, 39, 0.24)',
   backdrop: 'rgba(17, 24, 39, 0.5)',
+  shadow: 'rgba(17, 24, 39, 0.07)',
 };
 
 export const DARK_PALETTE: typeof PALETTE = {
@@ -55,3 +56,13 @@ export const DARK_PALETTE: typeof PALETTE = {
   glass: 'rgba(0, 0, 0, 0.28)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
+
+const variables = (palette: typeof PALETTE) =>
+  Object.entries(palette)
+    .map(([name, value]) => `--${name}: ${value};`)
+    .join(' ');
+
+/** Both palettes as CSS variables, such as `--ink`, which follow the device. */
+export const paletteCss = () => `
+  :root { color-scheme: light dark; ${variables(PALETTE)} }
+  @media (prefers-color-scheme: dark) { :root { ${variables(DARK_PALETTE)} } }`;

@@ -1,6 +1,9 @@
-// What every screen must pass: axe, a role on each control, and nothing that spills out sideways.
+// What every screen must pass: axe in light and dark, a role on each control, and no sideways spill.
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+
+const PAGE_COLORS = { light: 'rgb(247, 247, 251)', dark: 'rgb(18, 14, 20)' };
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 /** Runs in the page. The app clips at its edges, so the document's own width proves nothing. */
 function layoutFaults() {
@@ -33,13 +36,28 @@ function layoutFaults() {
   });
 }
 
-export async function expectAccessible(page: Page, screen?: string) {
-  // Polled, since a screen may still be sliding in.
-  await expect.poll(() => page.evaluate(layoutFaults), { message: screen }).toEqual([]);
+async function seriousViolations(page: Page, runOnly?: string[]) {
   // These pages have no frames, and the legacy mode saves opening a second page for each run.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const serious = (await axe.analyze()).violations
+  const axe = new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], runOnly });
+  return (await axe.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]);
-  expect(serious, screen).toEqual([]);
+}
+
+/** Waits for the page to follow, as it must when the device turns dark at dusk. */
+async function switchTo(page: Page, colorScheme: keyof typeof PAGE_COLORS) {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('body')).toHaveCSS('background-color', PAGE_COLORS[colorScheme]);
+}
+
+export async function expectAccessible(page: Page, screen = 'The screen') {
+  // Polled, since a screen may still be sliding in.
+  await expect.poll(() => page.evaluate(layoutFaults), { message: screen }).toEqual([]);
+  expect(await seriousViolations(page), screen).toEqual([]);
+  // Only colours differ in the dark.
+  await switchTo(page, 'dark');
+  expect(await seriousViolations(page, COLOR_RULES), `${screen}, in the dark`).toEqual([]);
+  await switchTo(page, 'light');
 }

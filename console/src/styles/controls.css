@@ -47,7 +47,7 @@ time {
   border: 1px solid var(--hairline);
   border-radius: 20px;
   background: var(--card);
-  box-shadow: 0 6px 16px var(--hairline);
+  box-shadow: 0 6px 16px var(--shadow);
 }
 dialog.card {
   width: min(440px, 100vw - 32px);
@@ -100,12 +100,12 @@ dialog::backdrop {
 
 .primary {
   min-height: 52px;
-  outline-color: var(--crimson);
+  outline-color: var(--brand);
   color: var(--white);
   background: linear-gradient(135deg, var(--rose), var(--magenta));
 }
 .tinted {
-  color: var(--crimson);
+  color: var(--brand);
   background: var(--tint);
 }
 .danger {
@@ -121,7 +121,7 @@ dialog::backdrop {
   background: var(--warningSoft);
 }
 .plain {
-  color: var(--crimson);
+  color: var(--brand);
   background: none;
 }
 .glass {
@@ -149,11 +149,14 @@ input {
   font: inherit;
   font-size: 16px;
 }
+::placeholder {
+  color: var(--placeholder);
+}
 input:focus-visible {
-  outline-color: var(--crimson);
+  outline-color: var(--ink);
   outline-offset: -1px;
 }
 progress {
   margin: 96px auto;
-  accent-color: var(--crimson);
+  accent-color: var(--brand);
 }

@@ -26,7 +26,7 @@ main.column {
 .masthead {
   border-radius: 0 0 26px 26px;
   color: var(--white);
-  background: linear-gradient(var(--crimson), var(--magenta));
+  background: linear-gradient(var(--headerTop), var(--headerBottom));
 }
 .masthead .column {
   display: flex;
@@ -74,7 +74,7 @@ nav a[aria-current='page'] {
   flex: 1;
 }
 .outcome .actions > .button {
-  background: var(--white);
+  background: var(--card);
 }
 .outcome .notice {
   gap: 0;
@@ -89,7 +89,7 @@ nav a[aria-current='page'] {
   place-items: center;
   min-height: 100dvh;
   padding: 16px;
-  background: linear-gradient(var(--crimson), var(--magenta));
+  background: linear-gradient(var(--headerTop), var(--headerBottom));
 }
 .sign-in form {
   width: min(420px, 100%);

@@ -48,7 +48,7 @@
   white-space: pre-wrap;
 }
 summary {
-  color: var(--crimson);
+  color: var(--brand);
   font-weight: 800;
   line-height: 44px;
   cursor: pointer;

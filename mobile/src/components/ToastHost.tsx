@@ -32,5 +32,11 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  toast: { marginHorizontal: space.lg, backgroundColor: colors.card, ...shadows.floating },
+  toast: {
+    marginHorizontal: space.lg,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    ...shadows.floating,
+  },
 }));

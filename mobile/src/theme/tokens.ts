@@ -1,4 +1,5 @@
 // What is the same in light and in dark: sizes, shadows, text styles and avatars' colours.
+import { PALETTE } from '@nearby/core';
 import type { TextStyle } from 'react-native';
 
 export const avatarColors = ['#b5179e', '#047857', '#1e3a8a', '#9a3412', '#6d28d9', '#0e7490'];
@@ -23,7 +24,7 @@ export const sizes = {
 } as const;
 
 export const shadows = {
-  card: { boxShadow: '0 6px 16px rgba(17, 24, 39, 0.07)' },
+  card: { boxShadow: `0 6px 16px ${PALETTE.shadow}` },
   button: { boxShadow: '0 6px 14px rgba(216, 52, 95, 0.28)' },
   floating: { boxShadow: '0 8px 24px rgba(17, 24, 39, 0.22)' },
 } as const;

@@ -51,6 +51,7 @@ it('a production build has only the permissions that we use, and no plain HTTP',
     NSRemindersUsageDescription: expect.stringMatching(/does not use/),
   });
   expect(entitlements).toEqual({});
+  expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
   expect(androidPermissions(manifest['uses-permission'])).toEqual([
     'ACCESS_COARSE_LOCATION',

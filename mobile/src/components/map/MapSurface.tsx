@@ -4,11 +4,11 @@ import { useEffect, useRef, type ComponentRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { config } from '@/config';
-import { makeStyles, space } from '@/theme';
+import { makeStyles, space, useTheme } from '@/theme';
 import { Text } from '../Text';
 import { fromLonLat, toLonLat } from './geometry';
 import { MapNotice } from './MapNotice';
-import { MOVE_MS, ZOOM, type Marker, type SurfaceProps } from './surface';
+import { MAPBOX_STYLES, MOVE_MS, ZOOM, type Marker, type SurfaceProps } from './surface';
 
 export const isMapAvailable = Boolean(config.mapboxToken);
 
@@ -24,6 +24,7 @@ export function MapSurface(props: SurfaceProps) {
 
 function MapboxSurface({ camera, markers, still, bottomInset = 0, onTap, onRest }: SurfaceProps) {
   const styles = useStyles();
+  const { scheme } = useTheme();
   const lens = useRef<ComponentRef<typeof Camera>>(null);
   const touched = useRef(false);
   const animationDuration = useReducedMotion() || still ? 0 : MOVE_MS;
@@ -38,6 +39,7 @@ function MapboxSurface({ camera, markers, still, bottomInset = 0, onTap, onRest 
     <>
       <MapView
         style={StyleSheet.absoluteFill}
+        styleURL={`mapbox://styles/${MAPBOX_STYLES[scheme]}`}
         projection="mercator"
         scrollEnabled={!still}
         zoomEnabled={!still}

@@ -40,3 +40,6 @@ export interface SurfaceProps {
   onTap?: (point: Point) => void;
   onRest?: (camera: Camera, movedByHand: boolean) => void;
 }
+
+/** Mapbox's own styles, for each theme. */
+export const MAPBOX_STYLES = { light: 'mapbox/streets-v12', dark: 'mapbox/dark-v11' };

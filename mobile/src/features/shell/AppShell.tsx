@@ -9,6 +9,7 @@ import { BehindSheets } from '@/components/BehindSheets';
 import { ConfirmHost } from '@/components/confirm';
 import { ToastHost } from '@/components/ToastHost';
 import { watchClock } from '@/device/clock';
+import { useWindowColor } from '@/device/useWindowColor';
 import { restoreSession } from '@/store/session';
 import { makeStyles, sizes } from '@/theme';
 import { Gate } from './Gate';
@@ -18,6 +19,7 @@ export function AppShell() {
   useEffect(() => void restoreSession(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchClock(), []);
+  useWindowColor();
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,5 +1,5 @@
 // The page behind a shared link. Mustache escapes every value, so people's text stays text.
-import { PALETTE } from '@nearby/core';
+import { DARK_PALETTE, PALETTE, paletteCss } from '@nearby/core';
 import Mustache from 'mustache';
 
 export interface SharedActivity {
@@ -16,40 +16,25 @@ export interface SharedActivity {
   summary: string;
 }
 
-const {
-  crimson,
-  rose,
-  magenta,
-  ink,
-  muted,
-  white,
-  page,
-  card,
-  tint,
-  hairline,
-  danger,
-  dangerSoft,
-} = PALETTE;
-
-const STYLE = `
+const STYLE = `${paletteCss()}
   * { box-sizing: border-box; margin: 0 }
-  body { min-height: 100vh; padding: 0 16px 32px; color: ${ink}; font: 600 16px/1.4 system-ui, sans-serif;
-    background: linear-gradient(${crimson}, ${magenta}) top / 100% 200px no-repeat, ${page} }
+  body { min-height: 100vh; padding: 0 16px 32px; color: var(--ink); font: 600 16px/1.4 system-ui, sans-serif;
+    background: linear-gradient(var(--headerTop), var(--headerBottom)) top / 100% 200px no-repeat, var(--page) }
   header, main { max-width: 440px; margin: auto }
-  header { padding: 24px 4px 16px; color: ${white}; font-size: 22px; font-weight: 900 }
-  main { overflow: hidden; border-radius: 24px; background: ${card}; box-shadow: 0 8px 28px ${hairline} }
+  header { padding: 24px 4px 16px; color: var(--white); font-size: 22px; font-weight: 900 }
+  main { overflow: hidden; border-radius: 24px; background: var(--card); box-shadow: 0 8px 28px var(--shadow) }
   img { display: block; width: 100%; aspect-ratio: 3 / 2; object-fit: cover }
   section { display: grid; gap: 10px; padding: 20px; overflow-wrap: anywhere }
   h1 { font-size: 24px; font-weight: 900; line-height: 1.2 }
-  p { color: ${muted} }
-  .chip { display: inline-block; padding: 5px 12px; border-radius: 99px; color: ${crimson};
-    background: ${tint}; font-size: 13px; font-weight: 800 }
-  .notice { color: ${danger}; background: ${dangerSoft} }
+  p { color: var(--muted) }
+  .chip { display: inline-block; padding: 5px 12px; border-radius: 99px; color: var(--brand);
+    background: var(--tint); font-size: 13px; font-weight: 800 }
+  .notice { color: var(--danger); background: var(--dangerSoft) }
   .cancelled { text-decoration: line-through }
   a { display: grid; place-items: center; min-height: 52px; padding: 8px 16px; border-radius: 16px;
-    color: ${crimson}; background: ${tint}; font-weight: 800; text-align: center; text-decoration: none }
+    color: var(--brand); background: var(--tint); font-weight: 800; text-align: center; text-decoration: none }
   a:active { transform: scale(0.98) }
-  .main { margin-top: 8px; color: ${white}; background: linear-gradient(135deg, ${rose}, ${magenta}) }`;
+  .main { margin-top: 8px; color: var(--white); background: linear-gradient(135deg, var(--rose), var(--magenta)) }`;
 
 const TEMPLATE = `<!doctype html>
 <html lang="en">
@@ -57,7 +42,8 @@ const TEMPLATE = `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
-<meta name="theme-color" content="${crimson}">
+<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${DARK_PALETTE.headerTop}">
+<meta name="theme-color" content="${PALETTE.headerTop}">
 {{#activity}}
 <title>{{title}} · Nearby</title>
 <meta name="description" content="{{summary}}">

@@ -5,22 +5,21 @@ import { Map as LibreMap, ScaleControl, setWorkerCount } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
-import { useTheme, type Theme } from '@/theme';
+import { useTheme } from '@/theme';
 import { fromLonLat, toLonLat } from '../geometry';
 import { MapNotice } from '../MapNotice';
 import { MOVE_MS, ZOOM, type SurfaceProps } from '../surface';
 import { LibreMarker } from './LibreMarker';
-import { drawOutlineMap, outlineStyle } from './outlineMap';
+import { drawOutlineMap } from './outlineMap';
 import { tileStyle } from './tileStyle';
 
 // With one worker, the town names would wait seconds for the coasts to be cut into tiles.
 setWorkerCount(2);
 
 /** Throws where the browser has no WebGL. */
-function createMap(container: HTMLElement, { camera, still }: SurfaceProps, { colors }: Theme) {
+function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
   const map = new LibreMap({
     container,
-    style: config.mapboxToken ? tileStyle(config.mapboxToken) : outlineStyle(colors),
     center: toLonLat(camera.center),
     zoom: camera.zoom,
     minZoom: ZOOM.min,
@@ -33,8 +32,6 @@ function createMap(container: HTMLElement, { camera, still }: SurfaceProps, { co
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   if (!still) map.addControl(new ScaleControl({ maxWidth: 64 }), 'top-left');
-  if (!config.mapboxToken)
-    map.once('style.load', () => drawOutlineMap(map, colors, { hasCentralPin: still }));
   return map;
 }
 
@@ -47,7 +44,7 @@ export function LibreSurface(props: SurfaceProps) {
 
   const open = useLatestCallback((element: HTMLElement) => {
     try {
-      const opened = createMap(element, props, theme);
+      const opened = createMap(element, props);
       setMap(opened);
       return () => opened.remove();
     } catch {
@@ -55,6 +52,12 @@ export function LibreSurface(props: SurfaceProps) {
     }
   });
   useEffect(() => (container.current ? open(container.current) : undefined), [open]);
+
+  useEffect(() => {
+    if (!ready) return;
+    if (!config.mapboxToken) return drawOutlineMap(ready, theme.colors, { hasCentralPin: still });
+    ready.setStyle(tileStyle(config.mapboxToken, theme));
+  }, [ready, theme, still]);
 
   useEffect(() => {
     const duration = still ? 0 : MOVE_MS;

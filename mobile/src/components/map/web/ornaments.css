@@ -4,7 +4,12 @@
   font:
     10px/16px system-ui,
     sans-serif;
-  background-color: white;
+  color: CanvasText;
+  background-color: Canvas;
+}
+
+.maplibregl-map .maplibregl-ctrl-attrib a {
+  color: inherit;
 }
 
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
@@ -14,4 +19,5 @@
 
 .maplibregl-map .maplibregl-ctrl-scale {
   border-width: 0 1px 1px;
+  border-color: currentColor;
 }

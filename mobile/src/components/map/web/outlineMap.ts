@@ -10,7 +10,7 @@ const PIN_SIZE = 36;
 
 const NOTHING: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
 
-export const outlineStyle = (colors: Colors): StyleSpecification => ({
+const outlineStyle = (colors: Colors): StyleSpecification => ({
   version: 8,
   sources: {
     land: { type: 'geojson', data: NOTHING, maxzoom: 10, attribution: 'Natural Earth' },
@@ -40,21 +40,27 @@ export const outlineStyle = (colors: Colors): StyleSpecification => ({
   ],
 });
 
+/** Replaces the map's style, and leaves its camera and markers alone. Returns how to stop. */
 export function drawOutlineMap(map: LibreMap, colors: Colors, { hasCentralPin = false }) {
-  drawGrid(map, colors);
-  if (hasCentralPin) makeRoomForPin(map);
   // Whatever fails to load leaves plain ground, on which the pins still work.
   const ignore = () => undefined;
-  drawCoasts(map, colors).catch(ignore);
-
   let request: AbortController | undefined;
   const nameTowns = () => {
     request?.abort();
     request = new AbortController();
     drawTowns(map, hasCentralPin, request.signal).catch(ignore);
   };
-  map.on('moveend', nameTowns);
-  nameTowns();
+  const draw = () => {
+    drawGrid(map, colors);
+    if (hasCentralPin) makeRoomForPin(map);
+    drawCoasts(map, colors).catch(ignore);
+    map.on('moveend', nameTowns);
+    nameTowns();
+  };
+
+  map.once('style.load', draw);
+  map.setStyle(outlineStyle(colors), { diff: false });
+  return () => void map.off('style.load', draw).off('moveend', nameTowns);
 }
 
 /** Squared paper shows that the map is moving where there is nothing else to see. */
