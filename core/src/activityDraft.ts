@@ -7,7 +7,8 @@ import { changedFields, editRefusal, type EditableField } from './edits';
 import type { Reader } from './timeWords';
 import { toWallTime } from './zonedTime';
 
-type AsSent = 'title' | 'description' | 'ageGroups' | 'genders' | 'languages' | 'photoUrl';
+type AsSent =
+  'title' | 'description' | 'ageGroups' | 'genders' | 'languages' | 'photoUrl' | 'placeVisibility';
 
 export interface ActivityDraft extends DraftStart, DraftPlace, Pick<ActivityFields, AsSent> {
   category: ActivityFields['category'] | null;
@@ -32,15 +33,16 @@ export const EMPTY_DRAFT: ActivityDraft = {
   genders: [],
   languages: [],
   photoUrl: null,
+  placeVisibility: 'public',
 };
 
 export function draftOf(activity: Activity): ActivityDraft {
   const { category, title, description, startAt, timezone, durationMin, spots } = activity;
-  const { ageGroups, genders, languages, photoUrl } = activity;
+  const { ageGroups, genders, languages, photoUrl, placeVisibility } = activity;
   const [date = '', time = ''] = toWallTime(startAt, timezone).split('T');
   return {
     ...{ category, title, description, date, time, durationMin, spots },
-    ...{ ageGroups, genders, languages, photoUrl },
+    ...{ ageGroups, genders, languages, photoUrl, placeVisibility },
     ...placeChosen({ ...activity, kind: 'venue' }),
     chosenStart: { startAt, timezone },
   };

@@ -13,6 +13,7 @@ const TOPIC_OF = {
   address: 'place',
   lat: 'place',
   lon: 'place',
+  placeVisibility: 'address privacy',
   description: 'description',
   title: 'title',
   category: 'category',

@@ -24,9 +24,19 @@ export function geohashOfCell(column: number, row: number, precision: number) {
   return hash;
 }
 
-export function geohash({ lat, lon }: Point, precision: number) {
+function cellOf({ lat, lon }: Point, precision: number) {
   const { columns, rows } = geohashGrid(precision);
   const column = Math.min(columns - 1, Math.floor(((lon + 180) / 360) * columns));
   const row = Math.min(rows - 1, Math.floor(((lat + 90) / 180) * rows));
+  return { column, row, columns, rows };
+}
+
+export function geohash(point: Point, precision: number) {
+  const { column, row } = cellOf(point, precision);
   return geohashOfCell(column, row, precision);
+}
+
+export function cellCentre(point: Point, precision: number): Point {
+  const { column, row, columns, rows } = cellOf(point, precision);
+  return { lat: ((row + 0.5) / rows) * 180 - 90, lon: ((column + 0.5) / columns) * 360 - 180 };
 }

@@ -72,6 +72,16 @@ export const REPORT_REASON_LABELS = {
 export type ReportReason = keyof typeof REPORT_REASON_LABELS;
 export const REPORT_REASONS = valuesOf(REPORT_REASON_LABELS);
 
+export const TIME_OF_DAY_LABELS = {
+  morning: 'Morning',
+  afternoon: 'Afternoon',
+  evening: 'Evening',
+};
+export type TimeOfDay = keyof typeof TIME_OF_DAY_LABELS;
+export const TIMES_OF_DAY = valuesOf(TIME_OF_DAY_LABELS);
+
+export const PLACE_VISIBILITIES = ['public', 'guests'] as const;
+
 export const ACTIVITY_STATUSES = ['published', 'cancelled', 'completed', 'hidden'] as const;
 export type ActivityStatus = (typeof ACTIVITY_STATUSES)[number];
 
@@ -86,6 +96,7 @@ export const NOTIFICATION_TYPES = [
   'removed',
   'promoted',
   'restored',
+  'match',
   'reminder',
   'reviewPrompt',
 ] as const;

@@ -36,6 +36,7 @@ const saved = {
   ageGroups: [],
   genders: [],
   languages: [],
+  placeVisibility: 'public',
   photoUrl: null,
 } as unknown as Activity;
 

@@ -2,14 +2,18 @@
 import {
   activityDetailSchema,
   activityPageSchema,
+  activityPreviewSchema,
   myActivitiesQuerySchema,
   positionQuerySchema,
 } from '../contract/activities';
 import { idParamsSchema } from '../contract/common';
 import {
+  activityMapSchema,
   closestActivitySchema,
   discoverPageSchema,
   discoverQuerySchema,
+  matchCountSchema,
+  matchQuerySchema,
 } from '../contract/discovery';
 import type { CallTable } from './call';
 
@@ -26,6 +30,22 @@ export const activityCalls = {
     summary: 'How far away the closest matching activity is',
     query: discoverQuerySchema,
     answer: closestActivitySchema,
+  },
+  'GET /activities/count': {
+    summary: 'How many activities match',
+    query: matchQuerySchema,
+    answer: matchCountSchema,
+  },
+  'GET /activities/map': {
+    summary: 'A pin for each matching activity',
+    query: matchQuerySchema,
+    answer: activityMapSchema,
+  },
+  'GET /activities/:id/preview': {
+    summary: 'Read what the share page shows of an activity',
+    access: 'public',
+    params: idParamsSchema,
+    answer: activityPreviewSchema,
   },
   'GET /activities/:id': {
     summary: 'Read an activity with its participants',

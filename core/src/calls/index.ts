@@ -1,6 +1,7 @@
 // Every HTTP call. The server declares its routes from this table; its clients are typed by it.
 import { accountCalls } from './account';
 import { activityCalls } from './activities';
+import { alertCalls } from './alerts';
 import { hostingCalls } from './hosting';
 import { joiningCalls } from './joining';
 import { mediaCalls } from './media';
@@ -14,6 +15,7 @@ import { serviceCalls } from './service';
 export const CALLS = {
   ...accountCalls,
   ...activityCalls,
+  ...alertCalls,
   ...hostingCalls,
   ...joiningCalls,
   ...mediaCalls,

@@ -5,6 +5,7 @@ import {
   ACTIVITY_STATUSES,
   AGE_GROUPS,
   CATEGORIES,
+  PLACE_VISIBILITIES,
   RESTRICTABLE_GENDERS,
   VIEWER_STATES,
 } from '../vocabulary';
@@ -47,6 +48,7 @@ export const activityFieldsSchema = z.object({
   address: lineSchema('address', LIMITS.address),
   lat: latSchema.overwrite(withoutDust),
   lon: lonSchema.overwrite(withoutDust),
+  placeVisibility: oneOf('place visibility', PLACE_VISIBILITIES),
   spots: wholeBetween(
     `An activity has ${spots.min} to ${spots.max} spots, counting the host.`,
     spots.min,
@@ -63,6 +65,7 @@ const fields = activityFieldsSchema.shape;
 
 export const newActivitySchema = activityFieldsSchema.extend({
   description: fields.description.default(''),
+  placeVisibility: fields.placeVisibility.default('public'),
   ageGroups: fields.ageGroups.default([]),
   genders: fields.genders.default([]),
   languages: fields.languages.default([]),
@@ -89,6 +92,8 @@ export const storedActivitySchema = z.object({
   lat: z.number(),
   lon: z.number(),
   geohash5: z.string(),
+  /** With `guests`, whoever has not joined gets a stand-in for the place: see `isPlaceHidden`. */
+  placeVisibility: z.enum(PLACE_VISIBILITIES),
   spots: z.number(),
   joinedCount: z.number(),
   ageGroups: z.array(z.enum(AGE_GROUPS)),
@@ -102,6 +107,7 @@ export type StoredActivity = z.output<typeof storedActivitySchema>;
 export const activitySchema = storedActivitySchema.extend({
   host: publicUserSchema,
   hostMeetsRestrictions: z.boolean(),
+  /** To its `publicPoint`. */
   distanceKm: z.number().optional(),
   viewer: z.object({
     state: z.enum(VIEWER_STATES),
@@ -124,6 +130,20 @@ export const activityDetailSchema = activitySchema.extend({
   blockedPersonGoing: z.boolean(),
 });
 export type ActivityDetail = z.output<typeof activityDetailSchema>;
+
+/** What the share page tells anyone with the link. */
+export const activityPreviewSchema = storedActivitySchema
+  .pick({
+    id: true,
+    title: true,
+    category: true,
+    photoUrl: true,
+    startAt: true,
+    timezone: true,
+    status: true,
+  })
+  .extend({ town: z.string().nullable() });
+export type ActivityPreview = z.output<typeof activityPreviewSchema>;
 
 /** Where the viewer is, for `distanceKm`. */
 export const positionQuerySchema = z.object({

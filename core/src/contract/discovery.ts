@@ -1,11 +1,13 @@
 // Searching for activities, nearby or everywhere.
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { CATEGORIES } from '../vocabulary';
-import { activityPageSchema, positionQuerySchema } from './activities';
+import { CATEGORIES, TIMES_OF_DAY } from '../vocabulary';
+import { activityPageSchema, positionQuerySchema, storedActivitySchema } from './activities';
 import {
   between,
+  idSchema,
   instantSchema,
+  lineSchema,
   oneOf,
   pageQuerySchema,
   queryFlag,
@@ -26,36 +28,61 @@ const splitAtCommas = (value: unknown) =>
 export const DISCOVER_SORTS = ['soonest', 'nearest'] as const;
 export type DiscoverSort = (typeof DISCOVER_SORTS)[number];
 
-export const discoverQuerySchema = pageQuerySchema
+/** What a search and an alert share. */
+export const searchSchema = z.object({
+  ...positionQuerySchema.shape,
+  scope: oneOf('scope', ['nearby', 'global']).default('nearby'),
+  radiusKm: queryNumber(
+    between(
+      `The radius must be ${radiusKm.min} to ${radiusKm.max} km.`,
+      radiusKm.min,
+      radiusKm.max,
+    ),
+  ).default(radiusKm.default),
+  q: lineSchema('search', LIMITS.searchWords).optional(),
+  category: z
+    .preprocess(splitAtCommas, setOf('categories', oneOf('category', CATEGORIES)))
+    .optional(),
+  timeOfDay: z
+    .preprocess(splitAtCommas, setOf('times of day', oneOf('time of day', TIMES_OF_DAY)))
+    .optional(),
+  /** Only those limited to the viewer's gender alone. */
+  ownGender: z.boolean('ownGender must be true or false.').default(false),
+  /** Needs no position, and without one looks everywhere. */
+  hostId: idSchema.optional(),
+});
+
+type Located = Pick<z.output<typeof searchSchema>, 'scope' | 'lat' | 'lon' | 'hostId'>;
+
+export const hasArea = [
+  z.refine<Located>(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    path: ['lat'],
+    error: 'Give both lat and lon.',
+  }),
+  z.refine<Located>(({ scope, lat, hostId }) => scope === 'global' || lat !== undefined || hostId, {
+    path: ['lat'],
+    error: 'Give lat and lon, or use scope=global.',
+  }),
+];
+
+/** A search without its order and paging, as the count and the map take it. */
+export const matchQuerySchema = searchSchema
   .extend({
-    ...positionQuerySchema.shape,
-    scope: oneOf('scope', ['nearby', 'global']).default('nearby'),
-    radiusKm: queryNumber(
-      between(
-        `The radius must be ${radiusKm.min} to ${radiusKm.max} km.`,
-        radiusKm.min,
-        radiusKm.max,
-      ),
-    ).default(radiusKm.default),
-    category: z
-      .preprocess(splitAtCommas, setOf('categories', oneOf('category', CATEGORIES)))
-      .optional(),
-    /** Global is always by start time. */
-    sort: oneOf('order', DISCOVER_SORTS).default('soonest'),
+    ownGender: queryFlag('ownGender').default(false),
     /** Starting at or after `from`, and before `to`. */
     from: instantSchema.optional(),
     to: instantSchema.optional(),
-    /** Only those whose `viewer.joinRefusal` is null. */
+    /** Only those whose `viewer.joinRefusal` is null, and those that the viewer waits for. */
     joinable: queryFlag('joinable').default(false),
   })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    path: ['lat'],
-    error: 'Give both lat and lon.',
-  })
-  .refine(({ scope, lat }) => scope === 'global' || lat !== undefined, {
-    path: ['lat'],
-    error: 'Give lat and lon, or use scope=global.',
-  });
+  .check(...hasArea);
+export type MatchQuery = z.output<typeof matchQuerySchema>;
+
+export const discoverQuerySchema = matchQuerySchema.safeExtend({
+  ...pageQuerySchema.shape,
+  /** Global is always by start time. */
+  sort: oneOf('order', DISCOVER_SORTS).default('soonest'),
+});
 export type DiscoverQuery = z.output<typeof discoverQuerySchema>;
 
 export const discoverPageSchema = activityPageSchema;
@@ -66,3 +93,23 @@ export const closestActivitySchema = z.object({
   distanceKm: z.number().nullable(),
 });
 export type ClosestActivity = z.output<typeof closestActivitySchema>;
+
+/** Counting stops at `LIMITS.counted`. */
+export const matchCountSchema = z.object({ count: z.number(), hasMore: z.boolean() });
+export type MatchCount = z.output<typeof matchCountSchema>;
+
+/** At the public point, for guests too. */
+export const activityPinSchema = storedActivitySchema.pick({
+  id: true,
+  category: true,
+  lat: true,
+  lon: true,
+});
+export type ActivityPin = z.output<typeof activityPinSchema>;
+
+/** The soonest `LIMITS.mapPins`, in that order. */
+export const activityMapSchema = z.object({
+  items: z.array(activityPinSchema),
+  hasMore: z.boolean(),
+});
+export type ActivityMap = z.output<typeof activityMapSchema>;

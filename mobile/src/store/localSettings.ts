@@ -7,13 +7,19 @@ export interface LocalSettings {
   /** The calendar entry of each activity that has one, by activity id. */
   calendarEventIds: Record<string, string>;
   /** Which notifications this device shows. The inbox lists everything regardless. */
-  notify: { reminders: boolean; changes: boolean; joins: boolean; reviews: boolean };
+  notify: {
+    reminders: boolean;
+    changes: boolean;
+    joins: boolean;
+    reviews: boolean;
+    alerts: boolean;
+  };
 }
 
 export const useLocalSettings = createAccountStore<LocalSettings>('settings', () => ({
   reminderLeadMin: 60,
   calendarEventIds: {},
-  notify: { reminders: true, changes: true, joins: true, reviews: true },
+  notify: { reminders: true, changes: true, joins: true, reviews: true, alerts: true },
 }));
 
 /** For code outside a screen, which may run before the saved settings have been read. */

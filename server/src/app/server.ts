@@ -16,12 +16,14 @@ import { folderMediaStore, mediaFolder } from '../model/media/mediaStore';
 import { removeUnusedPhotos } from '../model/media/photos';
 import { localPushGateway } from '../model/inbox/pushGateway';
 import { forgetDecidedCopies } from '../model/reportedContent';
+import { matchAlerts } from '../features/alerts/matching';
 import { createSockets } from '../features/realtime/sockets';
 import { repeat } from '../platform/repeat';
 import { sweep } from '../features/reviews/sweep';
 import type { Settings } from '../platform/settings';
 
 const SWEEP_EVERY_MS = 10_000;
+const ALERTS_EVERY_MS = 3000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 export interface Overrides extends Partial<Omit<Context, 'settings' | 'live' | 'peers'>> {
@@ -107,6 +109,7 @@ export async function startServer(
     const chores = [
       repeat('The sweep', SWEEP_EVERY_MS, log, () => sweep(context)),
       repeat('Closing ended sessions', SWEEP_EVERY_MS, log, () => sockets.closeEnded(context)),
+      repeat('Matching alerts', ALERTS_EVERY_MS, log, () => matchAlerts(context)),
       repeat('Tidying up', HOUR_MS, log, () => tidyUp(context)),
     ];
     const stopChores = () => Promise.all(chores.map((chore) => chore.stop()));

@@ -1,6 +1,6 @@
 // Puts activities straight into the database, in any state, and reads every page of a search.
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, geohash, type Activity } from '@nearby/core';
+import { DAY_MS, geohash, searchColumns, type Activity } from '@nearby/core';
 import type { Insertable } from 'kysely';
 import type { ActivitiesTable } from '../../src/platform/db/tables';
 import { succeeded, type Client, type TestServer } from '../support';
@@ -18,7 +18,7 @@ export async function plant(server: TestServer, hostId: string, list: Fields[]) 
       ...{ startAt: new Date(now.getTime() + DAY_MS), createdAt: now, updatedAt: now },
       ...fields,
     }))
-    .map((row) => ({ ...row, geohash5: geohash(row, 5) }));
+    .map((row) => ({ ...row, ...searchColumns(row), geohash5: geohash(row, 5) }));
   await server.db.insertInto('activities').values(rows).execute();
   return rows;
 }

@@ -63,6 +63,15 @@ export const ACCESS: Record<string, [Call, Statuses]> = {
 
   'GET /activities': [get(`/activities?${HERE}`), members(200)],
   'GET /activities/closest': [get(`/activities/closest?${HERE}`), members(200)],
+  'GET /activities/count': [get(`/activities/count?${HERE}`), members(200)],
+  'GET /activities/map': [get(`/activities/map?${HERE}`), members(200)],
+  'GET /activities/{id}/preview': [(c, w) => c.get(`${w.path}/preview`), everyone(200)],
+  'GET /alerts': [async (c, w) => {
+    await c.post('/alerts', { hostId: w.bystander.id });
+    return c.get('/alerts');
+  }, members(200)],
+  'POST /alerts': [(c, w) => c.post('/alerts', { hostId: w.callers.host.id }), signedIn(404, 201, 201, 201, 400)],
+  'DELETE /alerts/{id}': [(c, w) => c.delete(`/alerts/${w.activity.id}`), members(204)],
   'GET /activities/{id}': [(c, w) => c.get(w.path), UNLESS_BLOCKED],
   'GET /me/activities': [get('/me/activities'), members(200)],
   'GET /me/published': [get('/me/published?key=key'), signedIn(404, 404, 404, 404, 200)],

@@ -11,6 +11,7 @@ const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
   edited: 'changes',
   cancelled: 'changes',
   removed: 'changes',
+  match: 'alerts',
   promoted: 'changes',
   restored: 'changes',
   blockedJoined: 'changes',

@@ -1,5 +1,6 @@
 // Every area's routes.
 import { activityRoutes } from '../../features/activities/activityRoutes';
+import { alertRoutes } from '../../features/alerts/alertRoutes';
 import { authRoutes } from '../../features/auth/authRoutes';
 import { discoveryRoutes } from '../../features/discovery/discoveryRoutes';
 import { hostingRoutes } from '../../features/hosting/hostingRoutes';
@@ -23,6 +24,7 @@ export const routes: Routes[] = [
   profileRoutes,
   mediaRoutes,
   discoveryRoutes,
+  alertRoutes,
   activityRoutes,
   hostingRoutes,
   joiningRoutes,

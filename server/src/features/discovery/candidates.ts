@@ -1,6 +1,15 @@
 // Candidates: the ids of published activities that match in place, time and category, in page
 // order with ties by id. They come from indexes alone, and only as fast as the page takes them.
 import { sql, type RawBuilder } from 'kysely';
+import {
+  asNeeded,
+  beyondCursor,
+  chord,
+  hasWords,
+  inPageOrder,
+  inTimeAndCategory,
+  TESTED_COLUMNS,
+} from './conditions';
 import type { Cover } from './cover';
 import type { Rings } from './rings';
 import type { Area } from './search';
@@ -15,17 +24,6 @@ export interface Candidates {
 }
 
 const MOST_MERGED_CELLS = 16;
-
-export const inTimeAndCategory = sql`
-  (start_at, id) > (q.after_start, q.after_id) and start_at < q.before
-  and (q.categories is null or category = any (q.categories))`;
-
-export const beyondCursor = sql`(chord, id) > (q.beyond_chord, q.beyond_id)`;
-
-/** A limit that the planner cannot read makes it choose the plan whose first rows come soonest. */
-export const asNeeded = sql`limit q.no_limit`;
-
-const chord = sql`(place <-> q.centre)`;
 
 const everyCell = sql`any (q.cells)`;
 
@@ -98,7 +96,20 @@ export const nearestAnywhere: Candidates = {
   area: {},
   rows: () => sql`
     select id, chord from (
-      select id, start_at, category, ${chord} as chord from activities where status = 'published'
+      select ${TESTED_COLUMNS}, ${chord} as chord from activities where status = 'published'
       order by chord ${asNeeded}) outwards
     where ${inTimeAndCategory}`,
 };
+
+const hosted = sql`(
+  select ${TESTED_COLUMNS} from activities
+  where host_id = q.host and start_at >= q.after_start and status = 'published' and ${hasWords}
+  offset 0) hosted`;
+
+/** A host has only a few to come. */
+export const hostedBy = (byDistance: boolean): Candidates => ({
+  name: `${byDistance ? 'nearest' : 'soonest'} of a host`,
+  byDistance,
+  area: {},
+  rows: () => inPageOrder(hosted, byDistance),
+});

@@ -11,9 +11,10 @@ const keySchema = z.tuple([z.number().min(0).max(MAX_SORT_KEY), idSchema, z.stri
 
 // The time window is left out: a client's "from now" moves between pages, and that skips nothing.
 function checksum(query: DiscoverQuery, sortKey: number, id: string) {
-  const { scope, lat, lon, radiusKm, sort, category = [], joinable } = query;
+  const { scope, lat, lon, radiusKm, sort, category = [], timeOfDay = [] } = query;
   const area = scope === 'nearby' && [lat, lon, radiusKm, sort];
-  const signed = JSON.stringify([sortKey, id, area, [...category].sort(), joinable]);
+  const filters = [query.q ?? '', query.joinable, query.ownGender, query.hostId];
+  const signed = JSON.stringify([sortKey, id, area, [...category, ...timeOfDay].sort(), filters]);
   return createHash('sha256').update(signed).digest('base64url').slice(0, 8);
 }
 

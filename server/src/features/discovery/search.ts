@@ -1,5 +1,12 @@
 // One search, and its values as SQL sees them: a single row named `q`.
-import { unitChord, type Category, type Point, type Traits } from '@nearby/core';
+import {
+  likePatterns,
+  unitChord,
+  type Category,
+  type Point,
+  type TimeOfDay,
+  type Traits,
+} from '@nearby/core';
 import { sql } from 'kysely';
 import { namedParameters } from '../../platform/db/namedParameters';
 
@@ -8,21 +15,27 @@ export interface Search {
   /** Set to keep only what a person with these traits can join. */
   joinableBy?: Traits;
   categories?: readonly Category[];
+  timesOfDay?: readonly TimeOfDay[];
+  /** What an activity's `words` must contain. */
+  phrases: readonly string[];
+  hostId?: string;
   /** Results start after this time and id, and before `before`. */
   after: { startMs: number; id: string };
   before?: Date;
   centre?: Point;
   radiusKm?: number;
+  byDistance: boolean;
   /** In distance order, results lie beyond this chord and id. */
   beyond?: { chord: number; id: string };
   size: number;
 }
 
-/** Where in the indexes to look: a `Cover`, or `Rings`. */
+/** Where in the indexes to look: a `Cover` or `Rings`, and the word index's cells. */
 export interface Area {
   cells?: readonly string[];
   boxes?: readonly string[];
   chords?: readonly number[];
+  shelves?: readonly string[];
 }
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -30,12 +43,23 @@ export const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const LONGER_THAN_ANY_CHORD = 3;
 
+/** A `tsquery` for words that begin like these, once a shelf is put in place of each "@". */
+const shelvedWords = (phrases: readonly string[]) =>
+  phrases
+    .flatMap((phrase) => phrase.trim().split(' '))
+    .map((word) => `'@:${word}':*`)
+    .join(' & ');
+
 const parameters = namedParameters<Search & Area>({
   viewer: ['uuid', (s) => s.viewerId],
   age_group: ['text', (s) => s.joinableBy?.ageGroup],
   gender: ['text', (s) => s.joinableBy?.gender],
   languages: ['text[]', (s) => s.joinableBy?.languages],
   categories: ['text[]', (s) => (s.categories?.length ? s.categories : null)],
+  times_of_day: ['text[]', (s) => (s.timesOfDay?.length ? s.timesOfDay : null)],
+  patterns: ['text[]', (s) => likePatterns(s.phrases)],
+  shelved_words: ['text', (s) => shelvedWords(s.phrases)],
+  host: ['uuid', (s) => s.hostId],
   after_start: ['timestamptz', (s) => new Date(s.after.startMs).toISOString()],
   after_id: ['uuid', (s) => s.after.id],
   before: ['timestamptz', (s) => s.before?.toISOString() ?? 'infinity'],
@@ -48,6 +72,7 @@ const parameters = namedParameters<Search & Area>({
   cells: ['text[]', (s) => s.cells],
   boxes: ['text[]', (s) => s.boxes],
   chords: ['float8[]', (s) => s.chords],
+  shelves: ['text[]', (s) => s.shelves],
 });
 
 /**
@@ -55,7 +80,8 @@ const parameters = namedParameters<Search & Area>({
  * afresh, which would take longer than running it.
  */
 export const searchRow = sql`(
-  select *, unit_vector(lat, lon) as centre, null::bigint as no_limit
+  select *, case when lat is not null then unit_vector(lat, lon) end as centre,
+    null::bigint as no_limit
   from ${parameters.row} given offset 0) q`;
 
 export const searchValues = parameters.valuesOf;

@@ -1,21 +1,37 @@
-// Puts an edit into words for the inbox, with the new time or place.
+// Puts an edit into words for the inbox. An entry outlasts a spot, so it names only a public place.
 import { formatDuration, formatFixedStart, topicsOf, type EditableField } from '@nearby/core';
+import { sql } from 'kysely';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 
-export function summariseEdit(after: HeldActivity['activity'], changed: readonly EditableField[]) {
-  const has = (field: EditableField) => changed.includes(field);
-  const place = [...new Set([after.placeName, after.address])].filter(Boolean).join(', ');
-  const placeNews =
-    has('placeName') || has('address')
-      ? `The place changed to ${place}.`
-      : `The place changed: the pin for ${after.placeName} has moved.`;
+type Edited = HeldActivity['activity'];
 
+const PLACE_CHANGED = 'The place changed';
+
+function placeNews({ placeName, address, placeVisibility }: Edited, isRenamed: boolean) {
+  if (placeVisibility === 'guests') {
+    return `${PLACE_CHANGED} (${placeName}). Guests find the address in the activity.`;
+  }
+  return isRenamed
+    ? `${PLACE_CHANGED} to ${[...new Set([placeName, address])].filter(Boolean).join(', ')}.`
+    : `${PLACE_CHANGED}: the pin for ${placeName} has moved.`;
+}
+
+export function summariseEdit(after: Edited, changed: readonly EditableField[]) {
+  const has = (field: EditableField) => changed.includes(field);
   return [
     has('startAt') && `The time changed to ${formatFixedStart(after.startAt, after.timezone)}.`,
     has('durationMin') && `It now lasts ${formatDuration(after.durationMin)}.`,
-    topicsOf(changed).includes('place') && placeNews,
+    topicsOf(changed).includes('place') && placeNews(after, has('placeName') || has('address')),
     has('description') && 'The description changed.',
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** For when an address becomes private: earlier entries may quote it. */
+export async function unquotePlace({ tx, activity }: HeldActivity) {
+  await sql`
+    update notifications
+    set detail = regexp_replace(detail, ${`${PLACE_CHANGED}.*`}, ${`${PLACE_CHANGED}.`})
+    where activity_id = ${activity.id} and type = 'edited' and detail <> ''`.execute(tx.db);
 }

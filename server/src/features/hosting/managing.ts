@@ -4,18 +4,19 @@ import {
   editRefusal,
   frozenRefusal,
   HOST_STAYS,
-  topicsOf,
   type ActivityEdit,
 } from '@nearby/core';
 import { changeAsHost, refuseIf, type Target } from '../../model/activities/activityAccess';
+import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
 import type { Context } from '../../model/context';
 import { notFound } from '../../platform/http/errors';
 import { announceChange } from '../../model/roster/announcements';
 import { giveUpSpot, markGone, stateOf } from '../../model/roster/participations';
 import { admitWaiting } from '../../model/roster/waitlist';
-import { checkFields, fieldsOf, placeColumns } from './activityFields';
+import { checkFields } from './activityFields';
 import { cancelActivity } from '../../model/roster/cancelling';
 import { tellOfEdit } from './editNotices';
+import { unquotePlace } from './editSummary';
 
 export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
   changeAsHost(context, target, async (held) => {
@@ -25,12 +26,10 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
     refuseIf(editRefusal(activity, changes, now));
     if (changed.length === 0) return;
     await checkFields(tx.db, activity.hostId, changes, now);
+    if (changes.placeVisibility === 'guests') await unquotePlace(held);
 
-    const topics = topicsOf(changed);
     const columns = {
-      ...changes,
-      ...(topics.includes('place') && placeColumns({ ...activity, ...changes })),
-      startAt: new Date(changes.startAt ?? activity.startAt),
+      ...(await activityColumns(context, { ...fieldsOf(activity), ...changes })),
       updatedAt: now,
     };
     held.activity = await tx.db

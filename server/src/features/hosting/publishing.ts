@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { changedFields, LIMITS, type ActivityFields } from '@nearby/core';
 import { holdCaller } from '../../model/activities/activityAccess';
 import { assertRoomToHost } from '../../model/activities/hostingLimit';
+import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
+import { queueForAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { HttpError } from '../../platform/http/errors';
-import { checkFields, fieldsOf, placeColumns } from './activityFields';
+import { checkFields } from './activityFields';
 
 export const publishedUnder = (db: Db, hostId: string, key: string) =>
   db
@@ -47,11 +49,9 @@ export const publish = (context: Context, { hostId, fields, key }: Publication) 
     await tx.db
       .insertInto('activities')
       .values({
-        ...fields,
-        ...placeColumns(fields),
+        ...(await activityColumns(context, fields)),
         id,
         hostId,
-        startAt: new Date(fields.startAt),
         joinedCount: 1,
         idempotencyKey: key,
         createdAt: now,
@@ -69,6 +69,7 @@ export const publish = (context: Context, { hostId, fields, key }: Publication) 
         joinedAt: now,
       })
       .execute();
+    await queueForAlerts(tx.db, id);
     tx.afterCommit(() => context.live.activityUpdated(id, [hostId]));
     return id;
   });

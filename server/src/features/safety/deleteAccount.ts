@@ -1,6 +1,7 @@
 // Deletes an account in one transaction. An empty row stays, for past activities and scores.
 import { forgetSignIns } from '../../model/accounts/signInRecords';
 import { signInRequired, suspended } from '../../model/accounts/sessions';
+import { eraseAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
@@ -21,6 +22,7 @@ async function holdOwnAccount(db: Db, id: string) {
 }
 
 async function removeOwnRows(db: Db, id: string) {
+  await eraseAlerts(db, id);
   for (const table of ['sessions', 'devices', 'notifications'] as const) {
     await db.deleteFrom(table).where('userId', '=', id).execute();
   }

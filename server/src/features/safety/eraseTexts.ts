@@ -1,19 +1,9 @@
 // Erases, each field whole, what a person wrote into the activities that outlive their account.
-import { CATEGORY_LABELS, geohashGrid, type Point } from '@nearby/core';
+import { CATEGORY_LABELS } from '@nearby/core';
 import { sql } from 'kysely';
+import { standInFor } from '../../model/activities/activityColumns';
 import type { Context } from '../../model/context';
-import { areaAt } from '../../model/places/townAt';
 import type { Db } from '../../platform/db/database';
-
-const middleOf = (degrees: number, span: number, cells: number) =>
-  (Math.min(cells - 1, Math.floor((degrees / span + 0.5) * cells)) + 0.5) * (span / cells) -
-  span / 2;
-
-async function standInFor(context: Context, { lat, lon }: Point) {
-  const { rows, columns } = geohashGrid(6);
-  const centre = { lat: middleOf(lat, 180, rows), lon: middleOf(lon, 360, columns) };
-  return { ...centre, ...(await areaAt(context, centre)) };
-}
 
 export async function eraseTexts(context: Context, db: Db, hostId: string): Promise<void> {
   const hosted = await db
@@ -29,7 +19,7 @@ export async function eraseTexts(context: Context, db: Db, hostId: string): Prom
     })),
   );
   await sql`
-    update activities a set title = e.title, description = '',
+    update activities a set title = e.title, description = '', words = '', guest_place = null,
       place_name = e."placeName", address = e.address, lat = e.lat, lon = e.lon
     from json_to_recordset(${JSON.stringify(erased)})
       e (id uuid, title text, "placeName" text, address text, lat float8, lon float8)

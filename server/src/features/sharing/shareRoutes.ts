@@ -1,11 +1,19 @@
 // The route behind a shared link, which needs no account.
 import { z } from 'zod';
+import { activityNotFound } from '../../model/activities/activityAccess';
 import type { Routes } from '../../model/context';
 import { publicUrlOf } from '../../platform/http/publicUrl';
+import { serve } from '../../platform/http/serve';
 import { renderSharePage } from './sharePage';
-import { findShared } from './shareService';
+import { findPreview, findShared } from './shareService';
 
 export const shareRoutes: Routes = (app, context) => {
+  serve(app, 'GET /activities/:id/preview', async ({ params }) => {
+    const preview = await findPreview(context, params.id);
+    if (!preview) throw activityNotFound();
+    return preview;
+  });
+
   app.get(
     '/a/:id',
     {

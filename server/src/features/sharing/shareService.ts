@@ -4,6 +4,7 @@ import {
   formatFixedStart,
   idSchema,
   statusAt,
+  type ActivityPreview,
   type ActivityStatus,
 } from '@nearby/core';
 import type { Context } from '../../model/context';
@@ -15,10 +16,10 @@ const NOTICES: Partial<Record<ActivityStatus, string>> = {
   completed: 'Ended',
 };
 
-export async function findShared(
+export async function findPreview(
   context: Context,
   id: string,
-): Promise<SharedActivity | undefined> {
+): Promise<ActivityPreview | undefined> {
   if (!idSchema.safeParse(id).success) return undefined;
   const row = await context.database.db
     .selectFrom('activities as a')
@@ -30,15 +31,30 @@ export async function findShared(
     .executeTakeFirst();
   if (!row) return undefined;
 
-  const status = statusAt(row, context.clock.now());
+  const { title, category, photoUrl, timezone } = row;
+  return {
+    ...{ id, title, category, photoUrl, timezone },
+    startAt: row.startAt.toISOString(),
+    status: statusAt(row, context.clock.now()),
+    town: await townAt(context, row),
+  };
+}
+
+export async function findShared(
+  context: Context,
+  id: string,
+): Promise<SharedActivity | undefined> {
+  const preview = await findPreview(context, id);
+  if (!preview) return undefined;
+
+  const { title, photoUrl, status, town } = preview;
   const notice = NOTICES[status] ?? null;
-  const category = CATEGORY_LABELS[row.category];
-  const when = formatFixedStart(row.startAt, row.timezone);
-  const town = await townAt(context, row);
+  const category = CATEGORY_LABELS[preview.category];
+  const when = formatFixedStart(preview.startAt, preview.timezone);
   return {
     id,
-    title: row.title,
-    photoUrl: row.photoUrl,
+    title,
+    photoUrl,
     category,
     when,
     town,

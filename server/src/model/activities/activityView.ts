@@ -14,12 +14,16 @@ import {
   type ViewerState,
 } from '@nearby/core';
 import { sql } from 'kysely';
+import type { ActivitiesTable } from '../../platform/db/tables';
 import { personJson, toPublicUser, type PersonRow } from '../accounts/publicUser';
 import type { UserRef } from '../visibility';
 import { activityJson } from './storedFields';
 
 export interface CardRow {
+  /** With the public place. */
   fields: StoredActivity;
+  /** Null unless the viewer has joined. */
+  guestPlace: ActivitiesTable['guestPlace'];
   host: PersonRow;
   hostGender: Gender | null;
   viewerState: ViewerState;
@@ -31,6 +35,7 @@ export interface CardRow {
 /** A `CardRow`, over `activities a` followed by `activityJoins`. */
 export const cardColumns = sql`
   ${activityJson('a')} as fields, ${personJson('host')} as host, host.gender as "hostGender",
+  case when mine.state = 'joined' then a.guest_place end as "guestPlace",
   coalesce(mine.state, 'none') as "viewerState",
   case when mine.state = 'waiting' then (select count(*) from participations ahead
     where ahead.activity_id = a.id and ahead.state = 'waiting' and ahead.turn <= mine.turn)
@@ -70,6 +75,7 @@ export function toActivity(row: CardRow, { traits, now, position }: Viewpoint): 
   const refusal = joinRefusal(fields, { ...traits, state }, now);
   return {
     ...fields,
+    ...row.guestPlace,
     status: statusAt(fields, now),
     host: toPublicUser(row.host, now),
     hostMeetsRestrictions: hostMeetsRestrictions(row, now),

@@ -83,6 +83,10 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   joined: (row) => `${isolated(row.actorName ?? 'Someone')} joined.`,
   blockedJoined: () => 'Someone you blocked has joined. You can leave until it starts.',
   removed: () => 'The host removed you from this activity.',
+  match: (row) =>
+    row.actorName
+      ? `${isolated(row.actorName)} is hosting something new.`
+      : 'This is new, and matches one of your alerts.',
   promoted: () => 'A spot opened up, and you are in.',
   restored: (row) => row.detail || 'This activity is back on.',
   reminder: () => 'This activity starts soon.',

@@ -13,9 +13,10 @@ export async function applyMigrations(db: Db, wanted = Object.keys(migrations)):
   if ([...applied].some((name) => !(name in migrations))) {
     throw new Error('This database was made by a newer release. Upgrade Nearby to open it.');
   }
-  for (const [name, statements] of Object.entries(migrations)) {
+  for (const [name, steps] of Object.entries(migrations)) {
     if (applied.has(name) || !wanted.includes(name)) continue;
-    for (const statement of statements) await sql.raw(statement).execute(db);
+    for (const step of steps)
+      await (typeof step === 'string' ? sql.raw(step).execute(db) : step(db));
     await sql`insert into schema_migrations values (${name})`.execute(db);
   }
 }

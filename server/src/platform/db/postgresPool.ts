@@ -8,9 +8,10 @@ export const QUICK_TIMEOUT_MS = 5000;
 const CONNECT_TIMEOUT_MS = 3000;
 const KEEP_ALIVE_SEC = 10;
 
-// By default PostgreSQL keeps the locks of a machine that has vanished for over two hours.
-const NOTICE_LOST_CLIENTS = {
-  text: `set tcp_keepalives_idle = ${KEEP_ALIVE_SEC}; set tcp_keepalives_interval = 2`,
+// By default PostgreSQL keeps the locks of a machine that has vanished for over two hours, and
+// compiles a statement that it guesses to be costly, which takes longer than any search does.
+const SESSION_SETTINGS = {
+  text: `set tcp_keepalives_idle = ${KEEP_ALIVE_SEC}; set tcp_keepalives_interval = 2; set jit = off`,
   query_timeout: QUICK_TIMEOUT_MS,
 };
 
@@ -26,7 +27,7 @@ export function createPool(options: pg.PoolConfig, log: Log): pg.Pool {
     ...options,
     types: columnTypes,
     // A connection in use reports its loss through the query too. Unheard, it would end the process.
-    onConnect: (client) => client.on('error', () => undefined).query(NOTICE_LOST_CLIENTS),
+    onConnect: (client) => client.on('error', () => undefined).query(SESSION_SETTINGS),
   });
   return pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
 }

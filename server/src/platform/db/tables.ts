@@ -8,6 +8,8 @@ import type {
   NotificationType,
   OwnUser,
   ReviewTag,
+  StoredActivity,
+  TimeOfDay,
   ViewerState,
 } from '@nearby/core';
 import type { Generated, GeneratedAlways } from 'kysely';
@@ -44,6 +46,10 @@ export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
   endAt: GeneratedAlways<Date>;
   timezone: string;
   geohash5: string;
+  /** The door, where it is for guests only. The other place columns then hold its stand-in. */
+  guestPlace: Pick<StoredActivity, 'placeName' | 'address' | 'lat' | 'lon' | 'timezone'> | null;
+  words: string;
+  timeOfDay: TimeOfDay;
   joinedCount: number;
   /** Stays `published` from the end until the sweep: read it through `statusAt`. */
   status: Generated<ActivityStatus>;

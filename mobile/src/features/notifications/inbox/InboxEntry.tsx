@@ -20,6 +20,7 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
   blockedJoined: { icon: 'ban', color: 'danger' },
   removed: { icon: 'person-remove', color: 'danger' },
   promoted: { icon: 'ticket', color: 'success' },
+  match: { icon: 'notifications', color: 'brand' },
   restored: { icon: 'refresh-circle', color: 'success' },
   reminder: { icon: 'alarm', color: 'brand' },
   reviewPrompt: { icon: 'star', color: 'star' },

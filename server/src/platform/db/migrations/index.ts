@@ -1,4 +1,5 @@
 // Every migration, in order. One that has been released is never edited: add another.
+import type { Db } from '../database';
 import dataModel from './001-data-model';
 import places from './002-places';
 import signIn from './003-sign-in';
@@ -11,8 +12,13 @@ import search from './009-search';
 import lookups from './010-lookups';
 import plainFields from './011-plain-fields';
 import evidence from './012-evidence';
+import finding from './013-finding';
+import alerts from './014-alerts';
 
-export const migrations: Record<string, readonly string[]> = {
+/** A statement, or a function for what SQL alone cannot do. */
+type Step = string | ((db: Db) => Promise<void>);
+
+export const migrations: Record<string, readonly Step[]> = {
   '001-data-model': dataModel,
   '002-places': places,
   '003-sign-in': signIn,
@@ -25,4 +31,6 @@ export const migrations: Record<string, readonly string[]> = {
   '010-lookups': lookups,
   '011-plain-fields': plainFields,
   '012-evidence': evidence,
+  '013-finding': finding,
+  '014-alerts': alerts,
 };

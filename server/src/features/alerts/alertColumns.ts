@@ -1,0 +1,27 @@
+// An alert as it is stored: with a rounded centre, and in one form however it was typed.
+import { alertCentre, geohash, likePatterns, searchPhrases, type NewAlert } from '@nearby/core';
+import type { Context } from '../../model/context';
+import { townAt } from '../../model/places/townAt';
+
+async function areaColumns(context: Context, { hostId, scope, lat, lon, radiusKm }: NewAlert) {
+  if (scope === 'global' || lat === undefined || lon === undefined) {
+    return { lat: null, lon: null, radiusKm: null, town: null, cell: hostId ? null : '' };
+  }
+  const centre = alertCentre({ lat, lon });
+  return { ...centre, radiusKm, town: await townAt(context, centre), cell: geohash(centre, 3) };
+}
+
+/** Two alerts with the same `criteria` are one. */
+export async function alertColumns(context: Context, sent: NewAlert) {
+  const { hostId = null, q = '', category = [], timeOfDay = [], ownGender } = sent;
+  const { town, ...area } = await areaColumns(context, sent);
+  const criteria = {
+    ...area,
+    hostId,
+    ownGender,
+    patterns: likePatterns(searchPhrases(q)).sort(),
+    category: [...category].sort(),
+    timeOfDay: [...timeOfDay].sort(),
+  };
+  return { criteria, labels: { q, town } };
+}
