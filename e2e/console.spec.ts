@@ -89,6 +89,27 @@ test('a suspended person is told at once and at sign-in, until the log undoes it
   await expect(his.getByRole('tab', { name: /Discover/ })).toBeVisible();
 });
 
+test('a further report shows, a dismissal is undone, and hiding follows a suspension', async ({
+  server,
+  openApp,
+}) => {
+  const [host, guest] = await Promise.all([signUp(server), signUp(server)]);
+  const activity = await join(guest, await publish(host, { ...area(132), title: 'Cellar party' }));
+  for (const note of ['An advert.', 'He locked the door.'])
+    await report(guest, 'activity', activity, note);
+
+  const desk = await openApp({ site: 'console' });
+  await moderateOn(desk, server);
+  const [row, outcome] = [queued(desk, 'Cellar party'), desk.getByRole('status')];
+  await press(row, 'Dismiss');
+  await expect(row).toHaveCount(0);
+  await press(outcome, 'Undo');
+  await expect(row).toContainText(/An advert\..*He locked the door\./);
+  await confirmOn(row, 'Suspend host');
+  await confirmOn(outcome, 'Hide activity');
+  await expect(outcome).toContainText('Hid Cellar party');
+});
+
 test('markup in names, titles and notes shows as text, on a page that fits a phone', async ({
   server,
   openApp,
