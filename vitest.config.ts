@@ -10,6 +10,8 @@ const serverProject = (name: string, otherEngine: string) => ({
     globalSetup: ['server/test/support/globalSetup.ts'],
     // Files share a worker's modules, since loading the server takes longer than most of them.
     isolate: false,
+    // Optimising the embedded database's WebAssembly costs more than it saves in a test.
+    execArgv: ['--liftoff-only'],
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,

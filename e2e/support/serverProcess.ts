@@ -7,7 +7,8 @@ import type { ServerUrls } from './api';
 
 export async function startTestServer(env: NodeJS.ProcessEnv = {}) {
   const entry = fileURLToPath(new URL('testServer.ts', import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
+  // Optimising the embedded database's WebAssembly costs more than it saves in so short a life.
+  const child = spawn(process.execPath, ['--liftoff-only', '--import', 'tsx', entry], {
     env: { ...process.env, ...env },
     stdio: ['pipe', 'pipe', 'inherit'],
   });

@@ -8,7 +8,7 @@ import { restore } from '../../src/app/backup/restore';
 import { snapshotsFolder } from '../../src/platform/db/snapshot';
 import { withSource } from '../../src/app/backup/storage';
 import { mediaFolder } from '../../src/model/media/mediaStore';
-import { freshStorage, onPostgres, succeeded, testServer } from '../support';
+import { freshStorage, onPostgres, succeeded, testServer, untouchedStorage } from '../support';
 import { actOutStory } from './story';
 import { everythingIn, jobOn, newFile } from './support';
 
@@ -99,7 +99,7 @@ test('a backup that fails halfway leaves nothing', async () => {
 });
 
 test('wrong settings do not pass for a good backup', async () => {
-  const nothingThere = backUp(jobOn(await freshStorage({ migrated: false })), await newFile());
+  const nothingThere = backUp(jobOn(await untouchedStorage()), await newFile());
   await expect(nothingThere).rejects.toThrow('There is no Nearby data');
 
   await rm(mediaFolder(context.settings), { recursive: true });

@@ -9,7 +9,13 @@ import type { Entry, Manifest } from '../../src/app/backup/format';
 import { restore } from '../../src/app/backup/restore';
 import { withSource } from '../../src/app/backup/storage';
 import { writeArchive } from '../../src/app/backup/writeArchive';
-import { freshStorage, onPostgres, scratchFolder, startTestServer } from '../support';
+import {
+  freshStorage,
+  onPostgres,
+  scratchFolder,
+  startTestServer,
+  untouchedStorage,
+} from '../support';
 import { everythingIn, FIRST_RELEASE, jobOn, newFile } from './support';
 
 const good = await readFile(FIRST_RELEASE);
@@ -105,7 +111,7 @@ describe('a bad file', () => {
 });
 
 test('rows that break the rules are refused, and what came before them is undone', async () => {
-  const env = await freshStorage();
+  const env = await freshStorage({ migrated: false });
   const before = await withSource(jobOn(env), everythingIn);
   const file = await fileOf(await sealed(replacing(content, '"waiting"', '"queuing"')));
   await expect(restore(jobOn(env), file)).rejects.toThrow('known_state');
@@ -123,7 +129,7 @@ test('storage that is in use, or holds data or other photos, is left as it is', 
   await expect(restore(job, FIRST_RELEASE)).rejects.toThrow('The database is not empty');
   expect(await withSource(job, everythingIn)).toEqual(before);
 
-  const unused = await freshStorage({ migrated: false });
+  const unused = await untouchedStorage();
   await mkdir(path.join(unused.DATA_DIR, 'media'));
   await writeFile(path.join(unused.DATA_DIR, 'media', 'other.jpg'), 'photo');
   await expect(restore(jobOn(unused), FIRST_RELEASE)).rejects.toThrow('it has other photos');

@@ -2,17 +2,17 @@ import { copyFile, readdir, stat, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { loadTowns, prepareTowns } from '../../src/model/places/towns/indexFile';
-import { freshStorage, scratchFolder } from '../support';
+import { scratchFolder } from '../support';
+import { CACHE_DIR } from '../support/templates';
 
 test('an index file is left alone at start-up, and built again if it turns out damaged', async () => {
-  const shared = (await freshStorage({ migrated: false })).CACHE_DIR;
-  const { count } = await loadTowns({ cacheDir: shared });
+  const { count } = await loadTowns({ cacheDir: CACHE_DIR });
   const cacheDir = await scratchFolder();
-  const names = (await readdir(shared)).filter((name) => /^towns-.*\.index$/.test(name));
+  const names = (await readdir(CACHE_DIR)).filter((name) => /^towns-.*\.index$/.test(name));
   const sizes = () =>
     Promise.all(names.map(async (name) => (await stat(path.join(cacheDir, name))).size));
   for (const name of names) {
-    await copyFile(path.join(shared, name), path.join(cacheDir, name));
+    await copyFile(path.join(CACHE_DIR, name), path.join(cacheDir, name));
     await truncate(path.join(cacheDir, name), 1000);
   }
 

@@ -11,7 +11,7 @@ type Env = Record<string, string>;
 
 /** The caller stops it. */
 export function startNode(args: string[], env: Env) {
-  const child = spawn(process.execPath, args, {
+  const child = spawn(process.execPath, ['--liftoff-only', ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
   const output = { stdout: '', stderr: '' };

@@ -1,4 +1,4 @@
-// Migrates one database per run, for every test file to copy, and removes all the copies afterwards.
+// Migrates one database for every test file to copy, and removes all the copies afterwards.
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -7,6 +7,7 @@ import type { TestProject } from 'vitest/node';
 import { openDatabase } from '../../src/platform/db/openDatabase';
 import { createLog } from '../../src/platform/log';
 import { administer, urlOfDatabase } from './postgres';
+import { migratedTemplate } from './templates';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -29,10 +30,11 @@ export default async function setUp(project: TestProject) {
   }
 
   try {
-    if (postgresTemplate) await administer(`create database ${postgresTemplate}`);
-    const databaseUrl = postgresTemplate && urlOfDatabase(postgresTemplate);
-    const dataDir = path.join(folder, 'template');
-    await (await openDatabase({ dataDir, databaseUrl }, createLog('warn'))).close();
+    if (postgresTemplate) {
+      await administer(`create database ${postgresTemplate}`);
+      const databaseUrl = urlOfDatabase(postgresTemplate);
+      await (await openDatabase({ dataDir: folder, databaseUrl }, createLog('warn'))).close();
+    } else await migratedTemplate();
   } catch (error) {
     await tearDown();
     throw error;

@@ -4,22 +4,28 @@ import { cp, mkdtemp } from 'node:fs/promises';
 import path from 'node:path';
 import { inject } from 'vitest';
 import { administer, urlOfDatabase } from './postgres';
+import { blankTemplate, CACHE_DIR, migratedTemplate } from './templates';
 
 const { folder, postgresTemplate } = inject('testRun');
-
-// Shared by every test and run, so that what is slow to build is built once.
-const CACHE_DIR = path.resolve('node_modules/.cache/nearby');
 
 export const onPostgres = postgresTemplate !== undefined;
 
 /** Removed when the run ends. */
 export const scratchFolder = () => mkdtemp(path.join(folder, 'data-'));
 
+/** As before a first start: the embedded database has yet to be made, which takes seconds. */
+export const untouchedStorage = async () =>
+  onPostgres
+    ? freshStorage({ migrated: false })
+    : { DATA_DIR: await scratchFolder(), CACHE_DIR, DATABASE_URL: '' };
+
 /** The environment variables that lead a server, or the `nearby` command, to the new storage. */
 export async function freshStorage({ migrated = true } = {}) {
   const DATA_DIR = await scratchFolder();
   if (!postgresTemplate) {
-    if (migrated) await cp(path.join(folder, 'template'), DATA_DIR, { recursive: true });
+    await cp(await (migrated ? migratedTemplate() : blankTemplate()), DATA_DIR, {
+      recursive: true,
+    });
     return { DATA_DIR, CACHE_DIR, DATABASE_URL: '' };
   }
   const name = `${postgresTemplate}_${randomBytes(4).toString('hex')}`;
