@@ -115,9 +115,10 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', name: 'Nearby', favicon: './assets/favicon.png', themeColor: BRAND },
-  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/app' },
+  experiments: { reactCompiler: true, baseUrl: '/app' },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // Without the scene life cycle, a build from Xcode 27 does not launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',
     'expo-background-task',
     '@rnmapbox/maps',
@@ -140,6 +141,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Find activities near you. Your position is never stored.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     [

@@ -1,4 +1,7 @@
-// The bundle's entry. The task is defined here, since a launch for it loads no route.
+// The bundle's entry. The task is defined here, since a launch for it draws no screen.
 import '@/device/crashReports';
-import 'expo-router/entry';
-import '@/features/notifications/backgroundTask';
+import { registerRootComponent } from 'expo';
+import { AppShell } from './app/shell/AppShell';
+import './app/shell/backgroundTask';
+
+registerRootComponent(AppShell);

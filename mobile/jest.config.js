@@ -12,6 +12,7 @@ const PUBLISHED_AS_MODULES = [
   'supercluster',
   'kdbush',
   'nanoid',
+  'react-error-boundary',
 ];
 
 const project = (platform) => ({

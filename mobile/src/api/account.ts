@@ -1,6 +1,5 @@
 // The calls that refresh and end a session.
 import type { OwnUser } from '@nearby/core';
-import { router } from 'expo-router';
 import { endSession, setMe, useSession } from '@/store/session';
 import { api } from './client';
 
@@ -11,19 +10,13 @@ export async function refreshMe() {
   return me;
 }
 
-async function leaveAccount() {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
-  await endSession();
-}
-
 /** Works offline too: the device forgets the token whether or not the server hears of it. */
 export async function signOut() {
   api.post('/auth/sign-out').catch(() => undefined);
-  await leaveAccount();
+  await endSession();
 }
 
 export async function deleteAccount() {
   await api.delete('/me');
-  await leaveAccount();
+  await endSession();
 }

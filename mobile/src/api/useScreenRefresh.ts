@@ -1,6 +1,6 @@
 // Keeps a screen that stays mounted fresh: quietly on each return, and visibly on a pull.
+import { useFocusEffect } from '@react-navigation/native';
 import { hashKey, onlineManager, type QueryKey } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { queryClient } from './queryClient';
 

@@ -1,4 +1,6 @@
-// Hides the app from screen readers while a sheet covers it. Phones ignore a view's `aria-modal`.
+// Draws sheets over its children, and hides those from screen readers meanwhile. Phones ignore a
+// view's `aria-modal`.
+import { PortalProvider } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
@@ -19,15 +21,17 @@ export function useCoversApp(open: boolean) {
 export function BehindSheets({ children }: { children: ReactNode }) {
   const covered = useOpenSheets(({ count }) => count > 0);
   return (
-    <View
-      // Otherwise each change would move every screen to another native parent.
-      collapsable={false}
-      accessibilityElementsHidden={covered}
-      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
-      style={styles.fill}
-    >
-      {children}
-    </View>
+    <PortalProvider>
+      <View
+        // Otherwise each change would move every screen to another native parent.
+        collapsable={false}
+        accessibilityElementsHidden={covered}
+        importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+        style={styles.fill}
+      >
+        {children}
+      </View>
+    </PortalProvider>
   );
 }
 

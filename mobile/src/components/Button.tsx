@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   compact: { minHeight: sizes.touch, minWidth: 72 },
-  gradient: { ...StyleSheet.absoluteFillObject, borderRadius: radii.control },
+  gradient: { ...StyleSheet.absoluteFill, borderRadius: radii.control },
   label: { flexShrink: 1 },
 });

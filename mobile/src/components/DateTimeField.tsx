@@ -1,9 +1,6 @@
 // A date ("YYYY-MM-DD") or a time ("HH:mm") from the system's picker. Never an instant.
 import { formatClock, formatLongDate } from '@nearby/core';
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type DateTimePickerEvent,
-} from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -50,9 +47,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
     value: parseISO(local(shown)),
     minimumDate: min ? parseISO(`${min}T00:00`) : undefined,
     maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
-    onChange: (event: DateTimePickerEvent, picked?: Date) => {
-      if (event.type === 'set' && picked) onChange(format(picked, pattern));
-    },
+    onValueChange: (_event: unknown, picked: Date) => onChange(format(picked, pattern)),
   };
 
   function open() {

@@ -1,6 +1,6 @@
 // The gradient header of a screen. It reaches under the status bar.
+import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +8,9 @@ import { radii, sizes, space, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** Goes back, or to Discover from a screen that a link opened. */
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+function BackButton() {
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />;
 }
 
 interface Props {
@@ -28,7 +27,7 @@ export function Header({ title, subtitle, back, actions, children }: Props) {
   return (
     <LinearGradient {...gradients.header} style={[styles.header, { paddingTop: top + space.lg }]}>
       <View style={styles.bar}>
-        {back && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
+        {back && <BackButton />}
         <View style={styles.titles}>
           <Text role="heading" variant="title" color="white" maxFontSizeMultiplier={1.4}>
             {title}

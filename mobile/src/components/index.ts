@@ -7,7 +7,7 @@ export { ChipGroup, toggled } from './ChipGroup';
 export { confirm } from './confirm';
 export { EmptyState } from './EmptyState';
 export { Field, FieldError } from './Field';
-export { goBack, Header } from './Header';
+export { Header } from './Header';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { LanguagePicker } from './LanguagePicker';

@@ -1,5 +1,5 @@
 // The phone's calendar. Every call but the two on permission needs the permission.
-import * as Calendar from 'expo-calendar';
+import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 export interface CalendarEntry {

@@ -5,7 +5,7 @@ import { queryClient } from '@/api/queryClient';
 import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
-import { renderApp } from '../support/renderApp';
+import { getPathname, renderApp } from '../support/renderApp';
 import {
   hoursFromNow,
   join,
@@ -147,7 +147,7 @@ it('leads from a wrong link back to Discover', async () => {
   open({ id: 'no-such-activity' }, guest);
   await screen.findByText('This activity is not available');
   await tap('Find something else');
-  expect(screen).toHavePathname('/');
+  expect(getPathname()).toBe('/');
 });
 
 it('gives directions without a map, and keeps the place’s name from changing the link', async () => {

@@ -1,7 +1,6 @@
 // The inbox, and its entries as notifications: once each, whichever way they arrive.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
@@ -13,6 +12,7 @@ import { setAppState } from '../support/fakes/appState';
 import { runBackgroundTasks } from '../support/fakes/backgroundTask';
 import { setConnected } from '../support/fakes/netInfo';
 import { notificationCentre, tapNotification } from '../support/fakes/notifications';
+import { navigation } from '../support/renderApp';
 import { newPerson, publishEnded } from '../support/server';
 import {
   closeApp,
@@ -62,14 +62,14 @@ test('news is shown once across socket, reconnect, return and background task', 
 
   act(() => tapNotification(notificationCentre.shown[0]));
   await waitFor(() => expect(app.getPathname()).toBe(`/activity/${id}`));
-  act(() => router.back());
+  act(() => navigation().goBack());
   await inboxTab(1);
 });
 
 test('after a move in the background: one entry, and list, detail and reminder follow', async () => {
   const { guest, id, moveTo } = await hike();
   await openApp('/mine', guest);
-  act(() => router.push(`/activity/${id}`));
+  act(() => navigation().navigate('Activity', { id }));
   await screen.findByText(/18:00 to 20:00/);
   await expectReminders(['17:00']);
 
@@ -82,7 +82,7 @@ test('after a move in the background: one entry, and list, detail and reminder f
 
   await screen.findByText(/20:00 to 22:00/);
   await expectReminders(['19:00']);
-  act(() => router.back());
+  act(() => navigation().goBack());
   await screen.findByText(/^20:00.* · 2 h/);
   fireEvent.press(await inboxTab(1));
   await waitFor(() => expect(entries()).toHaveLength(1));
@@ -116,13 +116,13 @@ test('old entries and kinds that are turned off are listed but not shown', async
   const { guest, moveTo, cancel } = await hike();
   await moveTo(19);
   await openApp('/inbox', guest);
-  act(() => router.push('/settings'));
+  act(() => navigation().navigate('Settings'));
   fireEvent(await screen.findByLabelText('Changes'), 'valueChange', false);
   await moveTo(20);
   await expectReminders(['19:00']);
   fireEvent(screen.getByLabelText('Changes'), 'valueChange', true);
   await cancel();
-  act(() => router.back());
+  act(() => navigation().goBack());
   await inboxTab(3);
   expect(shownBodies()).toEqual([CANCELLED]);
 });
@@ -176,7 +176,7 @@ test('a launch for the background task alone shows the news and moves the remind
   await moveTo(20);
 
   jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
-  jest.isolateModules(() => require('@/features/notifications/backgroundTask'));
+  jest.isolateModules(() => require('../../app/shell/backgroundTask'));
   expect(await runBackgroundTasks()).toEqual(['success']);
   expect(await runBackgroundTasks()).toEqual(['success']);
   expect(shownBodies()).toEqual([MOVED]);

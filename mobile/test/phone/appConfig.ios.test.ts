@@ -36,8 +36,18 @@ function androidPermissions(listed: { $: Record<string, string> }[]) {
   return [...names].map((name) => name.replace('android.permission.', '')).sort();
 }
 
+let production: ReturnType<typeof introspect>;
+beforeAll(() => void (production = introspect({})));
+
+it('an iOS build has the scene life cycle, without which it does not launch on iOS 27', () => {
+  const { UISceneConfigurations } = production.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: expect.stringMatching(/SceneDelegate$/) }),
+  ]);
+});
+
 it('a production build has only the permissions that we use, and no plain HTTP', () => {
-  const { name, infoPlist, entitlements, manifest } = introspect({});
+  const { name, infoPlist, entitlements, manifest } = production;
   const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
   expect(name).toBe('Nearby');

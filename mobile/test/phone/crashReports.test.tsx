@@ -65,14 +65,23 @@ describe('with a DSN', () => {
 
   it('reports a crashed screen with its stack and device, and nothing private', async () => {
     const Sentry = require('@sentry/react-native');
-    const { CrashScreen } = require('@/features/shell/CrashScreen');
+    const { CrashBoundary } = require('../../app/shell/CrashBoundary');
     Sentry.addBreadcrumb({ category: 'xhr', data: { url: REQUEST } });
     Sentry.addBreadcrumb({ category: 'console', message: TEXT });
     Sentry.setExtra('request', { authorization: 'Bearer tok_Zx9' });
     const error = new TypeError(`${TEXT}\n    at Meet Ana at flat 4 (+491512345678:12:30)`, {
       cause: new Error(REQUEST),
     });
-    render(<CrashScreen error={Object.assign(error, { token: 'tok_Zx9' })} retry={jest.fn()} />);
+    const Broken = () => {
+      throw Object.assign(error, { token: 'tok_Zx9' });
+    };
+    const logged = jest.spyOn(console, 'error').mockImplementation();
+    render(
+      <CrashBoundary>
+        <Broken />
+      </CrashBoundary>,
+    );
+    logged.mockRestore();
 
     await waitFor(() => expect(sent()).toHaveLength(1));
     const [envelope] = sent();

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ActivityDetail, Page, PublicUser } from '@nearby/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { refreshActivity } from '@/features/activity/activityCache';
@@ -9,7 +8,7 @@ import { activityKeys } from '@/features/activity/activityKeys';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
-import { renderApp } from '../support/renderApp';
+import { navigation, renderApp } from '../support/renderApp';
 import { join, newPerson, publish, publishEnded, type Person } from '../support/server';
 import { answer } from './answer';
 
@@ -88,7 +87,7 @@ test('unblocking from the list needs a connection, and brings the profile back',
   await me.call('POST', '/blocks', { userId: tom.id });
   renderApp(`/user/${tom.id}`, { as: me });
   await screen.findByText('You blocked Tom');
-  act(() => router.push('/settings/blocked'));
+  act(() => navigation().navigate('Blocked'));
   await screen.findByText('Tom');
 
   act(() => setConnected(false));

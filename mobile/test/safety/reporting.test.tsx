@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { tap, type } from '../support/actions';
-import { renderApp } from '../support/renderApp';
+import { navigation, renderApp } from '../support/renderApp';
 import { join, newPerson, publish } from '../support/server';
 import { answer } from './answer';
 
@@ -87,7 +86,7 @@ test('nobody is offered to report their own activity or profile', async () => {
   renderApp(`/activity/${activity.id}`, { as: tom });
   await screen.findByText('Hosted by Tom');
   expect(screen.queryByRole('button', { name: 'Report' })).toBeNull();
-  act(() => router.push(`/user/${tom.id}`));
+  act(() => navigation().navigate('User', { id: tom.id }));
   await screen.findByText('Trust score');
   expect(screen.queryByRole('button', { name: 'Block or report' })).toBeNull();
 });

@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 // On a cold cache, the first wait also covers compiling the screen.
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 6_000 });
 
 // React records a stack for every element, and Jest would have each be 100 frames deep.
 Error.stackTraceLimit = 15;

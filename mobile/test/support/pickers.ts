@@ -10,7 +10,7 @@ export async function pick(label: string, value: string | null) {
   const picker = Platform.OS === 'android' ? dialogs.at(-1)! : screen.getByTestId(/-picker$/).props;
 
   if (value === null) {
-    if (Platform.OS === 'android') act(() => picker.onChange({ type: 'dismissed' }, picker.value));
+    if (Platform.OS === 'android') act(() => picker.onDismiss?.());
     else fireEvent.press(field);
     return picker;
   }
@@ -18,7 +18,7 @@ export async function pick(label: string, value: string | null) {
   if (picked < picker.minimumDate || picked > picker.maximumDate) {
     throw new Error(`The picker does not offer ${value}.`);
   }
-  act(() => picker.onChange({ type: 'set' }, picked));
+  act(() => picker.onValueChange({ nativeEvent: { timestamp: picked.getTime() } }, picked));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   return picker;
 }

@@ -1,18 +1,22 @@
-// Opens the whole app, with its real routes and providers, at a path.
-import { renderRouter } from 'expo-router/testing-library';
-import path from 'node:path';
+// Opens the whole app, with its real navigators and providers, as a link to a path would.
+import { getPathFromState } from '@react-navigation/native';
+import { render, screen } from '@testing-library/react-native';
+import type { StackNavigation } from '@/navigation/screens';
+import { linking } from '../../app/navigators/linking';
+import { MainTabs } from '../../app/navigators/MainTabs';
+import { AppShell } from '../../app/shell/AppShell';
+import '../../app/shell/backgroundTask';
+import { openLink, reset as forgetLink } from './fakes/links';
 import { keychain } from './fakes/secureStore';
 
-export function renderApp(initialUrl = '/', { as }: { as?: { token: string } } = {}) {
-  if (as) keychain.items.set('nearby.token', as.token);
-  // As the bundle's entry does.
-  require('@/features/notifications/backgroundTask');
-  // renderRouter turns on fake timers, which would stall real requests and swallow the timers
-  // that the app starts with. Its wrapper renders after that, and before the app does.
-  return renderRouter(path.join(__dirname, '../../app'), { initialUrl, wrapper: RealTimers });
-}
+/** The open app's stack: `act(() => navigation().navigate('Settings'))`. */
+export const navigation = (): StackNavigation => screen.UNSAFE_getByType(MainTabs).props.navigation;
 
-function RealTimers({ children }: { children: React.ReactNode }) {
-  jest.useRealTimers();
-  return children;
+export const getPathname = () => getPathFromState(navigation().getState(), linking.config);
+
+export function renderApp(path = '/', { as }: { as?: { token: string } } = {}) {
+  if (as) keychain.items.set('nearby.token', as.token);
+  if (path === '/') forgetLink();
+  else openLink(`nearby:/${path}`);
+  return { ...render(<AppShell />), getPathname };
 }

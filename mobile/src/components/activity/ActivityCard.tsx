@@ -7,7 +7,7 @@ import {
   type Activity,
   type Reader,
 } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { useReader } from '@/device/clock';
 import { JoinButton } from '@/features/joining/JoinButton';
@@ -40,10 +40,11 @@ function wordsFor(activity: CardFacts, reader: Reader) {
 }
 
 export function ActivityCard({ activity }: { activity: Activity }) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { id, title, category } = activity;
   const words = wordsFor(activity, useReader());
-  const open = () => router.navigate(`/activity/${id}`);
+  const open = () => navigation.navigate('Activity', { id });
   const summary = [title, CATEGORY_LABELS[category], words.when, words.distance, words.spots];
 
   // Join sits beside the card's own button, not inside it, so screen readers reach both.

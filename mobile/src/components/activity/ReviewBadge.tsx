@@ -1,6 +1,6 @@
 // Leads to the review screen, until everyone is reviewed or the window closes.
 import { reviewsCloseAt, type Activity } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii, sizes, space } from '@/theme';
@@ -10,6 +10,7 @@ import { Touchable } from '../Touchable';
 import { awaitsReviews, timeLeft } from './reviewWindow';
 
 export function ReviewBadge({ activity }: { activity: Activity }) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { now } = useReader();
   if (!awaitsReviews(activity, now)) return null;
@@ -18,7 +19,7 @@ export function ReviewBadge({ activity }: { activity: Activity }) {
   return (
     <Touchable
       aria-label={`Review participants of ${activity.title}, ${left}`}
-      onPress={() => router.push(`/activity/${activity.id}/review`)}
+      onPress={() => navigation.navigate('Review', { id: activity.id })}
       style={styles.badge}
     >
       <Icon name="star" size={16} />

@@ -1,5 +1,5 @@
 // Follows what other people do to activities, through the socket.
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { socket, useSocketEvent } from '@/api/socket';

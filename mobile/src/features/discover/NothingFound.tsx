@@ -1,7 +1,7 @@
 // Where the results run out, with every way onward.
 import { formatDistance, LIMITS, type ClosestActivity } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { api } from '@/api/client';
 import { useOnline } from '@/api/connection';
@@ -22,6 +22,7 @@ const widenTo = (radiusKm: number) => ({
 
 /** What to say about an empty search, and what to offer, the most useful first. */
 export function useWaysOnward({ scope, params, radiusKm, filters, ready }: Search) {
+  const navigation = useNavigation();
   const online = useOnline();
   const closest = useQuery({
     queryKey: [...DISCOVER_KEY, 'closest', params],
@@ -37,7 +38,7 @@ export function useWaysOnward({ scope, params, radiusKm, filters, ready }: Searc
   const create = {
     label: 'Create one',
     disabled: !online,
-    onPress: () => router.push('/host/new'),
+    onPress: () => navigation.navigate('NewActivity'),
   };
 
   const advice = narrowed ? 'Try fewer filters, or host it yourself.' : 'Be the first to host one.';

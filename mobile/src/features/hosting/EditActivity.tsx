@@ -1,6 +1,5 @@
 // Editing an activity on the same steps, starting from their summary.
 import { editRefusal, type ActivityDetail } from '@nearby/core';
-import { Stack } from 'expo-router';
 import { EmptyState, Header, Notice, QueryState, Screen } from '@/components';
 import { useReader } from '@/device/clock';
 import { useActivity } from '@/features/activity/useActivity';
@@ -39,18 +38,14 @@ export function EditActivity({ id }: { id: string }) {
 }
 
 function EditSteps({ activity }: { activity: ActivityDetail }) {
-  const { form, started, changed, close, submit } = useEditActivity(activity);
+  const { form, started, close, submit } = useEditActivity(activity);
   return (
-    <>
-      {/* The swipe back on iOS would discard changes without asking. */}
-      <Stack.Screen options={{ gestureEnabled: !changed }} />
-      <HostingSteps
-        form={form}
-        title={TITLE}
-        onClose={close}
-        submit={submit}
-        above={started && <Notice message="It has started, so only the description can change." />}
-      />
-    </>
+    <HostingSteps
+      form={form}
+      title={TITLE}
+      onClose={close}
+      submit={submit}
+      above={started && <Notice message="It has started, so only the description can change." />}
+    />
   );
 }

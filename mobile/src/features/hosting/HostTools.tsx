@@ -1,6 +1,6 @@
 // What a host can do with their activity, for its detail screen.
 import { editRefusal, frozenRefusal, type ActivityDetail } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
@@ -8,10 +8,11 @@ import { Avatar, Button, Card, Row, Sheet, Text } from '@/components';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { space } from '@/theme';
-import { hostAgain } from './draftStore';
+import { draftAgain } from './draftStore';
 import { useHostActions } from './useHostActions';
 
 export function HostTools({ activity }: { activity: ActivityDetail }) {
+  const navigation = useNavigation();
   const me = useMe();
   const { now } = useReader();
   const online = useOnline();
@@ -32,14 +33,18 @@ export function HostTools({ activity }: { activity: ActivityDetail }) {
             {...tool}
             label="Edit"
             icon="create-outline"
-            onPress={() => router.push(`/host/${activity.id}`)}
+            onPress={() => navigation.navigate('EditActivity', { id: activity.id })}
           />
         )}
         <Button
           {...tool}
           label="Host again"
           icon="repeat"
-          onPress={() => void hostAgain(activity)}
+          onPress={() =>
+            void draftAgain(activity).then(
+              (drafted) => drafted && navigation.navigate('NewActivity'),
+            )
+          }
         />
         {removable && (
           <Button

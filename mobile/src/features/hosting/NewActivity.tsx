@@ -1,6 +1,6 @@
 // Creating an activity: the steps on the saved draft, or the reason why they cannot start.
 import { LIMITS } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { Button, Notice } from '@/components';
 import { clearDraft } from './draftStore';
 import { HostingStop } from './HostingStop';
@@ -10,6 +10,7 @@ import { useNewActivity } from './useNewActivity';
 const TITLE = 'New activity';
 
 export function NewActivity() {
+  const navigation = useNavigation();
   const { form, submit, close, startOver, resumed, hosted, atLimit, published, openPublished } =
     useNewActivity();
 
@@ -33,7 +34,15 @@ export function NewActivity() {
         icon="calendar"
         title={`You are hosting ${LIMITS.upcomingHosted} upcoming activities`}
         message="That is the most at one time. Cancel one, or wait until one has ended."
-        action={{ label: 'See my activities', onPress: () => router.dismissTo('/mine') }}
+        action={{
+          label: 'See my activities',
+          onPress: () =>
+            navigation.navigate(
+              'Tabs',
+              { screen: 'MyActivities', params: { screen: 'Upcoming' } },
+              { pop: true },
+            ),
+        }}
       />
     );
   }

@@ -1,6 +1,5 @@
 // The new activity's draft. It stays on the device until it is published, or until sign-out.
 import { draftToRepeat, EMPTY_DRAFT, type Activity, type ActivityDraft } from '@nearby/core';
-import { router } from 'expo-router';
 import { confirm } from '@/components';
 import { createAccountStore } from '@/store/accountStorage';
 import type { Progress } from './stepOrder';
@@ -33,8 +32,8 @@ export function publishKey() {
   return key;
 }
 
-/** Opens the steps on a copy of the activity, which needs only a date. */
-export async function hostAgain(activity: Activity) {
+/** Drafts a copy of the activity, which needs only a date. False if the old draft is kept. */
+export async function draftAgain(activity: Activity) {
   const { draft } = useDraftStore.getState();
   const replace =
     !draft.title ||
@@ -45,11 +44,11 @@ export async function hostAgain(activity: Activity) {
       cancelLabel: 'Keep it',
       destructive: true,
     }));
-  if (!replace) return;
+  if (!replace) return false;
   useDraftStore.setState({
     ...BLANK,
     draft: draftToRepeat(activity),
     progress: { step: 'time', returnTo: 'preview' },
   });
-  router.push('/host/new');
+  return true;
 }

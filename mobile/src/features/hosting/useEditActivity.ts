@@ -8,13 +8,14 @@ import {
   type ActivityEdit,
   type ActivityFields,
 } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { confirm, toast } from '@/components';
 import { useReader } from '@/device/clock';
 import { haptics } from '@/device/haptics';
 import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
+import type { StackNavigation } from '@/navigation/screens';
 import { editActivity } from './hostingApi';
 import type { Progress } from './stepOrder';
 import { useHostingForm } from './useHostingForm';
@@ -22,7 +23,7 @@ import { useHostingForm } from './useHostingForm';
 export function useEditActivity(saved: ActivityDetail) {
   const [touched, setTouched] = useState<Partial<ActivityDraft>>({});
   const [progress, setProgress] = useState<Progress>({ step: 'preview', returnTo: null });
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const started = useReader(({ now }) => hasStarted(saved, now));
   const base = draftOf(saved);
 
@@ -39,7 +40,10 @@ export function useEditActivity(saved: ActivityDetail) {
   const { fields } = form.check;
   const changed = !fields || Object.keys(editBetween(saved, fields)).length > 0;
 
-  const leave = () => router.dismissTo(`/activity/${saved.id}`);
+  // The swipe back on iOS would discard changes without asking.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !changed }), [navigation, changed]);
+
+  const leave = () => navigation.popTo('Activity', { id: saved.id });
 
   const save = useMutation({
     mutationFn: (edit: ActivityEdit) => editActivity(saved.id, edit),
@@ -72,7 +76,6 @@ export function useEditActivity(saved: ActivityDetail) {
   return {
     form,
     started,
-    changed,
     close: () => void close(),
     submit: {
       label: 'Save changes',

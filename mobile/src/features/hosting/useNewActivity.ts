@@ -1,10 +1,11 @@
 // The controller of a new activity: the saved draft, the hosting limit and Publish.
 import { LIMITS, statusAt, type ActivityDetail, type ActivityFields } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { confirm, goBack, toast } from '@/components';
+import { confirm, toast } from '@/components';
 import { haptics } from '@/device/haptics';
+import type { StackNavigation } from '@/navigation/screens';
 import { useMe } from '@/store/session';
 import { clearDraft, isBegun, publishKey, useDraftStore } from './draftStore';
 import { publishActivity, publishedUnder } from './hostingApi';
@@ -23,13 +24,13 @@ export function useNewActivity() {
   const [finished, setFinished] = useState<typeof stored>();
   const { draft, progress, publishKey: sentKey } = finished ?? stored;
   const form = useHostingForm({ draft, progress, update, setProgress });
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
 
   function openPublished(activity: ActivityDetail) {
     setFinished(useDraftStore.getState());
     clearDraft();
     storePublished(activity);
-    if (navigation.isFocused()) router.replace(`/activity/${activity.id}`);
+    if (navigation.isFocused()) navigation.replace('Activity', { id: activity.id });
   }
 
   const publish = useMutation({
@@ -88,7 +89,7 @@ export function useNewActivity() {
     },
     close() {
       if (isBegun(draft)) toast.info('Your draft is kept for next time.');
-      goBack();
+      navigation.goBack();
     },
     startOver,
     openPublished,

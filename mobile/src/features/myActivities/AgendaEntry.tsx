@@ -9,8 +9,8 @@ import {
   type Activity,
   type Reader,
 } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, SmallPhoto, Tag, Text, Touchable } from '@/components';
 import { ReviewBadge } from '@/components/activity/ReviewBadge';
@@ -38,6 +38,7 @@ function Thumbnail({ activity: { category, photoUrl, status } }: { activity: Act
 }
 
 export function AgendaEntry({ activity }: { activity: Activity }) {
+  const navigation = useNavigation();
   const reader = useReader();
   const hosting = useMe()?.id === activity.hostId;
   const { id, title, viewer, joinedCount, spots } = activity;
@@ -47,7 +48,11 @@ export function AgendaEntry({ activity }: { activity: Activity }) {
 
   return (
     <Card style={styles.card}>
-      <Touchable role="link" onPress={() => router.push(`/activity/${id}`)} style={styles.row}>
+      <Touchable
+        role="link"
+        onPress={() => navigation.navigate('Activity', { id })}
+        style={styles.row}
+      >
         <Thumbnail activity={activity} />
         <View style={styles.texts}>
           <Text variant="chip" color={cancelled || ended ? 'muted' : 'brand'}>

@@ -1,11 +1,12 @@
 // What the person has been to, latest first.
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Notice, Spinner } from '@/components';
 import { space } from '@/theme';
 import { AgendaList } from './AgendaList';
 import type { usePastList } from './useMyActivities';
 
 export function PastList(list: ReturnType<typeof usePastList>) {
+  const navigation = useNavigation();
   const { hosting, query, loadingMore, moreFailed, loadMore } = list;
   const retry = moreFailed ? (
     <Notice
@@ -26,7 +27,10 @@ export function PastList(list: ReturnType<typeof usePastList>) {
           icon="time"
           title={hosting ? 'Nothing hosted yet' : 'No past activities'}
           message="When an activity ends, it moves here and you can review the people you met."
-          action={{ label: 'Find an activity', onPress: () => router.navigate('/') }}
+          action={{
+            label: 'Find an activity',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+          }}
         />
       }
     />

@@ -1,6 +1,6 @@
 // What the person has planned, under a nudge while reviews are waiting in Past.
 import { countOf } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { useOnline } from '@/api/connection';
 import { Button, EmptyState, Notice } from '@/components';
 import { space } from '@/theme';
@@ -8,10 +8,11 @@ import { AgendaList } from './AgendaList';
 import type { useUpcomingList } from './useMyActivities';
 
 export function UpcomingList({ hosting, query, toReview }: ReturnType<typeof useUpcomingList>) {
+  const navigation = useNavigation();
   const offline = !useOnline();
   const create = {
     label: 'Host an activity',
-    onPress: () => router.push('/host/new'),
+    onPress: () => navigation.navigate('NewActivity'),
     disabled: offline,
   };
 
@@ -19,7 +20,11 @@ export function UpcomingList({ hosting, query, toReview }: ReturnType<typeof use
     <Notice
       icon="star"
       message={`${countOf(toReview.length, 'activity is', 'activities are')} waiting for your reviews.`}
-      action={{ label: 'Show', onPress: () => router.navigate('/mine/past') }}
+      action={{
+        label: 'Show',
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'MyActivities', params: { screen: 'Past' } }),
+      }}
       style={{ marginTop: space.lg }}
     />
   );
@@ -35,7 +40,10 @@ export function UpcomingList({ hosting, query, toReview }: ReturnType<typeof use
       icon="calendar"
       title="Nothing planned yet"
       message="Activities that you join or host appear here."
-      action={{ label: 'Find an activity', onPress: () => router.navigate('/') }}
+      action={{
+        label: 'Find an activity',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+      }}
     >
       <Button variant="tinted" {...create} />
     </EmptyState>

@@ -1,11 +1,12 @@
 // Who a person is, on a glass card in the profile's header.
 import { AGE_GROUP_LABELS, languageName, type PublicUser } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Avatar, Icon, IconButton, Text } from '@/components';
 import { makeStyles, radii, space } from '@/theme';
 
 export function ProfileHero({ person, own }: { person: PublicUser; own: boolean }) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { ageGroup, languages } = person;
   const facts = [ageGroup && AGE_GROUP_LABELS[ageGroup], languages.map(languageName).join(', ')];
@@ -33,7 +34,7 @@ export function ProfileHero({ person, own }: { person: PublicUser; own: boolean 
         <IconButton
           icon="pencil"
           label="Edit profile"
-          onPress={() => router.push('/profile-edit')}
+          onPress={() => navigation.navigate('ProfileEdit')}
         />
       )}
     </View>

@@ -1,5 +1,5 @@
 // A profile, the person's own or someone else's.
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function ProfileScreen({ profile: { userId, own, met, query, refresh }, back }: Props) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -32,7 +33,11 @@ export function ProfileScreen({ profile: { userId, own, met, query, refresh }, b
   }
 
   const actions = own ? (
-    <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
   ) : (
     <PersonMenu person={person} />
   );

@@ -1,6 +1,7 @@
 // Stands in for a profile that is gone or hidden, and says so if the viewer's own block hides it.
 import type { PublicUser } from '@nearby/core';
-import { EmptyState, goBack, Header, Screen } from '@/components';
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState, Header, Screen } from '@/components';
 import { BlockButton } from '@/features/safety/BlockButton';
 import { useBlocked } from '@/features/safety/blockedPeople';
 import { PersonMenu } from '@/features/safety/PersonMenu';
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function ProfileUnavailable({ userId, met }: Props) {
+  const navigation = useNavigation();
   const blocked = useBlocked(userId);
   const person = met ?? blocked;
   return (
@@ -26,7 +28,7 @@ export function ProfileUnavailable({ userId, met }: Props) {
             ? 'You cannot see each other’s profile or activities.'
             : 'This profile no longer exists, or you cannot see it.'
         }
-        action={{ label: 'Go back', onPress: goBack }}
+        action={{ label: 'Go back', onPress: navigation.goBack }}
       >
         {blocked && <BlockButton person={blocked} />}
       </EmptyState>

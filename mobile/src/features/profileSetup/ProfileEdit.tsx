@@ -1,10 +1,9 @@
 // Edits the whole profile on one page, and asks before changes are thrown away.
 import type { OwnUser } from '@nearby/core';
-import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useOnline } from '@/api/connection';
-import { Button, Card, confirm, goBack, Header, OfflineBanner, Screen, toast } from '@/components';
+import { Button, Card, confirm, Header, OfflineBanner, Screen, toast } from '@/components';
 import { space } from '@/theme';
 import {
   BirthDateField,
@@ -33,7 +32,7 @@ export function ProfileEdit({ me }: { me: OwnUser }) {
   useEffect(() => {
     if (!form.saved) return;
     toast.success('Profile saved.');
-    goBack();
+    navigation.goBack();
   }, [form.saved]);
 
   return (

@@ -1,11 +1,11 @@
 // The review screen: everyone else who took part, those still waiting first.
 import { countOf, type Reviewee } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
-  goBack,
   Header,
   Notice,
   OfflineBanner,
@@ -21,8 +21,6 @@ import type { ReviewController } from './useReview';
 
 /** Below this, rating people one by one is as quick. */
 const GROUP_FROM = 4;
-
-const BACK = { label: 'Go back', onPress: goBack };
 
 function People({ review }: { review: ReviewController }) {
   const { waiting, done, draft, submitting } = review;
@@ -91,8 +89,9 @@ function People({ review }: { review: ReviewController }) {
 }
 
 function Footer({ review }: { review: ReviewController }) {
+  const navigation = useNavigation();
   const { waiting, chosenCount, failure, online, submitting, submit } = review;
-  if (waiting.length === 0) return <Button label="Done" onPress={goBack} />;
+  if (waiting.length === 0) return <Button label="Done" onPress={navigation.goBack} />;
   return (
     <>
       {failure && <Notice tone="danger" message={failure} />}
@@ -111,6 +110,7 @@ function Footer({ review }: { review: ReviewController }) {
 
 export function ReviewScreen({ review }: { review: ReviewController }) {
   const { query, refusal } = review;
+  const back = { label: 'Go back', onPress: useNavigation().goBack };
   const header = <Header back title="Review participants" subtitle={review.subtitle} />;
 
   if (refusal || !query.data?.items.length) {
@@ -121,7 +121,7 @@ export function ReviewScreen({ review }: { review: ReviewController }) {
             icon="lock-closed"
             title="Reviews are not open"
             message={refusal}
-            action={BACK}
+            action={back}
           />
         ) : (
           <QueryState query={query}>
@@ -130,7 +130,7 @@ export function ReviewScreen({ review }: { review: ReviewController }) {
                 icon="people"
                 title="Nobody to review"
                 message="Nobody else with an account took part."
-                action={BACK}
+                action={back}
               />
             )}
           </QueryState>

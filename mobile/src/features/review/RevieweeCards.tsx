@@ -1,6 +1,6 @@
 // The cards of the review screen: a person to rate, the whole group at once, and a person who is done.
 import { LIMITS, REVIEW_TAG_LABELS, REVIEW_TAGS, type Reviewee } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, ChipGroup, Row, Tag, Text, toggled } from '@/components';
 import { space } from '@/theme';
@@ -94,12 +94,13 @@ export function GroupCard(picker: GroupProps) {
 }
 
 export function ReviewedCard({ person }: { person: Reviewee }) {
+  const navigation = useNavigation();
   return (
     <Card>
       <Row
         {...identityOf(person)}
         role="link"
-        onPress={() => router.push(`/user/${person.id}`)}
+        onPress={() => navigation.navigate('User', { id: person.id })}
         trailing={
           <View>
             <Tag tone="success" icon="checkmark" label="Reviewed" />

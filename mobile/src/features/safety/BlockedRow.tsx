@@ -1,7 +1,8 @@
 // The row in Settings that opens the blocked list.
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { Row } from '@/components';
 
-export const BlockedRow = () => (
-  <Row icon="ban" title="Blocked people" onPress={() => router.push('/settings/blocked')} />
-);
+export function BlockedRow() {
+  const navigation = useNavigation();
+  return <Row icon="ban" title="Blocked people" onPress={() => navigation.navigate('Blocked')} />;
+}

@@ -1,12 +1,12 @@
 // The people whom the person has blocked, each with Unblock.
 import type { BlockedPerson } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
 import {
   Avatar,
   Card,
   EmptyState,
-  goBack,
   Header,
   Notice,
   OfflineBanner,
@@ -30,14 +30,17 @@ const renderPerson = ({ item: person }: { item: BlockedPerson }) => (
   </Card>
 );
 
-const nobody = (
-  <EmptyState
-    icon="shield-checkmark"
-    title="Nobody is blocked"
-    message="To block someone, open the menu on their profile."
-    action={{ label: 'Go back', onPress: goBack }}
-  />
-);
+function Nobody() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="shield-checkmark"
+      title="Nobody is blocked"
+      message="To block someone, open the menu on their profile."
+      action={{ label: 'Go back', onPress: navigation.goBack }}
+    />
+  );
+}
 
 export function BlockedScreen() {
   const { colors } = useTheme();
@@ -70,7 +73,7 @@ export function BlockedScreen() {
                 )}
               </View>
             }
-            ListEmptyComponent={nobody}
+            ListEmptyComponent={<Nobody />}
             ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : retry}
             onEndReached={loadMore}
             refreshControl={<RefreshControl tintColor={colors.brand} {...refresh} />}

@@ -1,6 +1,6 @@
 // Reminders, notifications and the account.
 import { REMINDER_LEADS_MIN, type ReminderLeadMin } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { signOut } from '@/api/account';
 import { ChipGroup, confirm, Header, Row, Screen, Text } from '@/components';
 import { PermissionNotice } from '@/features/notifications/PermissionNotice';
@@ -39,6 +39,7 @@ function LeadTime() {
 }
 
 export function SettingsScreen() {
+  const navigation = useNavigation();
   return (
     <Screen header={<Header back title="Settings" />}>
       <PermissionNotice />
@@ -73,7 +74,7 @@ export function SettingsScreen() {
           icon="information-circle"
           title="About"
           subtitle="Contact and data credits"
-          onPress={() => router.push('/settings/about')}
+          onPress={() => navigation.navigate('About')}
         />
       </Section>
       <Section title="Account">

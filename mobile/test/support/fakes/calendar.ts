@@ -95,7 +95,7 @@ function mockNativeCalendar() {
 }
 
 // The library's own JavaScript stays real.
-jest.mock('expo-calendar/build/ExpoCalendar', () => ({
+jest.mock('../../../../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
   __esModule: true,
   default: mockNativeCalendar(),
 }));

@@ -1,5 +1,5 @@
 // The detail screen, or why there is no activity to show.
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { ApiError } from '@/api/errors';
 import { EmptyState, Header, QueryState, Screen } from '@/components';
 import { useActivity } from '../useActivity';
@@ -7,6 +7,7 @@ import { useWatchActivity } from '../useActivityUpdates';
 import { ActivityView } from './ActivityView';
 
 export function ActivityScreen({ id }: { id: string }) {
+  const navigation = useNavigation();
   const query = useActivity(id);
   useWatchActivity(id);
   const { data, error, isFetching, refetch } = query;
@@ -25,7 +26,10 @@ export function ActivityScreen({ id }: { id: string }) {
             icon="compass"
             title="This activity is not available"
             message="It may have been taken down, or the link may be wrong."
-            action={{ label: 'Find something else', onPress: () => router.dismissTo('/') }}
+            action={{
+              label: 'Find something else',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true }),
+            }}
           />
         }
       >

@@ -1,9 +1,10 @@
 // The host, with what other people's reviews say of them.
 import { countOf, type PublicUser } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { Avatar, Card, Row, TrustBadge } from '@/components';
 
 export function HostCard({ host }: { host: PublicUser }) {
+  const navigation = useNavigation();
   const { id, displayName, ratingAvg, ratingCount, ageGroup } = host;
   const isDeleted = ageGroup === null;
   return (
@@ -18,7 +19,7 @@ export function HostCard({ host }: { host: PublicUser }) {
             : `${ratingAvg.toFixed(1)} stars · ${countOf(ratingCount, 'review')}`
         }
         trailing={!isDeleted && <TrustBadge person={host} />}
-        onPress={isDeleted ? undefined : () => router.push(`/user/${id}`)}
+        onPress={isDeleted ? undefined : () => navigation.navigate('User', { id })}
       />
     </Card>
   );

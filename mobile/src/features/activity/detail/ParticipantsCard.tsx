@@ -1,6 +1,6 @@
 // Who is going, and a dashed ring for each spot that is still free.
 import { countOf, type Activity, type ActivityDetail, type PublicUser } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, Text, Touchable, TrustBadge } from '@/components';
 import { isOpen, spotsLeftInWords } from '@/components/activity/activityWords';
@@ -74,6 +74,7 @@ export function ParticipantsCard({ activity, detail }: Props) {
 }
 
 function Participant({ person }: { person: PublicUser }) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const isMe = useMe()?.id === person.id;
   const isDeleted = person.ageGroup === null;
@@ -83,7 +84,7 @@ function Participant({ person }: { person: PublicUser }) {
       aria-label={isMe ? `You, ${person.displayName}` : person.displayName}
       accessibilityHint={`Trust score ${person.trustScore}`}
       disabled={isDeleted}
-      onPress={() => router.push(`/user/${person.id}`)}
+      onPress={() => navigation.navigate('User', { id: person.id })}
       style={styles.seat}
     >
       <Avatar person={person} />

@@ -1,20 +1,22 @@
 // Back and the activity's actions. They float on the photo, and on a solid bar once it has gone by.
 import type { Activity } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack, IconButton, Text } from '@/components';
+import { IconButton, Text } from '@/components';
 import { ReportButton } from '@/features/safety/ReportButton';
 import { ShareButton } from '@/features/sharing/ShareButton';
 import { makeStyles, space } from '@/theme';
 
 export function TopBar({ activity, solid }: { activity: Activity; solid: boolean }) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: top + space.md }, solid ? styles.solid : styles.clear]}>
       {/* The status bar's white text needs it on a pale photo. */}
       {!solid && activity.photoUrl && <View style={[styles.shade, { height: top }]} />}
-      <IconButton icon="chevron-back" label="Back" variant="photo" onPress={goBack} />
+      <IconButton icon="chevron-back" label="Back" variant="photo" onPress={navigation.goBack} />
       <View aria-hidden style={styles.title}>
         {solid && (
           <Text variant="heading" color="white" numberOfLines={1}>
@@ -43,6 +45,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   clear: { pointerEvents: 'box-none' },
   solid: { backgroundColor: colors.headerTop },
-  shade: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.backdrop },
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   title: { flex: 1, pointerEvents: 'none' },
 }));

@@ -1,6 +1,6 @@
 // The Inbox tab: what has happened to the person's activities, newest first.
 import type { Notification } from '@nearby/core';
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
@@ -29,16 +29,22 @@ const Loading = () => (
   </View>
 );
 
-const Empty = () => (
-  <View style={styles.empty}>
-    <EmptyState
-      icon="notifications"
-      title="Nothing new"
-      message="When one of your activities changes or someone joins it, you hear of it here."
-      action={{ label: 'Find an activity', onPress: () => router.navigate('/') }}
-    />
-  </View>
-);
+function Empty() {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.empty}>
+      <EmptyState
+        icon="notifications"
+        title="Nothing new"
+        message="When one of your activities changes or someone joins it, you hear of it here."
+        action={{
+          label: 'Find an activity',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+        }}
+      />
+    </View>
+  );
+}
 
 const Failure = ({ message, retry }: { message: string; retry: () => unknown }) => (
   <Notice

@@ -1,6 +1,0 @@
-import { InboxScreen } from '@/features/notifications/inbox/InboxScreen';
-import { useInbox } from '@/features/notifications/inbox/useInbox';
-
-export default function InboxRoute() {
-  return <InboxScreen {...useInbox()} />;
-}

@@ -1,1 +1,0 @@
-export { DiscoverScreen as default } from '@/features/discover/DiscoverScreen';

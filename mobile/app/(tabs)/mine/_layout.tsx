@@ -1,1 +1,0 @@
-export { MyActivitiesTabs as default } from '@/features/myActivities/MyActivitiesTabs';

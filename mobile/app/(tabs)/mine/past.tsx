@@ -1,6 +1,0 @@
-import { PastList } from '@/features/myActivities/PastList';
-import { usePastList } from '@/features/myActivities/useMyActivities';
-
-export default function PastRoute() {
-  return <PastList {...usePastList()} />;
-}

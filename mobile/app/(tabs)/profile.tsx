@@ -1,7 +1,0 @@
-import { ProfileScreen } from '@/features/profile/ProfileScreen';
-import { useProfile } from '@/features/profile/useProfile';
-import { useMe } from '@/store/session';
-
-export default function OwnProfileRoute() {
-  return <ProfileScreen profile={useProfile(useMe()?.id ?? '')} />;
-}

@@ -1,1 +1,0 @@
-export { NewActivity as default } from '@/features/hosting/NewActivity';

@@ -1,0 +1,34 @@
+// The address of every screen: under /app/ in a browser, and after nearby:// on a phone.
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
+import { LINK_ROOT, openedLink } from '@/device/links';
+import type { StackScreens } from '@/navigation/screens';
+
+const screens: Required<PathConfigMap<StackScreens>> = {
+  Tabs: {
+    screens: {
+      Discover: '',
+      MyActivities: { path: 'mine', screens: { Upcoming: '', Past: 'past' } },
+      Inbox: 'inbox',
+      Profile: 'profile',
+    },
+  },
+  Activity: 'activity/:id',
+  Review: 'activity/:id/review',
+  NewActivity: 'host/new',
+  EditActivity: 'host/:id',
+  User: 'user/:id',
+  ProfileEdit: 'profile-edit',
+  Settings: 'settings',
+  About: 'settings/about',
+  Blocked: 'settings/blocked',
+  NotFound: '*',
+};
+
+export const linking = {
+  prefixes: ['nearby://'],
+  // A development build is launched by a link of its own, which names no screen.
+  filter: (url) => !url.includes('://expo-development-client'),
+  getInitialURL: openedLink,
+  // A screen that a link opens has the tabs beneath it.
+  config: { path: LINK_ROOT, initialRouteName: 'Tabs', screens },
+} satisfies LinkingOptions<StackScreens>;

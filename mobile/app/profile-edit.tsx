@@ -1,7 +1,0 @@
-import { ProfileEdit } from '@/features/profileSetup/ProfileEdit';
-import { useMe } from '@/store/session';
-
-export default function ProfileEditRoute() {
-  const me = useMe();
-  return me && <ProfileEdit me={me} />;
-}

@@ -1,0 +1,1 @@
+export { BlockedScreen as BlockedRoute } from '@/features/safety/BlockedScreen';

@@ -1,0 +1,1 @@
+export { DiscoverScreen as DiscoverRoute } from '@/features/discover/DiscoverScreen';

@@ -1,0 +1,1 @@
+export { NewActivity as NewActivityRoute } from '@/features/hosting/NewActivity';

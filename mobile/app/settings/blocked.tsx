@@ -1,1 +1,0 @@
-export { BlockedScreen as default } from '@/features/safety/BlockedScreen';

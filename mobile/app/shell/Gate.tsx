@@ -1,0 +1,42 @@
+// Sign-in, then the profile, then the app. The screens exist only while someone is admitted, so
+// each sign-in starts a fresh stack.
+import { useQuery } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { refreshMe } from '@/api/account';
+import { BehindSheets } from '@/components/BehindSheets';
+import { QueryState } from '@/components/QueryState';
+import { SignInFlow } from '@/features/auth/SignInFlow';
+import { ProfileSetup } from '@/features/profileSetup/ProfileSetup';
+import { useSession } from '@/store/session';
+import { SignedInApp } from './SignedInApp';
+import { useForgetLink } from './useForgetLink';
+
+export function Gate() {
+  const { restored, token, me } = useSession();
+  return (
+    <>
+      <StatusBar style={me ? 'light' : 'auto'} />
+      {token && <Account key={token} />}
+      {restored && !token && (
+        <BehindSheets>
+          <SignInFlow />
+        </BehindSheets>
+      )}
+    </>
+  );
+}
+
+function Account() {
+  const me = useSession((session) => session.me);
+  const query = useQuery({ queryKey: ['me'], queryFn: refreshMe });
+  useForgetLink(query.isFetchedAfterMount);
+
+  if (me && !me.isNew) return <SignedInApp />;
+  return (
+    <BehindSheets>
+      <QueryState query={{ ...query, data: me ?? undefined }}>
+        {(newcomer) => <ProfileSetup me={newcomer} />}
+      </QueryState>
+    </BehindSheets>
+  );
+}

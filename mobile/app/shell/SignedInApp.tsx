@@ -1,0 +1,25 @@
+// The screens of a signed-in person, starting on Discover or on the link that was opened.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { BehindSheets } from '@/components/BehindSheets';
+import { useTheme } from '@/theme';
+import { linking } from '../navigators/linking';
+import { RootStack } from '../navigators/RootStack';
+import { SignedInServices } from './SignedInServices';
+
+export function SignedInApp() {
+  const { colors, scheme } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      <BehindSheets>
+        <RootStack />
+      </BehindSheets>
+      <SignedInServices />
+    </NavigationContainer>
+  );
+}
