@@ -1,7 +1,9 @@
 // `nearby serve`: runs the server until it is told to stop.
 import { networkInterfaces } from 'node:os';
 import type { Command } from 'commander';
+import type { Context } from '../../model/context';
 import { isPrivate } from '../../platform/http/addresses';
+import type { Repeating } from '../../platform/repeat';
 import { readSettings, type Settings } from '../../platform/settings';
 
 function networkUrls(port: string): string[] {
@@ -21,7 +23,11 @@ function welcome(url: string, settings: Settings): string {
   return lines.join('\n');
 }
 
-export async function serveUntilStopped(settings: Settings, notes: string[] = []): Promise<void> {
+export async function serveUntilStopped(
+  settings: Settings,
+  notes: string[] = [],
+  startChore?: (context: Context) => Promise<Repeating>,
+): Promise<void> {
   // Ctrl-C reaches this process twice when npm started it, so every signal means the same.
   const stopRequested = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
@@ -29,8 +35,10 @@ export async function serveUntilStopped(settings: Settings, notes: string[] = []
   await (await import('../../model/places/towns/indexFile')).prepareTowns(settings);
   const { startServer } = await import('../server');
   const server = await startServer(settings);
+  const chore = await startChore?.(server.context);
   console.log([welcome(server.url, settings), ...notes].join('\n'));
   await stopRequested;
+  await chore?.stop();
   await server.close();
   process.exit(0);
 }
