@@ -1,5 +1,12 @@
 // Calls to the server. They resolve to the answer's body, or throw a message for the moderator.
-import type { ErrorBody } from '@nearby/core';
+import {
+  requestLine,
+  type AnyInput,
+  type CallAnswer,
+  type CallArguments,
+  type CallName,
+  type ErrorBody,
+} from '@nearby/core';
 import { currentSession, setSession } from './session';
 
 const TIMEOUT_MS = 15_000;
@@ -20,20 +27,29 @@ export class ApiError extends Error {
   }
 }
 
-async function send<Body>(method: string, path: string, body?: object): Promise<Body> {
-  const { token } = currentSession();
-  const response = await fetch(path, {
+function exchange(token: string | null, name: CallName, input: AnyInput = {}) {
+  const { method, url } = requestLine(name, input);
+  const { body } = input;
+  return fetch(url, {
     method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(body && { 'content-type': 'application/json' }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
     },
     body: JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MS),
   }).catch(() => {
     throw new ApiError('unreachable', 'The server cannot be reached. Check your connection.');
   });
-  if (response.ok) return response.status === 204 ? (undefined as Body) : response.json();
+}
+
+export async function call<Name extends CallName>(
+  name: Name,
+  ...[input]: CallArguments<Name>
+): Promise<CallAnswer<Name>> {
+  const { token } = currentSession();
+  const response = await exchange(token, name, input);
+  if (response.ok) return JSON.parse((await response.text()) || 'null');
 
   // A proxy in front of the server answers in a shape of its own.
   const answer: Partial<ErrorBody> | null = await response.json().catch(() => null);
@@ -46,12 +62,23 @@ async function send<Body>(method: string, path: string, body?: object): Promise<
   throw new ApiError(code, message);
 }
 
-export const get = <Body>(path: string) => send<Body>('GET', path);
+const SIGNED_OUT = 'nearby.console.signedOut.';
 
-export const post = <Body>(path: string, body: object = {}) => send<Body>('POST', path, body);
+/** A token that was signed out offline is kept until the server has ended it. */
+function endSignedOutTokens() {
+  for (const key of Object.keys(sessionStorage).filter((name) => name.startsWith(SIGNED_OUT))) {
+    exchange(key.slice(SIGNED_OUT.length), 'POST /auth/sign-out').then(
+      ({ ok, status }) => (ok || status === 401) && sessionStorage.removeItem(key),
+      () => undefined,
+    );
+  }
+}
 
-/** The tab forgets the token whether or not the server hears of it. */
+endSignedOutTokens();
+addEventListener('online', endSignedOutTokens);
+
 export function signOut(endedBecause?: string) {
-  post('/auth/sign-out').catch(() => undefined);
+  sessionStorage.setItem(SIGNED_OUT + currentSession().token, '');
+  endSignedOutTokens();
   setSession({ token: null, endedBecause });
 }

@@ -16,6 +16,7 @@ export * from './phone';
 export * from './publicPlace';
 export * from './restrictions';
 export * from './safety';
+export * from './savedAnswers';
 export * from './text';
 export * from './timeWords';
 export * from './trust';

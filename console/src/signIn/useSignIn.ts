@@ -1,8 +1,8 @@
 // Signing in: ask for a code, then send it back.
-import { cleanPhone, type SignedIn } from '@nearby/core';
+import { cleanPhone } from '@nearby/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ApiError, post } from '../api';
+import { ApiError, call } from '../api';
 import { setSession } from '../session';
 
 export function useSignIn() {
@@ -12,7 +12,7 @@ export function useSignIn() {
 
   async function sendCode() {
     try {
-      await post('/auth/phone', { phone });
+      await call('POST /auth/phone', { body: { phone } });
     } catch (error) {
       // The code that was sent a moment ago is still good.
       if (!(error instanceof ApiError && error.code === 'resend_wait')) throw error;
@@ -21,7 +21,7 @@ export function useSignIn() {
   }
 
   async function verify() {
-    const { token } = await post<SignedIn>('/auth/verify', { phone, code });
+    const { token } = await call('POST /auth/verify', { body: { phone, code } });
     setSession({ token });
   }
 

@@ -7,7 +7,12 @@ import {
   verifyCodeSchema,
 } from '../contract/auth';
 import { idParamsSchema } from '../contract/common';
-import { ownUserSchema, profileSchema, publicUserSchema } from '../contract/people';
+import {
+  ownUserSchema,
+  profileEditSchema,
+  profileSchema,
+  publicUserSchema,
+} from '../contract/people';
 import { noContent, type CallTable } from './call';
 
 export const accountCalls = {
@@ -33,6 +38,11 @@ export const accountCalls = {
     summary: 'Save your profile',
     access: 'account',
     body: profileSchema,
+    answer: ownUserSchema,
+  },
+  'PATCH /me': {
+    summary: 'Change some fields of your profile',
+    body: profileEditSchema,
     answer: ownUserSchema,
   },
   'DELETE /me': { summary: 'Delete your account', access: 'account', ...noContent },

@@ -40,6 +40,8 @@ export type Device = z.output<typeof deviceSchema>;
 
 export interface ServerEvents {
   'notification.created': (notification: Notification) => void;
+  /** Entries were marked as read, perhaps on another device. */
+  'inbox.changed': () => void;
   'activity.updated': (event: { activityId: string }) => void;
   /** Sent just before the server closes the socket for good. */
   'session.ended': (event: { reason: 'signed_out' | 'expired' | 'suspended' | 'deleted' }) => void;

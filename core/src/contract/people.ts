@@ -22,6 +22,9 @@ export const profileSchema = z.object({
 });
 export type Profile = z.output<typeof profileSchema>;
 
+export const profileEditSchema = profileSchema.partial();
+export type ProfileEdit = z.output<typeof profileEditSchema>;
+
 export const publicUserSchema = z.object({
   id: z.string(),
   displayName: z.string(),

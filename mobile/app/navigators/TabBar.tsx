@@ -6,8 +6,8 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useUnreadCount } from '@/data/inbox';
 import { toast } from '@/device/toast';
-import { useUnreadCount } from '@/features/inbox/inboxQuery';
 import { makeStyles, radii, space } from '@/theme';
 
 const TILES = [

@@ -5,12 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { watchConnection } from '@/api/connection';
 import { queryClient } from '@/api/queryClient';
+import { watchSignOuts } from '@/api/signOuts';
 import { KeyboardProvider } from '@/components/AboveKeyboard';
 import { ConfirmHost } from '@/components/confirm';
 import { ToastHost } from '@/components/ToastHost';
+import { restoreSession } from '@/data/account';
 import { watchClock } from '@/device/clock';
 import { useWindowColor } from '@/device/useWindowColor';
-import { restoreSession } from '@/store/session';
 import { makeStyles, sizes } from '@/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { Gate } from './Gate';
@@ -19,6 +20,7 @@ export function AppShell() {
   const styles = useStyles();
   useEffect(() => void restoreSession(), []);
   useEffect(() => watchConnection(), []);
+  useEffect(() => watchSignOuts(), []);
   useEffect(() => watchClock(), []);
   useWindowColor();
 

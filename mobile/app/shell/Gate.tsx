@@ -2,9 +2,9 @@
 // each sign-in starts a fresh stack.
 import { useQuery } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { refreshMe } from '@/api/account';
 import { BehindSheets } from '@/components/BehindSheets';
 import { QueryState } from '@/components/QueryState';
+import { meQuery } from '@/data/account';
 import { SignInFlow } from '@/features/auth/SignInFlow';
 import { ProfileSetup } from '@/features/profileSetup/ProfileSetup';
 import { useSession } from '@/store/session';
@@ -28,7 +28,7 @@ export function Gate() {
 
 function Account() {
   const me = useSession((session) => session.me);
-  const query = useQuery({ queryKey: ['me'], queryFn: refreshMe });
+  const query = useQuery(meQuery);
   useForgetLink(query.isFetchedAfterMount);
 
   if (me && !me.isNew) return <SignedInApp />;

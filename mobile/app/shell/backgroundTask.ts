@@ -1,17 +1,15 @@
 // What a closed app does when the system wakes it: news, reminders and calendar entries.
-import { queryClient } from '@/api/queryClient';
-import { queriesSaved } from '@/api/savedQueries';
+import { AT_ONCE, queryClient } from '@/api/queryClient';
+import { restoreSession } from '@/data/account';
+import { inboxQuery } from '@/data/inbox';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
+import { queriesSaved } from '@/data/savedQueries';
 import { defineBackgroundSync, stopBackgroundSync } from '@/device/backgroundSync';
 import { syncCalendar } from '@/features/calendar/syncCalendar';
-import { inboxQuery } from '@/features/inbox/inboxQuery';
-import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
-import { onSignOut } from '@/store/accountStorage';
-import { restoreSession, useSession } from '@/store/session';
 import { presentMissed } from '@/features/notifications/presentNews';
 import { syncReminders } from '@/features/notifications/reminders/syncReminders';
-
-// A query that waits for a connection, or to be retried, would wait until the app is opened.
-const AT_ONCE = { staleTime: 0, networkMode: 'always', retry: false } as const;
+import { onSignOut } from '@/store/accountStorage';
+import { useSession } from '@/store/session';
 
 async function syncNews() {
   await queryClient.cancelQueries(inboxQuery);

@@ -1,9 +1,16 @@
-// The one HTTP client. Calls resolve to the answer's body, or throw an ApiError.
+// The one HTTP client, typed by core's table of calls. It resolves to the answer or throws an ApiError.
+import {
+  requestLine,
+  type AnyInput,
+  type CallAnswer,
+  type CallArguments,
+  type CallName,
+} from '@nearby/core';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { config } from '@/config';
-import { endSession, useSession } from '@/store/session';
-import { toApiError } from './errors';
+import { currentSignIn, endSession, useSession } from '@/store/session';
+import { ApiError, SIGN_IN_OVER, toApiError } from './errors';
 
 const http = axios.create({
   baseURL: config.serverUrl,
@@ -11,12 +18,35 @@ const http = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
-  const { token } = useSession.getState();
-  const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...request.headers };
+interface Options extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'> {
+  form?: FormData;
+}
+
+type Caller<Names extends CallName> = <Name extends Names>(
+  name: Name,
+  ...input: CallArguments<Name, Options>
+) => Promise<CallAnswer<Name>>;
+
+/** One request with the given token, whoever is signed in. */
+export async function exchange(
+  token: string | null,
+  name: CallName,
+  input: AnyInput & Options = {},
+) {
+  const { params, query, headers, body, form, ...options } = input;
   const sentOffline = !onlineManager.isOnline();
   try {
-    const { data } = await http.request<Body>({ ...request, headers });
+    const { data } = await http.request<unknown>({
+      ...options,
+      ...requestLine(name, { params, query }),
+      data: form ?? body,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        // Axios would call a POST without a body a web form.
+        'Content-Type': form ? 'multipart/form-data' : body !== undefined && 'application/json',
+        ...headers,
+      },
+    });
     // An answer that was under way when the network went does not show that it is back.
     if (sentOffline) onlineManager.setOnline(true);
     return data;
@@ -24,28 +54,25 @@ async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
     if (!isAxiosError(cause) || isCancel(cause)) throw cause;
     const error = toApiError(cause);
     if (error.code === 'unreachable') onlineManager.setOnline(false);
-    // A late answer to an earlier session says nothing about the present one.
-    if (error.status === 401 && token && token === useSession.getState().token) {
-      void endSession(error.code === 'suspended' ? error.message : 'Please sign in again.');
-    }
     throw error;
   }
 }
 
-const withoutBody =
-  (method: string) =>
-  <Body>(url: string, options?: AxiosRequestConfig) =>
-    send<Body>({ ...options, method, url });
+async function callAsSignedIn(name: CallName, input?: AnyInput & Options) {
+  const { token, isOver } = currentSignIn();
+  const [outcome] = await Promise.allSettled([exchange(token, name, input)]);
+  if (isOver()) throw SIGN_IN_OVER;
+  if (outcome.status === 'fulfilled') return outcome.value;
 
-const withBody =
-  (method: string) =>
-  <Body>(url: string, data: unknown = {}, options?: AxiosRequestConfig) =>
-    send<Body>({ ...options, method, url, data });
+  const error: unknown = outcome.reason;
+  if (token && error instanceof ApiError && error.status === 401) {
+    const { expectedEnd = 'Please sign in again.' } = useSession.getState();
+    void endSession(error.code === 'suspended' ? error.message : expectedEnd);
+  }
+  throw error;
+}
 
-export const api = {
-  get: withoutBody('GET'),
-  delete: withoutBody('DELETE'),
-  post: withBody('POST'),
-  put: withBody('PUT'),
-  patch: withBody('PATCH'),
-};
+/** For `write.ts` alone, which hands it to each write. No answer reaches a later sign-in. */
+export const call = callAsSignedIn as Caller<CallName>;
+
+export const read: Caller<Extract<CallName, `GET ${string}`>> = call;

@@ -36,3 +36,35 @@ export function toApiError({ response, code }: AxiosError<Partial<ErrorBody> | n
   const error = response.data?.error;
   return new ApiError(response.status, error?.message ? error : UNEXPLAINED);
 }
+
+/** Stands in for an answer that came after its sign-in had ended. It is never shown. */
+export const SIGN_IN_OVER = new ApiError(401, {
+  code: 'signed_out',
+  message: 'You have signed out.',
+});
+
+export const hasCode = (error: unknown, ...codes: string[]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code);
+
+/** The server itself said nothing, so it may have done what it was asked. */
+export const isUnanswered = (error: unknown): error is ApiError =>
+  hasCode(error, TIMEOUT.code, UNREACHABLE.code, UNEXPLAINED.code);
+
+export const unconfirmed = ({ message }: Error) =>
+  new ApiError(0, {
+    code: 'unconfirmed',
+    message: `${message} This may have gone through all the same.`,
+  });
+
+/** For a form that stays open after a failure. */
+export function failureInWords(error: Error) {
+  if (!isRetryable(error)) return error.message;
+  return hasCode(error, 'unconfirmed') ? 'Not confirmed yet.' : 'Not sent yet.';
+}
+
+/** Null for what is gone or hidden. A proxy's own 404 has another code, and rejects. */
+export const unlessGone = <Answer>(answer: Promise<Answer>) =>
+  answer.catch((error: unknown) => {
+    if (hasCode(error, 'not_found')) return null;
+    throw error;
+  });

@@ -1,17 +1,7 @@
-// The cache of server data, and what every query and mutation does when it fails.
+// The cache of server data.
 import { DAY_MS } from '@nearby/core';
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { toast } from '@/device/toast';
-import { ApiError, isRetryable } from './errors';
-
-declare module '@tanstack/react-query' {
-  interface Register {
-    /** `persist` keeps the answer on the device, for cold starts and for offline use. */
-    queryMeta: { persist?: boolean };
-    /** `inlineErrors` is for forms that show refusals themselves. The retry toast stays. */
-    mutationMeta: { inlineErrors?: boolean };
-  }
-}
+import { QueryClient, type InferDataFromTag, type QueryKey } from '@tanstack/react-query';
+import { isRetryable } from './errors';
 
 export const CACHE_LIFETIME_MS = 14 * DAY_MS;
 
@@ -25,18 +15,24 @@ export const queryClient = new QueryClient({
     // A write fails at once when offline: queued, it could join something long after the tap.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
-  mutationCache: new MutationCache({
-    onError(error, variables, _result, mutation) {
-      if (isRetryable(error)) {
-        // A failed retry comes back to this handler.
-        toast.retry(error.message, () => void mutation.execute(variables).catch(() => undefined));
-      } else if (!mutation.meta?.inlineErrors) {
-        const signedOut = error instanceof ApiError && error.status === 401;
-        if (!signedOut) toast.error(error.message);
-      }
-    },
-  }),
 });
+
+/** For `fetchQuery`: asks the server now, and fails instead of waiting for a connection. */
+export const AT_ONCE = { staleTime: 0, networkMode: 'always', retry: false } as const;
+
+/** What the cache holds for a query, given its options or the function that makes them. */
+export type DataOf<Query> = Query extends (...input: never[]) => infer Options
+  ? DataOf<Options>
+  : Query extends { queryKey: infer Key extends QueryKey }
+    ? InferDataFromTag<never, Key>
+    : never;
+
+/** The loaded queries under a key, all of which hold `Data`. */
+export const cachedUnder = <Data>(key: QueryKey) =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: key, predicate: ({ state }) => state.data !== undefined })
+    .map(({ queryKey, state }) => ({ ...state, queryKey, data: state.data as Data }));
 
 /** Drops a read that is under way, since it may have begun before the change. */
 export async function readAgain({ queryKey }: { queryKey: QueryKey }) {

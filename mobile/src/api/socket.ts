@@ -5,8 +5,8 @@ import { useEffect } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
-import { useSession } from '@/store/session';
-import { refreshMe } from './account';
+import { ACCOUNT_DELETED, useSession } from '@/store/session';
+import { read } from './client';
 import { probeServer } from './connection';
 
 export const socket: Socket<ServerEvents, ClientEvents> = io(config.serverUrl, {
@@ -18,7 +18,12 @@ export const socket: Socket<ServerEvents, ClientEvents> = io(config.serverUrl, {
 });
 
 /** If the session has ended, the answer signs the person out and says why. */
-const checkSession = () => void refreshMe().catch(() => undefined);
+const checkSession = () => void read('GET /me').catch(() => undefined);
+
+// The token of a deleted account is refused like any other, so only this event can say why.
+socket.on('session.ended', ({ reason }) => {
+  if (reason === 'deleted') useSession.setState({ expectedEnd: ACCOUNT_DELETED });
+});
 
 /** Keeps the socket open until the returned function is called. */
 export function openSocket() {

@@ -1,7 +1,7 @@
 // Shows a form's photo with its upload's progress, and lets it be added, replaced or removed.
 import { Image } from 'expo-image';
 import { View } from 'react-native';
-import type { PhotoUpload } from '@/device/usePhotoUpload';
+import type { PhotoUpload } from '@/data/usePhotoUpload';
 import { makeStyles, radii, space } from '@/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -31,6 +31,14 @@ export function PhotoField({ photo, round }: { photo: PhotoUpload; round?: boole
           tone="danger"
           message={photo.error}
           action={photo.retry && { label: 'Retry', onPress: photo.retry }}
+        />
+      )}
+      {photo.keepEarlier && (
+        <Button
+          label="Keep the earlier photo"
+          variant="plain"
+          compact
+          onPress={photo.keepEarlier}
         />
       )}
       {photo.previewUri && (

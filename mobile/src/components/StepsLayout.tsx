@@ -1,6 +1,6 @@
 // One step of a longer form: a white card on the brand page, with Back and Next pinned below.
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/device/backButton';
@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { useFormScroll } from './useFormScroll';
+import { useJustChanged } from './useJustChanged';
 
 interface Props {
   title: string;
@@ -26,25 +27,13 @@ interface Props {
   children: ReactNode;
 }
 
-const DOUBLE_TAP_MS = 500;
-
-function useJustArrived(step: number) {
-  const [settled, setSettled] = useState(step);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(step), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
-  return settled !== step;
-}
-
 export function StepsLayout(props: Props) {
   const styles = useStyles();
   const { gradients } = useTheme();
   const { title, step, stepCount, question, onClose, onBack, next, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const formScroll = useFormScroll();
-  // The last button sits where Next was, so a double tap would send the form unseen.
-  const held = useJustArrived(step) && step === stepCount;
+  const held = useJustChanged(step);
   useBackButton(onBack ?? onClose);
 
   return (
@@ -77,7 +66,13 @@ export function StepsLayout(props: Props) {
           </ScrollView>
           <View style={styles.buttons}>
             {onBack && (
-              <Button label="Back" variant="tinted" onPress={onBack} style={styles.fill} />
+              <Button
+                label="Back"
+                variant="tinted"
+                held={held}
+                onPress={onBack}
+                style={styles.fill}
+              />
             )}
             <Button {...next} held={held} label={next.label ?? 'Next'} style={styles.next} />
           </View>

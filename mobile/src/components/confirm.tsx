@@ -6,6 +6,7 @@ import { makeStyles, sizes, space } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
+import { useJustChanged } from './useJustChanged';
 
 interface Question {
   title: string;
@@ -32,6 +33,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost() {
   const styles = useStyles();
   const { asked } = useAsked();
+  const held = useJustChanged(asked);
   if (!asked) return null;
   const decline = () => answerConfirm(false);
 
@@ -52,10 +54,16 @@ export function ConfirmHost() {
           <Button
             label={asked.confirmLabel}
             variant={asked.destructive ? 'danger' : 'primary'}
+            held={held}
             onPress={() => answerConfirm(true)}
             style={styles.first}
           />
-          <Button label={asked.cancelLabel ?? 'Cancel'} variant="plain" onPress={decline} />
+          <Button
+            label={asked.cancelLabel ?? 'Cancel'}
+            variant="plain"
+            held={held}
+            onPress={decline}
+          />
         </Card>
       </ScrollView>
     </Modal>

@@ -1,7 +1,7 @@
 // The link to an activity's share page, which needs no account.
-import { metaQuery } from '@/api/meta';
 import { queryClient } from '@/api/queryClient';
 import { config } from '@/config';
+import { metaQuery } from './meta';
 
 /** Never waits: a browser shares only straight from a tap. The app's own server has the page too. */
 export function activityLink(id: string) {

@@ -1,6 +1,6 @@
 // Short messages, which screen readers speak too. Any layer may raise one; ToastHost draws it.
 import { AccessibilityInfo } from 'react-native';
-import { showMessage } from 'react-native-flash-message';
+import { hideMessage, showMessage } from 'react-native-flash-message';
 import { create } from 'zustand';
 
 interface Toast {
@@ -11,10 +11,15 @@ interface Toast {
 
 export const useToast = create<Toast>(() => ({ message: '' }));
 
+/** Returns a function that takes the toast away, unless another has replaced it. */
 const show = (tone: Toast['tone']) => (message: string, action?: Toast['action']) => {
   useToast.setState({ message, tone, action });
   showMessage({ message, duration: action ? 8000 : 4000 });
   AccessibilityInfo.announceForAccessibility(message);
+  const shown = useToast.getState();
+  return () => {
+    if (useToast.getState() === shown) hideMessage();
+  };
 };
 
 export const toast = {
@@ -23,4 +28,5 @@ export const toast = {
   error: show('danger'),
   retry: (message: string, onPress: () => void) =>
     show('danger')(message, { label: 'Retry', onPress }),
+  hide: () => hideMessage(),
 };

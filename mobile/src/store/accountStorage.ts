@@ -1,7 +1,6 @@
 // What the device keeps for the signed-in account, all of which is erased at sign-out.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create, type StateCreator } from 'zustand';
-import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
+import { createSavedStore, type SavingOptions } from './savedStore';
 
 const PREFIX = 'nearby.account.';
 
@@ -19,16 +18,10 @@ export function onSignOut(cleanup: () => unknown) {
 /** A zustand store that survives a closed app and is cleared at sign-out. */
 export function createAccountStore<State>(
   name: string,
-  initial: StateCreator<State, [['zustand/persist', unknown]]>,
-  options?: Omit<PersistOptions<State, Partial<State>>, 'name' | 'storage'>,
+  initial: () => State,
+  options?: SavingOptions<State>,
 ) {
-  const store = create<State>()(
-    persist(initial, {
-      ...options,
-      name: accountKey(name),
-      storage: createJSONStorage(() => AsyncStorage),
-    }),
-  );
+  const store = createSavedStore(accountKey(name), initial, options);
   resets.add(() => store.setState(store.getInitialState(), true));
   return store;
 }
@@ -42,17 +35,4 @@ export async function eraseAccountData() {
   // By prefix, since a store whose screen was never opened has not registered itself.
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
-}
-
-// Shared, since a second `rehydrate` would make the first return with nothing read.
-const readings = new WeakMap<object, Promise<void> | void>();
-
-/** A store's state once its saved copy has been read. Until then it holds its defaults. */
-export async function hydrated<State>(store: ReturnType<typeof createAccountStore<State>>) {
-  if (!store.persist.hasHydrated()) {
-    if (!readings.has(store)) readings.set(store, store.persist.rehydrate());
-    await readings.get(store);
-    readings.delete(store);
-  }
-  return store.getState();
 }

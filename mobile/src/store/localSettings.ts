@@ -1,6 +1,7 @@
-// The settings that stay on this device. Sign-out puts them back to these defaults.
+// The settings that stay on this device. The notification choices outlast a sign-out.
 import type { ReminderLeadMin } from '@nearby/core';
-import { createAccountStore, hydrated } from './accountStorage';
+import { accountKey, onSignOut } from './accountStorage';
+import { createSavedStore, hydrated } from './savedStore';
 
 export interface LocalSettings {
   reminderLeadMin: ReminderLeadMin;
@@ -16,11 +17,20 @@ export interface LocalSettings {
   };
 }
 
-export const useLocalSettings = createAccountStore<LocalSettings>('settings', () => ({
-  reminderLeadMin: 60,
-  calendarEventIds: {},
-  notify: { reminders: true, changes: true, joins: true, reviews: true, alerts: true },
-}));
+export const useLocalSettings = createSavedStore<LocalSettings>(
+  'nearby.settings',
+  () => ({
+    reminderLeadMin: 60,
+    calendarEventIds: {},
+    notify: { reminders: true, changes: true, joins: true, reviews: true, alerts: true },
+  }),
+  { formerKey: accountKey('settings') },
+);
 
 /** For code outside a screen, which may run before the saved settings have been read. */
 export const readLocalSettings = () => hydrated(useLocalSettings);
+
+onSignOut(async () => {
+  await readLocalSettings();
+  await useLocalSettings.setState({ calendarEventIds: {} });
+});

@@ -1,10 +1,10 @@
 // Who is signed in. The person is kept on the device, so the app opens offline.
-import type { OwnUser } from '@nearby/core';
+import { SAVED_ANSWERS, type OwnUser } from '@nearby/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { closeSavedQueries, openSavedQueries } from '@/api/savedQueries';
-import { tokenStore } from '@/device/tokenStore';
-import { accountKey, eraseAccountData } from './accountStorage';
+import { secret } from '@/device/secret';
+import { toast } from '@/device/toast';
+import { accountKey, eraseAccountData, onSignOut } from './accountStorage';
 
 interface Session {
   /** False until the device's storage has been read. */
@@ -13,50 +13,60 @@ interface Session {
   me: OwnUser | null;
   /** Why the last session ended, unless the person ended it. */
   endedBecause?: string;
+  /** What it means if the server refuses the token from now on. */
+  expectedEnd?: string;
 }
 
+export const ACCOUNT_DELETED = 'Your account has been deleted.';
+
 const ME_KEY = accountKey('me');
+const tokenStore = secret('nearby.token');
 
 export const useSession = create<Session>(() => ({ restored: false, token: null, me: null }));
 
 /** The signed-in person. Null only for a last render while signing out. */
 export const useMe = () => useSession((session) => session.me);
 
+let signIns = 0;
+useSession.subscribe(({ token }, before) => {
+  if (token !== before.token) signIns += 1;
+});
+
+/** Work that waits for anything asks `isOver` before it goes on: someone else may be here by then. */
+export function currentSignIn() {
+  const own = signIns;
+  return { token: useSession.getState().token, isOver: () => own !== signIns };
+}
+
 // A full or failing disk must not keep anyone from signing in or out.
 const ignore = () => undefined;
 
-export async function setMe(me: OwnUser) {
-  const before = useSession.getState();
-  if (!before.token) return;
-  if (before.me?.id !== me.id) await openSavedQueries(me.id);
-  if (useSession.getState().token !== before.token) return;
+export async function saveMe(me: OwnUser) {
   useSession.setState({ me });
   await AsyncStorage.setItem(ME_KEY, JSON.stringify(me)).catch(ignore);
 }
 
-/** Reads the saved session, once. Storage that cannot be read leads to sign-in. */
-export async function restoreSession() {
-  if (useSession.getState().restored) return;
+/** Storage that cannot be read leads to sign-in. */
+export async function readSavedSession() {
   try {
-    const [token, savedMe] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(ME_KEY)]);
-    const me: OwnUser | null = token && savedMe ? JSON.parse(savedMe) : null;
-    if (me) await openSavedQueries(me.id);
-    useSession.setState({ restored: true, token, me });
+    const [token, saved] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(ME_KEY)]);
+    const me = token && saved ? SAVED_ANSWERS.me.safeParse(JSON.parse(saved)).data : null;
+    return { token, me: me ?? null };
   } catch {
-    useSession.setState({ restored: true });
+    return { token: null, me: null };
   }
 }
 
+onSignOut(toast.hide);
+
 export async function beginSession(token: string) {
-  // The last session may have been lost without a sign-out, or got an answer after it.
-  closeSavedQueries();
+  // The last session may have been lost without a sign-out.
   await eraseAccountData().catch(ignore);
   await tokenStore.write(token).catch(ignore);
-  useSession.setState({ token, me: null, endedBecause: undefined });
+  useSession.setState({ token, me: null, endedBecause: undefined, expectedEnd: undefined });
 }
 
 export async function endSession(endedBecause?: string) {
   useSession.setState({ token: null, me: null, endedBecause });
-  closeSavedQueries();
   await Promise.allSettled([tokenStore.clear(), eraseAccountData()]);
 }

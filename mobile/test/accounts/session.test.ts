@@ -1,22 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import { refreshMe } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
-import { openSavedQueries } from '@/api/savedQueries';
+import { refreshMe } from '@/data/account';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
+import { openSavedQueries } from '@/data/savedQueries';
 import { accountKey, createAccountStore, onSignOut } from '@/store/accountStorage';
 import { beginSession, endSession } from '@/store/session';
-import { newPerson } from '../support/server';
+import { newPerson, publish } from '../support/server';
 
 const QUERIES = accountKey('queries');
 
 /** Signs in, loads a list whose refetch then fails, and resolves to what the device saved. */
 async function saveList() {
   const person = await newPerson();
+  await publish(person);
   await beginSession(person.token);
   await refreshMe();
-  const list = { queryKey: ['list'], meta: { persist: true }, staleTime: 0 };
+  const list = { ...upcomingActivitiesQuery, staleTime: 0 };
   await queryClient.fetchQuery({ queryKey: ['search'], queryFn: () => 'passing' });
-  await queryClient.fetchQuery({ ...list, queryFn: () => 'Sunrise hike' });
+  await queryClient.fetchQuery(list);
   await queryClient.prefetchQuery({ ...list, queryFn: () => Promise.reject(new Error('Down')) });
   await waitFor(async () =>
     expect(await AsyncStorage.getItem(QUERIES)).toContain('"errorUpdateCount":1'),
@@ -35,7 +37,7 @@ test('saved lists outlast a failed refetch, and open only for their own account'
     await endSession();
     await AsyncStorage.setItem(QUERIES, saved);
     await openSavedQueries(accountId!);
-    expect(queryClient.getQueryData(['list'])).toBe(expected);
+    expect(queryClient.getQueryData(upcomingActivitiesQuery.queryKey)?.[0]?.title).toBe(expected);
   }
 });
 
@@ -52,7 +54,7 @@ test('sign-out runs the cleanups, even after one throws, and then erases the acc
 
   expect(seen).toEqual(['Picnic']);
   expect(useDraft.getState().title).toBe('');
-  expect(queryClient.getQueryData(['list'])).toBeUndefined();
+  expect(queryClient.getQueryData(upcomingActivitiesQuery.queryKey)).toBeUndefined();
   const left = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(left).not.toMatch(/Picnic|Sunrise|Ana/);
 });

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { signOut } from '@/api/account';
+import { signOut } from '@/data/account';
 import { useSession } from '@/store/session';
 import { tap, type } from '../support/actions';
 import { locale } from '../support/fakes/localization';

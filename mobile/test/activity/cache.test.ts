@@ -1,16 +1,13 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
-import {
-  forgetActivities,
-  refreshActivity,
-  storeActivity,
-} from '@/features/activity/activityCache';
+import { forgetActivities, refreshActivity, storeActivity } from '@/data/activities';
+import { activityKeys } from '@/data/activityKeys';
 import { useSession } from '@/store/session';
 import { join, newPerson, publish } from '../support/server';
 
-const PAGED = ['activities', 'paged'];
-const PLAIN = ['activities', 'plain'];
+const PAGED = [...activityKeys.results, 'paged'];
+const PLAIN = [...activityKeys.upcoming, 'plain'];
 
 async function scene() {
   const [host, guest] = await Promise.all([newPerson(), newPerson()]);
@@ -37,7 +34,7 @@ it('shows a change in every list, which keeps its own distance and its age', asy
 
 it.each([
   ['again', PLAIN],
-  ['for the first time', ['activities', 'new']],
+  ['for the first time', [...activityKeys.upcoming, 'new']],
 ])('does not let a list that was loading %s undo a change', async (_when, queryKey) => {
   const { guest, first } = await scene();
   const answers: ((list: unknown) => void)[] = [];

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
-import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
+import { hang, requests, spoil } from '../support/fakes/network';
 import { getPathname, renderApp } from '../support/renderApp';
 import {
   hoursFromNow,
@@ -31,12 +31,10 @@ beforeEach(async () => {
 
 it('joins with one request however often Join is tapped, and leaves only once confirmed', async () => {
   const activity = await publish(host);
-  const post = jest.spyOn(api, 'post');
   open(activity, guest);
   await Promise.all([tap('Join'), tap('Join')]);
   await screen.findByText('2 going');
-  expect(post.mock.calls.filter(([url]) => String(url).endsWith('/join'))).toHaveLength(1);
-  post.mockRestore();
+  expect(requests('POST /activities/:id/join')).toHaveLength(1);
 
   await tap('Leave');
   await tap('Stay');
@@ -52,18 +50,14 @@ it('says when a join overlaps, and changes the plans, though no list loads again
     queryClient.getQueryData(upcomingActivitiesQuery.queryKey)?.map(({ title }) => title);
   open(await publish(host), guest);
   await waitFor(() => expect(plans()).toEqual(['Chess']));
-  const get = jest.spyOn(api, 'get').mockReturnValue(new Promise(() => undefined));
+  spoil('GET', hang);
 
-  try {
-    await tap('Join');
-    await screen.findByText("You're in, but it overlaps with “Chess”.");
-    expect(plans()).toEqual(['Sunrise hike', 'Chess']);
-    await tap('Leave');
-    await tap('Leave activity');
-    await waitFor(() => expect(plans()).toEqual(['Chess']));
-  } finally {
-    get.mockRestore();
-  }
+  await tap('Join');
+  await screen.findByText("You're in, but it overlaps with “Chess”.");
+  expect(plans()).toEqual(['Sunrise hike', 'Chess']);
+  await tap('Leave');
+  await tap('Leave activity');
+  await waitFor(() => expect(plans()).toEqual(['Chess']));
 });
 
 it('warns that leaving is for good once the restrictions have been tightened', async () => {

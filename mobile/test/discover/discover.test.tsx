@@ -2,8 +2,6 @@ import { addDays, dateIn, instantsAt, type Activity, type Page } from '@nearby/c
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { config } from '@/config';
 import { currentReader, useReader } from '@/device/clock';
 import { askForLocation } from '@/device/location';
@@ -13,6 +11,7 @@ import { motion } from '../support/fakes/animation';
 import { gps } from '../support/fakes/location';
 import { panMapTo } from '../support/fakes/mapbox';
 import { setConnected } from '../support/fakes/netInfo';
+import { refuse, requests, spoil } from '../support/fakes/network';
 import { renderApp } from '../support/renderApp';
 import { hoursFromNow, kmNorthOf } from '../support/server';
 import { scene } from './scene';
@@ -100,11 +99,9 @@ describe('location', () => {
   it('is followed when the person has moved, and no load is started twice', async () => {
     await at.plant('Sail', 60);
     at.allowLocation();
-    const get = watched(jest.spyOn(api, 'get'));
     open();
     await lists('Swim');
-    const loads = get.mock.calls.filter(([url]) => url === '/activities');
-    expect(loads.filter(([, options]) => options?.signal?.aborted)).toEqual([]);
+    expect(requests('GET /activities').filter(({ signal }) => signal?.aborted)).toEqual([]);
 
     gps.position = kmNorthOf(at.here, 60);
     act(() => screen.UNSAFE_getByProps({ refreshing: false }).props.onRefresh());
@@ -143,15 +140,10 @@ it('keeps filters a draft until applied, with reduced motion too', async () => {
 
 it('says why the list did not load, and loads it on another try', async () => {
   at.allowLocation();
-  const { get } = api;
-  const failing = watched(jest.spyOn(api, 'get')).mockImplementation((url, options) =>
-    url === '/activities'
-      ? Promise.reject(new ApiError(429, { code: 'too_many', message: 'Wait a minute.' }))
-      : get(url, options),
-  );
+  const mend = spoil('GET /activities', refuse(429, 'Wait a minute.'));
   open();
   await screen.findByText('Wait a minute.');
-  failing.mockRestore();
+  mend();
   await tap('Try again');
   await lists('Swim');
 });
@@ -193,13 +185,11 @@ it('does not show today’s activities under Tomorrow after a midnight offline',
 it('goes on to the next page when everything on the first has started', async () => {
   await at.plant('Sail', 5, { startAt: hoursFromNow(48) });
   at.allowLocation();
-  const { get } = api;
-  watched(jest.spyOn(api, 'get')).mockImplementation(async (url, options) => {
-    if (url !== '/activities') return get(url, options);
-    const params = { ...options?.params, limit: 1 };
-    const page = await get<Page<Activity>>(url, { ...options, params });
-    const started = (item: Activity) => ({ ...item, startAt: hoursFromNow(-1) });
-    return params.cursor ? page : { ...page, items: page.items.map(started) };
+  spoil('GET /activities', async (pass, { url = '' }) => {
+    const answer = await pass({ url: url.replace(/limit=\d+/, 'limit=1') });
+    const page: Page<Activity> = JSON.parse(answer.data);
+    const items = page.items.map((item) => ({ ...item, startAt: hoursFromNow(-1) }));
+    return url.includes('cursor=') ? answer : { ...answer, data: { ...page, items } };
   });
   open();
   await lists('Sail');

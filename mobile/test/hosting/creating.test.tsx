@@ -2,13 +2,12 @@ import { NO_PLACE } from '@nearby/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { endSession } from '@/store/session';
 import { tap, type } from '../support/actions';
 import { dialogs } from '../support/fakes/dateTimePicker';
 import { gps } from '../support/fakes/location';
 import { setConnected } from '../support/fakes/netInfo';
+import { loseAnswer, spoil, spoilOnce, timeOut } from '../support/fakes/network';
 import { photoLibrary } from '../support/fakes/photoLibrary';
 import { pick } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
@@ -20,16 +19,10 @@ const NEW_YORK_LINK = 'https://maps.apple.com/?ll=40.7128,-74.006';
 
 afterEach(() => jest.restoreAllMocks());
 
-/** The next Publish reaches the server, and its answer never comes back. */
+/** The next Publish reaches the server, and the app cannot learn of it until the result is called. */
 function loseNextAnswer() {
-  const { post } = api;
-  let lost = false;
-  jest.spyOn(api, 'post').mockImplementation(async (url, ...rest) => {
-    const answer = await post(url, ...rest);
-    if (lost || url !== '/activities') return answer;
-    lost = true;
-    throw new ApiError(0, { code: 'timeout', message: 'The server took too long to answer.' });
-  });
+  spoilOnce('POST /activities', loseAnswer);
+  return spoil('GET /me/published', timeOut);
 }
 
 const nthSunday = (month: number, nth: number) => {
@@ -224,10 +217,11 @@ describe('Publish', () => {
 
   it('is found on the next visit when its answer was lost', async () => {
     const { app } = await openDraftAt('preview');
-    loseNextAnswer();
+    const mend = loseNextAnswer();
     await tap('Publish');
     await screen.findByText(/Nothing that you entered is lost/);
     app.unmount();
+    mend();
     renderApp('/host/new');
     await tap('Create another');
     expect(await screen.findByText('1 of 8')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { NewActivity } from '@nearby/core';
 import { screen, waitFor } from '@testing-library/react-native';
-import { api } from '@/api/client';
 import { tap, type } from '../support/actions';
+import { bodies, spoilOnce } from '../support/fakes/network';
 import { pick } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
 import {
@@ -46,10 +46,9 @@ it('shows what an edit changes and who is told, and sends only that', async () =
 
   await tap('Close');
   await tap('Keep editing');
-  const patch = jest.spyOn(api, 'patch');
   await tap('Save changes');
   await waitFor(() => expect(app.getPathname()).toBe(`/activity/${id}`));
-  expect(patch.mock.calls).toEqual([[`/activities/${id}`, { durationMin: 180 }]]);
+  expect(bodies('PATCH /activities/:id')).toEqual([{ durationMin: 180 }]);
   expect(await guests[0]!.call('GET', '/notifications')).toMatchObject({
     items: [{ type: 'edited' }],
   });
@@ -64,10 +63,9 @@ it('keeps spots at the number joined, also when someone joins during the save', 
   await type('Spots', '3');
   await tap('Preview');
 
-  const { patch } = api;
-  jest.spyOn(api, 'patch').mockImplementationOnce(async (...request) => {
+  spoilOnce('PATCH /activities/:id', async (pass) => {
     await join(await newPerson(), { id });
-    return patch(...request);
+    return pass();
   });
   await tap('Save changes');
   await screen.findByText('5 of 8');

@@ -1,9 +1,9 @@
 import { NO_PLACE } from '@nearby/core';
 import { act, screen } from '@testing-library/react-native';
-import { api } from '@/api/client';
 import { config } from '@/config';
 import { tap, type } from '../support/actions';
 import { tapMapAt } from '../support/fakes/mapbox';
+import { spoil } from '../support/fakes/network';
 import { draftStore, hostedBy, NEXT_YEAR, openDraftAt } from './drafts';
 
 config.mapboxToken = 'pk.test';
@@ -21,12 +21,10 @@ it('follows the last tap on the map and keeps a typed name, in whatever order th
     time: '19:00',
   });
   await screen.findByTestId('mapbox');
-  const { get } = api;
   const held: (() => void)[] = [];
-  jest.spyOn(api, 'get').mockImplementation(async (url, options) => {
-    if (url !== '/places/reverse') return get(url, options);
+  spoil('GET /places/reverse', async (pass) => {
     await new Promise<void>((release) => held.push(release));
-    return get(url, { params: options?.params });
+    return pass({ signal: undefined });
   });
 
   act(() => void tapMapAt(TUI));

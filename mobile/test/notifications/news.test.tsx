@@ -2,8 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { socket } from '@/api/socket';
 import { endSession } from '@/store/session';
@@ -11,6 +9,7 @@ import { tap } from '../support/actions';
 import { setAppState } from '../support/fakes/appState';
 import { runBackgroundTasks } from '../support/fakes/backgroundTask';
 import { setConnected } from '../support/fakes/netInfo';
+import { bodies, holdNext, refuse } from '../support/fakes/network';
 import { notificationCentre, tapNotification } from '../support/fakes/notifications';
 import { navigation } from '../support/renderApp';
 import { newPerson, publishEnded } from '../support/server';
@@ -32,14 +31,6 @@ const entries = () => screen.queryAllByRole('link', { name: /Sunrise hike: / });
 const spies: jest.SpyInstance[] = [];
 const spyOn = (owner, method) => spies[spies.push(jest.spyOn(owner, method)) - 1];
 afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
-
-/** Returns the function that makes it fail. */
-function holdNextPost() {
-  let refuse = () => {};
-  const failure = new ApiError(500, { code: 'server_error', message: 'That failed.' });
-  spyOn(api, 'post').mockReturnValueOnce(new Promise((_, no) => (refuse = () => no(failure))));
-  return refuse;
-}
 
 test('news is shown once across socket, reconnect, return and background task', async () => {
   const { guest, id, moveTo, cancel } = await hike();
@@ -102,13 +93,13 @@ test('a failed marking does not put an inbox back after its session has ended', 
   const { guest, moveTo } = await hike();
   await moveTo(20);
   await openApp('/inbox', guest);
-  const refuse = holdNextPost();
+  const release = holdNext('POST /notifications/read');
   await tap('Mark all as read');
   await inboxTab(0);
   await act(() => endSession());
   const nextPersons = { pages: [{ items: [], unreadCount: 0 }], pageParams: [null] };
   queryClient.setQueryData(['inbox'], nextPersons);
-  await act(async () => refuse());
+  await act(async () => release(refuse(500, 'That failed.')));
   expect(queryClient.getQueryData(['inbox'])).toEqual(nextPersons);
 });
 
@@ -134,10 +125,10 @@ test('marking as read shows at once, and is undone if it fails', async () => {
   await openApp('/inbox', guest);
   await inboxTab(2);
 
-  const refuse = holdNextPost();
+  const release = holdNext('POST /notifications/read');
   await tap('Mark all as read');
   await inboxTab(0);
-  refuse();
+  release(refuse(500, 'That failed.'));
   await inboxTab(2);
   await tap('Retry');
   await waitFor(async () => expect(await unreadOf(guest)).toBe(0));
@@ -152,12 +143,11 @@ test('marking as read shows at once, and is undone if it fails', async () => {
 const unreadOf = async (person) => (await person.call('GET', '/notifications')).unreadCount;
 
 test('a review prompt opens the review screen, and the installation is registered', async () => {
-  const post = spyOn(api, 'post');
   const [host, guest] = [await newPerson(), await newPerson()];
   const { id } = await publishEnded(host, [guest]);
   const app = await openApp('/inbox', guest);
   const device = { token: expect.stringMatching(/^[\da-f]{32}$/), platform: Platform.OS };
-  expect(post).toHaveBeenCalledWith('/devices', device);
+  expect(bodies('POST /devices')).toEqual([device]);
 
   const prompt = screen.findByRole('link', { name: /^Unread.*How was it/ }, { timeout: 30_000 });
   fireEvent.press(await prompt);

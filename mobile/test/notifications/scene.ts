@@ -1,8 +1,8 @@
 // A guest with a plan, and what their phone holds.
 import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
-import { closeSavedQueries } from '@/api/savedQueries';
 import { socket } from '@/api/socket';
+import { closeSavedQueries } from '@/data/savedQueries';
 import { useSession } from '@/store/session';
 import { notificationCentre } from '../support/fakes/notifications';
 import { renderApp } from '../support/renderApp';

@@ -1,7 +1,7 @@
 // What becomes of a reminder once its time has passed.
 import { HOUR_MS } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
-import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { syncReminders } from '@/features/notifications/reminders/syncReminders';
 import { useSession } from '@/store/session';
 import { notificationCentre } from '../support/fakes/notifications';

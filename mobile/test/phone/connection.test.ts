@@ -1,12 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
-import { api } from '@/api/client';
+import { read } from '@/api/client';
 
 test('only an answer to a request sent after the network went brings the app back online', async () => {
-  const underWay = api.get('/health');
+  const underWay = read('GET /health');
   onlineManager.setOnline(false);
   await underWay;
   expect(onlineManager.isOnline()).toBe(false);
 
-  await api.get('/health');
+  await read('GET /health');
   expect(onlineManager.isOnline()).toBe(true);
 });

@@ -1,12 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PublicUser } from '@nearby/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { useReader } from '@/device/clock';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
+import { loseAnswer, spoilOnce, timeOut } from '../support/fakes/network';
 import { renderApp } from '../support/renderApp';
 import { newPerson, publish, publishEnded, type Person } from '../support/server';
 
@@ -27,8 +26,6 @@ async function rate(name: string, stars: string, ...tags: string[]) {
 }
 
 const profileOf = (person: Person) => person.call<PublicUser>('GET', `/users/${person.id}`);
-
-const TIMEOUT = new ApiError(0, { code: 'timeout', message: 'The server took too long.' });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -73,7 +70,7 @@ test('choices are saved on the device, outlast a failed submit, and are retried 
   expect(screen.getByRole('button', { name: 'Submit 1 review' })).toBeDisabled();
   act(() => setConnected(true));
 
-  jest.spyOn(api, 'post').mockRejectedValueOnce(TIMEOUT);
+  spoilOnce('POST /activities/:id/reviews', timeOut);
   await tap('Submit 1 review');
   await screen.findByText(/Your choices are kept\.$/);
   await rate('Tom', '3 stars, Okay');
@@ -86,11 +83,7 @@ test('choices are saved on the device, outlast a failed submit, and are retried 
 test('a submit whose answer was lost ends as a success', async () => {
   const { others } = await openReview(['Tom']);
   await rate('Tom', '5 stars, Great');
-  const { post } = api;
-  jest.spyOn(api, 'post').mockImplementationOnce(async (url, body) => {
-    await post(url, body);
-    throw TIMEOUT;
-  });
+  spoilOnce('POST /activities/:id/reviews', loseAnswer);
   await tap('Submit 1 review');
 
   await screen.findByText('Review saved.');

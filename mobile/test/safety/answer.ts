@@ -2,5 +2,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 export async function answer(question: string, name: string) {
-  fireEvent.press(within(await screen.findByLabelText(question)).getByRole('button', { name }));
+  fireEvent.press(
+    await within(await screen.findByLabelText(question)).findByRole('button', {
+      name,
+      disabled: false,
+    }),
+  );
 }

@@ -1,13 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ActivityDetail, Page, PublicUser } from '@nearby/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
-import { refreshActivity } from '@/features/activity/activityCache';
-import { activityKeys } from '@/features/activity/activityKeys';
+import { refreshActivity } from '@/data/activities';
+import { activityKeys } from '@/data/activityKeys';
+import { saveList } from '@/data/discover';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
+import { hang, requests, spoil } from '../support/fakes/network';
 import { navigation, renderApp } from '../support/renderApp';
 import { join, newPerson, publish, publishEnded, type Person } from '../support/server';
 import { answer } from './answer';
@@ -45,16 +46,15 @@ test('a block empties the caches and their saved copies without waiting for a re
   await join(tom, third);
   renderApp(`/user/${tom.id}`, { as: me });
   await chooseBlock();
-  const list = ['activities', 'saved'];
-  await queryClient.fetchQuery({
-    queryKey: list,
-    queryFn: () => Promise.all([his, shared].map(({ id }) => me.call('GET', `/activities/${id}`))),
-    meta: { persist: true },
-  });
+  const list = ['activities', 'saved', 'nearby'];
+  const items = await Promise.all(
+    [his, shared].map(({ id }) => me.call('GET', `/activities/${id}`)),
+  );
+  saveList('nearby', { name: 'Earlier', items }, Date.now());
   await Promise.all([his, shared, third].map(({ id }) => refreshActivity(id)));
   await waitFor(async () => expect(await savedCopyOf(['users', tom.id])).toHaveProperty('id'));
 
-  jest.spyOn(api, 'get').mockReturnValue(new Promise(() => undefined));
+  spoil('GET', hang);
   await answer('Block Tom?', 'Block');
 
   await screen.findByText('You blocked Tom');
@@ -66,7 +66,7 @@ test('a block empties the caches and their saved copies without waiting for a re
     blockedPersonGoing: true,
   });
   await waitFor(async () => {
-    expect(await savedCopyOf(list)).toMatchObject([{ id: shared.id }]);
+    expect(await savedCopyOf(list)).toMatchObject({ items: [{ id: shared.id }] });
     expect(await savedCopyOf(['users', tom.id])).toBeNull();
   });
 });
@@ -74,12 +74,11 @@ test('a block empties the caches and their saved copies without waiting for a re
 test('declining the question blocks nobody', async () => {
   const [me, tom] = await pair();
   renderApp(`/user/${tom.id}`, { as: me });
-  const post = jest.spyOn(api, 'post');
   await chooseBlock();
   await tap('Cancel');
 
   await waitFor(() => expect(screen.queryByText('Block Tom?')).not.toBeOnTheScreen());
-  expect(post).not.toHaveBeenCalledWith('/blocks', expect.anything());
+  expect(requests('POST /blocks')).toEqual([]);
 });
 
 test('unblocking from the list needs a connection, and brings the profile back', async () => {

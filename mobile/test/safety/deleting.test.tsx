@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
+import { refuse, requests, spoilOnce } from '../support/fakes/network';
 import { keychain } from '../support/fakes/secureStore';
 import { renderApp } from '../support/renderApp';
 import { newPerson } from '../support/server';
@@ -12,16 +11,15 @@ afterEach(() => jest.restoreAllMocks());
 
 test('deleting asks first, stays signed in on a failure, and then empties the device', async () => {
   const me = await newPerson();
-  const failure = new ApiError(503, { code: 'unavailable', message: 'Try again in a moment.' });
-  const remove = jest.spyOn(api, 'delete').mockRejectedValueOnce(failure);
+  spoilOnce('DELETE /me', refuse(503, 'Try again in a moment.'));
   renderApp('/settings', { as: me });
   await tap('Delete account');
   await screen.findByText(/This cannot be undone/);
   await tap('Keep my account');
   await tap('Delete account');
   await tap('Delete for good');
-  await screen.findByText(failure.message);
-  expect(remove).toHaveBeenCalledTimes(1);
+  await screen.findByText('Try again in a moment.');
+  expect(requests('DELETE /me')).toHaveLength(1);
   expect(keychain.items.get('nearby.token')).toBe(me.token);
 
   await tap('Retry');

@@ -1,20 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { tap, type } from '../support/actions';
+import { bodies, refuse, spoilOnce } from '../support/fakes/network';
 import { navigation, renderApp } from '../support/renderApp';
 import { join, newPerson, publish } from '../support/server';
 import { answer } from './answer';
 
 const NOTE = 'Note (optional)';
-const TIMEOUT = new ApiError(0, { code: 'timeout', message: 'The server took too long.' });
 
 async function scene() {
   const [me, tom] = await Promise.all([newPerson(), newPerson({ displayName: 'Tom' })]);
   const activity = await publish(tom);
-  const post = jest.spyOn(api, 'post');
-  const reports = () => post.mock.calls.filter(([url]) => url === '/reports').map(([, b]) => b);
-  return { me, tom, activity, post, reports };
+  return { me, tom, activity, reports: () => bodies('POST /reports') };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -44,12 +40,12 @@ test('a report needs a reason and at most 500 characters, and then offers Block'
 });
 
 test('what was typed outlives a failure and a closed sheet, until it is discarded', async () => {
-  const { me, activity, post } = await scene();
+  const { me, activity } = await scene();
   renderApp(`/activity/${activity.id}`, { as: me });
   await tap('Report');
   await tap('Unsafe', 'radio');
   await type(NOTE, 'A cliff at night');
-  post.mockRejectedValueOnce(TIMEOUT);
+  spoilOnce('POST /reports', refuse(503, 'Try again in a moment.'));
   await tap('Submit');
   await screen.findByText('Not sent yet. What you wrote is kept.');
 

@@ -18,6 +18,7 @@ console.error = (...details) => {
 afterEach(async () => {
   const { onlineManager } = require('@tanstack/react-query');
   const { endSession, useSession } = require('@/store/session');
+  require('@/data/savedQueries');
   cleanup();
   await act(() => endSession());
   useSession.setState(useSession.getInitialState(), true);

@@ -13,6 +13,7 @@ export type SocketServer = Server<Untrusted, ServerEvents, DefaultEventsMap, Ses
 export interface LiveEvents {
   /** Each goes to its own user. */
   notificationsCreated(notifications: readonly Notification[]): void;
+  inboxChanged(userId: string): void;
   /** To these users and to sockets that watch the activity, once each. */
   activityUpdated(activityId: string, userIds: readonly string[]): void;
   disconnectUser(userId: string, reason: 'suspended' | 'deleted'): void;
@@ -34,6 +35,7 @@ function localEvents(io: SocketServer): LiveEvents {
         io.local.to(userRoom(notification.userId)).emit('notification.created', notification);
       }
     },
+    inboxChanged: (userId) => void io.local.to(userRoom(userId)).emit('inbox.changed'),
     activityUpdated(activityId, userIds) {
       const rooms = [activityRoom(activityId), ...userIds.map(userRoom)];
       io.local.to(rooms).emit('activity.updated', { activityId });
@@ -60,6 +62,7 @@ export function liveEventsOn(io: SocketServer, peers: Peers): LiveEvents {
   }
   return {
     notificationsCreated: everywhere('notificationsCreated'),
+    inboxChanged: everywhere('inboxChanged'),
     activityUpdated: everywhere('activityUpdated'),
     disconnectUser: everywhere('disconnectUser'),
     disconnectSession: everywhere('disconnectSession'),

@@ -58,6 +58,7 @@ export const ACCESS: Record<string, [Call, Statuses]> = {
   'POST /auth/sign-out': [(c) => c.post('/auth/sign-out'), members(200)],
   'GET /me': [get('/me'), members(200)],
   'PUT /me': [(c, _, own) => c.put('/me', own.profile), members(200)],
+  'PATCH /me': [(c) => c.patch('/me', { languages: ['pt'] }), members(200)],
   'DELETE /me': [(c) => c.delete('/me'), members(204)],
   'GET /users/{id}': [(c, w) => c.get(`/users/${w.callers.host.id}`), UNLESS_BLOCKED],
 

@@ -3,8 +3,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { socket, useSocketEvent } from '@/api/socket';
-import { activityOptions, refreshActivity } from './activityCache';
-import { activityKeys } from './activityKeys';
+import { activityQuery, refreshActivity } from '@/data/activities';
+import { activityKeys } from '@/data/activityKeys';
 
 /** Mounted once, for as long as someone is signed in. */
 export function useActivityUpdates() {
@@ -23,7 +23,7 @@ export function useWatchActivity(activityId: string) {
       if (socket.connected) watch();
       // The server forgets what a socket watched when it drops.
       socket.on('connect', watch);
-      void queryClient.prefetchQuery(activityOptions(activityId));
+      void queryClient.prefetchQuery(activityQuery(activityId));
 
       return () => {
         socket.off('connect', watch);

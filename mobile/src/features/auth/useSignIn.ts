@@ -1,18 +1,10 @@
 // Signing in: ask for a code, then send it back.
-import {
-  digitsOnly,
-  LIMITS,
-  readPhone,
-  verifyCodeSchema,
-  type CodeSent,
-  type SignedIn,
-} from '@nearby/core';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { api } from '@/api/client';
-import { ApiError, isRetryable } from '@/api/errors';
+import { digitsOnly, LIMITS, readPhone, verifyCodeSchema } from '@nearby/core';
+import { useRef, useState } from 'react';
+import { hasCode } from '@/api/errors';
+import { useFormWrite } from '@/api/useWrite';
 import { toast } from '@/components';
-import { beginSession } from '@/store/session';
+import { sendCode, verifyCode } from '@/data/account';
 import { deviceCountry } from './countries';
 import { countryOf } from './phoneMask';
 import { inSeconds } from './useCountdown';
@@ -27,9 +19,16 @@ export interface Challenge {
 export function useSignIn() {
   const [chosenCountry, setCountry] = useState(deviceCountry);
   const [typed, setTyped] = useState('');
-  const [code, setCode] = useState('');
+  const [code, showCode] = useState('');
+  // The last digit sends the code before it has been drawn.
+  const latestCode = useRef('');
   const [challenge, setChallenge] = useState<Challenge>();
   const [error, setError] = useState<string>();
+
+  function setCode(digits: string) {
+    latestCode.current = digits;
+    showCode(digits);
+  }
 
   function askForCode(phone: string, resendAfterSec: number, lockedSec = 0) {
     setChallenge({ phone, resendAt: inSeconds(resendAfterSec), lockedUntil: inSeconds(lockedSec) });
@@ -38,41 +37,40 @@ export function useSignIn() {
   }
 
   function showRefusal(cause: Error, phone: string) {
-    if (!(cause instanceof ApiError) || isRetryable(cause)) return;
-    const wait = cause.retryAfterSec ?? 0;
-    if (cause.code === 'locked') askForCode(phone, wait, wait);
-    // The code that was sent a moment ago is still good.
-    else if (cause.code === 'resend_wait') askForCode(phone, wait);
-    else setError(cause.message);
+    setCode('');
+    setError(cause.message);
+    if (hasCode(cause, 'locked')) askForCode(phone, cause.retryAfterSec ?? 0, cause.retryAfterSec);
+    // A sign-in whose answer was lost has used up the code, and ended the wait for another.
+    if (hasCode(cause, 'code_expired')) setChallenge({ phone, resendAt: 0, lockedUntil: 0 });
   }
 
-  const sendCode = useMutation({
-    mutationFn: (phone: string) => api.post<CodeSent>('/auth/phone', { phone }),
-    meta: { inlineErrors: true },
-    onSuccess({ phone, resendAfterSec }) {
+  function readNumber() {
+    const reading = readPhone(typed, chosenCountry);
+    if (reading.ok) return reading.e164;
+    setError(reading.message);
+    return undefined;
+  }
+
+  const sending = useFormWrite(sendCode, readNumber, {
+    onDone({ phone, resendAfterSec }) {
       if (challenge) toast.success('A new code is on its way.');
       askForCode(phone, resendAfterSec);
     },
-    onError: showRefusal,
+    onRefused: showRefusal,
   });
 
-  const verify = useMutation({
-    mutationFn: (answer: { phone: string; code: string }) =>
-      api.post<SignedIn>('/auth/verify', answer),
-    meta: { inlineErrors: true },
-    onSuccess: ({ token }) => beginSession(token),
-    onError(cause, { phone }) {
-      if (!isRetryable(cause)) setCode('');
-      showRefusal(cause, phone);
-    },
-  });
-
-  function submitCode(digits: string) {
-    if (verify.isPending) return;
-    const answer = verifyCodeSchema.safeParse({ phone: challenge?.phone, code: digits });
-    if (answer.success) verify.mutate(answer.data);
-    else setError(answer.error.issues[0]?.message);
+  function readCode() {
+    const answer = verifyCodeSchema.safeParse({
+      phone: challenge?.phone,
+      code: latestCode.current,
+    });
+    setError(answer.error?.issues[0]?.message);
+    return answer.data;
   }
+
+  const verifying = useFormWrite(verifyCode, readCode, {
+    onRefused: (cause, { phone }) => showRefusal(cause, phone),
+  });
 
   return {
     country: countryOf(typed, chosenCountry),
@@ -80,8 +78,8 @@ export function useSignIn() {
     code,
     challenge,
     error,
-    sending: sendCode.isPending,
-    verifying: verify.isPending,
+    sending: sending.busy,
+    verifying: verifying.busy,
     setCountry(country: typeof chosenCountry) {
       // A number that names another country would override the choice.
       if (countryOf(typed, country) !== country) setTyped('');
@@ -92,19 +90,15 @@ export function useSignIn() {
       setTyped(text);
       setError(undefined);
     },
-    submitPhone() {
-      const reading = readPhone(typed, chosenCountry);
-      if (!reading.ok) setError(reading.message);
-      else if (!sendCode.isPending) sendCode.mutate(reading.e164);
-    },
+    submitPhone: sending.submit,
     typeCode(text: string) {
       const digits = digitsOnly(text).slice(0, LIMITS.code.length);
       setCode(digits);
       setError(undefined);
-      if (digits.length === LIMITS.code.length && digits !== code) submitCode(digits);
+      if (digits.length === LIMITS.code.length && digits !== code) verifying.submit();
     },
-    submitCode: () => submitCode(code),
-    resend: () => challenge && sendCode.mutate(challenge.phone),
+    submitCode: verifying.submit,
+    resend: sending.submit,
     changeNumber() {
       setChallenge(undefined);
       setError(undefined);

@@ -1,9 +1,10 @@
 // Which activities have a calendar entry, and what each entry was last written from.
 import { DAY_MS, toMs, type Activity } from '@nearby/core';
+import { Mutex } from 'async-mutex';
 import { entriesBetween, readEntry } from '@/device/calendar';
-import { createAccountStore, hydrated } from '@/store/accountStorage';
+import { createAccountStore } from '@/store/accountStorage';
 import { readLocalSettings, useLocalSettings } from '@/store/localSettings';
-import { oneAtATime } from '@/store/oneAtATime';
+import { hydrated } from '@/store/savedStore';
 import { entryVersion, isEntryOf } from './activityEntry';
 
 interface Written {
@@ -47,7 +48,8 @@ export function forgetEntry(activityId: string) {
   useLocalSettings.setState({ calendarEventIds });
 }
 
-const queue = oneAtATime();
+const mutex = new Mutex();
 
 /** One change at a time, so that two taps, or a tap and a sync, cannot make two entries. */
-export const inTurn = (job: () => Promise<void>) => queue(() => hydrated(useWritten).then(job));
+export const inTurn = (job: () => Promise<void>) =>
+  mutex.runExclusive(() => hydrated(useWritten).then(job));

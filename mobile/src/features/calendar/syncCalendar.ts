@@ -1,18 +1,11 @@
 // Makes calendar entries follow their activities. Only the server's own answer changes an entry.
 import { hasEnded, hasStarted, toMs, type Activity } from '@nearby/core';
-import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { ApiError, unlessGone } from '@/api/errors';
+import { readActivity } from '@/data/activities';
 import { deleteEntry, mayUseCalendar, updateEntry, type SavedEntry } from '@/device/calendar';
 import { readLocalSettings } from '@/store/localSettings';
 import { entryOf, entryVersion } from './activityEntry';
 import { findEntry, forgetEntry, inTurn, keepEntry, lastWritten } from './keptEntries';
-
-/** Null for one that is gone or hidden. A proxy's own 404 has another code, and rejects. */
-const fetchActivity = (id: string) =>
-  api.get<Activity>(`/activities/${id}`).catch((error: unknown) => {
-    if (error instanceof ApiError && error.code === 'not_found') return null;
-    throw error;
-  });
 
 /** Someone may add an activity without joining it, so it is dropping out that removes an entry. */
 async function neededChange(activity: Activity) {
@@ -38,7 +31,7 @@ async function follow(activityId: string, known: Activity | undefined) {
   // A copy on the device may be old, so it only tells whether to ask.
   if (known && !(await neededChange(known))) return;
 
-  const activity = await fetchActivity(activityId);
+  const activity = await unlessGone(readActivity(activityId));
   const change = activity && (await neededChange(activity));
   if (!activity || change === 'remove') return removeUnlessPast(activityId, entry);
 

@@ -3,9 +3,9 @@ import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { queryClient } from '@/api/queryClient';
+import { activityKeys } from '@/data/activityKeys';
+import { useUpcomingActivities } from '@/data/myActivities';
 import { toast } from '@/device/toast';
-import { activityKeys } from '@/features/activity/activityKeys';
-import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
 import { useLocalSettings } from '@/store/localSettings';
 import { syncCalendar } from './syncCalendar';
 

@@ -1,9 +1,8 @@
 // Discover's header: where the search is, the map and filter buttons, the scope and the categories.
-import { HOUR_MS, type Place } from '@nearby/core';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { api } from '@/api/client';
 import { Header, Icon, IconButton, Segmented, Text, Touchable } from '@/components';
+import { placeAtQuery } from '@/data/places';
 import { sizes, space } from '@/theme';
 import { CategoryBar } from './CategoryBar';
 import { countFilters, type Scope } from './filters';
@@ -26,12 +25,7 @@ interface Props {
 }
 
 function useWhereWords({ scope, radiusKm, centre, town, mapArea }: Search) {
-  const params = town ? undefined : centre;
-  const { data: place } = useQuery({
-    queryKey: ['places', 'around', params],
-    queryFn: params ? () => api.get<Place>('/places/reverse', { params }) : skipToken,
-    staleTime: HOUR_MS,
-  });
+  const { data: place } = useQuery(placeAtQuery(town ? undefined : centre));
   if (scope === 'global') return 'Everywhere';
   const name = town?.name ?? place?.town ?? (mapArea ? 'the map’s centre' : 'you');
   return `Within ${radiusKm} km of ${name}`;

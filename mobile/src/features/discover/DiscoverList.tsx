@@ -5,12 +5,12 @@ import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
 import { List, Notice, QueryState, Spinner } from '@/components';
 import { ActivityCard, ActivityCardSkeleton } from '@/components/activity/ActivityCard';
+import { activityKeys } from '@/data/activityKeys';
 import { space } from '@/theme';
 import { ActiveFilters } from './ActiveFilters';
 import { LocationCard } from './LocationCard';
 import { ListEnd, NothingFound } from './NothingFound';
 import type { Discover } from './useDiscover';
-import { DISCOVER_KEY } from './useResults';
 
 const renderCard = ({ item }: { item: Activity }) => (
   <View style={styles.item}>
@@ -25,7 +25,7 @@ interface Props {
 
 export function DiscoverList({ discover, onChooseTown }: Props) {
   const { search, results, activities, loadMore } = discover;
-  const { refreshing, onRefresh } = useScreenRefresh(DISCOVER_KEY);
+  const { refreshing, onRefresh } = useScreenRefresh(activityKeys.discover);
   const online = useOnline();
   const failed = online && results.isError && !results.isFetching;
 

@@ -6,6 +6,7 @@ import { useScreenRefresh } from '@/api/useScreenRefresh';
 import { Button } from '@/components';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { isMapAvailable, PinsMap, type Area } from '@/components/map';
+import { activityKeys } from '@/data/activityKeys';
 import { useBackButton } from '@/device/backButton';
 import { useReader } from '@/device/clock';
 import { sizes, space } from '@/theme';
@@ -13,7 +14,7 @@ import { MapStatus } from './MapStatus';
 import { searchArea } from './searchStore';
 import type { Discover } from './useDiscover';
 import { useFrame } from './useFrame';
-import { asShown, DISCOVER_KEY, useResults } from './useResults';
+import { asShown, useResults } from './useResults';
 
 /** The map loads this many results by itself, and says so when there are more. */
 const MOST_PINS = 3 * LIMITS.page.max;
@@ -24,7 +25,7 @@ export function DiscoverMap({ discover, onClose }: { discover: Discover; onClose
   const now = useReader((reader) => reader.now);
   const results = useResults(search, LIMITS.page.max, MOST_PINS);
   const pins = results.data ? asShown(results.data, search, now) : discover.activities;
-  useScreenRefresh(DISCOVER_KEY);
+  useScreenRefresh(activityKeys.discover);
 
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = pins?.find(({ id }) => id === selectedId);

@@ -1,15 +1,14 @@
 // Where the results run out, with every way onward.
-import { formatDistance, LIMITS, type ClosestActivity } from '@nearby/core';
+import { formatDistance, LIMITS } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
-import { api } from '@/api/client';
 import { useOnline } from '@/api/connection';
 import { Button, EmptyState, Spinner, Text } from '@/components';
+import { closestQuery } from '@/data/discover';
 import { space } from '@/theme';
 import { countFilters, RADIUS_STEP_KM, UNNARROWED } from './filters';
 import { changeFilters, chooseScope } from './searchStore';
-import { DISCOVER_KEY } from './useResults';
 import type { Search } from './useSearch';
 
 const SEE_GLOBAL = { label: 'See Global', onPress: () => chooseScope('global') };
@@ -24,11 +23,7 @@ const widenTo = (radiusKm: number) => ({
 export function useWaysOnward({ scope, params, radiusKm, filters, ready }: Search) {
   const navigation = useNavigation();
   const online = useOnline();
-  const closest = useQuery({
-    queryKey: [...DISCOVER_KEY, 'closest', params],
-    enabled: scope === 'nearby' && ready,
-    queryFn: ({ signal }) => api.get<ClosestActivity>('/activities/closest', { params, signal }),
-  });
+  const closest = useQuery({ ...closestQuery(params), enabled: scope === 'nearby' && ready });
   const closestKm = closest.data?.distanceKm;
   const narrowed = countFilters(filters, UNNARROWED) > 0;
   const isElsewhere = typeof closestKm === 'number';

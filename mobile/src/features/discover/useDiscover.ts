@@ -1,8 +1,8 @@
 // Discover's list: the saved one at once, then fresh pages for where the person is.
 import { LIMITS } from '@nearby/core';
 import { useEffect, useState } from 'react';
+import { saveList, useSavedList } from '@/data/discover';
 import { useReader } from '@/device/clock';
-import { saveList, useSavedList } from './savedList';
 import { asShown, useResults } from './useResults';
 import { useSearch } from './useSearch';
 

@@ -1,20 +1,10 @@
 // A search's results from the server, in pages, for as far as they are wanted.
-import {
-  hasStarted,
-  haversineKm,
-  HOUR_MS,
-  type Activity,
-  type Instant,
-  type Page,
-} from '@nearby/core';
+import { hasStarted, haversineKm, type Activity, type Instant, type Page } from '@nearby/core';
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api } from '@/api/client';
+import { resultsQuery } from '@/data/discover';
 import { useReader } from '@/device/clock';
-import { activityKeys } from '@/features/activity/activityKeys';
 import type { Search } from './useSearch';
-
-export const DISCOVER_KEY = [...activityKeys.all, 'discover'];
 
 /** An activity whose start is moved between two pages comes in both. */
 const distinct = ({ pages }: InfiniteData<Page<Activity>>) => [
@@ -22,18 +12,9 @@ const distinct = ({ pages }: InfiniteData<Page<Activity>>) => [
 ];
 
 export function useResults({ params, ready }: Search, pageSize: number, wanted: number) {
-  // A cursor belongs to one position, so a new position is a new query.
   const results = useInfiniteQuery({
-    queryKey: [...DISCOVER_KEY, params, pageSize],
+    ...resultsQuery({ ...params, limit: pageSize }),
     enabled: ready,
-    gcTime: HOUR_MS,
-    initialPageParam: null as string | null,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Page<Activity>>('/activities', {
-        params: { ...params, limit: pageSize, cursor },
-        signal,
-      }),
-    getNextPageParam: (page) => page.nextCursor,
     select: distinct,
   });
 

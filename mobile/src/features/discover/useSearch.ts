@@ -2,11 +2,11 @@
 import { haversineKm, LIMITS, type Point } from '@nearby/core';
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
-import { metaQuery } from '@/api/meta';
+import { useSavedList, type SearchQuery } from '@/data/discover';
+import { metaQuery } from '@/data/meta';
+import { useDevicePosition } from '@/data/useDevicePosition';
 import { useReader } from '@/device/clock';
-import { useDevicePosition } from '@/device/useDevicePosition';
 import { inEffect, startRange, type Scope } from './filters';
-import { useSavedList } from './savedList';
 import { useChoices } from './searchStore';
 
 /** The chosen town, or a demo server's own unless the device is there anyway. */
@@ -36,10 +36,10 @@ export function useSearch() {
   const filters = inEffect(chosenFilters, scope);
   const radiusKm = mapArea?.radiusKm ?? filters.radiusKm;
   const ownTown = isNearby && !mapArea ? town : undefined;
-  const params = {
+  const params: SearchQuery = {
     scope,
     ...(isNearby && { lat: centre?.lat, lon: centre?.lon, radiusKm, sort: filters.sort }),
-    category: filters.categories.join() || undefined,
+    category: filters.categories.length > 0 ? filters.categories : undefined,
     joinable: filters.joinable || undefined,
     // "Tomorrow" in a faraway town is that town's tomorrow, as its cards show it.
     ...startRange(filters.when, now, ownTown?.timezone ?? timeZone),

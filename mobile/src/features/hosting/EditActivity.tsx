@@ -1,8 +1,8 @@
 // Editing an activity on the same steps, starting from their summary.
 import { editRefusal, type ActivityDetail } from '@nearby/core';
 import { EmptyState, Header, Notice, QueryState, Screen } from '@/components';
+import { useActivity } from '@/data/activities';
 import { useReader } from '@/device/clock';
-import { useActivity } from '@/features/activity/useActivity';
 import { useMe } from '@/store/session';
 import { HostingSteps } from './HostingSteps';
 import { HostingStop } from './HostingStop';

@@ -17,7 +17,9 @@ export function HostTools({ activity }: { activity: ActivityDetail }) {
   const { now } = useReader();
   const online = useOnline();
   const [listing, setListing] = useState(false);
-  const { cancel, cancelling, remove, removingId } = useHostActions(activity);
+  const { cancel, cancelling, remove, removingId } = useHostActions(activity, () =>
+    setListing(false),
+  );
   if (activity.hostId !== me?.id) return null;
 
   const open = !frozenRefusal(activity, now);
@@ -85,7 +87,7 @@ export function HostTools({ activity }: { activity: ActivityDetail }) {
                 compact
                 disabled={!online}
                 busy={removingId === guest.id}
-                onPress={() => void remove(guest, () => setListing(false))}
+                onPress={() => void remove(guest)}
               />
             }
           />

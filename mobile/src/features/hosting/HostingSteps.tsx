@@ -1,7 +1,7 @@
 // Draws the current step of a new or an edited activity.
-import type { ActivityFields } from '@nearby/core';
 import type { ComponentType, ReactNode } from 'react';
 import { useOnline } from '@/api/connection';
+import { failureInWords, isRetryable } from '@/api/errors';
 import { Notice, OfflineBanner, StepsLayout } from '@/components';
 import { PlaceStep } from './place/PlaceStep';
 import { PreviewStep } from './preview/PreviewStep';
@@ -39,7 +39,8 @@ interface Props extends StepProps {
     label: string;
     busy: boolean;
     disabled?: boolean;
-    send: (fields: ActivityFields) => void;
+    error: Error | null;
+    submit: () => void;
   };
   above?: ReactNode;
   below?: ReactNode;
@@ -50,16 +51,15 @@ export function HostingSteps({ form, title, onClose, submit, above, below }: Pro
   const { question, Step } = VIEWS[step];
   const online = useOnline();
   const last = step === 'preview';
-
-  function send() {
-    const fields = form.next();
-    if (fields) submit.send(fields);
-  }
+  const failure =
+    submit.error && isRetryable(submit.error)
+      ? `${failureInWords(submit.error)} Nothing that you entered is lost.`
+      : form.refusal;
 
   const next = last
     ? {
         label: submit.label,
-        onPress: send,
+        onPress: submit.submit,
         busy: submit.busy || photo.uploading,
         disabled: submit.disabled || !online,
       }
@@ -79,7 +79,7 @@ export function HostingSteps({ form, title, onClose, submit, above, below }: Pro
       <OfflineBanner
         message={`You can go on. “${submit.label}” works again when you are back online.`}
       />
-      {last && online && form.refusal && <Notice tone="danger" message={form.refusal} />}
+      {last && online && failure && <Notice tone="danger" message={failure} />}
       {above}
       <Step form={form} />
       {below}

@@ -1,7 +1,12 @@
 // The new activity's draft. It stays on the device until it is published, or until sign-out.
 import { draftToRepeat, EMPTY_DRAFT, type Activity, type ActivityDraft } from '@nearby/core';
-import { confirm } from '@/components';
+import { AT_ONCE, queryClient } from '@/api/queryClient';
+import { underWay } from '@/api/useWrite';
+import { confirm, toast } from '@/components';
+import { publishActivity, publishedQuery } from '@/data/hosting';
+import { abandonUpload } from '@/data/photos';
 import { createAccountStore } from '@/store/accountStorage';
+import { currentSignIn } from '@/store/session';
 import type { Progress } from './stepOrder';
 
 interface SavedDraft {
@@ -19,7 +24,13 @@ const BLANK: SavedDraft = {
 
 export const useDraftStore = createAccountStore<SavedDraft>('draft', () => BLANK);
 
-export const clearDraft = () => void useDraftStore.setState(BLANK);
+/** What the draft's photo upload goes by. */
+export const NEW_DRAFT = 'new';
+
+export function clearDraft() {
+  abandonUpload(NEW_DRAFT);
+  useDraftStore.setState(BLANK);
+}
 
 /** Every later step comes after the category. */
 export const isBegun = (draft: ActivityDraft) => draft.category !== null;
@@ -32,9 +43,27 @@ export function publishKey() {
   return key;
 }
 
-/** Drafts a copy of the activity, which needs only a date. False if the old draft is kept. */
+/** A draft that has been sent may be live, so the server is asked before it is thrown away. */
+export async function fateOfDraft() {
+  const { publishKey: key, draft } = useDraftStore.getState();
+  if (!key) return 'unpublished';
+  const { isOver } = currentSignIn();
+  const published =
+    underWay(publishActivity).length > 0
+      ? undefined
+      : await queryClient.fetchQuery({ ...publishedQuery(key), ...AT_ONCE }).catch(() => undefined);
+  if (published !== undefined) return published ? 'published' : 'unpublished';
+  if (!isOver())
+    toast.error(`“${draft.title}” may have been published. It stays until the server answers.`);
+  return 'unknown';
+}
+
+/** Drafts a copy of the activity, which needs only a date. Resolves to whether to open the steps. */
 export async function draftAgain(activity: Activity) {
   const { draft } = useDraftStore.getState();
+  const fate = await fateOfDraft();
+  // If it is live, the steps say so and offer to open it.
+  if (fate !== 'unpublished') return fate === 'published';
   const replace =
     !draft.title ||
     (await confirm({
@@ -45,8 +74,8 @@ export async function draftAgain(activity: Activity) {
       destructive: true,
     }));
   if (!replace) return false;
+  clearDraft();
   useDraftStore.setState({
-    ...BLANK,
     draft: draftToRepeat(activity),
     progress: { step: 'time', returnTo: 'preview' },
   });

@@ -1,28 +1,12 @@
 // What the host's other activities tell the steps: plans to clash with, and places to go back to.
-import {
-  foldForSearch,
-  haversineKm,
-  type Activity,
-  type ActivityDetail,
-  type ChosenPlace,
-} from '@nearby/core';
-import { queryClient } from '@/api/queryClient';
-import { storeActivity } from '@/features/activity/activityCache';
-import { activityKeys } from '@/features/activity/activityKeys';
-import { usePastActivities } from '@/features/myActivities/usePastActivities';
-import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
+import { foldForSearch, haversineKm, type Activity, type ChosenPlace } from '@nearby/core';
+import { usePastActivities, useUpcomingActivities } from '@/data/myActivities';
 import { useMe } from '@/store/session';
 
 const RECENT_PLACES = 3;
 const SAME_PLACE_KM = 0.1;
 
 export const useOwnUpcoming = () => useUpcomingActivities().data ?? [];
-
-/** Only the server knows which lists a new activity belongs in. */
-export function storePublished(activity: ActivityDetail) {
-  storeActivity(activity);
-  void queryClient.invalidateQueries({ queryKey: activityKeys.all });
-}
 
 const isSamePlace = (a: Activity, b: Activity) =>
   foldForSearch(a.placeName) === foldForSearch(b.placeName) && haversineKm(a, b) < SAME_PLACE_KM;

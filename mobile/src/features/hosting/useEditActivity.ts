@@ -5,83 +5,88 @@ import {
   hasStarted,
   type ActivityDetail,
   type ActivityDraft,
-  type ActivityEdit,
-  type ActivityFields,
 } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { hasCode } from '@/api/errors';
+import { useFormWrite } from '@/api/useWrite';
 import { confirm, toast } from '@/components';
+import { editActivity } from '@/data/hosting';
 import { useReader } from '@/device/clock';
 import { haptics } from '@/device/haptics';
-import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
 import type { StackNavigation } from '@/navigation/screens';
-import { editActivity } from './hostingApi';
+import { isEmpty } from '@/store/edits';
+import { changeEdit, discardChanges, editOf, keepUnsaved, useEdit } from './activityEdits';
 import type { Progress } from './stepOrder';
 import { useHostingForm } from './useHostingForm';
 
 export function useEditActivity(saved: ActivityDetail) {
-  const [touched, setTouched] = useState<Partial<ActivityDraft>>({});
+  const { id } = saved;
+  const touched = useEdit(id);
   const [progress, setProgress] = useState<Progress>({ step: 'preview', returnTo: null });
   const navigation = useNavigation<StackNavigation>();
   const started = useReader(({ now }) => hasStarted(saved, now));
   const base = draftOf(saved);
+  const allowed = (edit: Partial<ActivityDraft>) =>
+    started ? { description: edit.description ?? base.description } : edit;
 
   const form = useHostingForm({
     saved,
-    draft: started
-      ? { ...base, description: touched.description ?? base.description }
-      : { ...base, ...touched },
-    update: (change) =>
-      setTouched((earlier) => ({ ...earlier, ...change({ ...base, ...earlier }) })),
+    draft: { ...base, ...allowed(touched) },
+    update: (change) => changeEdit(id, change({ ...base, ...editOf(id) })),
     progress: started && progress.step !== 'about' ? { step: 'preview', returnTo: null } : progress,
     setProgress,
   });
   const { fields } = form.check;
-  const changed = !fields || Object.keys(editBetween(saved, fields)).length > 0;
+  const changed = !fields || !isEmpty(editBetween(saved, fields)) || form.photo.uploading;
 
   // The swipe back on iOS would discard changes without asking.
   useEffect(() => navigation.setOptions({ gestureEnabled: !changed }), [navigation, changed]);
 
   const leave = () => navigation.popTo('Activity', { id: saved.id });
 
-  const save = useMutation({
-    mutationFn: (edit: ActivityEdit) => editActivity(saved.id, edit),
-    meta: { inlineErrors: true },
-    onError(error) {
-      form.showRefusal(error);
-      void refreshActivity(saved.id);
-    },
-    onSuccess(activity) {
-      storeActivity(activity);
+  function readEdit() {
+    const checked = form.next();
+    return checked && { id, edit: editBetween(saved, checked) };
+  }
+
+  const save = useFormWrite(editActivity, readEdit, {
+    onRefused: form.showRefusal,
+    onDone(activity) {
       haptics.success();
-      toast.success('Your changes are saved.');
-      if (navigation.isFocused()) leave();
+      if (keepUnsaved(activity, allowed(editOf(id)))) {
+        toast.info('Saved, apart from what you changed meanwhile.');
+      } else {
+        toast.success('Your changes are saved.');
+        if (navigation.isFocused()) leave();
+      }
     },
   });
+  const busy = save.underWay.some((other) => other.id === id);
 
   async function close() {
+    // A save that is under way cannot be taken back, and says how it ends.
+    if (busy) return leave();
     const discard =
       !changed ||
       (await confirm({
         title: 'Discard your changes?',
-        message: 'The activity stays as it was.',
+        message: hasCode(save.error, 'unconfirmed')
+          ? 'Your last save may have gone through. Check the activity afterwards.'
+          : 'The activity stays as it was.',
         confirmLabel: 'Discard changes',
         cancelLabel: 'Keep editing',
         destructive: true,
       }));
-    if (discard) leave();
+    if (!discard) return;
+    discardChanges(id);
+    leave();
   }
 
   return {
     form,
     started,
     close: () => void close(),
-    submit: {
-      label: 'Save changes',
-      busy: save.isPending,
-      disabled: !changed,
-      send: (checked: ActivityFields) => save.mutate(editBetween(saved, checked)),
-    },
+    submit: { ...save, label: 'Save changes', busy, disabled: !changed },
   };
 }

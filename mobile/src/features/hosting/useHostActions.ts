@@ -1,27 +1,18 @@
 // Cancelling an activity and removing a guest. Both ask first, since neither can be undone.
 import { countOf, isolated, type ActivityDetail, type PublicUser } from '@nearby/core';
-import { useMutation } from '@tanstack/react-query';
+import { useWrite } from '@/api/useWrite';
 import { confirm, toast } from '@/components';
-import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
-import { cancelActivity, removeParticipant } from './hostingApi';
+import { cancelActivity, removeGuest } from '@/data/hosting';
 
-export function useHostActions(activity: ActivityDetail) {
-  // A refusal means that the screen was out of date.
-  const onError = () => void refreshActivity(activity.id);
-  const cancellation = useMutation({
-    mutationFn: () => cancelActivity(activity.id),
-    onError,
-    onSuccess(cancelled) {
-      storeActivity(cancelled);
-      toast.success('Your activity is cancelled.');
-    },
+export function useHostActions(activity: ActivityDetail, onRemoved: () => void) {
+  const { id } = activity;
+  const cancellation = useWrite(cancelActivity, {
+    onDone: () => toast.success('Your activity is cancelled.'),
   });
-  const removal = useMutation({
-    mutationFn: (guest: PublicUser) => removeParticipant(activity.id, guest.id),
-    onError,
-    onSuccess(changed, guest) {
-      storeActivity(changed);
+  const removal = useWrite(removeGuest, {
+    onDone(_, { guest }) {
       toast.success(`${isolated(guest.displayName)} was removed.`);
+      onRemoved();
     },
   });
 
@@ -37,10 +28,10 @@ export function useHostActions(activity: ActivityDetail) {
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    if (agreed) cancellation.mutate();
+    if (agreed) cancellation.run({ id });
   }
 
-  async function remove(guest: PublicUser, onSuccess: () => void) {
+  async function remove(guest: PublicUser) {
     const agreed = await confirm({
       title: `Remove ${guest.displayName}?`,
       message: 'They will be told, and cannot join this activity again.',
@@ -48,13 +39,13 @@ export function useHostActions(activity: ActivityDetail) {
       cancelLabel: 'Keep them',
       destructive: true,
     });
-    if (agreed) removal.mutate(guest, { onSuccess });
+    if (agreed) removal.run({ id, guest });
   }
 
   return {
     cancel,
-    cancelling: cancellation.isPending,
+    cancelling: cancellation.underWay.some((other) => other.id === id),
     remove,
-    removingId: removal.isPending ? removal.variables.id : undefined,
+    removingId: removal.underWay.find((other) => other.id === id)?.guest.id,
   };
 }

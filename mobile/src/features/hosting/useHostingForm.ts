@@ -7,11 +7,11 @@ import {
 } from '@nearby/core';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { hideMessage } from 'react-native-flash-message';
-import { ApiError, isRetryable } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 import { toast } from '@/components';
+import { usePhotoUpload } from '@/data/usePhotoUpload';
 import { currentReader, useReader } from '@/device/clock';
-import { usePhotoUpload } from '@/device/usePhotoUpload';
+import { NEW_DRAFT } from './draftStore';
 import { usePinLookUp } from './place/usePinLookUp';
 import { afterNext, problemOn, stepBeside, STEPS, type Progress, type StepName } from './stepOrder';
 
@@ -41,8 +41,6 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
   const [showsProblems, setShowsProblems] = useState(false);
   const [refused, setRefused] = useState(NOT_REFUSED);
   const [touched, setTouched] = useState(false);
-  const check = checkDraft(draft, reader, saved);
-  const problems = { ...check.problems, ...refused.fields };
 
   function change(patch: Partial<ActivityDraft> | Parameters<DraftUpdate>[0]) {
     setRefused(NOT_REFUSED);
@@ -50,10 +48,15 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
     update(typeof patch === 'function' ? patch : () => patch);
   }
 
+  const check = checkDraft(draft, reader, saved);
+  const photo = usePhotoUpload(saved?.id ?? NEW_DRAFT, draft.photoUrl, (photoUrl) =>
+    change({ photoUrl }),
+  );
+  const photoProblem = photo.problem ? { photoUrl: photo.problem } : {};
+  const problems = { ...check.problems, ...(showsProblems && photoProblem), ...refused.fields };
+
   function go(to: Progress, blocked = false) {
     Keyboard.dismiss();
-    // A Retry toast would send the draft as it was before the jump.
-    hideMessage();
     setTouched(true);
     setShowsProblems(blocked);
     setProgress(to);
@@ -64,10 +67,10 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
     const now = currentReader();
     useReader.setState(now);
     const fresh = checkDraft(draft, now, saved);
-    const { progress: to, blocked } = afterNext(progress, fresh.problems);
+    const { progress: to, blocked } = afterNext(progress, { ...fresh.problems, ...photoProblem });
     setRefused(NOT_REFUSED);
     go(to, blocked);
-    return fresh.fields;
+    return photo.problem ? undefined : fresh.fields;
   }
 
   function showRefusal(error: Error) {
@@ -78,11 +81,10 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
         ? error.fields
         : {};
     const wrong = STEPS.find((other) => problemOn(other, fields));
-    const kept = isRetryable(error) ? ' Nothing that you entered is lost.' : '';
-    setRefused(wrong ? { fields } : { fields: {}, message: error.message + kept });
+    setRefused(wrong ? { fields } : { fields: {}, message: error.message });
     if (wrong) go({ step: wrong, returnTo: 'preview' }, true);
-    // The notice may be scrolled out of view. A failure that can be retried has its toast already.
-    else if (!isRetryable(error)) toast.error(error.message);
+    // The notice may be scrolled out of view.
+    else toast.error(error.message);
   }
 
   const previous = returnTo === 'preview' ? returnTo : stepBeside(step, -1);
@@ -101,7 +103,7 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
     refusal: refused.message,
     touched,
     returnsToPreview: returnTo === 'preview',
-    photo: usePhotoUpload(draft.photoUrl, (photoUrl) => change({ photoUrl })),
+    photo,
     lookUp: usePinLookUp(draft, update),
     change,
     next,

@@ -1,17 +1,19 @@
 // The controller of a new activity: the saved draft, the hosting limit and Publish.
-import { LIMITS, statusAt, type ActivityDetail, type ActivityFields } from '@nearby/core';
+import { LIMITS, statusAt, type ActivityDetail } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useFormWrite } from '@/api/useWrite';
 import { confirm, toast } from '@/components';
+import { publishActivity, publishedQuery } from '@/data/hosting';
 import { haptics } from '@/device/haptics';
 import type { StackNavigation } from '@/navigation/screens';
 import { useMe } from '@/store/session';
-import { clearDraft, isBegun, publishKey, useDraftStore } from './draftStore';
-import { publishActivity, publishedUnder } from './hostingApi';
-import { useHostingForm, type DraftUpdate } from './useHostingForm';
-import { storePublished, useOwnUpcoming } from './ownActivities';
+import { keepUnsaved } from './activityEdits';
+import { clearDraft, fateOfDraft, isBegun, publishKey, useDraftStore } from './draftStore';
+import { useOwnUpcoming } from './ownActivities';
 import type { Progress } from './stepOrder';
+import { useHostingForm, type DraftUpdate } from './useHostingForm';
 
 const update: DraftUpdate = (change) =>
   void useDraftStore.setState(({ draft }) => ({ draft: { ...draft, ...change(draft) } }));
@@ -26,35 +28,32 @@ export function useNewActivity() {
   const form = useHostingForm({ draft, progress, update, setProgress });
   const navigation = useNavigation<StackNavigation>();
 
+  /** What was changed after Publish was tapped becomes an unsaved edit of the activity. */
   function openPublished(activity: ActivityDetail) {
-    setFinished(useDraftStore.getState());
+    const last = useDraftStore.getState();
+    const isBehind = keepUnsaved(activity, last.draft);
+    setFinished(last);
     clearDraft();
-    storePublished(activity);
-    if (navigation.isFocused()) navigation.replace('Activity', { id: activity.id });
+    haptics.success();
+    if (isBehind) toast.info('Published, apart from what you changed meanwhile.');
+    else toast.success('Published. People nearby can join now.');
+    if (!navigation.isFocused()) return;
+    navigation.replace(isBehind ? 'EditActivity' : 'Activity', { id: activity.id });
   }
 
-  const publish = useMutation({
-    mutationFn: ({ fields, key }: { fields: ActivityFields; key: string }) =>
-      publishActivity(fields, key),
-    meta: { inlineErrors: true },
-    onError: form.showRefusal,
-    onSuccess(activity, { key }) {
-      haptics.success();
-      toast.success('Published. People nearby can join now.');
-      // The host may have left meanwhile, and begun another draft.
-      if (useDraftStore.getState().publishKey === key) openPublished(activity);
-      else storePublished(activity);
-    },
-  });
+  function readDraft() {
+    const fields = form.next();
+    return fields && { fields, key: publishKey() };
+  }
 
-  // A draft that was sent on an earlier visit may have arrived, and must not be used for a second activity.
-  const sentEarlier = sentKey !== null && publish.isIdle;
-  const earlier = useQuery({
-    queryKey: ['hosting', 'published', sentKey],
-    queryFn: () => publishedUnder(sentKey ?? ''),
-    enabled: sentEarlier,
-    gcTime: 0,
+  const publish = useFormWrite(publishActivity, readDraft, {
+    onRefused: form.showRefusal,
+    onDone: openPublished,
   });
+  const busy = publish.busy || finished !== undefined;
+
+  // A draft that was sent without an answer may have arrived, and must not make a second activity.
+  const { data: published } = useQuery(publishedQuery(busy ? null : sentKey));
 
   const me = useMe();
   const hosted = useOwnUpcoming().filter(
@@ -62,6 +61,7 @@ export function useNewActivity() {
   ).length;
 
   async function startOver() {
+    if ((await fateOfDraft()) !== 'unpublished') return;
     const agreed = await confirm({
       title: 'Start over?',
       message: 'Everything in this draft is deleted.',
@@ -70,7 +70,6 @@ export function useNewActivity() {
       destructive: true,
     });
     if (!agreed) return;
-    form.photo.remove();
     form.skipTo('category');
     publish.reset();
     clearDraft();
@@ -79,14 +78,10 @@ export function useNewActivity() {
   return {
     form,
     hosted,
-    atLimit: hosted >= LIMITS.upcomingHosted && publish.isIdle,
-    published: sentEarlier ? earlier.data : undefined,
+    atLimit: hosted >= LIMITS.upcomingHosted && publish.status === 'idle' && !busy,
+    published,
     resumed: isBegun(draft) && !form.touched,
-    submit: {
-      label: 'Publish',
-      busy: publish.isPending || publish.isSuccess,
-      send: (fields: ActivityFields) => publish.mutate({ fields, key: publishKey() }),
-    },
+    submit: { ...publish, label: 'Publish', busy },
     close() {
       if (isBegun(draft)) toast.info('Your draft is kept for next time.');
       navigation.goBack();

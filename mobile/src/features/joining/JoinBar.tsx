@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text } from '@/components';
 import type { Standing } from '@/data/standing';
 import { space } from '@/theme';
+import { useJustChanged } from '@/components/useJustChanged';
 import { useJoining } from './useJoining';
 
 const WAITLIST_CLOSED = `The waitlist closed ${LIMITS.waitlistClosesHours} hours before the start. If a spot opens, the first to join gets it.`;
@@ -14,8 +15,8 @@ export const hasJoinBar = (standing: Standing | null): standing is Standing =>
   standing !== null && WITH_BAR.includes(standing.kind);
 
 export function JoinBar({ activity, standing }: { activity: Activity; standing: Standing }) {
-  const { join, leave, wait, stopWaiting } = useJoining(activity);
   const { state, waitlistPosition } = activity.viewer;
+  const { join, leave, wait, stopWaiting } = useJoining(activity, useJustChanged(state));
 
   switch (standing.kind) {
     case 'joined':

@@ -2,10 +2,13 @@
 import { overlaps, type Activity } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
 import { toast } from '@/components';
-import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
+import { currentSignIn } from '@/store/session';
 
 export async function announceJoin(joined: Activity) {
+  const { isOver } = currentSignIn();
   const plans = await queryClient.ensureQueryData(upcomingActivitiesQuery).catch(() => []);
+  if (isOver()) return;
   const clash = plans.find(
     (other) =>
       other.id !== joined.id &&

@@ -6,27 +6,15 @@ import {
   type ActivityDetail,
   type Traits,
 } from '@nearby/core';
-import { useMutation, useMutationState } from '@tanstack/react-query';
-import { api } from '@/api/client';
 import { useOnline } from '@/api/connection';
-import { isRetryable } from '@/api/errors';
-import { queryClient } from '@/api/queryClient';
+import { useWrite } from '@/api/useWrite';
 import { confirm, toast } from '@/components';
+import { makeMove, type Move } from '@/data/joining';
 import { useJoiner } from '@/data/standing';
 import { haptics } from '@/device/haptics';
-import { refreshActivity, storeActivity } from '@/features/activity/activityCache';
 import { announceJoin } from './announceJoin';
 
-const REQUESTS = {
-  join: (id: string) => api.post<ActivityDetail>(`/activities/${id}/join`),
-  leave: (id: string) => api.post<ActivityDetail>(`/activities/${id}/leave`),
-  wait: (id: string) => api.post<ActivityDetail>(`/activities/${id}/waitlist`),
-  stopWaiting: (id: string) => api.delete<ActivityDetail>(`/activities/${id}/waitlist`),
-};
-
-type Move = keyof typeof REQUESTS;
-
-function announce(move: Move, activity: ActivityDetail) {
+function announce(activity: ActivityDetail, { move }: { move: Move }) {
   const { state, waitlistPosition } = activity.viewer;
   if (state === 'joined') {
     // Also for someone who got a spot just before they could leave the waitlist.
@@ -49,31 +37,11 @@ function leavingCosts(activity: Activity, me: Traits | null) {
     : 'You can join again for as long as there is a free spot.';
 }
 
-export function useJoining(activity: Activity) {
+export function useJoining(activity: Activity, held = false) {
   const { id } = activity;
   const me = useJoiner();
-  // Keyed by activity: a recycled card shows no other's spinner, and two screens share one request.
-  const mutationKey = ['joining', id];
-  const { mutate } = useMutation({
-    mutationKey,
-    mutationFn: (move: Move) => REQUESTS[move](id),
-    onSuccess(detail, move) {
-      storeActivity(detail);
-      announce(move, detail);
-    },
-    onError(error) {
-      // A refusal means that the screen was out of date.
-      if (!isRetryable(error)) void refreshActivity(id);
-    },
-  });
-  const pending = useMutationState({
-    filters: { mutationKey: ['joining'], status: 'pending' },
-    select: ({ options, state }) => ({ id: options.mutationKey?.[1], move: state.variables }),
-  });
-
-  function make(move: Move) {
-    if (!queryClient.isMutating({ mutationKey })) mutate(move);
-  }
+  const { run, underWay } = useWrite(makeMove, { onDone: announce });
+  const make = (move: Move) => run({ id, move });
 
   async function makeIfConfirmed(move: Move, question: Parameters<typeof confirm>[0]) {
     if (await confirm({ cancelLabel: 'Stay', destructive: true, ...question })) make(move);
@@ -82,7 +50,9 @@ export function useJoining(activity: Activity) {
   const disabled = !useOnline();
   const buttonFor = (move: Move, onPress = () => make(move)) => ({
     disabled,
-    busy: pending.some((request) => request.id === id && request.move === move),
+    held,
+    // By id, so that a recycled card shows no other's spinner.
+    busy: underWay.some((request) => request.id === id && request.move === move),
     onPress,
   });
 

@@ -4,11 +4,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
 import { List, OfflineBanner, QueryState, Skeleton, Text } from '@/components';
+import { activityKeys } from '@/data/activityKeys';
 import { useReader } from '@/device/clock';
 import { radii, space } from '@/theme';
 import { toAgenda, type AgendaRow } from './agenda';
 import { AgendaEntry } from './AgendaEntry';
-import { MY_ACTIVITIES_KEY } from './useUpcomingActivities';
 
 interface Props {
   query: ComponentProps<typeof QueryState<Activity[]>>['query'];
@@ -42,7 +42,7 @@ const loading = (
 
 export function AgendaList({ query, empty, header, footer, onEndReached }: Props) {
   const reader = useReader();
-  const refresh = useScreenRefresh(MY_ACTIVITIES_KEY);
+  const refresh = useScreenRefresh(activityKeys.mine);
 
   return (
     <QueryState query={query} loading={loading}>

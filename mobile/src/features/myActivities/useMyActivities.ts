@@ -2,10 +2,9 @@
 import { hasEnded, type Activity } from '@nearby/core';
 import { createContext, use } from 'react';
 import { awaitsReviews } from '@/components/activity/reviewWindow';
+import { usePastActivities, useUpcomingActivities } from '@/data/myActivities';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
-import { usePastActivities } from './usePastActivities';
-import { useUpcomingActivities } from './useUpcomingActivities';
 
 export const HostingFilter = createContext(false);
 

@@ -1,4 +1,6 @@
 // The socket, the screens and the background task all change the device's notifications.
-import { oneAtATime } from '@/store/oneAtATime';
+import { Mutex } from 'async-mutex';
 
-export const inTurn = oneAtATime();
+const mutex = new Mutex();
+
+export const inTurn = (job: () => Promise<void>) => mutex.runExclusive(job);

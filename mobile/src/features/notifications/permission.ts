@@ -8,7 +8,8 @@ import {
 } from '@/device/notifications';
 import type { NotificationPermission } from '@/device/notificationShapes';
 import { toast } from '@/device/toast';
-import { createAccountStore, hydrated } from '@/store/accountStorage';
+import { createAccountStore } from '@/store/accountStorage';
+import { hydrated } from '@/store/savedStore';
 
 /** Undefined until the device has answered. */
 export const usePermission = create<{ permission?: NotificationPermission }>(() => ({}));

@@ -1,9 +1,10 @@
 // Shows each inbox entry as a notification once, whichever way and however often it arrives.
 import type { Notification, NotificationType } from '@nearby/core';
+import { INBOX_PAGE_SIZE } from '@/data/inbox';
 import { dismissBanners, showBanner } from '@/device/notifications';
-import { INBOX_PAGE_SIZE } from '@/features/inbox/inboxQuery';
-import { createAccountStore, hydrated, onSignOut } from '@/store/accountStorage';
+import { createAccountStore, onSignOut } from '@/store/accountStorage';
 import { readLocalSettings, type LocalSettings } from '@/store/localSettings';
+import { hydrated } from '@/store/savedStore';
 import { useSession } from '@/store/session';
 import { inTurn } from './inTurn';
 

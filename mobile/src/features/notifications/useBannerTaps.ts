@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { watchBannerTaps } from '@/device/notifications';
 import type { Subject } from '@/device/notificationShapes';
-import { createAccountStore, hydrated } from '@/store/accountStorage';
+import { createAccountStore } from '@/store/accountStorage';
+import { hydrated } from '@/store/savedStore';
 import { useOpenEntry } from './inbox/useOpenEntry';
 
 const REMEMBERED = 50;

@@ -3,14 +3,14 @@ import { focusManager, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react';
 import { queryClient, readAgain } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
+import { activityKeys } from '@/data/activityKeys';
+import { deviceQuery } from '@/data/devices';
+import { forgetOlderPages, inboxQuery, useReadReceipts } from '@/data/inbox';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { startBackgroundSync } from '@/device/backgroundSync';
 import { toast } from '@/device/toast';
-import { activityKeys } from '@/features/activity/activityKeys';
-import { forgetOlderPages, inboxQuery } from '@/features/inbox/inboxQuery';
-import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
 import { checkPermission } from './permission';
 import { presentEntry, presentMissed } from './presentNews';
-import { registerDevice } from './registerDevice';
 import { useBannerTaps } from './useBannerTaps';
 
 const reportUnshown = () => toast.error('A notification could not be shown. See your inbox.');
@@ -39,11 +39,12 @@ export function useNotifications() {
     startBackgroundSync().catch(reportNoBackground);
     return focusManager.subscribe(catchUpOnReturn);
   }, []);
-  // As a query, so that it waits for a connection and is tried again after a failure.
-  useQuery({ queryKey: ['device'], queryFn: registerDevice, staleTime: Infinity });
+  useQuery(deviceQuery);
+  useReadReceipts();
   useBannerTaps();
 
   useSocketEvent('connect', catchUp);
+  useSocketEvent('inbox.changed', () => void readAgain(inboxQuery));
   useSocketEvent('notification.created', (entry) => {
     presentEntry(entry).catch(reportUnshown);
     catchUp();

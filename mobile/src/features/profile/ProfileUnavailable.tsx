@@ -2,8 +2,8 @@
 import type { PublicUser } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Header, Screen } from '@/components';
+import { useBlocked } from '@/data/blocks';
 import { BlockButton } from '@/features/safety/BlockButton';
-import { useBlocked } from '@/features/safety/blockedPeople';
 import { PersonMenu } from '@/features/safety/PersonMenu';
 
 interface Props {

@@ -3,7 +3,7 @@ import type { OwnUser } from '@nearby/core';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useOnline } from '@/api/connection';
-import { Button, Card, confirm, Header, OfflineBanner, Screen, toast } from '@/components';
+import { Button, Card, confirm, Header, Notice, OfflineBanner, Screen } from '@/components';
 import { space } from '@/theme';
 import {
   BirthDateField,
@@ -12,35 +12,43 @@ import {
   NameField,
   ProfilePhotoField,
 } from './profileFields';
-import { useProfileForm } from './useProfileForm';
+import { useProfileEdit } from './useProfileEdit';
 
 export function ProfileEdit({ me }: { me: OwnUser }) {
-  const form = useProfileForm(me);
+  const { form, changed, resumed, finished, save, discard } = useProfileEdit(me);
   const navigation = useNavigation();
   const online = useOnline();
 
-  usePreventRemove(form.changed && !form.saved, async ({ data }) => {
-    const discard = await confirm({
+  // A save that is under way cannot be taken back, and says how it ends.
+  usePreventRemove(changed && !save.busy, async ({ data }) => {
+    const agreed = await confirm({
       title: 'Discard your changes?',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       destructive: true,
     });
-    if (discard) navigation.dispatch(data.action);
+    if (!agreed) return;
+    discard();
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {
-    if (!form.saved) return;
-    toast.success('Profile saved.');
-    navigation.goBack();
-  }, [form.saved]);
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
 
   return (
     <Screen
       header={<Header back title="Edit profile" />}
-      footer={<Button label="Save" disabled={!online} busy={form.saving} onPress={form.save} />}
+      footer={<Button label="Save" disabled={!online} busy={save.busy} onPress={save.submit} />}
     >
       <OfflineBanner message="You can save when you are back online." />
+      {resumed && changed && (
+        <Notice
+          icon="document-text"
+          message="Your changes from last time are not saved yet."
+          action={{ label: 'Discard them', onPress: discard }}
+        />
+      )}
       <Card style={{ gap: space.gutter }}>
         <ProfilePhotoField form={form} />
         <NameField form={form} />

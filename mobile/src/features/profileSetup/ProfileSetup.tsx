@@ -1,8 +1,9 @@
 // A new account's profile, one question a step and a summary last.
 import type { OwnUser } from '@nearby/core';
-import { useState } from 'react';
-import { signOut } from '@/api/account';
+import { useFormWrite } from '@/api/useWrite';
 import { confirm, StepsLayout } from '@/components';
+import { createProfile, signOut } from '@/data/account';
+import { discardChanges, useSetupProgress, type ProfileField } from './profileDraft';
 import {
   BirthDateField,
   GenderField,
@@ -11,7 +12,7 @@ import {
   ProfilePhotoField,
 } from './profileFields';
 import { ProfileSummary } from './ProfileSummary';
-import { useProfileForm, type ProfileField } from './useProfileForm';
+import { useProfileForm } from './useProfileForm';
 
 const STEPS = [
   { field: 'displayName', question: 'What should people call you?', Input: NameField },
@@ -32,27 +33,31 @@ async function leave() {
   if (agreed) await signOut();
 }
 
+const goTo = (index: number, fromSummary = false) =>
+  void useSetupProgress.setState({ index, fromSummary });
+
 export function ProfileSetup({ me }: { me: OwnUser }) {
   const form = useProfileForm(me);
-  const [index, setIndex] = useState(0);
-  const [fromSummary, setFromSummary] = useState(false);
+  const save = useFormWrite(createProfile, form.checked, {
+    onRefused: form.showRefusal,
+    onDone: () => discardChanges(me.id),
+  });
+  const { index, fromSummary } = useSetupProgress();
   const step = STEPS[index];
 
   function advance() {
-    if (!step) form.save();
-    else if (form.check(step.field)) setIndex(fromSummary ? STEPS.length : index + 1);
+    if (!step) save.submit();
+    else if (form.check(step.field)) goTo(fromSummary ? STEPS.length : index + 1);
   }
 
-  function edit(field: ProfileField) {
-    setFromSummary(true);
-    setIndex(STEPS.findIndex((other) => other.field === field));
-  }
+  const edit = (field: ProfileField) =>
+    goTo(
+      STEPS.findIndex((other) => other.field === field),
+      true,
+    );
 
-  function back() {
-    // The step being left may be unfinished, so the way forward leads through it again.
-    setFromSummary(false);
-    setIndex(index - 1);
-  }
+  // The step being left may be unfinished, so the way forward leads through it again.
+  const back = () => goTo(index - 1);
 
   const skipping = step?.field === 'photoUrl' && !form.photo.previewUri;
   const label = step ? (skipping ? 'Skip' : 'Next') : 'Save profile';
@@ -65,13 +70,14 @@ export function ProfileSetup({ me }: { me: OwnUser }) {
       question={step?.question ?? 'Is this right?'}
       closeLabel="Leave setup"
       onClose={() => void leave()}
-      onBack={index > 0 ? back : undefined}
-      next={{ label, onPress: advance, busy: form.saving }}
+      // Setup ends with the answer, so a change made while it is awaited would be lost.
+      onBack={index > 0 && !save.busy ? back : undefined}
+      next={{ label, onPress: advance, busy: save.busy }}
     >
       {step ? (
         <step.Input form={form} hideLabel onSubmit={advance} />
       ) : (
-        <ProfileSummary form={form} onEdit={edit} />
+        <ProfileSummary form={form} onEdit={save.busy ? undefined : edit} />
       )}
     </StepsLayout>
   );

@@ -1,18 +1,20 @@
 // The last step of setup: every answer, each leading back to its step.
 import { formatLongDate, GENDER_LABELS, languageName } from '@nearby/core';
 import { Avatar, Row } from '@/components';
-import type { ProfileField, ProfileForm } from './useProfileForm';
+import type { ProfileField } from './profileDraft';
+import type { ProfileForm } from './useProfileForm';
 
 interface Props {
   form: ProfileForm;
-  onEdit: (field: ProfileField) => void;
+  onEdit?: (field: ProfileField) => void;
 }
 
 export function ProfileSummary({ form: { draft, errors, today }, onEdit }: Props) {
   const row = (field: ProfileField, label: string) => ({
     subtitle: errors[field] ?? label,
     danger: Boolean(errors[field]),
-    onPress: () => onEdit(field),
+    disabled: !onEdit,
+    onPress: () => onEdit?.(field),
   });
 
   return (

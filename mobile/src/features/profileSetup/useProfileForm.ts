@@ -1,111 +1,63 @@
-// The profile as a form, for setting it up and for editing it.
-import {
-  birthDateProblem,
-  fieldMessages,
-  profileSchema,
-  type Gender,
-  type OwnUser,
-  type Profile,
-} from '@nearby/core';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+// The profile as a form, for setting it up and for editing it: what was touched, over the account.
+import { profileSchema, type OwnUser } from '@nearby/core';
 import { useState } from 'react';
-import { api } from '@/api/client';
-import { ApiError, isRetryable } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 import { toast } from '@/components';
+import { usePhotoUpload } from '@/data/usePhotoUpload';
 import { useToday } from '@/device/clock';
-import { usePhotoUpload } from '@/device/usePhotoUpload';
-import { setMe } from '@/store/session';
-
-interface Draft {
-  displayName: string;
-  birthDate: string;
-  gender: Gender | null;
-  languages: string[];
-  photoUrl: string | null;
-}
-
-export type ProfileField = keyof Draft;
-type Problems = Partial<Record<ProfileField, string>>;
-
-const draftOf = (me: OwnUser): Draft => ({
-  displayName: me.displayName ?? '',
-  birthDate: me.birthDate ?? '',
-  gender: me.gender,
-  languages: me.languages,
-  photoUrl: me.photoUrl,
-});
-
-function problemsOf(draft: Draft, today: string): Problems {
-  const problems: Problems = fieldMessages(profileSchema.safeParse(draft).error?.issues ?? []);
-  if (!draft.gender) problems.gender = 'Choose one of these.';
-  if (!draft.birthDate) problems.birthDate = 'Enter your birth date.';
-  problems.birthDate ??= birthDateProblem(draft.birthDate, today) ?? undefined;
-  return problems;
-}
+import {
+  changeEdit,
+  draftOf,
+  problemsOf,
+  useEdit,
+  type Draft,
+  type Problems,
+  type ProfileField,
+} from './profileDraft';
 
 export function useProfileForm(me: OwnUser) {
   const today = useToday();
-  const queryClient = useQueryClient();
-  const [draft, setDraft] = useState(() => draftOf(me));
+  const draft = { ...draftOf(me), ...useEdit(me.id) };
   const [errors, setErrors] = useState<Problems>({});
+  const [photoChecked, setPhotoChecked] = useState(false);
 
   function change<Name extends ProfileField>(name: Name, value: Draft[Name]) {
-    setDraft((current) => ({ ...current, [name]: value }));
+    changeEdit(me.id, { [name]: value });
     setErrors((current) => ({ ...current, [name]: undefined }));
   }
 
-  const photo = usePhotoUpload(draft.photoUrl, (url) => change('photoUrl', url));
-
-  const saving = useMutation({
-    mutationFn: (profile: Profile) => api.put<OwnUser>('/me', profile),
-    meta: { inlineErrors: true },
-    async onSuccess(saved) {
-      // An answer still on its way would bring the old profile back.
-      await queryClient.cancelQueries({ queryKey: ['me'] });
-      await setMe(saved);
-      // Names and photos show on activities, and the profile decides which can be joined.
-      void queryClient.invalidateQueries();
-    },
-    onError(error) {
-      if (isRetryable(error)) return;
-      if (error instanceof ApiError) setErrors(error.fields);
-      toast.error(error.message);
-    },
-  });
+  const photo = usePhotoUpload(me.id, draft.photoUrl, (url) => change('photoUrl', url));
 
   /** Shows the problems of these fields, and says whether there are none. */
   function check(...names: ProfileField[]) {
     const problems = problemsOf(draft, today);
-    if (photo.uploading) problems.photoUrl = 'Wait a moment for the photo to upload.';
-    if (photo.retry) problems.photoUrl = 'The photo was not uploaded. Retry, or remove it.';
+    const withPhoto = names.includes('photoUrl');
+    setPhotoChecked(withPhoto);
     setErrors((current) => ({
       ...current,
       ...Object.fromEntries(names.map((name) => [name, problems[name]])),
     }));
-    return names.every((name) => !problems[name]);
+    return names.every((name) => !problems[name]) && !(withPhoto && photo.problem);
   }
-
-  function save() {
-    if (check('displayName', 'birthDate', 'gender', 'languages', 'photoUrl')) {
-      saving.mutate(profileSchema.parse(draft));
-    } else {
-      toast.error('Not saved yet. Check the marked fields.');
-    }
-  }
-
-  const changed = photo.uploading || JSON.stringify(draft) !== JSON.stringify(draftOf(me));
 
   return {
     draft,
-    errors,
+    errors: { ...errors, photoUrl: (photoChecked && photo.problem) || errors.photoUrl },
     today,
     photo,
-    changed,
     change,
     check,
-    save,
-    saving: saving.isPending,
-    saved: saving.isSuccess,
+    /** The whole profile, or undefined after marking what is wrong with it. */
+    checked() {
+      if (check('displayName', 'birthDate', 'gender', 'languages', 'photoUrl'))
+        return profileSchema.parse(draft);
+      toast.error('Not saved yet. Check the marked fields.');
+      return undefined;
+    },
+    showRefusal(error: Error) {
+      if (error instanceof ApiError) setErrors(error.fields);
+      toast.error(error.message);
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 // Choices on the review screen, kept on the device until their activity's window closes.
 import { toMs, type Review, type ReviewSheet } from '@nearby/core';
 import { createAccountStore } from '@/store/accountStorage';
+import { withDefaults } from '@/store/savedStore';
 
 /** No stars means that the person is skipped. */
 export type Choice = Pick<Review, 'stars' | 'tags'>;
@@ -19,7 +20,10 @@ const useDrafts = createAccountStore<{ drafts: Record<string, Draft & { closesAt
 );
 
 export const useDraft = (activityId: string): Draft =>
-  useDrafts(({ drafts }) => drafts[activityId] ?? BLANK);
+  withDefaults(
+    useDrafts(({ drafts }) => drafts[activityId]),
+    BLANK,
+  );
 
 export const choiceFor = ({ groupStars, people }: Draft, personId: string): Choice => ({
   stars: people[personId]?.stars ?? groupStars,
@@ -29,7 +33,7 @@ export const choiceFor = ({ groupStars, people }: Draft, personId: string): Choi
 export function changeDraft(activityId: string, closesAt: string, change: (draft: Draft) => Draft) {
   useDrafts.setState(({ drafts }) => {
     const open = Object.entries(drafts).filter(([, draft]) => toMs(draft.closesAt) > Date.now());
-    const changed = { ...change(drafts[activityId] ?? BLANK), closesAt };
+    const changed = { ...change(withDefaults(drafts[activityId], BLANK)), closesAt };
     return { drafts: { ...Object.fromEntries(open), [activityId]: changed } };
   });
 }
@@ -43,7 +47,7 @@ export const chosenReviews = (draft: Draft, { items }: ReviewSheet): Review[] =>
 
 /** Pins what is sent to each person, so that those who were skipped start afresh next time. */
 export function pinChosenReviews(activityId: string, sheet: ReviewSheet) {
-  const draft = useDrafts.getState().drafts[activityId] ?? BLANK;
+  const draft = withDefaults(useDrafts.getState().drafts[activityId], BLANK);
   const reviews = chosenReviews(draft, sheet);
   const people = Object.fromEntries([
     ...Object.entries(draft.people).filter(([, { stars }]) => stars !== 0),

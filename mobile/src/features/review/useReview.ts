@@ -2,13 +2,22 @@
 import { isNegative, isolated, toMs } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
-import { ApiError, isRetryable } from '@/api/errors';
+import { ApiError, failureInWords } from '@/api/errors';
+import { useFormWrite } from '@/api/useWrite';
+import { toast } from '@/components';
 import { timeLeft } from '@/components/activity/reviewWindow';
+import { useActivity } from '@/data/activities';
+import { reviewSheetQuery, sendReviews } from '@/data/reviews';
 import { useReader } from '@/device/clock';
-import { useActivity } from '@/features/activity/useActivity';
-import { reviewSheetQuery } from './reviewApi';
-import { changeDraft, chosenReviews, useDraft, type Choice, type Draft } from './reviewDrafts';
-import { useSubmitReviews } from './useSubmitReviews';
+import { haptics } from '@/device/haptics';
+import {
+  changeDraft,
+  chosenReviews,
+  pinChosenReviews,
+  useDraft,
+  type Choice,
+  type Draft,
+} from './reviewDrafts';
 
 /** Why the server takes no reviews from this person, if it said so. */
 const refusalIn = (error: Error | null) =>
@@ -20,15 +29,30 @@ export function useReview(activityId: string) {
   const title = useActivity(activityId).data?.title;
   const query = useQuery(reviewSheetQuery(activityId));
   const draft = useDraft(activityId);
-  const { error, isPending, mutate } = useSubmitReviews(activityId);
-
   const sheet = query.data;
+
+  function readChoices() {
+    const reviews = sheet ? pinChosenReviews(activityId, sheet) : [];
+    return reviews.length > 0 ? { id: activityId, reviews } : undefined;
+  }
+
+  const { error, underWay, submit } = useFormWrite(sendReviews, readChoices, {
+    // The screen shows `failure`.
+    onRefused: () => undefined,
+    onDone(_, { reviews }) {
+      haptics.success();
+      toast.success(reviews.length === 1 ? 'Review saved.' : 'Reviews saved.');
+    },
+  });
+  const submitting = underWay.some(({ id }) => id === activityId);
+
   const people = sheet?.items ?? [];
   const done = people.filter((person) => person.reviewed);
   const chosenCount = sheet ? chosenReviews(draft, sheet).length : 0;
   const expired = sheet && now >= toMs(sheet.closesAt);
   const change = (edit: (current: Draft) => Draft) => {
-    if (sheet) changeDraft(activityId, sheet.closesAt, edit);
+    // Reviews are final, so what is being sent must stay what the screen shows.
+    if (sheet && !submitting) changeDraft(activityId, sheet.closesAt, edit);
   };
 
   return {
@@ -52,12 +76,10 @@ export function useReview(activityId: string) {
     chooseForGroup: (groupStars: number) => change((old) => ({ ...old, groupStars })),
     chosenCount,
     online,
-    submitting: isPending,
+    submitting,
     failure:
-      error && chosenCount > 0
-        ? `${isRetryable(error) ? 'Not sent yet.' : error.message} Your choices are kept.`
-        : undefined,
-    submit: () => mutate(),
+      error && chosenCount > 0 ? `${failureInWords(error)} Your choices are kept.` : undefined,
+    submit,
   };
 }
 

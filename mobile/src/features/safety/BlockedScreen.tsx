@@ -16,9 +16,9 @@ import {
   Spinner,
   Text,
 } from '@/components';
+import { BLOCKED_KEY, useBlockedPeople } from '@/data/blocks';
 import { space, useTheme } from '@/theme';
 import { BlockButton } from './BlockButton';
-import { BLOCKED_KEY, useBlockedPeople } from './blockedPeople';
 
 const renderPerson = ({ item: person }: { item: BlockedPerson }) => (
   <Card>

@@ -1,8 +1,8 @@
 // The row in Settings that deletes the account, after saying what that does.
-import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
-import { deleteAccount } from '@/api/account';
-import { confirm, Row, toast } from '@/components';
+import { useWrite } from '@/api/useWrite';
+import { confirm, Row } from '@/components';
+import { deleteAccount } from '@/data/account';
 import { useTheme } from '@/theme';
 
 const CONSEQUENCES = [
@@ -14,10 +14,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountRow() {
   const { colors } = useTheme();
-  const { mutate, isPending } = useMutation({
-    mutationFn: deleteAccount,
-    onSuccess: () => toast.success('Your account has been deleted.'),
-  });
+  const { run, busy } = useWrite(deleteAccount);
 
   async function ask() {
     const agreed = await confirm({
@@ -27,7 +24,7 @@ export function DeleteAccountRow() {
       cancelLabel: 'Keep my account',
       destructive: true,
     });
-    if (agreed) mutate();
+    if (agreed) run(null);
   }
 
   return (
@@ -35,9 +32,9 @@ export function DeleteAccountRow() {
       danger
       icon="trash"
       title="Delete account"
-      aria-busy={isPending}
-      disabled={isPending}
-      trailing={isPending ? <ActivityIndicator aria-hidden color={colors.danger} /> : undefined}
+      aria-busy={busy}
+      disabled={busy}
+      trailing={busy ? <ActivityIndicator aria-hidden color={colors.danger} /> : undefined}
       onPress={() => void ask()}
     />
   );

@@ -14,9 +14,9 @@ import {
   Text,
   TextField,
 } from '@/components';
+import { useBlocked } from '@/data/blocks';
 import { categoryLooks, makeStyles, radii, space } from '@/theme';
 import { BlockButton } from './BlockButton';
-import { useBlocked } from './blockedPeople';
 import { changeDraft, noteProblem, useDraft } from './reportDrafts';
 import type { ReportController } from './useReport';
 
@@ -29,7 +29,7 @@ const REASONS = REPORT_REASONS.map((value) => ({ value, label: REPORT_REASON_LAB
 /** Reads the draft itself: props cross the sheet's portal a render late, which moves the caret. */
 function Form({ report: { person, activity, targetId, tried, sending } }: Props) {
   const styles = useStyles();
-  const { reason, note } = useDraft(targetId);
+  const { reason, note = '' } = useDraft(targetId);
   const target = activity
     ? {
         icon: categoryLooks[activity.category].icon,
@@ -46,7 +46,7 @@ function Form({ report: { person, activity, targetId, tried, sending } }: Props)
           label="Reason"
           options={REASONS}
           selected={reason}
-          onPress={(chosen) => changeDraft(targetId, { reason: chosen })}
+          onPress={(chosen) => sending || changeDraft(targetId, { reason: chosen })}
         />
       </Field>
       <TextField

@@ -1,37 +1,41 @@
 // The report sheet's state: open or closed, being sent, failed or sent.
 import type { Activity, BlockedPerson } from '@nearby/core';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { api } from '@/api/client';
-import { isRetryable } from '@/api/errors';
+import { failureInWords } from '@/api/errors';
+import { useFormWrite } from '@/api/useWrite';
 import { confirm } from '@/components';
+import { sendReport } from '@/data/reports';
 import { haptics } from '@/device/haptics';
-import { discardDraft, draftOf, noteProblem } from './reportDrafts';
+import { draftOf, noteProblem, setDraft } from './reportDrafts';
 
 /** With an activity, that is what is reported, and `person` is its host. */
 export function useReport(person: BlockedPerson, activity?: Activity) {
   const targetId = (activity ?? person).id;
   const [open, setOpen] = useState(false);
   const [tried, setTried] = useState(false);
-  const send = useMutation({
-    // Read as it runs, so that Retry sends what the form holds by then.
-    mutationFn: () =>
-      api.post('/reports', {
-        targetType: activity ? 'activity' : 'user',
-        targetId,
-        ...draftOf(targetId),
-      }),
-    meta: { inlineErrors: true },
-    onSuccess() {
+
+  function readReport() {
+    const { reason, note = '' } = draftOf(targetId);
+    Keyboard.dismiss();
+    setTried(true);
+    if (!reason || noteProblem(note)) return undefined;
+    return { targetType: activity ? 'activity' : 'user', targetId, reason, note } as const;
+  }
+
+  const { submit, reset, error, status, underWay } = useFormWrite(sendReport, readReport, {
+    // The sheet shows `failure`.
+    onRefused: () => undefined,
+    onDone() {
       haptics.success();
-      discardDraft(targetId);
+      setDraft(targetId, {});
     },
   });
+  const sending = underWay.some((report) => report.targetId === targetId);
 
   async function cancel() {
     const agreed =
-      !draftOf(targetId).note.trim() ||
+      !draftOf(targetId).note?.trim() ||
       (await confirm({
         title: 'Discard this report?',
         message: 'Your note has not been sent.',
@@ -41,34 +45,27 @@ export function useReport(person: BlockedPerson, activity?: Activity) {
       }));
     if (!agreed) return;
     setOpen(false);
-    discardDraft(targetId);
+    setDraft(targetId, {});
   }
 
-  const { error } = send;
   return {
     person,
     activity,
     targetId,
     open,
     tried,
-    sending: send.isPending,
-    sent: send.isSuccess,
-    failure:
-      error && `${isRetryable(error) ? 'Not sent yet.' : error.message} What you wrote is kept.`,
+    sending,
+    sent: status === 'success',
+    failure: error && `${failureInWords(error)} What you wrote is kept.`,
     start() {
-      if (!send.isPending) send.reset();
+      if (!sending) reset();
       setTried(false);
       setOpen(true);
     },
     /** Keeps the draft for the next time. */
     close: () => setOpen(false),
     cancel: () => void cancel(),
-    submit() {
-      const { reason, note } = draftOf(targetId);
-      Keyboard.dismiss();
-      setTried(true);
-      if (reason && !noteProblem(note)) send.mutate();
-    },
+    submit,
   };
 }
 

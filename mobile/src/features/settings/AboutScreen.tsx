@@ -1,9 +1,9 @@
 // The version, whom to contact, and the credits that the data's licences ask for.
 import { useQuery } from '@tanstack/react-query';
 import { Linking } from 'react-native';
-import { metaQuery } from '@/api/meta';
 import { Header, Icon, QueryState, Row, Screen, Skeleton, Text, toast } from '@/components';
 import { config } from '@/config';
+import { metaQuery } from '@/data/meta';
 import { sizes, type IconName } from '@/theme';
 import { Section } from './Section';
 

@@ -1,8 +1,8 @@
 // Reminders, notifications and the account.
 import { REMINDER_LEADS_MIN, type ReminderLeadMin } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
-import { signOut } from '@/api/account';
 import { ChipGroup, confirm, Header, Row, Screen, Text } from '@/components';
+import { signOut } from '@/data/account';
 import { PermissionNotice } from '@/features/notifications/PermissionNotice';
 import { BlockedRow } from '@/features/safety/BlockedRow';
 import { DeleteAccountRow } from '@/features/safety/DeleteAccountRow';

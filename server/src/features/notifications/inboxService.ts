@@ -23,7 +23,8 @@ export async function readInbox(
   };
 }
 
-export async function markInboxRead({ database }: Context, userId: string, ids?: string[]) {
+export async function markInboxRead({ database, live }: Context, userId: string, ids?: string[]) {
   await markRead(database.db, userId, ids);
+  live.inboxChanged(userId);
   return { unreadCount: await countUnread(database, userId) };
 }

@@ -6,5 +6,7 @@ import { readOwnUser, saveProfile } from './ownProfile';
 export const meRoutes: Routes = (app, context) => {
   serve(app, 'GET /me', (request) => readOwnUser(context, request.session.userId));
 
-  serve(app, 'PUT /me', (request) => saveProfile(context, request.session.userId, request.body));
+  for (const name of ['PUT /me', 'PATCH /me'] as const) {
+    serve(app, name, ({ session, body }) => saveProfile(context, session.userId, body));
+  }
 };

@@ -1,5 +1,5 @@
 // A person's own account: reading it, and saving the profile.
-import { birthDateProblem, type OwnUser, type Profile, utcDate } from '@nearby/core';
+import { birthDateProblem, type OwnUser, type ProfileEdit, utcDate } from '@nearby/core';
 import type { Selectable } from 'kysely';
 import { signInRequired } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
@@ -35,14 +35,19 @@ export async function readOwnUser({ database, clock }: Context, userId: string) 
   return toOwnUser(row, clock.now());
 }
 
-export async function saveProfile({ database, clock }: Context, userId: string, profile: Profile) {
+export async function saveProfile(
+  { database, clock }: Context,
+  userId: string,
+  profile: ProfileEdit,
+) {
   const now = clock.now();
-  const problem = birthDateProblem(profile.birthDate, utcDate(now));
+  const problem = profile.birthDate && birthDateProblem(profile.birthDate, utcDate(now));
   if (problem) throw invalidField('birthDate', problem);
   return database.transact(async ({ db }) => {
     const row = await db
       .updateTable('users')
-      .set(profile)
+      // An edit may be empty, and SQL needs something to set.
+      .set({ ...profile, status: 'active' })
       .where('id', '=', userId)
       .where('status', '=', 'active')
       .returningAll()

@@ -1,7 +1,7 @@
 // The map without a token: bundled coastlines and our own town names, with no outside request.
-import type { Bounds, Page, TownLabel } from '@nearby/core';
+import type { Bounds } from '@nearby/core';
 import type { GeoJSONSource, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
-import { api } from '@/api/client';
+import { readTowns } from '@/data/places';
 import type { Colors } from '@/theme';
 import { toLonLat, wrapLon } from '../geometry';
 
@@ -104,8 +104,7 @@ function boundsInView(map: LibreMap): Bounds {
 }
 
 async function drawTowns(map: LibreMap, hasCentralPin: boolean, signal: AbortSignal) {
-  const params = boundsInView(map);
-  const { items } = await api.get<Page<TownLabel>>('/places/towns', { params, signal });
+  const { items } = await readTowns(boundsInView(map), signal);
   const features = items.map((town, rank) => featureAt(toLonLat(town), { name: town.name, rank }));
   if (hasCentralPin) features.push(featureAt(map.getCenter().toArray(), { rank: -1 }));
   map.getSource<GeoJSONSource>('towns')?.setData({ type: 'FeatureCollection', features });

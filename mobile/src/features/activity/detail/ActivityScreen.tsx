@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ApiError } from '@/api/errors';
 import { EmptyState, Header, QueryState, Screen } from '@/components';
-import { useActivity } from '../useActivity';
+import { useActivity } from '@/data/activities';
 import { useWatchActivity } from '../useActivityUpdates';
 import { ActivityView } from './ActivityView';
 

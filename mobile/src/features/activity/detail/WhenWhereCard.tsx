@@ -3,9 +3,9 @@ import { formatDistance, formatSpan, haversineKm, type Activity } from '@nearby/
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
 import { isMapAvailable, MapPreview } from '@/components/map';
+import { useDevicePosition } from '@/data/useDevicePosition';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
-import { useDevicePosition } from '@/device/useDevicePosition';
 import { AddToCalendarButton } from '@/features/calendar/AddToCalendarButton';
 import { space } from '@/theme';
 

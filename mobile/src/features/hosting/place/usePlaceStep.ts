@@ -2,7 +2,7 @@
 import { pinMoved, placeChosen, readPastedPoint, type ChosenPlace, type Point } from '@nearby/core';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { usePlaceSearch } from '@/features/places/usePlaceSearch';
+import { usePlaceSearch } from '@/data/usePlaceSearch';
 import { useRecentPlaces } from '../ownActivities';
 import type { HostingForm } from '../useHostingForm';
 import { useOwnPosition } from './useOwnPosition';

@@ -1,23 +1,22 @@
 // The Inbox tab's data and actions.
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { inboxQuery, useMarkRead, useUnreadCount } from '@/features/inbox/inboxQuery';
+import { useWrite } from '@/api/useWrite';
+import { inboxQuery, markAllRead, useInboxEntries } from '@/data/inbox';
 import { useOpenEntry } from './useOpenEntry';
 
 export function useInbox() {
-  const inbox = useInfiniteQuery(inboxQuery);
-  const { data, error, isFetching, refetch } = inbox;
-  const unread = useUnreadCount();
+  const { query: inbox, entries, unread } = useInboxEntries();
+  const { error, isFetching, refetch } = inbox;
   const online = useOnline();
-  const markRead = useMarkRead();
+  const marking = useWrite(markAllRead);
 
   return {
-    query: { data: data?.pages.flatMap((page) => page.items), error, isFetching, refetch },
+    query: { data: entries, error, isFetching, refetch },
     unread,
     refresh: useScreenRefresh(inboxQuery.queryKey),
     open: useOpenEntry(),
-    markAllRead: unread > 0 && online ? () => markRead({}) : undefined,
+    markAllRead: unread > 0 && online ? () => marking.run(null) : undefined,
     loadingMore: inbox.isFetchingNextPage,
     moreFailed: inbox.isFetchNextPageError,
     refreshFailed: online && inbox.isRefetchError && !isFetching,

@@ -1,11 +1,12 @@
 // The one place that schedules and cancels reminders.
 import { hasStarted } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
+import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { currentReader } from '@/device/clock';
 import { scheduleBanner, scheduledBanners, withdrawBanner } from '@/device/notifications';
-import { upcomingActivitiesQuery } from '@/features/myActivities/useUpcomingActivities';
-import { createAccountStore, hydrated, onSignOut } from '@/store/accountStorage';
+import { createAccountStore, onSignOut } from '@/store/accountStorage';
 import { readLocalSettings } from '@/store/localSettings';
+import { hydrated } from '@/store/savedStore';
 import { useSession } from '@/store/session';
 import { inTurn } from '../inTurn';
 import { planReminders, type Reminder } from './reminderPlan';

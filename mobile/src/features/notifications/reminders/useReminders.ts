@@ -1,8 +1,8 @@
 // Syncs the reminders whenever anything that they depend on changes.
 import { useEffect } from 'react';
+import { useUpcomingActivities } from '@/data/myActivities';
 import { useReader } from '@/device/clock';
 import { toast } from '@/device/toast';
-import { useUpcomingActivities } from '@/features/myActivities/useUpcomingActivities';
 import { useLocalSettings } from '@/store/localSettings';
 import { offerNotifications, usePermission } from '../permission';
 import { isGoingTo } from './reminderPlan';

@@ -1,0 +1,43 @@
+// The answers that a device keeps, read as today's contract. A field that the contract has gained
+// since a release gets a harmless value here, which stands until the server answers again.
+import * as z from 'zod';
+import { activitySchema } from './contract/activities';
+import { metaSchema, pageOf } from './contract/common';
+import { inboxPageSchema, notificationSchema } from './contract/notifications';
+import { ownUserSchema, publicUserSchema } from './contract/people';
+import { revieweeSchema, reviewSheetSchema } from './contract/reviews';
+import { blockedPersonSchema } from './contract/safety';
+
+const gained = <Schema extends z.ZodType<object>>(
+  schema: Schema,
+  fields: Partial<z.output<Schema>>,
+) =>
+  z.preprocess(
+    (saved) => (saved && typeof saved === 'object' ? { ...fields, ...saved } : saved),
+    schema,
+  );
+
+const personGained = {};
+
+const person = gained(publicUserSchema, personGained);
+const viewer = gained(activitySchema.shape.viewer, {});
+const activity = gained(activitySchema.extend({ host: person, viewer }), {
+  hostMeetsRestrictions: true,
+});
+const notification = gained(notificationSchema, {});
+const reviewee = gained(revieweeSchema, personGained);
+
+const pagesOf = <Answer extends z.ZodType>(page: Answer) =>
+  z.object({ pages: z.array(page), pageParams: z.array(z.string().nullable()) });
+
+export const SAVED_ANSWERS = {
+  me: gained(ownUserSchema, { ...personGained, privateGuest: false }),
+  meta: metaSchema,
+  profile: person.nullable(),
+  search: z.object({ name: z.string(), items: z.array(activity) }),
+  upcoming: z.array(activity),
+  past: pagesOf(pageOf(activity)),
+  inbox: pagesOf(inboxPageSchema.extend({ items: z.array(notification) })),
+  reviewSheet: gained(reviewSheetSchema.extend({ items: z.array(reviewee) }), {}),
+  blocks: pagesOf(pageOf(blockedPersonSchema)),
+};

@@ -1,0 +1,37 @@
+// Tells the server of this installation. With no push vendor, its token is a random id of its own.
+import { deviceSchema, type Device } from '@nearby/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { queryOptions } from '@tanstack/react-query';
+import { getRandomValues } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { defineWrite, perform } from '@/api/write';
+
+// Not an account's key: the installation stays the same when someone else signs in.
+const KEY = 'nearby.installation';
+
+async function installationId() {
+  const saved = await AsyncStorage.getItem(KEY);
+  if (saved) return saved;
+  // Not randomUUID, which browsers withhold from a page served without TLS.
+  const bytes = getRandomValues(new Uint8Array(16));
+  const id = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  await AsyncStorage.setItem(KEY, id);
+  return id;
+}
+
+export const registerDevice = defineWrite<Device, null>({
+  name: 'registerDevice',
+  send: (body, call) => call('POST /devices', { body }),
+  findOut: 'resend',
+});
+
+/** As a query, it waits for a connection and is tried again after a failure. */
+export const deviceQuery = queryOptions({
+  queryKey: ['device'],
+  async queryFn() {
+    const device = deviceSchema.parse({ token: await installationId(), platform: Platform.OS });
+    await perform(registerDevice, device);
+    return device;
+  },
+  staleTime: Infinity,
+});
