@@ -45,10 +45,7 @@ export function resolveStart(
     return refuse(draft.date && !draft.time ? 'Choose the start time.' : 'Choose the date.');
   }
 
-  // A browser reports years such as 0002 while one is typed, and zones have no rules for those.
-  const instants = draft.date.startsWith('2')
-    ? instantsAt(`${draft.date}T${draft.time}`, timezone)
-    : [new Date(asUtc(draft))];
+  const instants = instantsAt(`${draft.date}T${draft.time}`, timezone);
   const found = instants.map((instant) => instant.toISOString());
   const choices = found.length > 1 ? found : [];
   const clock = `${formatClock(draft.time, reader.uses24Hours)} ${zoneName(timezone)}`;

@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { endOf, type Span } from './lifecycle';
 import { countOf } from './text';
 import { addDays, dateIn, offsetMinutes, toWallTime, type Instant } from './zonedTime';
+import { periodsOf } from './zoneRules';
 
 /** Who is reading: their present moment, their zone and their clock's style. */
 export interface Reader {
@@ -42,6 +43,7 @@ export function formatClock(time: string, uses24Hours: boolean) {
 
 /** "New York time". */
 export function zoneName(timeZone: string) {
+  if (periodsOf(timeZone).length === 0) return 'device time';
   const name = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   if (!timeZone.startsWith('Etc/')) return `${name} time`;
   // The Etc/GMT zones, which cover the open sea, have their sign inverted.

@@ -1,63 +1,19 @@
 // Converts between instants and wall time ("YYYY-MM-DDTHH:mm") in a named zone.
-// Hermes lacks offset zone names and, on iOS, dependable formatToParts, so this reads plain digits.
 import { DAY_MS, MINUTE_MS } from './limits';
+import { periodsOf } from './zoneRules';
 
 export type Instant = Date | string | number;
 
 export const toMs = (instant: Instant) => new Date(instant).getTime();
 
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-/** Hermes takes its zones from the phone. These came after Android 7; the second has the same clocks. */
-const OLDER_ZONES: Record<string, string> = {
-  'America/Ciudad_Juarez': 'America/Denver',
-  'America/Coyhaique': 'Etc/GMT+3',
-  'America/Nuuk': 'America/Godthab',
-  'America/Punta_Arenas': 'Etc/GMT+3',
-  'Asia/Atyrau': 'Etc/GMT-5',
-  'Asia/Famagusta': 'Europe/Athens',
-  'Asia/Qostanay': 'Etc/GMT-5',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-  'Europe/Saratov': 'Etc/GMT-4',
-  'Pacific/Kanton': 'Pacific/Enderbury',
-};
-
-const digitsIn = (timeZone: string | undefined) =>
-  new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-
-function newFormat(timeZone: string) {
-  try {
-    return digitsIn(timeZone);
-  } catch (error) {
-    // Android can report a zone such as "GMT+03:00" as its own, and then refuse that name.
-    if (timeZone === deviceTimeZone()) return digitsIn(undefined);
-    if (!Object.hasOwn(OLDER_ZONES, timeZone)) throw error;
-    return digitsIn(OLDER_ZONES[timeZone]);
-  }
-}
-
-function formatIn(timeZone: string) {
-  const format = formats.get(timeZone) ?? newFormat(timeZone);
-  formats.set(timeZone, format);
-  return format;
-}
-
-/** Minutes east of UTC. */
+/**
+ * Minutes east of UTC. The device's clock stands in for a name that the rules lack: Android's
+ * "GMT+03:00" for its own zone, or a zone made after this release.
+ */
 export function offsetMinutes(instant: Instant, timeZone: string) {
-  const wholeMinute = Math.floor(toMs(instant) / MINUTE_MS) * MINUTE_MS;
-  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] =
-    formatIn(timeZone).format(wholeMinute).match(/\d+/g)?.map(Number) ?? [];
-  // `hour12: false` writes midnight as 24 on some engines.
-  return (Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute) / MINUTE_MS;
+  const ms = toMs(instant);
+  const period = periodsOf(timeZone).find(({ until }) => ms < until);
+  return period?.minutesEast ?? -new Date(ms).getTimezoneOffset();
 }
 
 export const toWallTime = (instant: Instant, timeZone: string) =>
@@ -75,6 +31,13 @@ export function instantsAt(wallTime: string, timeZone: string): Date[] {
     .filter((instant) => toWallTime(instant, timeZone) === wallTime)
     .sort((a, b) => a - b)
     .map((instant) => new Date(instant));
+}
+
+/** For when nobody can be asked: a skipped time moves forward by the gap, and of two the first counts. */
+export function instantAt(wallTime: string, timeZone: string): Date {
+  const asUtc = Date.parse(`${wallTime}:00Z`);
+  const byOldClocks = asUtc - offsetMinutes(asUtc - DAY_MS, timeZone) * MINUTE_MS;
+  return instantsAt(wallTime, timeZone)[0] ?? new Date(byOldClocks);
 }
 
 /** Calendar arithmetic on "YYYY-MM-DD". */

@@ -3,6 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import {
   couldStartElsewhere,
   deviceTimeZone,
+  instantAt,
   instantsAt,
   quickDates,
   resolveStart,
@@ -24,6 +25,10 @@ const WALL_TIMES: [zone: string, wallTime: string, instants: string[]][] = [
   ['America/Phoenix', '2027-07-10T18:00', ['2027-07-11T01:00:00Z']],
   ['Europe/Madrid', '2027-06-12T19:00', ['2027-06-12T17:00:00Z']],
   ['Europe/Lisbon', '2027-06-12T19:00', ['2027-06-12T18:00:00Z']],
+  // These changed their rules in 2026, after Node 20's copy was made.
+  ['America/Vancouver', '2027-12-04T19:00', ['2027-12-05T02:00:00Z']],
+  ['America/Edmonton', '2027-12-04T19:00', ['2027-12-05T01:00:00Z']],
+  ['Africa/Casablanca', '2027-06-12T19:00', ['2027-06-12T19:00:00Z']],
 ];
 
 const reader = { now: '2027-01-06T12:00:00Z', timeZone: 'America/Chicago', uses24Hours: true };
@@ -70,6 +75,15 @@ it('finds every instant again from its wall time', () => {
     }),
     { seed: 4, numRuns: 500 },
   );
+});
+
+it.each([
+  ['Europe/Lisbon', '2027-06-12T19:00', '2027-06-12T18:00Z'],
+  ['America/New_York', '2027-11-07T01:30', '2027-11-07T01:30-04:00'],
+  ['America/New_York', '2027-03-14T02:30', '2027-03-14T03:30-04:00'],
+  ['Australia/Lord_Howe', '2027-10-03T02:15', '2027-10-03T02:45+11:00'],
+])('settles %s %s on one instant where nobody can be asked', (zone, wallTime, instant) => {
+  expect(instantAt(wallTime, zone)).toEqual(new Date(instant));
 });
 
 it('asks again when the place moves a repeated time to another zone', () => {

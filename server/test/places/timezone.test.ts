@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { periodsOf } from '../../../core/src/zoneRules';
 import { timezoneAt } from '../../src/model/places/timezone';
 
 test.each([
@@ -21,4 +23,11 @@ test.each([
   ['Taveuni, on the 180th meridian,', 'Pacific/Fiji', -16.8, 180],
 ])('%s is in %s', (_place, zone, lat, lon) => {
   expect(timezoneAt({ lat, lon })).toBe(zone);
+});
+
+test('the shipped rules know every zone that a place can have', () => {
+  const index = readFileSync('node_modules/geo-tz/data/timezones.geojson.index.json', 'utf8');
+  const zones: string[] = JSON.parse(index).timezones;
+  expect(zones).toContain('Europe/Amsterdam');
+  expect(zones.filter((zone) => periodsOf(zone).length === 0)).toEqual([]);
 });

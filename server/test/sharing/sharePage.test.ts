@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { succeeded, testServer } from '../support';
-import { scene } from '../support/scene';
+import { inboxOf, scene } from '../support/scene';
 
 const server = await testServer({ env: { PUBLIC_URL: 'https://nearby.example' } });
 const pageOf = ({ id }: { id: string }) => server.nobody.get(`/a/${id}`);
@@ -28,6 +28,16 @@ test('shows title, category, photo, time and town, but no place and no people', 
   }
   expect(body).not.toMatch(/Neptune|Rathaus|52\.52|13\.405|flat 4|Hana|Alex|<script/);
   expect(body).not.toContain(host.id);
+});
+
+test.each([
+  ['Sat 4 Dec 2027, 19:00 Vancouver time', '2027-12-05T02:00:00Z', 49.28, -123.12],
+  ['Sat 12 Jun 2027, 19:00 Casablanca time', '2027-06-12T19:00:00Z', 33.57, -7.59],
+])('says %s, as does a notice, whatever rules Node has', async (words, startAt, lat, lon) => {
+  const { path, host, guests, activity } = await scene(server, { guests: 1, lat, lon });
+  await succeeded(host.patch(path, { startAt }));
+  expect((await pageOf(activity)).body).toContain(words);
+  expect(JSON.stringify(await inboxOf(guests[0]!))).toContain(words);
 });
 
 test('a title stays text', async () => {
