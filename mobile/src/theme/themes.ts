@@ -12,6 +12,7 @@ const light = {
   tileEdge: '#ffe3ee',
   /** The unfilled part of a progress bar, and the sign-in page's circles. */
   blush: '#ffe3ee',
+  signInPage: PALETTE.white,
   skeleton: '#e5e7eb',
   /** Controls that sit on a photo, which may be white. */
   darkGlass: 'rgba(17, 24, 39, 0.62)',
@@ -36,9 +37,10 @@ const dark: Colors = {
   tabBar: '#5c0a20',
   tile: '#7d1533',
   blush: '#43202f',
+  signInPage: DARK_PALETTE.page,
   skeleton: '#352c39',
-  land: '#2a2730',
-  water: '#16202e',
+  land: '#332e39',
+  water: '#0e2236',
   grid: 'rgba(255, 255, 255, 0.06)',
 };
 

@@ -51,7 +51,7 @@ export function SignInFlow() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.card },
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.signInPage },
   fill: { flex: 1 },
   circle: {
     position: 'absolute',
