@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import layers from './eslint.layers.js';
 
 const keepApart = (workspace, others) => ({
   files: [`${workspace}/**`],
@@ -50,6 +51,7 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  layers,
   keepApart('core', ['server', 'mobile', 'console']),
   keepApart('server', ['mobile', 'console']),
   keepApart('mobile', ['server', 'console']),
