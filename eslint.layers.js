@@ -32,5 +32,16 @@ const pointingDown = (workspace, layers) => ({
 const nameOf = (layer) => layer.replace('src/', '').replace('/*', '');
 
 export default [
+  pointingDown('mobile', [
+    'app',
+    'src/features/*',
+    'src/components',
+    'src/data',
+    'src/api',
+    'src/store',
+    'src/device',
+    'src/theme',
+    'src/navigation',
+  ]),
   pointingDown('server', ['src/app', 'src/features/*', 'src/model', 'src/platform']),
 ];

@@ -1,7 +1,6 @@
-import { ProfileScreen } from '@/features/profile/ProfileScreen';
-import { useProfile } from '@/features/profile/useProfile';
 import { useMe } from '@/store/session';
+import { Profile } from './Profile';
 
 export function ProfileRoute() {
-  return <ProfileScreen profile={useProfile(useMe()?.id ?? '')} />;
+  return <Profile id={useMe()?.id ?? ''} />;
 }

@@ -1,1 +1,6 @@
-export { SettingsScreen as SettingsRoute } from '@/features/settings/SettingsScreen';
+import { PermissionNotice } from '@/features/notifications/PermissionNotice';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+
+const PARTS = { PermissionNotice };
+
+export const SettingsRoute = () => <SettingsScreen parts={PARTS} />;

@@ -1,8 +1,6 @@
-import { ProfileScreen } from '@/features/profile/ProfileScreen';
-import { useProfile } from '@/features/profile/useProfile';
 import type { RouteProps } from '@/navigation/screens';
+import { Profile } from './Profile';
 
 export function UserRoute({ route }: RouteProps<'User'>) {
-  const { id } = route.params;
-  return <ProfileScreen back profile={useProfile(id)} />;
+  return <Profile back id={route.params.id} />;
 }

@@ -6,7 +6,7 @@ import { Share } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { activityLink } from '@/data/activityLink';
 import { metaQuery } from '@/data/meta';
-import { calendarFileOf } from '@/features/calendar/calendarFile';
+import { calendarFileOf } from '@/data/calendarFile';
 import { tap } from '../support/actions';
 import { sharedFiles } from '../support/fakes/shareSheet';
 import { renderApp } from '../support/renderApp';

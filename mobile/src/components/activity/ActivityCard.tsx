@@ -10,7 +10,6 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { useReader } from '@/device/clock';
-import { JoinButton } from '@/features/joining/JoinButton';
 import { makeStyles, radii, shadows, sizes, space } from '@/theme';
 import { Avatar } from '../Avatar';
 import { Tag } from '../Chip';
@@ -20,6 +19,7 @@ import { Touchable } from '../Touchable';
 import { TrustBadge } from '../TrustBadge';
 import { ActivityArt, CategoryTag, type Pictured } from './ActivityArt';
 import { isCancelled, isOpen, spotsLeftInWords, type Occupancy } from './activityWords';
+import { JoinButton } from './JoinButton';
 
 const ART_HEIGHT = 132;
 

@@ -3,7 +3,7 @@ import type { Activity } from '@nearby/core';
 import { Linking } from 'react-native';
 import { confirm, toast } from '@/components';
 import * as calendar from '@/device/calendar';
-import { entryOf } from './activityEntry';
+import { entryOf } from '@/data/activityEntry';
 import { findEntry, inTurn, keepEntry } from './keptEntries';
 
 async function saveEntry(activity: Activity) {

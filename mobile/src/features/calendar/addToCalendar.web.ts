@@ -3,7 +3,7 @@ import { MINUTE_MS, type Activity } from '@nearby/core';
 import { toast } from '@/components';
 
 export async function addToCalendar(activity: Activity) {
-  const { calendarFileOf } = await import('./calendarFile');
+  const { calendarFileOf } = await import('@/data/calendarFile');
   const { name, text } = calendarFileOf(activity);
   const href = URL.createObjectURL(new Blob([text], { type: 'text/calendar;charset=utf-8' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();

@@ -5,7 +5,7 @@ import { entriesBetween, readEntry } from '@/device/calendar';
 import { createAccountStore } from '@/store/accountStorage';
 import { readLocalSettings, useLocalSettings } from '@/store/localSettings';
 import { hydrated } from '@/store/savedStore';
-import { entryVersion, isEntryOf } from './activityEntry';
+import { entryVersion, isEntryOf } from '@/data/activityEntry';
 
 interface Written {
   version: string;

@@ -4,7 +4,7 @@ import { ApiError, unlessGone } from '@/api/errors';
 import { readActivity } from '@/data/activities';
 import { deleteEntry, mayUseCalendar, updateEntry, type SavedEntry } from '@/device/calendar';
 import { readLocalSettings } from '@/store/localSettings';
-import { entryOf, entryVersion } from './activityEntry';
+import { entryOf, entryVersion } from '@/data/activityEntry';
 import { findEntry, forgetEntry, inTurn, keepEntry, lastWritten } from './keptEntries';
 
 /** Someone may add an activity without joining it, so it is dropping out that removes an entry. */

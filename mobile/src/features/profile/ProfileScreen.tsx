@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
-import { PersonMenu } from '@/features/safety/PersonMenu';
 import { makeStyles, space, useTheme } from '@/theme';
+import type { ProfileParts } from './parts';
 import { ProfileHero } from './ProfileHero';
 import { ActivityCounts, TagSpread } from './ProfileTotals';
 import { ProfileUnavailable } from './ProfileUnavailable';
@@ -13,17 +13,19 @@ import type { useProfile } from './useProfile';
 
 interface Props {
   profile: ReturnType<typeof useProfile>;
+  parts: ProfileParts;
   back?: boolean;
 }
 
-export function ProfileScreen({ profile: { userId, own, met, query, refresh }, back }: Props) {
+export function ProfileScreen({ profile, parts, back }: Props) {
+  const { userId, own, met, query, refresh } = profile;
   const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const person = query.data;
 
-  if (person === null) return <ProfileUnavailable userId={userId} met={met} />;
+  if (person === null) return <ProfileUnavailable userId={userId} met={met} parts={parts} />;
   if (!person) {
     return (
       <Screen header={<Header title="Profile" back={back} />}>
@@ -39,7 +41,7 @@ export function ProfileScreen({ profile: { userId, own, met, query, refresh }, b
       onPress={() => navigation.navigate('Settings')}
     />
   ) : (
-    <PersonMenu person={person} />
+    <parts.PersonMenu person={person} />
   );
   // The hero scrolls with the rest: with a long name or large text it can fill a small screen.
   return (

@@ -3,22 +3,24 @@ import type { PublicUser } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Header, Screen } from '@/components';
 import { useBlocked } from '@/data/blocks';
-import { BlockButton } from '@/features/safety/BlockButton';
-import { PersonMenu } from '@/features/safety/PersonMenu';
+import type { ProfileParts } from './parts';
 
 interface Props {
   userId: string;
   /** The person as a shared activity shows them: hiding a profile is no way to dodge a report. */
   met: PublicUser | undefined;
+  parts: ProfileParts;
 }
 
-export function ProfileUnavailable({ userId, met }: Props) {
+export function ProfileUnavailable({ userId, met, parts }: Props) {
   const navigation = useNavigation();
   const blocked = useBlocked(userId);
   const person = met ?? blocked;
   return (
     <Screen
-      header={<Header back title="Profile" actions={person && <PersonMenu person={person} />} />}
+      header={
+        <Header back title="Profile" actions={person && <parts.PersonMenu person={person} />} />
+      }
     >
       <EmptyState
         icon={blocked ? 'ban' : 'person'}
@@ -30,7 +32,7 @@ export function ProfileUnavailable({ userId, met }: Props) {
         }
         action={{ label: 'Go back', onPress: navigation.goBack }}
       >
-        {blocked && <BlockButton person={blocked} />}
+        {blocked && <parts.BlockButton person={blocked} />}
       </EmptyState>
     </Screen>
   );

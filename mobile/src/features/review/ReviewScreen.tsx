@@ -1,7 +1,7 @@
 // The review screen: everyone else who took part, those still waiting first.
 import { countOf, type Reviewee } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentType } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -13,7 +13,6 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { LowRatingActions } from '@/features/safety/LowRatingActions';
 import { space } from '@/theme';
 import { choiceFor } from './reviewDrafts';
 import { GroupCard, RatingCard, ReviewedCard } from './RevieweeCards';
@@ -22,7 +21,13 @@ import type { ReviewController } from './useReview';
 /** Below this, rating people one by one is as quick. */
 const GROUP_FROM = 4;
 
-function People({ review }: { review: ReviewController }) {
+interface Props {
+  review: ReviewController;
+  /** What other features add. */
+  parts: { LowRatingActions: ComponentType<{ person: Reviewee }> };
+}
+
+function People({ review, parts }: Props) {
   const { waiting, done, draft, submitting } = review;
   const list = useRef<FlatList<Reviewee>>(null);
   // What is left to do after a submit is at the top.
@@ -43,7 +48,7 @@ function People({ review }: { review: ReviewController }) {
       )}
       {review.ratedLow.map((person) => (
         <View key={person.id} style={styles.spaced}>
-          <LowRatingActions person={person} />
+          <parts.LowRatingActions person={person} />
         </View>
       ))}
       {waiting.length >= (draft.groupStars ? 1 : GROUP_FROM) && (
@@ -108,7 +113,7 @@ function Footer({ review }: { review: ReviewController }) {
   );
 }
 
-export function ReviewScreen({ review }: { review: ReviewController }) {
+export function ReviewScreen({ review, parts }: Props) {
   const { query, refusal } = review;
   const back = { label: 'Go back', onPress: useNavigation().goBack };
   const header = <Header back title="Review participants" subtitle={review.subtitle} />;
@@ -140,7 +145,7 @@ export function ReviewScreen({ review }: { review: ReviewController }) {
   }
   return (
     <Screen header={header} scroll={false} footer={<Footer review={review} />}>
-      <People review={review} />
+      <People review={review} parts={parts} />
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 // Reminders, notifications and the account.
 import { REMINDER_LEADS_MIN, type ReminderLeadMin } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { ChipGroup, confirm, Header, Row, Screen, Text } from '@/components';
 import { signOut } from '@/data/account';
-import { PermissionNotice } from '@/features/notifications/PermissionNotice';
-import { BlockedRow } from '@/features/safety/BlockedRow';
-import { DeleteAccountRow } from '@/features/safety/DeleteAccountRow';
 import { useLocalSettings } from '@/store/localSettings';
+import { BlockedRow } from './BlockedRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { NotifyRow } from './NotifyRow';
 import { Section } from './Section';
 
@@ -38,11 +38,16 @@ function LeadTime() {
   );
 }
 
-export function SettingsScreen() {
+interface Props {
+  /** What other features add. */
+  parts: { PermissionNotice: ComponentType };
+}
+
+export function SettingsScreen({ parts }: Props) {
   const navigation = useNavigation();
   return (
     <Screen header={<Header back title="Settings" />}>
-      <PermissionNotice />
+      <parts.PermissionNotice />
       <Section title="Reminders">
         <NotifyRow
           kind="reminders"

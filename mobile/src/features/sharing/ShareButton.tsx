@@ -3,7 +3,7 @@ import type { Activity } from '@nearby/core';
 import { useState } from 'react';
 import { IconButton, Row, Sheet, toast } from '@/components';
 import { shareCalendarFile, shareLink } from '@/device/share';
-import { calendarFileOf } from '@/features/calendar/calendarFile';
+import { calendarFileOf } from '@/data/calendarFile';
 import { useInvitation } from './useInvitation';
 
 export function ShareButton({ activity }: { activity: Activity }) {

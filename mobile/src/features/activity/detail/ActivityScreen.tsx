@@ -5,8 +5,9 @@ import { EmptyState, Header, QueryState, Screen } from '@/components';
 import { useActivity } from '@/data/activities';
 import { useWatchActivity } from '../useActivityUpdates';
 import { ActivityView } from './ActivityView';
+import type { DetailParts } from './parts';
 
-export function ActivityScreen({ id }: { id: string }) {
+export function ActivityScreen({ id, parts }: { id: string; parts: DetailParts }) {
   const navigation = useNavigation();
   const query = useActivity(id);
   useWatchActivity(id);
@@ -15,7 +16,7 @@ export function ActivityScreen({ id }: { id: string }) {
 
   if (data && !isGone) {
     const retry = error && !isFetching ? () => void refetch() : undefined;
-    return <ActivityView activity={data} detail={query.detail} onRetry={retry} />;
+    return <ActivityView activity={data} detail={query.detail} parts={parts} onRetry={retry} />;
   }
   return (
     <Screen header={<Header back title="Activity" />}>

@@ -6,13 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Screen, Text } from '@/components';
 import { ActivityArt, CategoryTag } from '@/components/activity/ActivityArt';
 import { useStanding } from '@/data/standing';
-import { HostTools } from '@/features/hosting/HostTools';
-import { hasJoinBar, JoinBar } from '@/features/joining/JoinBar';
-import { ReviewCallout } from '@/features/review/ReviewCallout';
 import { space } from '@/theme';
 import { ActivityNotices } from './ActivityNotices';
 import { HostCard } from './HostCard';
+import { hasJoinBar, JoinBar } from './JoinBar';
 import { ParticipantsCard } from './ParticipantsCard';
+import type { DetailParts } from './parts';
 import { RestrictionsCard } from './RestrictionsCard';
 import { TopBar } from './TopBar';
 import { WhenWhereCard } from './WhenWhereCard';
@@ -23,18 +22,19 @@ const TITLE_PASSES_AT = 90;
 interface Props {
   activity: Activity;
   detail: ActivityDetail | undefined;
+  parts: DetailParts;
   /** Given while the last refresh has failed. */
   onRetry?: () => void;
 }
 
-export function ActivityView({ activity, detail, onRetry }: Props) {
+export function ActivityView({ activity, detail, parts, onRetry }: Props) {
   const standing = useStanding(activity);
   const { top } = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
 
   return (
     <Screen
-      header={<TopBar activity={activity} solid={scrolled} />}
+      header={<TopBar activity={activity} parts={parts} solid={scrolled} />}
       footer={hasJoinBar(standing) && <JoinBar activity={activity} standing={standing} />}
       scroll={false}
     >
@@ -54,9 +54,9 @@ export function ActivityView({ activity, detail, onRetry }: Props) {
         />
         <View style={styles.cards}>
           <ActivityNotices standing={standing} detail={detail} onRetry={onRetry} />
-          <ReviewCallout activity={activity} />
-          <WhenWhereCard activity={activity} />
-          {detail && <HostTools activity={detail} />}
+          <parts.ReviewCallout activity={activity} />
+          <WhenWhereCard activity={activity} parts={parts} />
+          {detail && <parts.HostTools activity={detail} />}
           <ParticipantsCard activity={activity} detail={detail} />
           <HostCard host={activity.host} />
           {activity.description !== '' && (

@@ -4,11 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components';
-import { ReportButton } from '@/features/safety/ReportButton';
-import { ShareButton } from '@/features/sharing/ShareButton';
 import { makeStyles, space } from '@/theme';
+import type { DetailParts } from './parts';
 
-export function TopBar({ activity, solid }: { activity: Activity; solid: boolean }) {
+interface Props {
+  activity: Activity;
+  parts: DetailParts;
+  solid: boolean;
+}
+
+export function TopBar({ activity, parts, solid }: Props) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -24,8 +29,8 @@ export function TopBar({ activity, solid }: { activity: Activity; solid: boolean
           </Text>
         )}
       </View>
-      <ShareButton activity={activity} />
-      <ReportButton activity={activity} />
+      <parts.ShareButton activity={activity} />
+      <parts.ReportButton activity={activity} />
     </View>
   );
 }

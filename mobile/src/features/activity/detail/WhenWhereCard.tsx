@@ -6,10 +6,10 @@ import { isMapAvailable, MapPreview } from '@/components/map';
 import { useDevicePosition } from '@/data/useDevicePosition';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
-import { AddToCalendarButton } from '@/features/calendar/AddToCalendarButton';
 import { space } from '@/theme';
+import type { DetailParts } from './parts';
 
-export function WhenWhereCard({ activity }: { activity: Activity }) {
+export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: DetailParts }) {
   const { placeName, address, timezone, category, lat, lon } = activity;
   const { headline, detail } = formatSpan(activity, timezone, useReader());
   const { position } = useDevicePosition();
@@ -27,7 +27,7 @@ export function WhenWhereCard({ activity }: { activity: Activity }) {
       />
       {isMapAvailable && <MapPreview point={{ lat, lon }} category={category} label={placeName} />}
       <View style={styles.actions}>
-        <AddToCalendarButton activity={activity} style={styles.action} />
+        <parts.AddToCalendarButton activity={activity} style={styles.action} />
         <Button
           compact
           variant="tinted"

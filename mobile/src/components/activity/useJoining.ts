@@ -8,10 +8,11 @@ import {
 } from '@nearby/core';
 import { useOnline } from '@/api/connection';
 import { useWrite } from '@/api/useWrite';
-import { confirm, toast } from '@/components';
 import { makeMove, type Move } from '@/data/joining';
 import { useJoiner } from '@/data/standing';
 import { haptics } from '@/device/haptics';
+import { toast } from '@/device/toast';
+import { confirm } from '../confirm';
 import { announceJoin } from './announceJoin';
 
 function announce(activity: ActivityDetail, { move }: { move: Move }) {

@@ -1,8 +1,8 @@
 // Tells someone that they are in, and whether it clashes with another of their activities.
 import { overlaps, type Activity } from '@nearby/core';
 import { queryClient } from '@/api/queryClient';
-import { toast } from '@/components';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
+import { toast } from '@/device/toast';
 import { currentSignIn } from '@/store/session';
 
 export async function announceJoin(joined: Activity) {

@@ -2,10 +2,10 @@
 import { LIMITS, type Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text } from '@/components';
+import { useJoining } from '@/components/activity/useJoining';
+import { useJustChanged } from '@/components/useJustChanged';
 import type { Standing } from '@/data/standing';
 import { space } from '@/theme';
-import { useJustChanged } from '@/components/useJustChanged';
-import { useJoining } from './useJoining';
 
 const WAITLIST_CLOSED = `The waitlist closed ${LIMITS.waitlistClosesHours} hours before the start. If a spot opens, the first to join gets it.`;
 

@@ -1,9 +1,12 @@
 // A card's Join button, or in a few words why there is none.
 import type { Activity } from '@nearby/core';
 import { View } from 'react-native';
-import { Button, Tag, Text, Touchable } from '@/components';
 import { useStanding } from '@/data/standing';
 import { makeStyles, radii, sizes, space } from '@/theme';
+import { Button } from '../Button';
+import { Tag } from '../Chip';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { useJoining } from './useJoining';
 
 export function JoinButton({ activity }: { activity: Activity }) {
