@@ -7,10 +7,10 @@ import { changedFields, editRefusal, type EditableField } from './edits';
 import type { Reader } from './timeWords';
 import { toWallTime } from './zonedTime';
 
-type AsSent =
-  'title' | 'description' | 'ageGroups' | 'genders' | 'languages' | 'photoUrl' | 'placeVisibility';
+/** Fields that a draft holds in another form. */
+type Unfinished = 'category' | 'startAt' | 'durationMin' | 'lat' | 'lon' | 'spots';
 
-export interface ActivityDraft extends DraftStart, DraftPlace, Pick<ActivityFields, AsSent> {
+export interface ActivityDraft extends DraftStart, DraftPlace, Omit<ActivityFields, Unfinished> {
   category: ActivityFields['category'] | null;
   /** Null while what is typed is not a number. */
   durationMin: number | null;
@@ -29,6 +29,7 @@ export const EMPTY_DRAFT: ActivityDraft = {
   chosenStart: null,
   durationMin: 120,
   spots: 4,
+  approval: false,
   ageGroups: [],
   genders: [],
   languages: [],
@@ -38,11 +39,11 @@ export const EMPTY_DRAFT: ActivityDraft = {
 
 export function draftOf(activity: Activity): ActivityDraft {
   const { category, title, description, startAt, timezone, durationMin, spots } = activity;
-  const { ageGroups, genders, languages, photoUrl, placeVisibility } = activity;
+  const { ageGroups, genders, languages, photoUrl, placeVisibility, approval } = activity;
   const [date = '', time = ''] = toWallTime(startAt, timezone).split('T');
   return {
     ...{ category, title, description, date, time, durationMin, spots },
-    ...{ ageGroups, genders, languages, photoUrl, placeVisibility },
+    ...{ ageGroups, genders, languages, photoUrl, placeVisibility, approval },
     ...placeChosen({ ...activity, kind: 'venue' }),
     chosenStart: { startAt, timezone },
   };

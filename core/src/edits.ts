@@ -18,6 +18,7 @@ const TOPIC_OF = {
   title: 'title',
   category: 'category',
   spots: 'spots',
+  approval: 'approval',
   ageGroups: 'restrictions',
   genders: 'restrictions',
   languages: 'restrictions',

@@ -20,7 +20,7 @@ export const REFUSAL_STATUS = {
   full: 409,
   not_full: 409,
   already_joined: 409,
-  waitlist_closed: 409,
+  not_waiting: 409,
   hosting: 409,
   ended: 409,
   spots_taken: 409,
@@ -36,6 +36,7 @@ export interface Joinable extends Restrictions {
   startAt: Instant;
   spots: number;
   joinedCount: number;
+  approval: boolean;
 }
 
 export interface Joiner extends Traits {
@@ -61,20 +62,28 @@ export const frozenRefusal = (activity: Timed, now: Instant): Refusal | null =>
     ? { code: 'started', message: 'This activity has already started' }
     : null);
 
-/** What Join would answer: null for success, which includes joining twice. */
+export const REQUEST_LAPSED =
+  'The host did not answer before the start, so your request has lapsed';
+
+/** What Join would answer: null for success, which includes joining or asking twice. */
 export function joinRefusal(activity: Joinable, person: Joiner, now: Instant): Refusal | null {
   if (person.state === 'joined') return cancelledRefusal(activity);
+  const hasAsked = activity.approval && person.state === 'waiting';
   const frozen = frozenRefusal(activity, now);
+  if (hasAsked && frozen?.code === 'started') return { ...frozen, message: REQUEST_LAPSED };
   if (frozen) return frozen;
   if (person.state === 'removed') {
-    return { code: 'removed', message: 'The host removed you from this activity' };
+    const message = activity.approval
+      ? 'The host did not accept you for this activity'
+      : 'The host removed you from this activity';
+    return { code: 'removed', message };
   }
   const unmet = unmetRestriction(activity, person);
   if (unmet) {
     const message = `This activity is only for ${restrictionPhrase(activity, unmet)}`;
     return { code: 'restricted', message };
   }
-  return activity.joinedCount < activity.spots
+  return hasAsked || activity.joinedCount < activity.spots
     ? null
     : { code: 'full', message: 'This activity is full' };
 }
@@ -83,15 +92,24 @@ export function joinRefusal(activity: Joinable, person: Joiner, now: Instant): R
 export const isWaitlistOpen = (activity: Pick<Joinable, 'startAt'>, now: Instant) =>
   toMs(now) < toMs(activity.startAt) - LIMITS.waitlistClosesHours * HOUR_MS;
 
-/** The waitlist is for people whom only a full activity keeps out. */
+/** The waitlist is for people whom only a full activity, or the host's answer, keeps out. */
 export function waitlistRefusal(activity: Joinable, person: Joiner, now: Instant): Refusal | null {
   const refusal = joinRefusal(activity, person, now);
   if (refusal && refusal.code !== 'full') return refusal;
   if (person.state === 'joined') {
     return { code: 'already_joined', message: 'You have already joined this activity' };
   }
-  if (!refusal) return { code: 'not_full', message: 'There is a free spot, so you can join now' };
-  if (isWaitlistOpen(activity, now)) return null;
-  const message = `The waitlist closes ${LIMITS.waitlistClosesHours} hours before the start`;
-  return { code: 'waitlist_closed', message };
+  if (refusal || activity.approval) return null;
+  return { code: 'not_full', message: 'There is a free spot, so you can join now' };
+}
+
+/** Why a waiting person cannot be given a spot, or null. Without `person`, they do not wait. */
+export function admissionRefusal(
+  activity: Joinable,
+  person: Traits | undefined,
+  now: Instant,
+): Refusal | null {
+  if (person) return joinRefusal(activity, { ...person, state: 'none' }, now);
+  const message = 'That person is not waiting for a spot';
+  return frozenRefusal(activity, now) ?? { code: 'not_waiting', message };
 }

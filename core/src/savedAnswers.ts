@@ -23,6 +23,7 @@ const person = gained(publicUserSchema, personGained);
 const viewer = gained(activitySchema.shape.viewer, {});
 const activity = gained(activitySchema.extend({ host: person, viewer }), {
   hostMeetsRestrictions: true,
+  approval: false,
 });
 const notification = gained(notificationSchema, {});
 const reviewee = gained(revieweeSchema, personGained);

@@ -37,6 +37,7 @@ const saved = {
   genders: [],
   languages: [],
   placeVisibility: 'public',
+  approval: false,
   photoUrl: null,
 } as unknown as Activity;
 

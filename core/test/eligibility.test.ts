@@ -1,6 +1,13 @@
 // Who may join or wait, and in which order the reasons come.
 import { describe, expect, test } from 'vitest';
-import { HOUR_MS, joinRefusal, waitlistRefusal, type Joinable, type Joiner } from '../src';
+import {
+  admissionRefusal,
+  HOUR_MS,
+  joinRefusal,
+  waitlistRefusal,
+  type Joinable,
+  type Joiner,
+} from '../src';
 
 const now = Date.parse('2027-01-06T12:00:00Z');
 const open: Joinable = {
@@ -8,6 +15,7 @@ const open: Joinable = {
   startAt: now + 24 * HOUR_MS,
   spots: 4,
   joinedCount: 2,
+  approval: false,
   ageGroups: [],
   genders: [],
   languages: [],
@@ -27,6 +35,11 @@ describe('joinRefusal', () => {
     [{ startAt: now + 1 }, 'none', undefined],
     [full, 'none', 'full'],
     [full, 'waiting', 'full'],
+    [{ approval: true }, 'none', undefined],
+    [{ ...full, approval: true }, 'none', 'full'],
+    [{ ...full, approval: true }, 'waiting', undefined],
+    [{ ...started, approval: true }, 'waiting', 'started'],
+    [{ approval: true }, 'removed', 'removed'],
     [spanish, 'none', 'restricted'],
     [spanish, 'removed', 'removed'],
     [started, 'removed', 'started'],
@@ -44,7 +57,8 @@ describe('waitlistRefusal', () => {
     [full, 'none', undefined],
     [full, 'waiting', undefined],
     [{ ...full, startAt: now + 2 * HOUR_MS + 1 }, 'left', undefined],
-    [{ ...full, startAt: now + 2 * HOUR_MS }, 'none', 'waitlist_closed'],
+    [{ ...full, startAt: now + 2 * HOUR_MS }, 'none', undefined],
+    [{ approval: true }, 'none', undefined],
     [{}, 'none', 'not_full'],
     [full, 'joined', 'already_joined'],
     [full, 'removed', 'removed'],
@@ -52,5 +66,20 @@ describe('waitlistRefusal', () => {
     [{ ...full, status: 'cancelled' }, 'none', 'cancelled'],
   ])('%j for someone who is %s: %s', (activity, state, code) => {
     expect(waitlistRefusal({ ...open, ...activity }, { ...person, state }, now)?.code).toBe(code);
+  });
+});
+
+describe('admissionRefusal', () => {
+  test.each<[Partial<Joinable>, Joiner | undefined, string | undefined]>([
+    [{}, person, undefined],
+    [full, person, 'full'],
+    [spanish, person, 'restricted'],
+    [started, person, 'started'],
+    [{}, undefined, 'not_waiting'],
+    [started, undefined, 'started'],
+  ])('%j for %j: %s', (activity, waiting, code) => {
+    expect(admissionRefusal({ ...open, approval: true, ...activity }, waiting, now)?.code).toBe(
+      code,
+    );
   });
 });

@@ -29,8 +29,13 @@ export const hostingCalls = {
     body: activityEditSchema,
   },
   'POST /activities/:id/cancel': { summary: 'Cancel your activity', ...onActivity },
+  'POST /activities/:id/participants/:userId': {
+    summary: 'Let a waiting person into your activity',
+    ...onActivity,
+    params: participantParamsSchema,
+  },
   'DELETE /activities/:id/participants/:userId': {
-    summary: 'Remove someone from your activity',
+    summary: 'Remove someone from your activity, or decline their request',
     ...onActivity,
     params: participantParamsSchema,
   },

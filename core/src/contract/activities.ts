@@ -54,6 +54,7 @@ export const activityFieldsSchema = z.object({
     spots.min,
     spots.max,
   ),
+  approval: z.boolean('approval must be true or false.'),
   ageGroups: setOf('age groups', oneOf('age group', AGE_GROUPS)),
   genders: setOf('genders', oneOf('gender limit', RESTRICTABLE_GENDERS)),
   languages: languagesSchema,
@@ -66,6 +67,7 @@ const fields = activityFieldsSchema.shape;
 export const newActivitySchema = activityFieldsSchema.extend({
   description: fields.description.default(''),
   placeVisibility: fields.placeVisibility.default('public'),
+  approval: fields.approval.default(false),
   ageGroups: fields.ageGroups.default([]),
   genders: fields.genders.default([]),
   languages: fields.languages.default([]),
@@ -96,6 +98,8 @@ export const storedActivitySchema = z.object({
   placeVisibility: z.enum(PLACE_VISIBILITIES),
   spots: z.number(),
   joinedCount: z.number(),
+  /** Join then only asks: the person waits until the host lets them in. */
+  approval: z.boolean(),
   ageGroups: z.array(z.enum(AGE_GROUPS)),
   genders: z.array(z.enum(RESTRICTABLE_GENDERS)),
   languages: z.array(z.string()),
@@ -127,6 +131,10 @@ export const activityDetailSchema = activitySchema.extend({
   /** The host first. Shorter than `joinedCount` by those whom the viewer may not know of. */
   participants: z.array(publicUserSchema),
   waitlistCount: z.number(),
+  /** For the host alone, first come first. */
+  waiting: z.array(publicUserSchema).optional(),
+  /** For the host alone: when those who wait last heard that a spot is free. */
+  spotOfferedAt: z.string().optional(),
   blockedPersonGoing: z.boolean(),
 });
 export type ActivityDetail = z.output<typeof activityDetailSchema>;

@@ -17,6 +17,7 @@ import { removeUnusedPhotos } from '../model/media/photos';
 import { localPushGateway } from '../model/inbox/pushGateway';
 import { forgetDecidedCopies } from '../model/reportedContent';
 import { matchAlerts } from '../features/alerts/matching';
+import { lapseRequests } from '../features/joining/lapsing';
 import { createSockets } from '../features/realtime/sockets';
 import { repeat } from '../platform/repeat';
 import { sweep } from '../features/reviews/sweep';
@@ -108,6 +109,7 @@ export async function startServer(
 
     const chores = [
       repeat('The sweep', SWEEP_EVERY_MS, log, () => sweep(context)),
+      repeat('Lapsing requests', SWEEP_EVERY_MS, log, () => lapseRequests(context)),
       repeat('Closing ended sessions', SWEEP_EVERY_MS, log, () => sockets.closeEnded(context)),
       repeat('Matching alerts', ALERTS_EVERY_MS, log, () => matchAlerts(context)),
       repeat('Tidying up', HOUR_MS, log, () => tidyUp(context)),

@@ -94,7 +94,7 @@ describe('the waitlist', () => {
     expect(body).toMatchObject({ joinedCount: 2, waitlistCount: 2 });
     expect(await positions()).toEqual([2, null, 1]);
     expect(await inboxTypes(waiting[1])).toEqual(['promoted']);
-    expect(await inboxTypes(host)).toEqual(['joined', 'joined']);
+    expect(await inboxTypes(host)).toEqual(['joined', 'left', 'joined']);
   });
 
   test('is only for people whom a full activity alone keeps out', async () => {
@@ -141,26 +141,28 @@ describe('the waitlist', () => {
     const { path, host, guests, waiting, participantIds } = await scene(server, {
       guests: 1,
       waiting: 4,
+      languages: ['en'],
     });
+    await waiting[3].put('/me', { ...PROFILE, languages: ['fr'] });
     const ids = waiting.map((person) => person.id);
     await host.patch(path, { spots: 4 });
     expect(await participantIds()).toEqual([host.id, guests[0].id, ...ids.slice(0, 2)]);
     await host.delete(`${path}/participants/${guests[0].id}`);
-    await host.patch(path, { spots: 5, genders: ['man'] });
+    await host.patch(path, { spots: 5 });
     expect(await participantIds()).toEqual([host.id, ...ids.slice(0, 3)]);
-    await host.patch(path, { genders: [] });
+    await host.patch(path, { languages: [] });
     expect(await participantIds()).toEqual([host.id, ...ids]);
     expect(await inboxOf(host)).toHaveLength(5);
   });
 
-  test('closes two hours before the start, and a later start reopens it', async () => {
+  test('signs nobody up in the last two hours, unless the start is put off', async () => {
     const { path, host, guests, waiting, activity, stateOf } = await scene(server, {
       guests: 2,
       waiting: 2,
     });
     clock.set(Date.parse(activity.startAt) - 2 * HOUR_MS);
     const newcomer = await server.signUp();
-    expect(await outcome(newcomer.post(`${path}/waitlist`))).toBe('409 waitlist_closed');
+    expect(await outcome(newcomer.post(`${path}/waitlist`))).toBe('200');
 
     for (const guest of guests) await guest.post(`${path}/leave`);
     expect(await stateOf(waiting[0])).toBe('waiting');
@@ -169,5 +171,77 @@ describe('the waitlist', () => {
 
     await host.patch(path, { startAt: clock.in(5 * HOUR_MS) });
     expect(await stateOf(waiting[0])).toBe('joined');
+  });
+
+  test('loses those whom a new restriction shuts out, and tells them why', async () => {
+    const { path, host, waiting, read, stateOf } = await scene(server, { guests: 1, waiting: 2 });
+    await waiting[1].put('/me', { ...PROFILE, languages: ['es'] });
+    await host.patch(path, { languages: ['es'], description: 'En español' });
+
+    expect(await read()).toMatchObject({ waitlistCount: 1, waiting: [{ id: waiting[1].id }] });
+    expect(await stateOf(waiting[0])).toBe('none');
+    const message =
+      'This activity is now only for Spanish speakers, so you are no longer waiting for a spot.';
+    expect(await inboxOf(waiting[0])).toMatchObject([{ type: 'removed', message }]);
+    expect(await inboxTypes(waiting[1])).toEqual(['edited']);
+  });
+});
+
+describe('a drop-out', () => {
+  test('is told to the host, at most once a day for each guest', async () => {
+    const { path, host, guests } = await scene(server, {
+      guests: 1,
+      startAt: clock.in(72 * HOUR_MS),
+    });
+    async function leavesAfterComingAndGoing() {
+      await guests[0].post(`${path}/leave`);
+      await guests[0].post(`${path}/join`);
+      await host.post('/notifications/read');
+      return (await inboxOf(host)).filter(({ type }) => type === 'left');
+    }
+    expect(await leavesAfterComingAndGoing()).toMatchObject([{ message: 'Alex dropped out.' }]);
+    expect(await leavesAfterComingAndGoing()).toHaveLength(1);
+    clock.advance(24 * HOUR_MS);
+    expect(await leavesAfterComingAndGoing()).toHaveLength(2);
+  });
+
+  type Scene = Awaited<ReturnType<typeof scene>>;
+
+  async function ninetyMinutesBefore() {
+    const cast = await scene(server, { guests: 1, waiting: 3, languages: ['en'] });
+    await cast.waiting[2].put('/me', { ...PROFILE, languages: ['fr'] });
+    clock.set(Date.parse(cast.activity.startAt) - 1.5 * HOUR_MS);
+    return cast;
+  }
+
+  test.each<[string, (cast: Scene) => Promise<unknown>]>([
+    ['a leave', ({ guests, path }) => guests[0].post(`${path}/leave`)],
+    ['a removal', ({ host, guests, path }) => host.delete(`${path}/participants/${guests[0].id}`)],
+    ['more spots', ({ host, path }) => host.patch(path, { spots: 3 })],
+    ['a deleted account', ({ guests }) => guests[0].delete('/me')],
+  ])(
+    'in the last two hours, after %s all who qualify hear, and the first has it',
+    async (_, free) => {
+      const cast = await ninetyMinutesBefore();
+      const { path, host, waiting, read } = cast;
+      await free(cast);
+      await host.patch(path, { title: 'Five-a-side' });
+
+      expect(await Promise.all(waiting.map(inboxTypes))).toEqual([['spotOpen'], ['spotOpen'], []]);
+      expect(await read()).toMatchObject({ waitlistCount: 3, spotOfferedAt: clock.in(0) });
+      expect(await outcome(waiting[1].post(`${path}/join`))).toBe('200');
+      expect(await outcome(waiting[0].post(`${path}/join`))).toBe('409 full');
+      expect(await read()).not.toHaveProperty('spotOfferedAt');
+    },
+  );
+
+  test('who keeps coming back is news again only to those who have read it', async () => {
+    const { path, guests, waiting } = await ninetyMinutesBefore();
+    await guests[0].post(`${path}/leave`);
+    await guests[0].post(`${path}/join`);
+    await waiting[0].post('/notifications/read');
+    await guests[0].post(`${path}/leave`);
+    expect(await inboxTypes(waiting[0])).toEqual(['spotOpen', 'spotOpen']);
+    expect(await inboxTypes(waiting[1])).toEqual(['spotOpen']);
   });
 });

@@ -1,4 +1,5 @@
 // Spots under parallel requests, and when an account goes away at the same moment.
+import { HOUR_MS } from '@nearby/core';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
@@ -85,6 +86,63 @@ test('any interleaving keeps the count true, within the spots, and nobody waitin
     }),
     { seed: 2027, numRuns: 8 },
   );
+});
+
+test('joins, requests, admissions, leaves and edits in any order never overbook', async () => {
+  const people = crowd.slice(20, 26);
+  const person = fc.constantFrom(...people);
+  type Step = (host: Person, path: string) => ReturnType<Person['post']>;
+  const guestCall = fc.tuple(person, fc.constantFrom('join', 'join', 'waitlist', 'leave')).map(
+    ([guest, call]): Step =>
+      (_, path) =>
+        guest.post(`${path}/${call}`),
+  );
+  const admission = person.map(
+    ({ id }): Step =>
+      (host, path) =>
+        host.post(`${path}/participants/${id}`),
+  );
+  const startAt = fc.constantFrom(1, 24).map((hours) => server.clock.in(hours * HOUR_MS));
+  const edit = fc
+    .record(
+      { spots: fc.integer({ min: 2, max: 4 }), approval: fc.boolean(), startAt },
+      { requiredKeys: [] },
+    )
+    .map(
+      (fields): Step =>
+        (host, path) =>
+          host.patch(path, fields),
+    );
+  const burst = fc.array(fc.oneof(guestCall, guestCall, admission, admission, edit), {
+    minLength: 6,
+    maxLength: 8,
+  });
+
+  const seen = new Set<string>();
+  await fc.assert(
+    fc.asyncProperty(fc.array(burst, { minLength: 6, maxLength: 6 }), async (bursts) => {
+      const { path, host, activity } = await scene(server, { spots: 3, approval: true });
+      for (const steps of bursts) {
+        const answers = await tally(steps.map((step) => step(host, path)));
+        for (const answer of Object.keys(answers)) seen.add(answer);
+        const { spots, counted, joined } = await countsOf(activity.id);
+        expect(counted).toBe(joined);
+        expect(joined).toBeLessThanOrEqual(spots);
+      }
+    }),
+    { seed: 2027, numRuns: 8 },
+  );
+  expect([...seen].filter((answer) => !/^(200|409)/.test(answer))).toEqual([]);
+  expect([...seen]).toEqual(expect.arrayContaining(['200', '409 full', '409 not_waiting']));
+});
+
+test('letting everyone in at once fills exactly the free spots', async () => {
+  const { path, host, activity } = await scene(server, { spots: 3, approval: true });
+  const askers = crowd.slice(30, 36);
+  for (const person of askers) await person.post(`${path}/join`);
+  const admissions = askers.map(({ id }) => host.post(`${path}/participants/${id}`));
+  expect(await tally(admissions)).toEqual({ 200: 2, '409 full': 4 });
+  expect(await countsOf(activity.id)).toMatchObject({ counted: 3, joined: 3, waiting: 4 });
 });
 
 test('releasing a person cancels what they host, frees their spots and keeps the past', async () => {

@@ -56,7 +56,7 @@ describe('the inbox', () => {
     ]);
   });
 
-  test('tells the host of one person’s joins once a day', async () => {
+  test('tells the host of one person’s joins and leaves once a day', async () => {
     const { path, host, guests } = await scene(server, {
       guests: 1,
       startAt: server.clock.in(3 * DAY_MS),
@@ -66,9 +66,9 @@ describe('the inbox', () => {
         await guests[0].post(`${path}/${action}`);
       return inboxTypes(host);
     }
-    expect(await comeAndGo()).toEqual(['joined']);
+    expect(await comeAndGo()).toEqual(['left', 'joined']);
     server.clock.advance(DAY_MS);
-    expect(await comeAndGo()).toEqual(['joined', 'joined']);
+    expect(await comeAndGo()).toEqual(['left', 'joined', 'left', 'joined']);
   });
 });
 

@@ -164,7 +164,10 @@ test('a guest’s avatar is gone, the spot is free, and nothing more is sent to 
   expect(await outcome(guest.get('/me'))).toBe('401 unauthorized');
   expect(await outcome(host.get(`/users/${guest.id}`))).toBe('404 not_found');
   expect(await read()).toMatchObject({ joinedCount: 1, participants: [{ id: host.id }] });
-  expect(await inboxOf(host)).toMatchObject([{ message: 'Someone joined.' }]);
+  expect(await inboxOf(host)).toMatchObject([
+    { message: 'Someone dropped out.' },
+    { message: 'Someone joined.' },
+  ]);
 
   await succeeded(host.patch(path, { description: 'Bring water.' }));
   await succeeded(host.post(`${path}/cancel`));

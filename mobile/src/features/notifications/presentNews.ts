@@ -16,7 +16,11 @@ const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
   promoted: 'changes',
   restored: 'changes',
   blockedJoined: 'changes',
+  declined: 'changes',
+  spotOpen: 'changes',
   joined: 'joins',
+  left: 'joins',
+  requested: 'joins',
   reminder: 'reminders',
   reviewPrompt: 'reviews',
 };

@@ -4,7 +4,8 @@ import { answerChange } from '../../model/activities/changeRoute';
 import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
 import { notFound } from '../../platform/http/errors';
-import { cancel, edit, removeParticipant } from './managing';
+import { letIn, removeParticipant } from './guests';
+import { cancel, edit } from './managing';
 import { publish, publishedUnder } from './publishing';
 
 export const hostingRoutes: Routes = (app, context) => {
@@ -25,6 +26,10 @@ export const hostingRoutes: Routes = (app, context) => {
   );
 
   serve(app, 'POST /activities/:id/cancel', (request) => answerChange(context, request, cancel));
+
+  serve(app, 'POST /activities/:id/participants/:userId', (request) =>
+    answerChange(context, request, (_, target) => letIn(context, target, request.params.userId)),
+  );
 
   serve(app, 'DELETE /activities/:id/participants/:userId', (request) =>
     answerChange(context, request, (_, target) =>

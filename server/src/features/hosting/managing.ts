@@ -1,18 +1,16 @@
-// A host's side of a published activity: editing it, cancelling it and removing people.
+// A host's side of a published activity: editing it and cancelling it.
 import {
   changedFields,
   editRefusal,
   frozenRefusal,
-  HOST_STAYS,
+  topicsOf,
   type ActivityEdit,
 } from '@nearby/core';
 import { changeAsHost, refuseIf, type Target } from '../../model/activities/activityAccess';
 import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
 import type { Context } from '../../model/context';
-import { notFound } from '../../platform/http/errors';
 import { announceChange } from '../../model/roster/announcements';
-import { giveUpSpot, markGone, stateOf } from '../../model/roster/participations';
-import { admitWaiting } from '../../model/roster/waitlist';
+import { admitWaiting, dismissUnqualified, passOnSpots } from '../../model/roster/waitlist';
 import { checkFields } from './activityFields';
 import { cancelActivity } from '../../model/roster/cancelling';
 import { tellOfEdit } from './editNotices';
@@ -39,9 +37,13 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
       .returningAll()
       .executeTakeFirstOrThrow();
 
+    const shutOut = topicsOf(changed).includes('restrictions')
+      ? await dismissUnqualified(held)
+      : [];
     await tellOfEdit(held, changed);
-    await admitWaiting(held);
-    await announceChange(held);
+    const opensSpots = held.activity.spots > activity.spots || changes.approval === false;
+    await (opensSpots ? passOnSpots : admitWaiting)(held);
+    await announceChange(held, ...shutOut);
   });
 
 export const cancel = (context: Context, target: Target) =>
@@ -49,22 +51,4 @@ export const cancel = (context: Context, target: Target) =>
     if (held.activity.status === 'cancelled') return;
     refuseIf(frozenRefusal(held.activity, held.now));
     await cancelActivity(held, target.userId);
-  });
-
-export const removeParticipant = (context: Context, target: Target, guestId: string) =>
-  changeAsHost(context, target, async (held) => {
-    const { tx, activity, now } = held;
-    const state = await stateOf(held, guestId);
-    if (state === 'removed') return;
-    refuseIf(frozenRefusal(activity, now));
-    if (state === 'none') throw notFound('That person is not part of this activity.');
-    if (guestId === activity.hostId) refuseIf(HOST_STAYS);
-
-    // Someone who has just left is marked too, or leaving and rejoining would dodge the removal.
-    await (state === 'joined' ? giveUpSpot : markGone)(held, guestId, 'removed');
-    if (state !== 'left') {
-      await context.push.send(guestId, { type: 'removed', activityId: activity.id }, tx);
-    }
-    await admitWaiting(held);
-    await announceChange(held, guestId);
   });

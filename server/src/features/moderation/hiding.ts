@@ -12,7 +12,7 @@ import { assertRoomToHost } from '../../model/activities/hostingLimit';
 import { announceChange } from '../../model/roster/announcements';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 import { rosterOf } from '../../model/roster/participations';
-import { admitWaiting } from '../../model/roster/waitlist';
+import { passOnSpots } from '../../model/roster/waitlist';
 
 async function setStatus({ tx, activity, now }: HeldActivity, status: ActivityStatus) {
   const change = { status, updatedAt: now };
@@ -73,7 +73,7 @@ export async function restoreActivity(held: HeldActivity, restoring: Restoring) 
   await context.push.send(activity.hostId, { ...news, detail }, tx);
   if (isBackOn) {
     await context.push.send(await guestsOf(held), news, tx);
-    await admitWaiting(held);
+    await passOnSpots(held);
   }
   await announceChange(held);
 }

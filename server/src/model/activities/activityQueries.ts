@@ -6,12 +6,13 @@ import { readPrepared } from '../../platform/db/readPrepared';
 import type { TimeCursor } from '../../platform/http/timeCursor';
 import { activityVisible } from '../visibility';
 import { cardColumns, activityJoins, type CardRow } from './activityView';
-import { peopleGoing, type Going } from './guestList';
+import { peopleGoing, waitingForHost, type Going, type Waiting } from './guestList';
 import { reviewsPending } from './reviewsPending';
 
 interface DetailRow extends CardRow {
   visible: boolean;
   going: Going[];
+  waiting: Waiting | null;
   waitlistCount: number;
 }
 
@@ -25,7 +26,7 @@ const columns = sql`${cardColumns}, ${reviewsPending(viewer, sql`q.now`)} as rev
 const detailColumns = sql`
   ${columns}, ${activityVisible('a', viewer)} as visible, ${peopleGoing(viewer)} as going,
   (select count(*) from participations where activity_id = a.id and state = 'waiting')
-    as waitlist_count`;
+    as waitlist_count, ${waitingForHost(viewer)} as waiting`;
 
 export async function findDetail(database: Database, id: string, viewerId: string, now: Date) {
   const query = sql<DetailRow>`

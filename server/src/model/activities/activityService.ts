@@ -7,7 +7,7 @@ import { readTimeCursor } from '../../platform/http/timeCursor';
 import { activityNotFound } from './activityAccess';
 import { findDetail, findOwnActivities } from './activityQueries';
 import { toActivity, traitsOf } from './activityView';
-import { guestListFor } from './guestList';
+import { guestListFor, waitlistFor } from './guestList';
 
 async function describe(context: Context, viewer: Viewer, id: string, position?: Point) {
   const now = context.clock.now();
@@ -18,6 +18,7 @@ async function describe(context: Context, viewer: Viewer, id: string, position?:
   const detail: ActivityDetail = {
     ...toActivity(row, { traits, now, position }),
     ...guestListFor(row, traits, now),
+    ...(row.waiting && waitlistFor(row.waiting, now)),
     waitlistCount: row.waitlistCount,
   };
   return { detail, visible: row.visible };

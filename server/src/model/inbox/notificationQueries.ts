@@ -82,12 +82,16 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   cancelled: (row) => row.detail || 'This activity was cancelled.',
   joined: (row) => `${isolated(row.actorName ?? 'Someone')} joined.`,
   blockedJoined: () => 'Someone you blocked has joined. You can leave until it starts.',
-  removed: () => 'The host removed you from this activity.',
+  left: (row) => `${isolated(row.actorName ?? 'Someone')} dropped out.`,
+  requested: (row) => `${isolated(row.actorName ?? 'Someone')} asked to join.`,
+  declined: (row) => row.detail || 'The host did not accept your request this time.',
+  spotOpen: () => 'A spot is free. The first to tap Join gets it.',
+  removed: (row) => row.detail || 'The host removed you from this activity.',
   match: (row) =>
     row.actorName
       ? `${isolated(row.actorName)} is hosting something new.`
       : 'This is new, and matches one of your alerts.',
-  promoted: () => 'A spot opened up, and you are in.',
+  promoted: (row) => row.detail || 'A spot opened up, and you are in.',
   restored: (row) => row.detail || 'This activity is back on.',
   reminder: () => 'This activity starts soon.',
   reviewPrompt: () => `How was it? Reviews close ${LIMITS.reviewWindowDays} days after the end.`,

@@ -13,25 +13,37 @@ export async function announceChange(held: HeldActivity, ...justGone: string[]) 
   );
 }
 
-/** At most once a day for each guest, so that joining and leaving cannot flood the inbox. */
-async function tellHostOfJoins(held: HeldActivity, guestIds: readonly string[]) {
-  const { context, tx, activity, now } = held;
-  const told = await tx.db
+/**
+ * What a guest's coming and going sets off, and whether it may be said again on the same day once it
+ * has been read. So nobody can flood an inbox, and nothing that needs an answer goes unseen.
+ */
+const AGAIN_ONCE_READ = { joined: false, left: false, requested: true, spotOpen: true };
+
+type RosterNews = keyof typeof AGAIN_ONCE_READ;
+
+/** What these people were told today that need not be said again. */
+export const toldToday = (held: HeldActivity, type: RosterNews, userIds: readonly string[]) =>
+  held.tx.db
     .selectFrom('notifications')
-    .select('actorId')
-    .where('userId', '=', activity.hostId)
-    .where('activityId', '=', activity.id)
-    .where('type', '=', 'joined')
-    .where('createdAt', '>', new Date(now.getTime() - DAY_MS))
+    .select(['userId', 'actorId'])
+    .where(sql<boolean>`user_id = any(${userIds}::uuid[])`)
+    .where('activityId', '=', held.activity.id)
+    .where('type', '=', type)
+    .where('createdAt', '>', new Date(held.now.getTime() - DAY_MS))
+    .$if(AGAIN_ONCE_READ[type], (entries) => entries.where('read', '=', false))
     .execute();
-  const joins = guestIds
+
+export async function tellHost(held: HeldActivity, type: RosterNews, guestIds: readonly string[]) {
+  const { context, tx, activity } = held;
+  const told = await toldToday(held, type, [activity.hostId]);
+  const news = guestIds
     .filter((guestId) => !told.some((entry) => entry.actorId === guestId))
-    .map((actorId) => ({ type: 'joined', activityId: activity.id, actorId }) as const);
-  await context.push.send(activity.hostId, joins, tx);
+    .map((actorId) => ({ type, activityId: activity.id, actorId }));
+  await context.push.send(activity.hostId, news, tx);
 }
 
 /** The entry names nobody. While it is unread, leaving and joining again adds no other. */
-async function warnBlockers(held: HeldActivity, guestIds: readonly string[]) {
+export async function warnBlockers(held: HeldActivity, guestIds: readonly string[]) {
   const { context, tx, activity } = held;
   const { rows } = await sql<{ actorId: string; blockerIds: string[] }>`
     select guest.id as actor_id, array_agg(p.user_id::text) as blocker_ids
@@ -48,8 +60,8 @@ async function warnBlockers(held: HeldActivity, guestIds: readonly string[]) {
   }
 }
 
-/** Call it whenever people take spots. */
+/** Call it whenever people take spots, other than from the host's own hand. */
 export async function tellOfJoins(held: HeldActivity, guestIds: readonly string[]) {
-  await tellHostOfJoins(held, guestIds);
+  await tellHost(held, 'joined', guestIds);
   await warnBlockers(held, guestIds);
 }

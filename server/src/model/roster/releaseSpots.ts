@@ -5,8 +5,8 @@ import type { Tx } from '../../platform/db/database';
 import { cancelActivity } from './cancelling';
 import { announceChange } from './announcements';
 import { holdAccounts, holdActivities } from './heldActivity';
-import { giveUpSpot, stateOf, stopWaiting } from './participations';
-import { admitWaiting } from './waitlist';
+import { stateOf, stopWaiting } from './participations';
+import { dropOut } from './waitlist';
 
 const futureEntries = ({ clock }: Context, tx: Tx) =>
   tx.db
@@ -35,12 +35,8 @@ export async function releaseFutureSpots(context: Context, tx: Tx, userId: strin
       continue;
     }
     // Read under the lock: a waiting person may have been let in a moment ago.
-    if ((await stateOf(held, userId)) === 'joined') {
-      await giveUpSpot(held, userId, 'left');
-      await admitWaiting(held);
-    } else {
-      await stopWaiting(held, [userId]);
-    }
+    if ((await stateOf(held, userId)) === 'joined') await dropOut(held, userId);
+    else await stopWaiting(held, [userId]);
     await announceChange(held);
   }
 }

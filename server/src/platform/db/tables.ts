@@ -51,6 +51,8 @@ export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
   words: string;
   timeOfDay: TimeOfDay;
   joinedCount: number;
+  /** Whether those whose request was unanswered at the start have been told. */
+  requestsLapsed: Generated<boolean>;
   /** Stays `published` from the end until the sweep: read it through `statusAt`. */
   status: Generated<ActivityStatus>;
   idempotencyKey: string | null;

@@ -14,6 +14,7 @@ import plainFields from './011-plain-fields';
 import evidence from './012-evidence';
 import finding from './013-finding';
 import alerts from './014-alerts';
+import approval from './015-approval';
 
 /** A statement, or a function for what SQL alone cannot do. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -33,4 +34,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '012-evidence': evidence,
   '013-finding': finding,
   '014-alerts': alerts,
+  '015-approval': approval,
 };
