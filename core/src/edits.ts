@@ -45,6 +45,9 @@ export const topicsOf = (fields: readonly EditableField[]): EditTopic[] => [
   ...new Set(fields.map((field) => TOPIC_OF[field])),
 ];
 
+export const isMove = (fields: readonly EditableField[]) =>
+  topicsOf(fields).some((topic) => topic === 'time' || topic === 'place');
+
 export const isAnnounced = (topic: EditTopic) => ANNOUNCED.includes(topic);
 
 /** Why these changes cannot be made, or null. `changes` holds only fields that really change. */

@@ -3,6 +3,7 @@ export * from './age';
 export * from './calls';
 export type { Call, Method } from './calls/call';
 export * from './calls/request';
+export * from './attendance';
 export * from './cellCover';
 export * from './distance';
 export * from './edits';

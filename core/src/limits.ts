@@ -23,6 +23,8 @@ export const LIMITS = {
   waitlistClosesHours: 2,
   reviewWindowDays: 7,
   tagsPerReview: 4,
+  attendance: { marksToOverrule: 2, lateMoveHours: 24 },
+  meetingsShown: 3,
   radiusKm: { min: 5, max: 100, default: 25 },
   page: { default: 20, max: 100 },
   searchWords: { max: 80 },
@@ -37,6 +39,8 @@ export const LIMITS = {
   perAccount: { requestsPerMinute: 600, photosPerDay: 60, reportsPerDay: 30, joinsPerDay: 40 },
   inbox: { entries: 500, unreadEdits: 5 },
   formerNumberDays: 30,
+  /** How long a score under the starting one follows a deleted account's number. */
+  lowScoreDays: 365,
   reportCopyDays: 30,
 } as const;
 

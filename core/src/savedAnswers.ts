@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { activitySchema } from './contract/activities';
 import { metaSchema, pageOf } from './contract/common';
 import { inboxPageSchema, notificationSchema } from './contract/notifications';
-import { ownUserSchema, publicUserSchema } from './contract/people';
+import { ownUserSchema, publicProfileSchema, publicUserSchema } from './contract/people';
 import { revieweeSchema, reviewSheetSchema } from './contract/reviews';
 import { blockedPersonSchema } from './contract/safety';
 
@@ -17,7 +17,12 @@ const gained = <Schema extends z.ZodType<object>>(
     schema,
   );
 
-const personGained = {};
+const personGained = {
+  reviewedActivityCount: 0,
+  starCounts: { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 },
+  activitiesMissed: 0,
+  memberSince: '',
+};
 
 const person = gained(publicUserSchema, personGained);
 const viewer = gained(activitySchema.shape.viewer, {});
@@ -26,7 +31,12 @@ const activity = gained(activitySchema.extend({ host: person, viewer }), {
   approval: false,
 });
 const notification = gained(notificationSchema, {});
-const reviewee = gained(revieweeSchema, personGained);
+const reviewee = gained(revieweeSchema, {
+  ...personGained,
+  stars: null,
+  mark: null,
+  earlier: null,
+});
 
 const pagesOf = <Answer extends z.ZodType>(page: Answer) =>
   z.object({ pages: z.array(page), pageParams: z.array(z.string().nullable()) });
@@ -34,11 +44,19 @@ const pagesOf = <Answer extends z.ZodType>(page: Answer) =>
 export const SAVED_ANSWERS = {
   me: gained(ownUserSchema, { ...personGained, privateGuest: false }),
   meta: metaSchema,
-  profile: person.nullable(),
+  profile: gained(publicProfileSchema, {
+    ...personGained,
+    meetings: [],
+    meetingCount: 0,
+  }).nullable(),
   search: z.object({ name: z.string(), items: z.array(activity) }),
   upcoming: z.array(activity),
   past: pagesOf(pageOf(activity)),
   inbox: pagesOf(inboxPageSchema.extend({ items: z.array(notification) })),
-  reviewSheet: gained(reviewSheetSchema.extend({ items: z.array(reviewee) }), {}),
+  reviewSheet: gained(reviewSheetSchema.extend({ items: z.array(reviewee) }), {
+    went: null,
+    done: false,
+    pausedUntil: null,
+  }),
   blocks: pagesOf(pageOf(blockedPersonSchema)),
 };

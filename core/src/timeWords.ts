@@ -27,6 +27,10 @@ export const formatLongDate = (date: string, today: string) =>
 export const formatShortDate = (date: string, today: string) =>
   formatDate(date, `EEE d MMM${yearUnlessCurrent(date, today)}`);
 
+/** "December", or "March 2026", from a date or a YYYY-MM. Without `today` it names the year. */
+export const formatMonth = (date: string, today = '') =>
+  formatDate(`${date.slice(0, 7)}-01`, `MMMM${yearUnlessCurrent(date, today)}`);
+
 /** "Today", "Tomorrow", "Yesterday", or the short date. */
 export function formatDay(date: string, today: string) {
   if (date === today) return 'Today';

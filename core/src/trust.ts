@@ -1,4 +1,4 @@
-// The trust score: a function of all the reviews that a person has received.
+// The trust score: a function of the reviews that stand for a person, one from each reviewer.
 import type { PublicUser } from './contract/people';
 import type { Review } from './contract/reviews';
 
@@ -8,6 +8,9 @@ export const TRUST = {
   max: 100,
   positive: { fromStars: 4, points: 3 },
   negative: { toStars: 2, points: 5 },
+  /** Every tag is praise, so the app offers none with fewer stars. */
+  tagsFromStars: 3,
+  vouching: { fromReviewers: 3, negativeUnderOneIn: 5 },
 } as const;
 
 export const isPositive = (stars: number) => stars >= TRUST.positive.fromStars;
@@ -26,33 +29,72 @@ export function trustTerms({ positiveCount, negativeCount }: Counts) {
 export const trustScore = (counts: Counts) =>
   Math.min(TRUST.max, Math.max(TRUST.min, trustTerms(counts).sum));
 
-export interface ReviewTotals
-  extends Counts, Pick<PublicUser, 'trustScore' | 'ratingAvg' | 'ratingCount' | 'reviewerCount'> {
+export type TrustEvidence = Pick<
+  PublicUser,
+  'trustScore' | 'ratingCount' | 'reviewerCount' | 'negativeCount'
+>;
+
+export type TrustLevel = 'vouched' | 'neutral' | 'low';
+
+/** What the badge says beside the number. A high score alone is too easy to come by. */
+export function trustLevel(person: TrustEvidence): TrustLevel {
+  if (person.trustScore < TRUST.start) return 'low';
+  const { fromReviewers, negativeUnderOneIn } = TRUST.vouching;
+  const fewComplaints = person.negativeCount * negativeUnderOneIn < person.ratingCount;
+  return person.reviewerCount >= fromReviewers && fewComplaints ? 'vouched' : 'neutral';
+}
+
+export interface ReviewTotals extends Counts, TrustEvidence, Pick<PublicUser, 'ratingAvg'> {
+  starCounts: Partial<Record<number, number>>;
   tagCounts: Partial<PublicUser['tagCounts']>;
 }
 
-/** The totals after one more review, without reading the earlier ones. */
+export const NO_REVIEWS: ReviewTotals = {
+  trustScore: TRUST.start,
+  ratingAvg: 0,
+  ratingCount: 0,
+  reviewerCount: 0,
+  positiveCount: 0,
+  negativeCount: 0,
+  starCounts: {},
+  tagCounts: {},
+};
+
+function recounted<Key extends string | number>(
+  counts: Partial<Record<Key, number>>,
+  added: readonly Key[],
+  removed: readonly Key[] = [],
+) {
+  const result = { ...counts };
+  for (const key of added) result[key] = (result[key] ?? 0) + 1;
+  for (const key of removed) result[key] = (result[key] ?? 0) - 1;
+  return result;
+}
+
+export type Rating = Pick<Review, 'stars' | 'tags'>;
+
+/** The totals once `given` stands, in place of its author's earlier review if there is one. */
 export function addReview(
   totals: ReviewTotals,
-  { stars, tags }: Pick<Review, 'stars' | 'tags'>,
-  { newReviewer }: { newReviewer: boolean },
+  given: Rating,
+  replaced?: Rating | null,
 ): ReviewTotals {
-  // The sum of stars is whole, so rounding recovers it exactly and the average never drifts.
-  const starSum = Math.round(totals.ratingAvg * totals.ratingCount) + stars;
-  const ratingCount = totals.ratingCount + 1;
-  const counts = {
-    positiveCount: totals.positiveCount + Number(isPositive(stars)),
-    negativeCount: totals.negativeCount + Number(isNegative(stars)),
-  };
-  const tagCounts = { ...totals.tagCounts };
-  for (const tag of tags) tagCounts[tag] = (tagCounts[tag] ?? 0) + 1;
+  const starCounts = recounted(totals.starCounts, [given.stars], replaced ? [replaced.stars] : []);
+  const sumOf = (weigh: (stars: number) => number | boolean) =>
+    Object.entries(starCounts).reduce(
+      (sum, [stars, count = 0]) => sum + Number(weigh(Number(stars))) * count,
+      0,
+    );
+  const counts = { positiveCount: sumOf(isPositive), negativeCount: sumOf(isNegative) };
+  const ratingCount = sumOf(() => 1);
 
   return {
     ...counts,
     trustScore: trustScore(counts),
-    ratingAvg: starSum / ratingCount,
+    ratingAvg: sumOf((stars) => stars) / ratingCount,
     ratingCount,
-    reviewerCount: totals.reviewerCount + Number(newReviewer),
-    tagCounts,
+    reviewerCount: totals.reviewerCount + Number(!replaced),
+    starCounts,
+    tagCounts: recounted(totals.tagCounts, given.tags, replaced?.tags),
   };
 }

@@ -103,5 +103,6 @@ export const NOTIFICATION_TYPES = [
   'match',
   'reminder',
   'reviewPrompt',
+  'reviewSummary',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

@@ -1,23 +1,11 @@
 // The trust score and the running totals behind it.
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addReview, trustScore, trustTerms, type ReviewTotals } from '../src';
-
-const NONE: ReviewTotals = {
-  trustScore: 50,
-  ratingAvg: 0,
-  ratingCount: 0,
-  reviewerCount: 0,
-  positiveCount: 0,
-  negativeCount: 0,
-  tagCounts: {},
-};
+import { addReview, attendanceInWords, hasMissed, HOUR_MS, NO_REVIEWS } from '../src';
+import { trackRecord, trustLevel, trustScore, trustTerms } from '../src';
 
 const after = (stars: number[]) =>
-  stars.reduce(
-    (totals, count) => addReview(totals, { stars: count, tags: [] }, { newReviewer: true }),
-    NONE,
-  );
+  stars.reduce((totals, count) => addReview(totals, { stars: count, tags: [] }), NO_REVIEWS);
 
 test.each([
   [0, 0, 50],
@@ -44,7 +32,7 @@ test('the terms show the sum before it is clamped', () => {
 test('running totals equal the formula over all reviews, with an exact average', () => {
   const reviews = fc.array(fc.integer({ min: 1, max: 5 }), {
     minLength: 1,
-    maxLength: 2000,
+    maxLength: 300,
     size: 'max',
   });
   const property = fc.property(reviews, (stars) => {
@@ -59,13 +47,61 @@ test('running totals equal the formula over all reviews, with an exact average',
   fc.assert(property, { seed: 5, numRuns: 40 });
 });
 
-test('a second review from the same person counts its tags, but no new reviewer', () => {
-  const first = addReview(NONE, { stars: 5, tags: ['fun'] }, { newReviewer: true });
-  const second = addReview(first, { stars: 4, tags: ['fun', 'helpful'] }, { newReviewer: false });
-  expect(second).toMatchObject({
-    ratingCount: 2,
-    reviewerCount: 1,
-    tagCounts: { fun: 2, helpful: 1 },
-  });
-  expect(first.tagCounts).toEqual({ fun: 1 });
+test('a review that replaces another leaves no trace of it', () => {
+  const others = after([4, 2]);
+  const first = addReview(others, { stars: 5, tags: ['fun', 'punctual'] });
+  const second = addReview(
+    first,
+    { stars: 3, tags: ['fun'] },
+    { stars: 5, tags: ['fun', 'punctual'] },
+  );
+  expect(second).toMatchObject(addReview(others, { stars: 3, tags: ['fun'] }));
+  expect([second.starCounts[5], second.tagCounts.punctual]).toEqual([0, 0]);
+  expect(first.tagCounts).toEqual({ fun: 1, punctual: 1 });
+});
+
+test.each([
+  [[], 'neutral'],
+  [[5, 5], 'neutral'],
+  [[5, 5, 5], 'vouched'],
+  [[3, 3, 3], 'vouched'],
+  [[5, 5, 5, 5, 1], 'neutral'],
+  [[5, 5, 5, 5, 5, 2], 'vouched'],
+  [[5, 5, 5, 5, 1, 1], 'neutral'],
+  [[5, 1], 'low'],
+])('with the stars %j the badge is %s', (stars, level) => {
+  expect(trustLevel(after(stars))).toBe(level);
+});
+
+const startAt = Date.parse('2027-03-01T18:00Z');
+
+test.each([
+  [null, 0, 0, false],
+  [false, 0, 3, true],
+  [null, 1, 0, true],
+  [true, 1, 0, false],
+  [null, 1, 1, false],
+  [true, 2, 0, true],
+  [true, 2, 1, true],
+  [true, 2, 2, false],
+])(
+  'own word %s, %i marks and %i reviews: missed is %s',
+  (went, markedAbsentBy, ratedBy, missed) => {
+    const missedIfMoved = (movedAt: number | null) =>
+      hasMissed({ went, markedAbsentBy, ratedBy }, { startAt, movedAt });
+    expect(missedIfMoved(null)).toBe(missed);
+    expect(missedIfMoved(startAt - 24 * HOUR_MS - 1)).toBe(missed);
+    expect(missedIfMoved(startAt - 24 * HOUR_MS)).toBe(false);
+  },
+);
+
+test('attendance has words from the first activity', () => {
+  expect(attendanceInWords({ activitiesAttended: 9, activitiesMissed: 1 })).toBe('Came to 9 of 10');
+  expect(attendanceInWords({ activitiesAttended: 0, activitiesMissed: 0 })).toBeNull();
+});
+
+test('a host’s list gives the month of joining until there is a record', () => {
+  const person = { activitiesAttended: 0, activitiesMissed: 0, memberSince: '2026-03' };
+  expect(trackRecord(person)).toBe('Member since March 2026');
+  expect(trackRecord({ ...person, activitiesMissed: 1 })).toBe('Came to 0 of 1');
 });

@@ -11,7 +11,7 @@ import {
   ownUserSchema,
   profileEditSchema,
   profileSchema,
-  publicUserSchema,
+  publicProfileSchema,
 } from '../contract/people';
 import { noContent, type CallTable } from './call';
 
@@ -49,6 +49,6 @@ export const accountCalls = {
   'GET /users/:id': {
     summary: 'Read a public profile',
     params: idParamsSchema,
-    answer: publicUserSchema,
+    answer: publicProfileSchema,
   },
 } as const satisfies CallTable;

@@ -1,6 +1,6 @@
 // Calls for reviews.
 import { idParamsSchema } from '../contract/common';
-import { reviewBatchSchema, reviewSheetSchema } from '../contract/reviews';
+import { reviewBatchSchema, reviewSheetSchema, waitingReviewsSchema } from '../contract/reviews';
 import type { CallTable } from './call';
 
 const onSheet = { params: idParamsSchema, answer: reviewSheetSchema };
@@ -11,8 +11,12 @@ export const reviewCalls = {
     ...onSheet,
   },
   'POST /activities/:id/reviews': {
-    summary: 'Save reviews, all or none',
+    summary: 'Save reviews and who was there, all or none',
     ...onSheet,
     body: reviewBatchSchema,
+  },
+  'GET /me/reviews': {
+    summary: 'Count the activities that wait for your reviews',
+    answer: waitingReviewsSchema,
   },
 } as const satisfies CallTable;

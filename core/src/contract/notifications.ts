@@ -12,6 +12,8 @@ export const notificationSchema = z.object({
   activityTitle: z.string(),
   /** What happened, in a sentence. */
   message: z.string(),
+  /** On a `reviewPrompt`. The time left is not in `message`, where it would go stale. */
+  reviewsCloseAt: z.string().optional(),
   read: z.boolean(),
   createdAt: z.string(),
 });

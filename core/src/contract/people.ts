@@ -36,16 +36,38 @@ export const publicUserSchema = z.object({
   trustScore: z.number(),
   /** 0 without reviews. */
   ratingAvg: z.number(),
+  /** Reviews that stand. One that its author has replaced counts in no total. */
   ratingCount: z.number(),
   reviewerCount: z.number(),
+  /** How many activities those reviews come from. */
+  reviewedActivityCount: z.number(),
   positiveCount: z.number(),
   negativeCount: z.number(),
   tagCounts: z.record(z.enum(REVIEW_TAGS), z.number()),
-  /** Completed activities that the person was part of, hosted ones included. */
+  starCounts: z.record(z.enum(['1', '2', '3', '4', '5']), z.number()),
+  /** Hosted ones included. One counts from its end, until it is settled as missed. */
   activitiesAttended: z.number(),
   activitiesHosted: z.number(),
+  activitiesMissed: z.number(),
+  /** The month of signing up, as YYYY-MM. */
+  memberSince: z.string(),
 });
 export type PublicUser = z.output<typeof publicUserSchema>;
+
+export const meetingSchema = z.object({
+  activityId: z.string(),
+  title: z.string(),
+  startAt: z.string(),
+  timezone: z.string(),
+});
+export type Meeting = z.output<typeof meetingSchema>;
+
+export const publicProfileSchema = publicUserSchema.extend({
+  /** The last few activities at which the viewer met this person, latest first. */
+  meetings: z.array(meetingSchema),
+  meetingCount: z.number(),
+});
+export type PublicProfile = z.output<typeof publicProfileSchema>;
 
 /** While `isNew`, the profile's fields are null or empty. */
 export const ownUserSchema = publicUserSchema.extend({

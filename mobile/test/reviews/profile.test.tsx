@@ -17,13 +17,13 @@ test('a profile shows its totals, and explains the score with them', async () =>
   }
   renderApp(`/user/${tom.id}`, { as: me });
 
-  await screen.findByText('3 reviews from 2 people');
-  for (const text of ['25–34 · English, Portuguese', 'Phone verified', '3.7 average stars']) {
+  await screen.findByText('2 reviews from 2 people');
+  for (const text of ['25–34 · English, Portuguese', 'Phone verified', '3.0 average stars']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   for (const label of [
-    'Trust score 51 of 100',
-    'Punctual: 3',
+    'Trust score 48 of 100',
+    'Punctual: 2',
     'Activities attended: 2',
     'Activities hosted: 1',
   ]) {
@@ -32,7 +32,7 @@ test('a profile shows its totals, and explains the score with them', async () =>
   expect(screen.queryByLabelText('Edit profile')).toBeNull();
 
   await tap('How it works');
-  for (const text of ['2 reviews of 4 or 5 stars', '+6', '1 review of 1 or 2 stars', '−5']) {
+  for (const text of ['1 review of 4 or 5 stars', '+3', '1 review of 1 or 2 stars', '−5']) {
     await screen.findByText(text);
   }
 });

@@ -30,6 +30,7 @@ export async function actOutStory({ url, context, clock, runChores }: Stage) {
   const review = (author: Person, stars: number, tags: string[]) =>
     author.post(`/activities/${past}/reviews`, { reviews: [{ revieweeId: hana.id, stars, tags }] });
   await succeeded(review(ben, 5, ['fun', 'punctual']));
+  await succeeded(ben.post(`/activities/${past}/reviews`, { absent: [zoe.id] }));
   await succeeded(review(gone, 4, ['fun']));
   await succeeded(zoe.post('/blocks', { userId: spammer.id }));
   await succeeded(spammer.post('/blocks', { userId: gone.id }));

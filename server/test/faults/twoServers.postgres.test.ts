@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-import { DAY_MS, smallPhotoUrl } from '@nearby/core';
+import { DAY_MS, endOf, smallPhotoUrl } from '@nearby/core';
 import pg from 'pg';
 import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
@@ -24,18 +24,18 @@ const storage = await freshStorage({ migrated: false });
 const database = new pg.Pool({ connectionString: storage.DATABASE_URL });
 afterAll(() => database.end());
 
-/** Holds a lock until both servers wait for it, so that they are sure to go on at one moment. */
-async function collideAt(lockingStatement: string) {
-  const holder = await database.connect();
-  await holder.query(`begin; ${lockingStatement}`);
+function untilWaiting(count: number) {
   const waiting = `select from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`;
-  return async function release() {
-    const bothWait = async () => (await database.query(waiting)).rowCount === 2;
-    await vi
-      .waitUntil(bothWait, { timeout: 45_000, interval: 50 })
-      .finally(() => holder.release(true));
-  };
+  const allWait = async () => (await database.query(waiting)).rowCount === count;
+  return vi.waitUntil(allWait, { timeout: 45_000, interval: 50 });
+}
+
+/** Holds a lock until the servers wait for it, so that they are sure to go on at one moment. */
+async function collideAt(lockingStatement: string, servers = 2) {
+  const holder = await database.connect();
+  await holder.query(`begin; ${lockingStatement}`);
+  return () => untilWaiting(servers).finally(() => holder.release(true));
 }
 
 const { serve } = await serverProcesses();
@@ -165,4 +165,34 @@ test('two sweeps at the same moment prompt each person once', async () => {
     expect((await person.get('/me')).body.activitiesAttended).toBe(1);
   }
   [one, other].forEach(expectNoErrorsLogged);
+});
+
+test('when a server is killed while settling attendance, two others settle it once', async () => {
+  clock.advance(-8 * DAY_MS);
+  const { host, guests, activity, path } = await scene(past, { guests: 2 });
+  clock.set(endOf(activity));
+  await past.runChores();
+  const reviews = [{ revieweeId: guests[0]!.id, stars: 5 }];
+  await succeeded(host.post(`${path}/reviews`, { reviews, absent: [guests[1]!.id] }));
+
+  // A notification refers to this row, so the server stops with the counts already changed.
+  const goOn = await collideAt(`select from activities where id = '${activity.id}' for update`, 3);
+  const doomed = await serve(env, []);
+  await untilWaiting(1);
+  const survivors = await Promise.all([serve(env, []), serve(env, [])]);
+  await doomed.stop('SIGKILL');
+  await goOn();
+
+  for (const server of survivors) expect((await server.stop()).exitCode).toBe(0);
+  const records = [host, ...guests].map(async (person) => {
+    const { activitiesAttended, activitiesMissed } = (await person.get('/me')).body;
+    const summaries = (await inboxTypes(person)).filter((type) => type === 'reviewSummary');
+    return `came to ${activitiesAttended}, missed ${activitiesMissed}, told ${summaries.length}`;
+  });
+  expect(await Promise.all(records)).toEqual([
+    'came to 1, missed 0, told 0',
+    'came to 1, missed 0, told 1',
+    'came to 0, missed 1, told 1',
+  ]);
+  survivors.forEach(expectNoErrorsLogged);
 });

@@ -1,8 +1,9 @@
 // Who may review whom and when, and what a review changes.
-import { DAY_MS, endOf } from '@nearby/core';
+import { DAY_MS, endOf, HOUR_MS } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
 import { succeeded, testServer, type Person } from '../support';
 import {
+  answer,
   erase,
   gather,
   meet,
@@ -48,9 +49,9 @@ test('the window runs from the end for exactly seven days, with or without a swe
   const attempt = async (at: number, author: Person) => {
     server.clock.set(at);
     const sheet = await author.get(`/activities/${activity.id}/reviews`);
-    const answer = await review(author, activity, rating(host));
-    expect(refusalOf(sheet)).toBe(refusalOf(answer));
-    return answer;
+    const result = await review(author, activity, rating(host));
+    expect(refusalOf(sheet)).toBe(refusalOf(result));
+    return result;
   };
 
   expect(refusalOf(await attempt(end - 1, first))).toBe('409 not_completed');
@@ -146,8 +147,8 @@ test('a refused batch names its cause and saves nothing', async () => {
     [rating(other, 5, ['rude']), 400, /must be one of/],
     [rating({ id: 'nobody' }), 400, /valid id/],
   ] as const) {
-    const answer = await review(host, activity, rating(guest), bad);
-    expect(answer).toMatchObject({
+    const result = await review(host, activity, rating(guest), bad);
+    expect(result).toMatchObject({
       status,
       body: { error: { message: expect.stringMatching(cause) } },
     });
@@ -170,16 +171,18 @@ test('a repeated submit is refused and changes nothing, also when the repeats ra
   expect(await profileOf(host)).toMatchObject({ trustScore: 53, tagCounts: { fun: 1 } });
 });
 
-test('nothing that the reviewee can read tells who reviewed them', async () => {
+test('nothing that the reviewee can read tells who reviewed or marked them', async () => {
   const [host, author, silent] = await four();
   const activity = await meet(server, host, [author, silent]);
   await server.runChores();
   const paths = ['/me', `/users/${host.id}`, `/users/${author.id}`, '/notifications'].concat(
+    `/users/${silent.id}`,
     '/me/activities?when=past',
     `/activities/${activity.id}`,
     `/activities/${activity.id}/reviews`,
   );
-  const totals = /^(trustScore|rating(Avg|Count)|(reviewer|positive|negative)Count|tagCounts)$/;
+  const totals =
+    /^(trustScore|rating(Avg|Count)|(reviewer|reviewedActivity|positive|negative)Count|(tag|star)Counts)$/;
   const readAllButTotals = async () => {
     const bodies = await Promise.all(paths.map((path) => succeeded(host.get(path))));
     return JSON.stringify(bodies, (key, value) => (totals.test(key) ? undefined : value));
@@ -187,7 +190,33 @@ test('nothing that the reviewee can read tells who reviewed them', async () => {
 
   const before = await readAllButTotals();
   await succeeded(review(author, activity, rating(host, 1, ['fun'])));
+  await succeeded(answer(silent, activity, { absent: [host.id], done: true }));
 
   expect(await readAllButTotals()).toBe(before);
   expect(await profileOf(host)).toMatchObject({ trustScore: 45 });
+});
+
+test('finishing early stops the asking, and the rest can still be added', async () => {
+  const [host, guest, other] = await four();
+  const first = await meet(server, host, [guest, other]);
+  const second = await meet(server, host, [guest, other]);
+  await server.runChores();
+  const waiting = () => succeeded(guest.get('/me/reviews'));
+  expect(await waiting()).toEqual({
+    activityCount: 2,
+    next: { activityId: first.id, title: first.title, closesAt: server.clock.in(142 * HOUR_MS) },
+  });
+
+  const sheet = await succeeded(answer(guest, first, { reviews: [rating(host)], done: true }));
+
+  expect(sheet).toMatchObject({ went: true, done: true });
+  expect(await waiting()).toMatchObject({ activityCount: 1, next: { activityId: second.id } });
+  expect((await guest.get(`/activities/${first.id}`)).body.viewer.reviewsPending).toBe(0);
+  expect((await guest.get('/notifications')).body.items).toMatchObject([
+    { activityId: second.id, read: false },
+    { activityId: first.id, read: true, reviewsCloseAt: sheet.closesAt },
+  ]);
+  expect((await review(guest, first, rating(other))).status).toBe(200);
+  await succeeded(answer(guest, second, { went: false }));
+  expect(await waiting()).toEqual({ activityCount: 0, next: null });
 });

@@ -25,8 +25,11 @@ export const rating = ({ id }: { id: string }, stars = 5, tags: string[] = []) =
   tags,
 });
 
+export const answer = (author: Person, activity: Activity, batch: object) =>
+  author.post(`/activities/${activity.id}/reviews`, batch);
+
 export const review = (author: Person, activity: Activity, ...reviews: unknown[]) =>
-  author.post(`/activities/${activity.id}/reviews`, { reviews });
+  answer(author, activity, { reviews });
 
 export const profileOf = (person: Person) => succeeded(person.get(`/users/${person.id}`));
 
@@ -51,8 +54,10 @@ export const erase = (server: TestServer, { id }: Person) =>
 export const setStatus = (server: TestServer, { id }: Activity, status: Activity['status']) =>
   server.db.updateTable('activities').set({ status }).where('id', '=', id).execute();
 
-/** The specification's formula, written without the product's code. */
-export function expectedTotals(received: (Pick<Review, 'stars' | 'tags'> & { author: string })[]) {
+/** The specification's formula over the reviews that stand, written without the product's code. */
+export function expectedTotals(
+  received: (Pick<Review, 'stars' | 'tags'> & { activityId: string })[],
+) {
   const stars = received.map((given) => given.stars);
   const points = stars.reduce((sum, count) => sum + [-5, -5, 0, 3, 3][count - 1]!, 50);
   const tags = ['friendly', 'punctual', 'fun', 'trustworthy', 'helpful', 'respectful'] as const;
@@ -60,7 +65,11 @@ export function expectedTotals(received: (Pick<Review, 'stars' | 'tags'> & { aut
     trustScore: Math.max(0, Math.min(100, points)),
     ratingAvg: stars.reduce((sum, count) => sum + count, 0) / (stars.length || 1),
     ratingCount: stars.length,
-    reviewerCount: new Set(received.map(({ author }) => author)).size,
+    reviewerCount: stars.length,
+    reviewedActivityCount: new Set(received.map(({ activityId }) => activityId)).size,
+    starCounts: Object.fromEntries(
+      [1, 2, 3, 4, 5].map((count) => [count, stars.filter((given) => given === count).length]),
+    ),
     tagCounts: Object.fromEntries(
       tags.map((tag) => [tag, received.filter((given) => given.tags.includes(tag)).length]),
     ),

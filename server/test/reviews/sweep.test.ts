@@ -64,7 +64,7 @@ test('nobody is prompted without someone to review, or for a cancelled activity'
 
   expect([await promptsOf(host), await promptsOf(guest)]).toEqual([[], []]);
   expect([await countsOf(host), await countsOf(guest)]).toEqual([
-    [2, 2],
+    [1, 1],
     [0, 0],
   ]);
 });

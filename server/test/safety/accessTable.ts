@@ -91,6 +91,7 @@ export const ACCESS: Record<string, [Call, Statuses]> = {
     signedIn(404, 200, 200, 409, 409),
   ],
   'DELETE /activities/{id}/waitlist': [(c, w) => c.delete(`${w.path}/waitlist`), UNLESS_BLOCKED],
+  'GET /me/reviews': [get('/me/reviews'), members(200)],
   'GET /activities/{id}/reviews': [(c, w) => c.get(`/activities/${w.past.id}/reviews`), PARTICIPANTS],
   'POST /activities/{id}/reviews': [
     (c, w) => c.post(`/activities/${w.past.id}/reviews`, { reviews: [{ revieweeId: w.bystander.id, stars: 5, tags: [] }] }),

@@ -1,7 +1,7 @@
 // Every way in which released data is meant to differ today. Any other difference fails the test.
 // A new table, column or field of an answer needs no entry. history.ts says who is who.
 import type { Answers } from './answers';
-import type { Tables } from './rows';
+import type { Row, Tables } from './rows';
 
 interface Change {
   why: string;
@@ -53,6 +53,61 @@ export const INTENDED_CHANGES: Record<string, Change[]> = {
       rows({ users = [] }) {
         for (const user of users)
           user.private_guest = String(user.id === '<zoe>' || user.id === '<rita>');
+      },
+    },
+    {
+      why: 'Only the latest review of a pair counts, but both that Hana has from a deleted account.',
+      rows({ users, reviews = [] }) {
+        change(
+          users,
+          { id: '<hana>' },
+          {
+            trust_score: '54',
+            rating_avg: '3.75',
+            rating_count: '4',
+            positive_count: '3',
+            tag_counts:
+              '{"fun": 1, "helpful": 1, "friendly": 2, "respectful": 1, "trustworthy": 1}',
+          },
+        );
+        change(users, { id: '<ben>' }, { rating_avg: '5', rating_count: '1' });
+        for (const row of reviews) {
+          const isReplaced =
+            row.activity_id === '<picnic>' && /ben|hana/.test(`${row.reviewer_id}`);
+          row.counts_for = isReplaced ? null : row.reviewee_id!;
+        }
+      },
+      answers(answers) {
+        const tagCounts = { friendly: 2, punctual: 0, fun: 1 };
+        const totals = { trustScore: 54, ratingAvg: 3.75, ratingCount: 4, positiveCount: 3 };
+        change(answers, { id: '<hana>' }, { ...totals, tagCounts });
+        change(answers, { id: '<ben>' }, { ratingAvg: 5, ratingCount: 1 });
+        const starCounts = { 1: 0, 2: 1, 3: 0, 4: 2, 5: 1 };
+        Object.assign(answers['hana /me'], { starCounts, reviewedActivityCount: 3 });
+      },
+    },
+    {
+      why: 'Nobody attends alone, and windows that are still open are settled when they close.',
+      rows({ users, activities = [], completions = [] }) {
+        change(users, { id: '<omar>' }, { activities_attended: '2', activities_hosted: '0' });
+        for (const row of activities) row.moved_at = row.id === '<edited>' ? row.updated_at! : null;
+        const closing: Row = {
+          '<quiz>': '2027-01-29 18:00:03.123+00',
+          '<hiddenAfterwards>': '2027-01-29 18:00:04.123+00',
+        };
+        for (const row of completions) row.settle_at = closing[row.activity_id!] ?? null;
+      },
+      answers(answers) {
+        // His profile also counts the activity that the sweep has yet to reach.
+        for (const unswept of [0, 1]) {
+          const counts = { activitiesAttended: 2 + unswept, activitiesHosted: unswept };
+          change(answers, { id: '<omar>', activitiesAttended: 3 + unswept }, counts);
+        }
+        change(
+          answers,
+          { type: 'reviewPrompt' },
+          { message: 'How was it? Review the people you met.' },
+        );
       },
     },
   ],

@@ -23,6 +23,7 @@ const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
   requested: 'joins',
   reminder: 'reminders',
   reviewPrompt: 'reviews',
+  reviewSummary: 'reviews',
 };
 
 /** Well over a page, the most that is ever presented. */

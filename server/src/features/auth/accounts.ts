@@ -16,7 +16,7 @@ async function createAccount({ clock, settings }: Context, { db }: Tx, phone: st
     .values({ id: randomUUID(), phone, createdAt: clock.now() })
     .returning(ACCOUNT)
     .executeTakeFirstOrThrow();
-  if (former) await carryOver(db, former.id, account.id);
+  if (former) await carryOver(db, former.id, account.id, clock.now());
   return account;
 }
 

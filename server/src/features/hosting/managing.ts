@@ -4,6 +4,7 @@ import {
   editRefusal,
   frozenRefusal,
   topicsOf,
+  isMove,
   type ActivityEdit,
 } from '@nearby/core';
 import { changeAsHost, refuseIf, type Target } from '../../model/activities/activityAccess';
@@ -28,6 +29,7 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
 
     const columns = {
       ...(await activityColumns(context, { ...fieldsOf(activity), ...changes })),
+      ...(isMove(changed) && { movedAt: now }),
       updatedAt: now,
     };
     held.activity = await tx.db

@@ -1,7 +1,8 @@
 // Routes for reviews.
 import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
-import { readReviewSheet, submitReviews } from './reviewService';
+import { submitReviews } from './reviewService';
+import { readReviewSheet, readWaitingReviews } from './reviewSheet';
 
 export const reviewRoutes: Routes = (app, context) => {
   serve(app, 'GET /activities/:id/reviews', ({ viewer, params }) =>
@@ -9,6 +10,8 @@ export const reviewRoutes: Routes = (app, context) => {
   );
 
   serve(app, 'POST /activities/:id/reviews', ({ viewer, params, body }) =>
-    submitReviews(context, { activityId: params.id, reviewerId: viewer.id }, body.reviews),
+    submitReviews(context, { activityId: params.id, reviewerId: viewer.id }, body),
   );
+
+  serve(app, 'GET /me/reviews', ({ viewer }) => readWaitingReviews(context, viewer.id));
 };

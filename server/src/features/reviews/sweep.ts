@@ -1,37 +1,46 @@
-// Completes the activities that have ended, and prompts their participants to review.
+// The background work of reviews: completing activities at their end, settling them a week later.
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { reviewsCloseAt } from '@nearby/core';
 import type { Context } from '../../model/context';
 import { holdAccounts } from '../../model/roster/heldActivity';
-import { creditAttendance, markCompleted, selectDue } from './sweepQueries';
+import type { Db, Tx } from '../../platform/db/database';
+import { complete, selectEnded } from './completing';
+import { selectClosed, settle } from './settling';
 
 /** Bounds how long one transaction holds people's rows, and the embedded database's connection. */
 const BATCH_SIZE = 25;
 
-/** Resolves to how many were due. The status, counts and prompts commit together or not at all. */
-async function sweepBatch({ database, clock, push, live }: Context) {
-  const now = clock.now();
-  const due = await selectDue(database.db, now, BATCH_SIZE);
-  if (due.length === 0) return 0;
-  const dueIds = due.map(({ id }) => id);
-  const everyone = due.flatMap(({ userIds }) => userIds);
+/** People before activities, as everywhere. Their list froze at the start, so it is current. */
+async function holdParticipants(db: Db, activityIds: string[]) {
+  const people = await db
+    .selectFrom('participations')
+    .select('userId')
+    .where('activityId', 'in', activityIds)
+    .where('state', '=', 'joined')
+    .execute();
+  const ids = people.map(({ userId }) => userId);
+  await holdAccounts(db, ids, 'sole');
+}
 
-  await database.transact(async (tx) => {
-    // People before activities, as everywhere. Their list froze at the start, so it is current.
-    await holdAccounts(tx.db, everyone, 'sole');
-    const completedIds = await markCompleted(tx.db, dueIds, now);
-    const credited = await creditAttendance(tx.db, completedIds);
-
-    for (const activity of due.filter(({ id }) => completedIds.includes(id))) {
-      const group = activity.userIds.filter((id) => credited.has(id));
-      tx.afterCommit(() => live.activityUpdated(activity.id, group));
-      if (group.length < 2 || now >= reviewsCloseAt(activity)) continue;
-      await push.send(group, { type: 'reviewPrompt', activityId: activity.id }, tx);
-    }
-  });
-  return due.length;
+/** A batch's counts and notifications commit together with the record that it is done. */
+async function inBatches(
+  context: Context,
+  selectDue: (db: Db, now: Date, limit: number) => Promise<{ id: string }[]>,
+  work: (context: Context, tx: Tx, activityIds: string[], now: Date) => Promise<void>,
+) {
+  for (;;) {
+    const now = context.clock.now();
+    const ids = (await selectDue(context.database.db, now, BATCH_SIZE)).map(({ id }) => id);
+    if (ids.length === 0) return;
+    await context.database.transact(async (tx) => {
+      await holdParticipants(tx.db, ids);
+      await work(context, tx, ids, now);
+    });
+    if (ids.length < BATCH_SIZE) return;
+    await yieldToRequests();
+  }
 }
 
 export async function sweep(context: Context): Promise<void> {
-  while ((await sweepBatch(context)) === BATCH_SIZE) await yieldToRequests();
+  await inBatches(context, selectEnded, complete);
+  await inBatches(context, selectClosed, settle);
 }

@@ -31,6 +31,7 @@ async function removeOwnRows(db: Db, id: string) {
 /** What they wrote keeps counting, without an author; only reports keep their profile. */
 async function anonymise(db: Db, id: string) {
   await db.updateTable('reviews').set({ reviewerId: null }).where('reviewerId', '=', id).execute();
+  await db.updateTable('marks').set({ markerId: null }).where('markerId', '=', id).execute();
   await db.updateTable('reports').set({ reporterId: null }).where('reporterId', '=', id).execute();
   await db
     .updateTable('blocks')

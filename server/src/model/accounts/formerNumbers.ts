@@ -1,6 +1,6 @@
 // Deleting an account sheds nothing that stands against it: a keyed hash remembers its number.
-import { DAY_MS, LIMITS } from '@nearby/core';
-import { sql, type Expression, type Generated } from 'kysely';
+import { DAY_MS, LIMITS, TRUST } from '@nearby/core';
+import { sql, type Generated } from 'kysely';
 import { after } from '../../platform/clock';
 import type { Db } from '../../platform/db/database';
 import type { Context } from '../context';
@@ -28,10 +28,10 @@ const hashOf = async (db: Db, phone: string) => (await loadKeyedHash(db))('forme
 export const suspensionInForce = (user: UserRef) => sql<boolean>`exists (
   select from moderation_actions where subject_id = ${user} and in_force and action = 'suspend')`;
 
-/** Whether the account's number deleted another so lately that it may not write reviews yet. */
-export const isJustBack = (user: UserRef, now: Date | Expression<unknown>) => sql<boolean>`exists (
-  select from former_numbers where successor_id = ${user}
-    and deleted_at + ${sql.raw(`interval '${LIMITS.formerNumberDays * 24} hours'`)} > ${now})`;
+/** A deleted account's reviews keep counting, so the next on its number may not add more at once. */
+export const reviewsPausedUntil = (user: UserRef) => sql<Date | null>`(
+  select max(deleted_at) + ${sql.raw(`interval '${LIMITS.formerNumberDays * 24} hours'`)}
+  from former_numbers where successor_id = ${user})`;
 
 export async function rememberNumber(db: Db, userId: string, phone: string, deletedAt: Date) {
   const phoneHash = await hashOf(db, phone);
@@ -63,6 +63,8 @@ function isSettled(now: Date) {
     and not exists (select from blocks where blocked_id = f.user_id and not exists (
       select from former_numbers where user_id = blocker_id and deleted_at <= ${keptSince}))
     and not exists (select from reports where subject_id = f.user_id and state = 'open')
+    and (f.deleted_at <= ${after(now, -LIMITS.lowScoreDays * DAY_MS)}
+      or (select trust_score from users where id = f.user_id) >= ${TRUST.start})
     and not ${suspensionInForce(sql`f.user_id`)}`;
 }
 

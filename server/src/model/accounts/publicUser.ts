@@ -4,6 +4,7 @@ import {
   publicUserSchema,
   STAND_IN_NAMES,
   utcDate,
+  type Instant,
   type PublicUser,
 } from '@nearby/core';
 import type { Selectable } from 'kysely';
@@ -11,16 +12,20 @@ import { rowJson } from '../../platform/db/rowJson';
 import type { UsersTable } from '../../platform/db/tables';
 
 /** Each is the column of its name. Those left out are worked out by `toPublicUser`. */
-const SHOWN = publicUserSchema.keyof().exclude(['ageGroup']).options;
-const FIELDS = [...SHOWN, 'birthDate'] as const;
+const SHOWN = publicUserSchema.keyof().exclude(['ageGroup', 'memberSince']).options;
+const FIELDS = [...SHOWN, 'birthDate', 'createdAt'] as const;
 
 /** Holds the birth date, so it must pass through `toPublicUser` before it leaves the server. */
-export type PersonRow = Pick<Selectable<UsersTable>, (typeof FIELDS)[number]>;
+export type PersonRow = Pick<
+  Omit<Selectable<UsersTable>, 'createdAt'> & { createdAt: Instant },
+  (typeof FIELDS)[number]
+>;
 
 /** For the `users` row named `alias`. */
 export const personJson = (alias: string) => rowJson<PersonRow>(alias, FIELDS);
 
 const NO_TAGS = { friendly: 0, punctual: 0, fun: 0, trustworthy: 0, helpful: 0, respectful: 0 };
+const NO_STARS = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
 
 export const toPublicUser = (row: PersonRow, now: Date): PublicUser => ({
   id: row.id,
@@ -33,9 +38,13 @@ export const toPublicUser = (row: PersonRow, now: Date): PublicUser => ({
   ratingAvg: row.ratingAvg,
   ratingCount: row.ratingCount,
   reviewerCount: row.reviewerCount,
+  reviewedActivityCount: row.reviewedActivityCount,
   positiveCount: row.positiveCount,
   negativeCount: row.negativeCount,
   tagCounts: { ...NO_TAGS, ...row.tagCounts },
+  starCounts: { ...NO_STARS, ...row.starCounts },
   activitiesAttended: row.activitiesAttended,
   activitiesHosted: row.activitiesHosted,
+  activitiesMissed: row.activitiesMissed,
+  memberSince: utcDate(new Date(row.createdAt)).slice(0, 7),
 });

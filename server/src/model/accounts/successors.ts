@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { holdAccounts } from '../roster/heldActivity';
+import { carryOverLowScore } from './lowScores';
 
 /** The columns that turn a report to the account that now answers for it. */
 export const answeredBy = (accountId: string) => ({
@@ -10,7 +11,8 @@ export const answeredBy = (accountId: string) => ({
 });
 
 /** Hands everything that follows a number to its new account. The former one must be held. */
-export async function carryOver(db: Db, formerId: string, newId: string): Promise<void> {
+export async function carryOver(db: Db, formerId: string, newId: string, now: Date) {
+  await carryOverLowScore(db, formerId, newId, now);
   // A blocker's list goes on showing the id that they blocked.
   await sql`update blocks set blocked_id = ${newId}, former_id = listed_id
     where blocked_id = ${formerId}`.execute(db);

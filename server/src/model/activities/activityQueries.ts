@@ -21,7 +21,7 @@ const viewer = sql`q.viewer`;
 const askedBy = (viewerId: string, now: Date) =>
   sql`(select ${viewerId}::uuid as viewer, ${now}::timestamptz as now) q`;
 
-const columns = sql`${cardColumns}, ${reviewsPending(viewer, sql`q.now`)} as reviews_pending`;
+const columns = sql`${cardColumns}, ${reviewsPending(sql`q.now`)} as reviews_pending`;
 
 const detailColumns = sql`
   ${columns}, ${activityVisible('a', viewer)} as visible, ${peopleGoing(viewer)} as going,

@@ -2,10 +2,11 @@
 import {
   CATEGORY_LABELS,
   isolated,
-  LIMITS,
+  reviewsCloseAt,
   type Category,
   type Notification,
   type NotificationType,
+  type Span,
 } from '@nearby/core';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Db } from '../../platform/db/database';
@@ -15,7 +16,7 @@ import { personVisible } from '../visibility';
 
 type Stored = Selectable<Tables['notifications']>;
 
-interface NotificationRow extends Stored {
+interface NotificationRow extends Stored, Span {
   activityTitle: string;
   category: Category;
   /** Nothing that the host wrote is shown of an activity that a moderator has hidden. */
@@ -26,7 +27,7 @@ interface NotificationRow extends Stored {
 /** `source` yields rows of `notifications`. An actor whom the reader may not see has no name. */
 const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
   select n.*, a.title as activity_title, a.category, a.status = 'hidden' as is_hidden,
-    actor.display_name as actor_name
+    a.start_at, a.duration_min, actor.display_name as actor_name
   from ${source} n join activities a on a.id = n.activity_id
   left join users actor on actor.id = n.actor_id and ${personVisible('actor', sql`n.user_id`)}`;
 
@@ -94,7 +95,8 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   promoted: (row) => row.detail || 'A spot opened up, and you are in.',
   restored: (row) => row.detail || 'This activity is back on.',
   reminder: () => 'This activity starts soon.',
-  reviewPrompt: () => `How was it? Reviews close ${LIMITS.reviewWindowDays} days after the end.`,
+  reviewPrompt: () => 'How was it? Review the people you met.',
+  reviewSummary: (row) => row.detail,
 };
 
 export const toNotification = (row: NotificationRow): Notification => ({
@@ -104,6 +106,7 @@ export const toNotification = (row: NotificationRow): Notification => ({
   activityId: row.activityId,
   activityTitle: row.isHidden ? CATEGORY_LABELS[row.category] : row.activityTitle,
   message: MESSAGES[row.type](row),
+  ...(row.type === 'reviewPrompt' && { reviewsCloseAt: reviewsCloseAt(row).toISOString() }),
   read: row.read,
   createdAt: row.createdAt.toISOString(),
 });

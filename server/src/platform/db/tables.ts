@@ -4,6 +4,7 @@ import type {
   ActivityStatus,
   Device,
   Gender,
+  Mark,
   NewReport,
   NotificationType,
   OwnUser,
@@ -28,11 +29,14 @@ export interface UsersTable {
   ratingAvg: Generated<number>;
   ratingCount: Generated<number>;
   reviewerCount: Generated<number>;
+  reviewedActivityCount: Generated<number>;
   positiveCount: Generated<number>;
   negativeCount: Generated<number>;
   tagCounts: Generated<Partial<Record<ReviewTag, number>>>;
+  starCounts: Generated<Partial<Record<number, number>>>;
   activitiesAttended: Generated<number>;
   activitiesHosted: Generated<number>;
+  activitiesMissed: Generated<number>;
   status: Generated<OwnUser['status']>;
   isModerator: Generated<boolean>;
   privateGuest: Generated<boolean>;
@@ -56,6 +60,8 @@ export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
   /** Stays `published` from the end until the sweep: read it through `statusAt`. */
   status: Generated<ActivityStatus>;
   idempotencyKey: string | null;
+  /** When its time or place last changed. */
+  movedAt: Date | null;
   createdAt: Date;
   updatedAt: Date;
 }
@@ -68,6 +74,11 @@ export interface ParticipationsTable {
   /** Order of arrival within the activity, which timestamps could tie. The host's is 0. */
   turn: number;
   joinedAt: Date;
+  /** The person's own word, once they have given it. */
+  went: boolean | null;
+  reviewsDone: Generated<boolean>;
+  /** Settled when the review window closes. */
+  missed: Generated<boolean>;
 }
 
 export interface Tables {
@@ -94,10 +105,15 @@ export interface Tables {
     /** Null once the author's account is deleted. */
     reviewerId: string | null;
     revieweeId: string;
+    /** The reviewee, or the later account on their number. Null once its author has replaced it. */
+    countsFor: string | null;
     stars: number;
     tags: ReviewTag[];
     createdAt: Date;
   };
+  marks: { activityId: string; markerId: string | null; markedId: string; mark: Mark };
+  /** `settleAt` is null once attendance is settled. */
+  completions: { activityId: string; settleAt: Date | null };
   blocks: {
     blockerId: string;
     blockedId: string;

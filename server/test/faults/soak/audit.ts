@@ -54,9 +54,11 @@ async function auditSheets(read: Read, { sheets }: Ledger, person: Member) {
 
 /** Worked out from the reviews alone, without the server's running totals. */
 function profileOf({ sheets }: Ledger, person: Member) {
-  const reviews = sheets.flatMap(({ reviewer, written }) =>
+  const received = sheets.flatMap(({ reviewer, written }) =>
     written.filter(({ revieweeId }) => revieweeId === person.id).map((r) => ({ ...r, reviewer })),
   );
+  // Each reviewer works through their sheets in order, so their last review is the one that stands.
+  const reviews = [...new Map(received.map((review) => [review.reviewer, review])).values()];
   const sum = (of: (stars: number) => number) => reviews.reduce((n, r) => n + of(r.stars), 0);
   const tagCounts: Record<string, number> = {};
   for (const tag of reviews.flatMap(({ tags }) => tags)) tagCounts[tag] = (tagCounts[tag] ?? 0) + 1;

@@ -28,6 +28,7 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
   restored: { icon: 'refresh-circle', color: 'success' },
   reminder: { icon: 'alarm', color: 'brand' },
   reviewPrompt: { icon: 'star', color: 'star' },
+  reviewSummary: { icon: 'ribbon', color: 'star' },
 };
 
 function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {

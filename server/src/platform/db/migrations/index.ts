@@ -15,6 +15,7 @@ import evidence from './012-evidence';
 import finding from './013-finding';
 import alerts from './014-alerts';
 import approval from './015-approval';
+import trust from './016-trust';
 
 /** A statement, or a function for what SQL alone cannot do. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -35,4 +36,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '013-finding': finding,
   '014-alerts': alerts,
   '015-approval': approval,
+  '016-trust': trust,
 };
