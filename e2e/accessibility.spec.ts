@@ -83,12 +83,13 @@ test('finding, joining and reviewing are accessible', async ({ server, openApp }
   await check(page, 'Upcoming');
   await press(page, 'Past', 'tab');
   await press(page, /^Review participants/);
-  await page.getByRole('radio', { name: '2 stars' }).first().click();
+  await page.getByRole('radio', { name: '4 stars' }).first().click();
   await check(page, 'Punctual');
-  await press(page, 'Submit 1 review');
+  await page.getByRole('radio', { name: '2 stars' }).first().click();
+  await press(page, 'Submit and finish');
   await check(page, 'Reviewed');
   await page.getByRole('link', { name: /Reviewed/ }).click();
-  await check(page, '1 review from 1 person');
+  await check(page, '2.0 stars from 1 person at 1 activity');
   await checkSheet(page, 'How it works', 'Everyone starts at');
   await checkSheet(page, 'Block or report', /^Report /);
 });

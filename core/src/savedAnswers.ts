@@ -5,7 +5,7 @@ import { activitySchema } from './contract/activities';
 import { metaSchema, pageOf } from './contract/common';
 import { inboxPageSchema, notificationSchema } from './contract/notifications';
 import { ownUserSchema, publicProfileSchema, publicUserSchema } from './contract/people';
-import { revieweeSchema, reviewSheetSchema } from './contract/reviews';
+import { revieweeSchema, reviewSheetSchema, waitingReviewsSchema } from './contract/reviews';
 import { blockedPersonSchema } from './contract/safety';
 
 const gained = <Schema extends z.ZodType<object>>(
@@ -52,6 +52,7 @@ export const SAVED_ANSWERS = {
   search: z.object({ name: z.string(), items: z.array(activity) }),
   upcoming: z.array(activity),
   past: pagesOf(pageOf(activity)),
+  toReview: waitingReviewsSchema,
   inbox: pagesOf(inboxPageSchema.extend({ items: z.array(notification) })),
   reviewSheet: gained(reviewSheetSchema.extend({ items: z.array(reviewee) }), {
     went: null,

@@ -42,8 +42,11 @@ export function call<Body>(url: string, method: string, body?: unknown, token?: 
 /** A valid German mobile number. Only `--local` servers see it, and they send no SMS. */
 export const newPhone = () => `+491512${randomInt(1_000_000, 10_000_000)}`;
 
-export async function signUp(server: ServerUrls, profile: Partial<Profile> = {}) {
-  const phone = newPhone();
+export async function signUp(
+  server: ServerUrls,
+  profile: Partial<Profile> = {},
+  phone = newPhone(),
+) {
   await call(`${server.url}/auth/phone`, 'POST', { phone });
   const code = { phone, code: '123456' };
   const { token } = await call<SignedIn>(`${server.url}/auth/verify`, 'POST', code);

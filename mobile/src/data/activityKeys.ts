@@ -10,4 +10,5 @@ export const activityKeys = {
   mine: ['activities', 'mine'],
   upcoming: ['activities', 'mine', 'upcoming'],
   past: ['activities', 'mine', 'past'],
+  toReview: ['activities', 'mine', 'toReview'],
 } as const;

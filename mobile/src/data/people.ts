@@ -1,5 +1,5 @@
 // Public profiles.
-import type { PublicUser } from '@nearby/core';
+import type { PublicProfile, PublicUser } from '@nearby/core';
 import { queryOptions } from '@tanstack/react-query';
 import { read } from '@/api/client';
 import { unlessGone } from '@/api/errors';
@@ -8,6 +8,9 @@ import { cachedDetails } from './activities';
 import { listedActivities } from './cachedLists';
 
 export const PEOPLE_KEY = ['users'];
+
+/** An activity's copy of a person lacks where the viewer has met them. */
+export type KnownProfile = PublicUser & Partial<PublicProfile>;
 
 /** Null for a profile that is gone or hidden, so that it replaces the saved copy. */
 export const profileQuery = (id: string) =>

@@ -1,5 +1,5 @@
-// An activity's review sheet, and sending reviews.
-import type { Review, ReviewSheet } from '@nearby/core';
+// An activity's review sheet, the activities that wait for one, and sending reviews.
+import type { Mark, ReviewBatch, ReviewSheet } from '@nearby/core';
 import { queryOptions } from '@tanstack/react-query';
 import { read } from '@/api/client';
 import { hasCode } from '@/api/errors';
@@ -23,8 +23,29 @@ export const reviewSheetQuery = (activityId: string) =>
 export const peopleOnSheets = () =>
   cachedUnder<ReviewSheet>(REVIEWS_KEY).flatMap(({ data }) => data.items);
 
-const unsaved = (reviews: Review[], { items }: ReviewSheet) =>
-  reviews.filter(({ revieweeId }) => !items.some((p) => p.id === revieweeId && p.reviewed));
+export const waitingReviewsQuery = queryOptions({
+  queryKey: activityKeys.toReview,
+  queryFn: ({ signal }) => read('GET /me/reviews', { signal }),
+});
+
+/** The batch without what the sheet already holds, and without those who are no longer on it. */
+function restOf(batch: ReviewBatch, { items }: ReviewSheet): ReviewBatch {
+  const lacks = (id: string, mark?: Mark) =>
+    items.some((person) => person.id === id && !person.reviewed && person.mark !== mark);
+  return {
+    ...batch,
+    reviews: batch.reviews.filter(({ revieweeId }) => lacks(revieweeId)),
+    absent: batch.absent.filter((id) => lacks(id, 'absent')),
+    notMet: batch.notMet.filter((id) => lacks(id, 'notMet')),
+  };
+}
+
+export function isSaved(batch: ReviewBatch, sheet: ReviewSheet) {
+  const { reviews, absent, notMet, went, done } = restOf(batch, sheet);
+  return (
+    [...reviews, ...absent, ...notMet].length === 0 && went === sheet.went && done === sheet.done
+  );
+}
 
 /** Activities show scores and what is left to review, and the inbox asks for reviews. */
 function reloadPrompts() {
@@ -32,25 +53,23 @@ function reloadPrompts() {
   void readAgain(inboxQuery);
 }
 
-export const sendReviews = defineWrite<{ id: string; reviews: Review[] }, ReviewSheet>({
+export const sendReviews = defineWrite<Required<ReviewBatch> & { id: string }, ReviewSheet>({
   name: 'sendReviews',
   subject: ({ id }) => id,
-  async send({ id, reviews }, call) {
-    const post = (batch: Review[]) =>
-      call('POST /activities/:id/reviews', { params: { id }, body: { reviews: batch } });
+  async send({ id, ...batch }, call) {
+    const post = (body: ReviewBatch) =>
+      call('POST /activities/:id/reviews', { params: { id }, body });
     try {
-      return await post(reviews);
+      return await post(batch);
     } catch (error) {
-      if (!hasCode(error, 'already_reviewed')) throw error;
-      // Some were saved before, from another device or without an answer. The sheet tells which.
-      const sheet = await readSheet(id);
-      const rest = unsaved(reviews, sheet);
-      return rest.length === 0 ? sheet : post(rest);
+      if (!hasCode(error, 'already_reviewed', 'reviewee_not_participant')) throw error;
+      // Some were saved from another device or without an answer, or an account has been deleted.
+      return post(restOf(batch, await readSheet(id)));
     }
   },
-  async findOut({ id, reviews }) {
+  async findOut({ id, ...batch }) {
     const sheet = await readSheet(id);
-    return unsaved(reviews, sheet).length === 0 && sheet;
+    return isSaved(batch, sheet) && sheet;
   },
   store(sheet, { id }) {
     const { queryKey } = reviewSheetQuery(id);

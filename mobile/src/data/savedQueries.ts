@@ -19,6 +19,7 @@ const KEPT = [
   [activityKeys.savedLists, SAVED_ANSWERS.search],
   [activityKeys.upcoming, SAVED_ANSWERS.upcoming],
   [activityKeys.past, SAVED_ANSWERS.past],
+  [activityKeys.toReview, SAVED_ANSWERS.toReview],
   [inboxQuery.queryKey, SAVED_ANSWERS.inbox],
   [PEOPLE_KEY, SAVED_ANSWERS.profile],
   [REVIEWS_KEY, SAVED_ANSWERS.reviewSheet],

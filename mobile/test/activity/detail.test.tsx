@@ -67,6 +67,7 @@ it('warns that leaving is for good once the restrictions have been tightened', a
   open(activity, guest);
   await tap('Leave');
   expect(await screen.findByText(/you could not join again/)).toBeOnTheScreen();
+  expect(screen.getByText(/before the start does not count against you/)).toBeOnTheScreen();
   await tap('Stay');
 });
 

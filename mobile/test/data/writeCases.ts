@@ -106,7 +106,14 @@ export const WRITE_CASES: Record<string, (me: Person) => Promise<Scene>> = {
     const { id } = await publishEnded(me, [guest]);
     return {
       call: 'POST /activities/:id/reviews',
-      input: { id, reviews: [{ revieweeId: guest.id, stars: 5, tags: [] }] },
+      input: {
+        id,
+        reviews: [{ revieweeId: guest.id, stars: 5, tags: [] }],
+        absent: [],
+        notMet: [],
+        went: true,
+        done: true,
+      },
       happened: shows(me, `/users/${guest.id}`, ({ ratingCount }) => ratingCount === 1),
     };
   },

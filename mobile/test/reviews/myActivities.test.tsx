@@ -48,12 +48,26 @@ test('the badge counts the days left, and goes when the window closes', async ()
   await publishEnded(tom, [me]);
   renderApp('/mine', { as: me });
 
-  await screen.findByText('1 activity is waiting for your reviews.');
-  await tap('Show');
+  await screen.findByText('1 activity to review');
+  expect(screen.getByText('Sunrise hike · 6 days left')).toBeOnTheScreen();
+  await tap('Past', 'tab');
   await screen.findByRole('button', { name: 'Review participants of Sunrise hike, 6 days left' });
   skip(7 * DAY_MS);
   expect(screen.queryByText('Review participants')).toBeNull();
   expect(screen.getByText('Sunrise hike')).toBeOnTheScreen();
+});
+
+test('the nudge counts past the first page, and opens the activity that closes first', async () => {
+  const [me, tom] = await Promise.all([newPerson(), newPerson()]);
+  const first = await publishEnded(tom, [me]);
+  for (const host of await Promise.all([newPerson(), newPerson()])) {
+    await Promise.all(Array.from({ length: 10 }, () => publishEnded(host, [me])));
+  }
+  const app = renderApp('/mine', { as: me });
+
+  await screen.findByText('21 activities to review');
+  await tap('Review');
+  expect(app.getPathname()).toBe(`/activity/${first.id}/review`);
 });
 
 test('every page of upcoming activities is read', async () => {

@@ -110,7 +110,7 @@ test('only a saved review of one or two stars offers Report and Block', async ()
   fireEvent.press((await stars(/^2 stars/))[0]!);
   fireEvent.press((await stars(/^3 stars/))[1]!);
   expect(screen.queryByRole('button', { name: 'Report Tom' })).toBeNull();
-  await tap('Submit 2 reviews');
+  await tap('Submit and finish');
 
   await tap('Block Tom');
   await answer('Block Tom?', 'Block');

@@ -6,6 +6,7 @@ import {
   formatStart,
   type Activity,
   type Reader,
+  type TrustEvidence,
 } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
@@ -26,7 +27,7 @@ const ART_HEIGHT = 132;
 type CardFacts = Pictured &
   Occupancy &
   Pick<Activity, 'durationMin' | 'timezone' | 'distanceKm'> & {
-    host: Pick<Activity['host'], 'displayName' | 'photoUrl' | 'trustScore' | 'ratingCount'>;
+    host: Pick<Activity['host'], 'displayName' | 'photoUrl'> & TrustEvidence;
   };
 
 function wordsFor(activity: CardFacts, reader: Reader) {

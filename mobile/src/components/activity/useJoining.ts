@@ -66,7 +66,7 @@ export function useJoining(activity: Activity, held = false) {
       () =>
         void makeIfConfirmed('leave', {
           title: 'Leave this activity?',
-          message: leavingCosts(activity, me),
+          message: `Leaving before the start does not count against you. ${leavingCosts(activity, me)}`,
           confirmLabel: 'Leave activity',
         }),
     ),

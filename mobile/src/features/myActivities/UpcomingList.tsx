@@ -1,13 +1,12 @@
-// What the person has planned, under a nudge while reviews are waiting in Past.
-import { countOf } from '@nearby/core';
+// What the person has planned, under a nudge while reviews are waiting.
 import { useNavigation } from '@react-navigation/native';
 import { useOnline } from '@/api/connection';
-import { Button, EmptyState, Notice } from '@/components';
-import { space } from '@/theme';
+import { Button, EmptyState } from '@/components';
 import { AgendaList } from './AgendaList';
+import { ReviewNudge } from './ReviewNudge';
 import type { useUpcomingList } from './useMyActivities';
 
-export function UpcomingList({ hosting, query, toReview }: ReturnType<typeof useUpcomingList>) {
+export function UpcomingList({ hosting, query }: ReturnType<typeof useUpcomingList>) {
   const navigation = useNavigation();
   const offline = !useOnline();
   const create = {
@@ -16,18 +15,6 @@ export function UpcomingList({ hosting, query, toReview }: ReturnType<typeof use
     disabled: offline,
   };
 
-  const nudge = toReview.length > 0 && (
-    <Notice
-      icon="star"
-      message={`${countOf(toReview.length, 'activity is', 'activities are')} waiting for your reviews.`}
-      action={{
-        label: 'Show',
-        onPress: () =>
-          navigation.navigate('Tabs', { screen: 'MyActivities', params: { screen: 'Past' } }),
-      }}
-      style={{ marginTop: space.lg }}
-    />
-  );
   const empty = hosting ? (
     <EmptyState
       icon="megaphone"
@@ -49,5 +36,5 @@ export function UpcomingList({ hosting, query, toReview }: ReturnType<typeof use
     </EmptyState>
   );
 
-  return <AgendaList query={query} header={nudge || null} empty={empty} />;
+  return <AgendaList query={query} header={<ReviewNudge />} empty={empty} />;
 }

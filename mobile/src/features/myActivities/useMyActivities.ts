@@ -1,7 +1,6 @@
 // The two lists of My activities. An activity moves to Past at its end, offline too.
 import { hasEnded, type Activity } from '@nearby/core';
 import { createContext, use } from 'react';
-import { awaitsReviews } from '@/components/activity/reviewWindow';
 import { usePastActivities, useUpcomingActivities } from '@/data/myActivities';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
@@ -18,14 +17,9 @@ export function useUpcomingList() {
   const { hosting, passes } = useFilter();
   const { now } = useReader();
   const { data, error, isFetching, refetch } = useUpcomingActivities();
-  const past = usePastActivities({ hosting: false }).data ?? [];
   const shown = data?.filter((activity) => passes(activity) && !hasEnded(activity, now));
 
-  return {
-    hosting,
-    query: { data: shown, error, isFetching, refetch },
-    toReview: past.filter((activity) => awaitsReviews(activity, now)),
-  };
+  return { hosting, query: { data: shown, error, isFetching, refetch } };
 }
 
 export function usePastList() {

@@ -1,5 +1,5 @@
 // Who a person is, on a glass card in the profile's header.
-import { AGE_GROUP_LABELS, languageName, type PublicUser } from '@nearby/core';
+import { AGE_GROUP_LABELS, languageName, membershipInWords, type PublicUser } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Avatar, Icon, IconButton, Text } from '@/components';
@@ -29,6 +29,9 @@ export function ProfileHero({ person, own }: { person: PublicUser; own: boolean 
             </Text>
           </View>
         )}
+        <Text variant="chip" color="white">
+          {membershipInWords(person)}
+        </Text>
       </View>
       {own && (
         <IconButton

@@ -6,8 +6,8 @@ import { Header, IconButton, OfflineBanner, QueryState, Screen } from '@/compone
 import { makeStyles, space, useTheme } from '@/theme';
 import type { ProfileParts } from './parts';
 import { ProfileHero } from './ProfileHero';
-import { ActivityCounts, TagSpread } from './ProfileTotals';
 import { ProfileUnavailable } from './ProfileUnavailable';
+import { RecordCard } from './RecordCard';
 import { TrustCard } from './TrustCard';
 import type { useProfile } from './useProfile';
 
@@ -53,8 +53,7 @@ export function ProfileScreen({ profile, parts, back }: Props) {
         <View style={styles.cards}>
           <OfflineBanner />
           <TrustCard person={person} />
-          <TagSpread person={person} />
-          <ActivityCounts person={person} />
+          <RecordCard person={person} />
         </View>
       </ScrollView>
       <View style={[styles.statusBar, { height: top }]} />

@@ -2,55 +2,51 @@
 import { countOf, type PublicUser } from '@nearby/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Tag, Text, Touchable } from '@/components';
+import { Card, Tag, Text, Touchable } from '@/components';
 import { sizes, space } from '@/theme';
+import { StarSpread, TagCounts } from './ReviewTotals';
 import { TrustExplainer } from './TrustExplainer';
 import { TrustRing } from './TrustRing';
 
+function evidenceInWords({ ratingAvg, reviewerCount, reviewedActivityCount }: PublicUser) {
+  const from = `${ratingAvg.toFixed(1)} stars from ${countOf(reviewerCount, 'person', 'people')}`;
+  const at = countOf(reviewedActivityCount, 'activity', 'activities');
+  return reviewedActivityCount > 0 ? `${from} at ${at}` : from;
+}
+
 export function TrustCard({ person }: { person: PublicUser }) {
   const [explaining, setExplaining] = useState(false);
-  const { ratingAvg, ratingCount, reviewerCount } = person;
+  const isNew = person.ratingCount === 0;
 
   return (
-    <Card style={styles.card}>
-      <TrustRing person={person} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="cardTitle">
-          Trust score
-        </Text>
-        {ratingCount === 0 ? (
-          <>
-            <Tag tone="neutral" icon="sparkles" label="New" />
-            <Text variant="caption">No reviews yet</Text>
-          </>
-        ) : (
-          <>
-            <View style={styles.average}>
-              <Icon name="star" size={16} color="star" />
-              <Text variant="caption" color="ink" style={styles.shrink}>
-                <Text variant="strong">{ratingAvg.toFixed(1)}</Text> average stars
-              </Text>
-            </View>
-            <Text variant="caption">
-              {`${countOf(ratingCount, 'review')} from ${countOf(reviewerCount, 'person', 'people')}`}
+    <Card>
+      <View style={styles.summary}>
+        <TrustRing person={person} />
+        <View style={styles.texts}>
+          <View style={styles.title}>
+            <Text role="heading" variant="cardTitle">
+              Trust score
             </Text>
-          </>
-        )}
-        <Touchable onPress={() => setExplaining(true)} style={styles.link}>
-          <Text variant="strong" color="brand">
-            How it works
-          </Text>
-        </Touchable>
+            {isNew && <Tag tone="neutral" icon="sparkles" label="New" />}
+          </View>
+          <Text variant="caption">{isNew ? 'No reviews yet' : evidenceInWords(person)}</Text>
+          <Touchable onPress={() => setExplaining(true)} style={styles.link}>
+            <Text variant="strong" color="brand">
+              How it works
+            </Text>
+          </Touchable>
+        </View>
       </View>
+      <StarSpread person={person} />
+      <TagCounts person={person} />
       <TrustExplainer person={person} open={explaining} onClose={() => setExplaining(false)} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
-  texts: { flex: 1, alignItems: 'flex-start', gap: space.xs },
-  average: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  shrink: { flexShrink: 1 },
-  link: { minHeight: sizes.touch, justifyContent: 'center', marginVertical: -space.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
+  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  link: { minHeight: sizes.touch, justifyContent: 'center', marginVertical: -space.md },
 });

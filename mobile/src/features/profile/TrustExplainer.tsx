@@ -1,8 +1,34 @@
-// "How it works": the formula as a sum, filled in with this person's own totals.
+// "How it works": the formula as a sum, filled in with this person's totals, and the rules around it.
 import { countOf, LIMITS, TRUST, trustTerms, type PublicUser } from '@nearby/core';
 import { View } from 'react-native';
 import { Row, Sheet, Text } from '@/components';
 import { makeStyles, space, type ColorName, type IconName } from '@/theme';
+
+const { fromReviewers, negativeUnderOneIn } = TRUST.vouching;
+
+const RULES = [
+  {
+    icon: 'person',
+    title: 'Each person counts once',
+    subtitle: `People at the same activity have ${LIMITS.reviewWindowDays} days to review each other. If they meet again, new stars replace the old.`,
+  },
+  {
+    icon: 'shield-checkmark',
+    title: 'Green takes more than a number',
+    subtitle: `It needs ${TRUST.start} or more from at least ${fromReviewers} people, with fewer than 1 in ${negativeUnderOneIn} giving 1 or 2 stars.`,
+  },
+  {
+    icon: 'shield-half',
+    title: `Under ${TRUST.start} is a warning`,
+    subtitle: 'Blocking a reviewer or deleting the account does not clear it.',
+  },
+  {
+    icon: 'checkmark-done',
+    title: 'Turning up is counted apart',
+    subtitle:
+      'Who came is settled when reviews close, and never changes the score. Leaving before the start costs nothing.',
+  },
+] as const;
 
 interface TermProps {
   icon: IconName;
@@ -63,19 +89,26 @@ export function TrustExplainer({ person, open, onClose }: Props) {
       />
       <View style={styles.total}>
         <Term
-          icon="shield-checkmark"
+          icon="speedometer"
           title="Trust score"
           subtitle={sum === trustScore ? undefined : clamped}
           value={`${trustScore}`}
         />
       </View>
-      <Text variant="caption">
-        {`Only people who took part in the same activity can review each other: once, within ${LIMITS.reviewWindowDays} days. Reviews are final, and blocking someone does not stop theirs. A score says more when it comes from many different people.`}
-      </Text>
+      {RULES.map((rule) => (
+        <View key={rule.title} accessible>
+          <Row {...rule} />
+        </View>
+      ))}
     </Sheet>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  total: { paddingTop: space.lg, borderTopWidth: 1, borderTopColor: colors.outline },
+  total: {
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
 }));

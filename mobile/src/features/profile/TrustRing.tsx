@@ -1,19 +1,20 @@
 // The trust score as a ring, in the colours of the badge that stands for it elsewhere.
-import { TRUST, type PublicUser } from '@nearby/core';
+import { TRUST, trustLevel, type PublicUser, type TrustLevel } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components';
 import { useTheme, type ColorName } from '@/theme';
 
-const SIZE = 104;
-const STROKE = 10;
+const SIZE = 94;
+const STROKE = 9;
 const RADIUS = (SIZE - STROKE) / 2;
 const LENGTH = 2 * Math.PI * RADIUS;
 
-function colorOf({ trustScore, ratingCount }: PublicUser): ColorName {
-  if (ratingCount === 0) return 'placeholder';
-  return trustScore >= TRUST.start ? 'success' : 'star';
-}
+const COLORS: Record<TrustLevel, ColorName> = {
+  vouched: 'success',
+  neutral: 'placeholder',
+  low: 'star',
+};
 
 export function TrustRing({ person }: { person: PublicUser }) {
   const { colors } = useTheme();
@@ -23,7 +24,7 @@ export function TrustRing({ person }: { person: PublicUser }) {
     cy: SIZE / 2,
     r: RADIUS,
     fill: 'none',
-    stroke: colors[colorOf(person)],
+    stroke: colors[COLORS[trustLevel(person)]],
     strokeWidth: STROKE,
   };
 

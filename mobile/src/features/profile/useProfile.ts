@@ -17,16 +17,14 @@ export function useProfile(userId: string) {
   const own = me?.id === userId;
   const among = (people: PublicUser[]) => people.find(({ id }) => id === userId);
   const options = profileQuery(userId);
-  const { data, error, isFetching, refetch } = useQuery({
-    ...options,
-    placeholderData: () => (own ? undefined : among(peopleInActivities())),
-  });
+  const { data, error, isPending, isFetching, refetch } = useQuery(options);
+  const known = isPending ? among(peopleInActivities()) : data;
 
   return {
     userId,
     own,
     met: data === null ? among([...peopleInActivities(), ...peopleOnSheets()]) : undefined,
-    query: { data: own ? ownProfile(me, data) : data, error, isFetching, refetch },
+    query: { data: own ? ownProfile(me, data) : known, error, isFetching, refetch },
     refresh: useScreenRefresh(options.queryKey),
   };
 }

@@ -1,25 +1,17 @@
 // The review screen: everyone else who took part, those still waiting first.
-import { countOf, type Reviewee } from '@nearby/core';
+import type { Reviewee } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ComponentType } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  Header,
-  Notice,
-  OfflineBanner,
-  QueryState,
-  Screen,
-  Text,
-} from '@/components';
+import { EmptyState, Header, QueryState, Screen, Text } from '@/components';
 import { space } from '@/theme';
-import { choiceFor } from './reviewDrafts';
-import { GroupCard, RatingCard, ReviewedCard } from './RevieweeCards';
+import { choiceFor } from './choices';
+import { GroupCard } from './GroupCard';
+import { RatingCard, ReviewedCard } from './RevieweeCards';
+import { ReviewFooter } from './ReviewFooter';
+import { ReviewNotices } from './ReviewNotices';
 import type { ReviewController } from './useReview';
-
-/** Below this, rating people one by one is as quick. */
-const GROUP_FROM = 4;
+import { WentCard } from './WentCard';
 
 interface Props {
   review: ReviewController;
@@ -28,45 +20,26 @@ interface Props {
 }
 
 function People({ review, parts }: Props) {
-  const { waiting, done, draft, submitting } = review;
+  const { open, reviewed, draft, submitting, savedCount } = review;
   const list = useRef<FlatList<Reviewee>>(null);
-  // What is left to do after a submit is at the top.
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [done.length]);
+  // What a submit came to is at the top.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [savedCount]);
 
   const intro = (
-    <>
-      <OfflineBanner
-        message="Your choices are kept. Submit them when you are back online."
-        style={styles.spaced}
-      />
-      {waiting.length === 0 && (
-        <Notice
-          tone="success"
-          message="You have reviewed everyone. Thank you."
-          style={styles.spaced}
-        />
-      )}
+    <View style={styles.intro}>
+      <ReviewNotices review={review} />
       {review.ratedLow.map((person) => (
-        <View key={person.id} style={styles.spaced}>
-          <parts.LowRatingActions person={person} />
-        </View>
+        <parts.LowRatingActions key={person.id} person={person} />
       ))}
-      {waiting.length >= (draft.groupStars ? 1 : GROUP_FROM) && (
-        <View style={styles.spaced}>
-          <GroupCard
-            stars={draft.groupStars}
-            disabled={submitting}
-            onChange={review.chooseForGroup}
-          />
-        </View>
-      )}
-    </>
+      {reviewed.length === 0 && <WentCard review={review} />}
+      <GroupCard key={savedCount} review={review} />
+    </View>
   );
 
   return (
     <FlatList
       ref={list}
-      data={[...waiting, ...done]}
+      data={[...open, ...reviewed]}
       keyExtractor={(person) => person.id}
       renderItem={({ item: person }) =>
         person.reviewed ? (
@@ -74,7 +47,7 @@ function People({ review, parts }: Props) {
         ) : (
           <RatingCard
             person={person}
-            choice={choiceFor(draft, person.id)}
+            choice={choiceFor(draft, person)}
             disabled={submitting}
             onChange={(choice) => review.choose(person.id, choice)}
           />
@@ -82,34 +55,14 @@ function People({ review, parts }: Props) {
       }
       ListHeaderComponent={intro}
       ListFooterComponent={
-        waiting.length > 0 ? (
+        open.length > 0 ? (
           <Text variant="caption" center>
-            Skip anyone you did not meet. You can come back for the rest while reviews are open.
+            Nobody is told who said what, though in a small group they may guess.
           </Text>
         ) : null
       }
       contentContainerStyle={styles.list}
     />
-  );
-}
-
-function Footer({ review }: { review: ReviewController }) {
-  const navigation = useNavigation();
-  const { waiting, chosenCount, failure, online, submitting, submit } = review;
-  if (waiting.length === 0) return <Button label="Done" onPress={navigation.goBack} />;
-  return (
-    <>
-      {failure && <Notice tone="danger" message={failure} />}
-      <Text variant="caption" center maxFontSizeMultiplier={1.3}>
-        Reviews are final. Profiles show only totals.
-      </Text>
-      <Button
-        label={chosenCount > 0 ? `Submit ${countOf(chosenCount, 'review')}` : 'Submit reviews'}
-        disabled={chosenCount === 0 || !online}
-        busy={submitting}
-        onPress={submit}
-      />
-    </>
   );
 }
 
@@ -144,13 +97,13 @@ export function ReviewScreen({ review, parts }: Props) {
     );
   }
   return (
-    <Screen header={header} scroll={false} footer={<Footer review={review} />}>
+    <Screen header={header} scroll={false} footer={<ReviewFooter review={review} />}>
       <People review={review} parts={parts} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.gutter, paddingTop: space.xs, gap: space.lg },
-  spaced: { marginTop: space.lg },
+  list: { padding: space.gutter, paddingTop: space.lg, gap: space.lg },
+  intro: { gap: space.lg },
 });

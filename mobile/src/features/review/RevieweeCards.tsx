@@ -1,104 +1,121 @@
-// The cards of the review screen: a person to rate, the whole group at once, and a person who is done.
-import { LIMITS, REVIEW_TAG_LABELS, REVIEW_TAGS, type Reviewee } from '@nearby/core';
+// A person on the review screen: still to be answered for, marked, or reviewed.
+import {
+  countOf,
+  dateIn,
+  formatMonth,
+  LIMITS,
+  MARKS,
+  REVIEW_TAG_LABELS,
+  REVIEW_TAGS,
+  TRUST,
+  type Mark,
+  type Reader,
+  type Reviewee,
+} from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, ChipGroup, Row, Tag, Text, toggled } from '@/components';
+import { useReader } from '@/device/clock';
 import { space } from '@/theme';
-import type { Choice } from './reviewDrafts';
+import type { Choice } from './choices';
 import { StarPicker } from './StarPicker';
 
-const identityOf = (person: Reviewee) => ({
-  leading: <Avatar person={person} size={46} />,
+const MARK_LABELS: Record<Mark, string> = { notMet: 'Didn’t meet', absent: 'Didn’t come' };
+
+const identityOf = (person: Reviewee, note: string | null) => ({
+  leading: <Avatar person={person} />,
   title: person.displayName,
-  subtitle: person.isHost ? 'Host' : undefined,
+  subtitle: [person.isHost && 'Host', note].filter(Boolean).join(' · '),
 });
 
-interface RatingProps {
+function earlierInWords({ earlier }: Reviewee, { now, timeZone }: Reader) {
+  if (!earlier) return null;
+  const month = formatMonth(dateIn(earlier.createdAt, timeZone), dateIn(now, timeZone));
+  return `You gave ${countOf(earlier.stars, 'star')} in ${month}. New stars replace them.`;
+}
+
+interface Props {
   person: Reviewee;
   choice: Choice;
   disabled: boolean;
   onChange: (choice: Partial<Choice>) => void;
 }
 
-export function RatingCard({ person, choice: { stars, tags }, disabled, onChange }: RatingProps) {
-  const name = person.displayName;
+function Praise({ person, choice: { tags }, disabled, onChange }: Props) {
   const full = tags.length >= LIMITS.tagsPerReview;
   const options = REVIEW_TAGS.map((value) => ({
     value,
     label: REVIEW_TAG_LABELS[value],
     disabled: disabled || (full && !tags.includes(value)),
   }));
-  const skip = stars > 0 && !disabled && (
+  return (
+    <>
+      <ChipGroup
+        label={`Tags for ${person.displayName}`}
+        options={options}
+        selected={tags}
+        onPress={(tag) => onChange({ tags: toggled(tags, tag) })}
+      />
+      {full && (
+        <Text role="status" variant="caption" aria-live="polite">
+          {`${LIMITS.tagsPerReview} tags are the most.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function RatingCard(props: Props) {
+  const { person, choice, disabled, onChange } = props;
+  const { stars, mark } = choice;
+  const name = person.displayName;
+  const earlier = useReader((reader) => earlierInWords(person, reader));
+  const undo = (stars > 0 || mark !== null) && (
     <Button
       compact
-      variant="tinted"
-      label="Skip"
-      aria-label={`Skip ${name} for now`}
-      onPress={() => onChange({ stars: 0 })}
+      variant="plain"
+      label={mark ? 'Change' : 'Skip'}
+      aria-label={mark ? `Change the answer for ${name}` : `Skip ${name} for now`}
+      held={disabled}
+      onPress={() => onChange({ stars: 0, mark: null })}
+      style={styles.undo}
     />
   );
 
   return (
     <Card role="group" aria-label={`Review of ${name}`} style={styles.card}>
-      <Row {...identityOf(person)} trailing={skip} />
-      <StarPicker
-        label={`Stars for ${name}`}
-        stars={stars}
-        disabled={disabled}
-        onChange={(chosen) => onChange({ stars: chosen })}
-      />
-      {stars > 0 && (
+      <Row {...identityOf(person, mark ? MARK_LABELS[mark] : earlier)} trailing={undo} />
+      {!mark && (
         <>
-          <ChipGroup
-            label={`Tags for ${name}`}
-            options={options}
-            selected={tags}
-            onPress={(tag) => onChange({ tags: toggled(tags, tag) })}
+          <StarPicker
+            label={`Stars for ${name}`}
+            stars={stars}
+            disabled={disabled}
+            onChange={(chosen) => onChange({ stars: chosen })}
           />
-          <Text variant="caption" aria-live="polite">
-            {`${tags.length} of ${LIMITS.tagsPerReview} tags`}
-          </Text>
+          {stars >= TRUST.tagsFromStars ? (
+            <Praise {...props} />
+          ) : (
+            <ChipGroup
+              label={`No stars for ${name}`}
+              options={MARKS.map((value) => ({ value, label: MARK_LABELS[value], disabled }))}
+              selected={null}
+              onPress={(chosen) => onChange({ stars: 0, mark: chosen })}
+            />
+          )}
         </>
       )}
     </Card>
   );
 }
 
-interface GroupProps {
-  stars: number;
-  disabled: boolean;
-  onChange: (stars: number) => void;
-}
-
-export function GroupCard(picker: GroupProps) {
-  const clear = picker.stars > 0 && !picker.disabled && (
-    <Button
-      compact
-      variant="tinted"
-      label="Clear"
-      aria-label="Clear the stars for everyone"
-      onPress={() => picker.onChange(0)}
-    />
-  );
-  return (
-    <Card style={styles.card}>
-      <Row
-        icon="people"
-        title="Everyone at once"
-        subtitle="Then adjust anyone below."
-        trailing={clear}
-      />
-      <StarPicker label="Stars for everyone" {...picker} />
-    </Card>
-  );
-}
-
 export function ReviewedCard({ person }: { person: Reviewee }) {
   const navigation = useNavigation();
+  const given = person.stars ? `You gave ${countOf(person.stars, 'star')}` : null;
   return (
     <Card>
       <Row
-        {...identityOf(person)}
+        {...identityOf(person, given)}
         role="link"
         onPress={() => navigation.navigate('User', { id: person.id })}
         trailing={
@@ -112,5 +129,6 @@ export function ReviewedCard({ person }: { person: Reviewee }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
+  card: { gap: space.xs },
+  undo: { marginEnd: -space.lg },
 });

@@ -1,23 +1,18 @@
 // The review screen's state: who is left, what has been chosen, and the submit.
 import { isNegative, isolated, toMs } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useOnline } from '@/api/connection';
 import { ApiError, failureInWords } from '@/api/errors';
 import { useFormWrite } from '@/api/useWrite';
 import { toast } from '@/components';
 import { timeLeft } from '@/components/activity/reviewWindow';
 import { useActivity } from '@/data/activities';
-import { reviewSheetQuery, sendReviews } from '@/data/reviews';
+import { isSaved, reviewSheetQuery, sendReviews } from '@/data/reviews';
 import { useReader } from '@/device/clock';
 import { haptics } from '@/device/haptics';
-import {
-  changeDraft,
-  chosenReviews,
-  pinChosenReviews,
-  useDraft,
-  type Choice,
-  type Draft,
-} from './reviewDrafts';
+import { batchOf, NO_CHOICES, withChoice, type Choice, type Draft } from './choices';
+import { changeDraft, useDraft } from './reviewDrafts';
 
 /** Why the server takes no reviews from this person, if it said so. */
 const refusalIn = (error: Error | null) =>
@@ -29,26 +24,24 @@ export function useReview(activityId: string) {
   const title = useActivity(activityId).data?.title;
   const query = useQuery(reviewSheetQuery(activityId));
   const draft = useDraft(activityId);
+  const [savedCount, setSavedCount] = useState(0);
   const sheet = query.data;
+  const batch = sheet && { id: activityId, ...batchOf(draft, sheet) };
 
-  function readChoices() {
-    const reviews = sheet ? pinChosenReviews(activityId, sheet) : [];
-    return reviews.length > 0 ? { id: activityId, reviews } : undefined;
-  }
-
-  const { error, underWay, submit } = useFormWrite(sendReviews, readChoices, {
+  const { error, underWay, submit } = useFormWrite(sendReviews, () => batch, {
     // The screen shows `failure`.
     onRefused: () => undefined,
-    onDone(_, { reviews }) {
+    onDone({ closesAt }, { reviews }) {
+      changeDraft(activityId, closesAt, () => NO_CHOICES);
+      setSavedCount((count) => count + 1);
       haptics.success();
-      toast.success(reviews.length === 1 ? 'Review saved.' : 'Reviews saved.');
+      toast.success(['Saved.', 'Review saved.'][reviews.length] ?? 'Reviews saved.');
     },
   });
   const submitting = underWay.some(({ id }) => id === activityId);
 
   const people = sheet?.items ?? [];
-  const done = people.filter((person) => person.reviewed);
-  const chosenCount = sheet ? chosenReviews(draft, sheet).length : 0;
+  const finished = !!batch && isSaved(batch, sheet);
   const expired = sheet && now >= toMs(sheet.closesAt);
   const change = (edit: (current: Draft) => Draft) => {
     // Reviews are final, so what is being sent must stay what the screen shows.
@@ -61,24 +54,22 @@ export function useReview(activityId: string) {
       .filter(Boolean)
       .join(' · '),
     refusal: refusalIn(query.error) ?? (expired ? 'The time for reviews has run out.' : undefined),
-    waiting: people.filter((person) => !person.reviewed),
-    done,
-    ratedLow: done.filter(({ id }) => {
-      const stars = draft.people[id]?.stars;
-      return stars && isNegative(stars);
-    }),
+    pausedUntil: sheet?.pausedUntil,
+    went: batch?.went ?? true,
+    open: batch?.went && !sheet?.pausedUntil ? people.filter(({ reviewed }) => !reviewed) : [],
+    reviewed: people.filter(({ reviewed }) => reviewed),
+    ratedLow: people.filter(({ stars }) => stars && isNegative(stars)),
     draft,
     choose: (personId: string, choice: Partial<Choice>) =>
-      change((old) => ({
-        ...old,
-        people: { ...old.people, [personId]: { ...old.people[personId], ...choice } },
-      })),
-    chooseForGroup: (groupStars: number) => change((old) => ({ ...old, groupStars })),
-    chosenCount,
+      change((old) => withChoice(old, personId, choice)),
+    answer: (answers: Partial<Omit<Draft, 'people'>>) => change((old) => ({ ...old, ...answers })),
+    givesStars: !!batch?.reviews.length,
+    /** The server holds all that the screen shows. */
+    finished,
+    savedCount,
     online,
     submitting,
-    failure:
-      error && chosenCount > 0 ? `${failureInWords(error)} Your choices are kept.` : undefined,
+    failure: error && !finished ? `${failureInWords(error)} Your choices are kept.` : undefined,
     submit,
   };
 }

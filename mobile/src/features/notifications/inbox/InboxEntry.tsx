@@ -10,6 +10,7 @@ import {
 } from '@nearby/core';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
+import { timeLeft } from '@/components/activity/reviewWindow';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii, space, useTheme, type ColorName, type IconName } from '@/theme';
 
@@ -42,9 +43,13 @@ function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {
 export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: () => void }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { type, activityTitle, message, read, createdAt } = entry;
+  const { type, activityTitle, message, read, createdAt, reviewsCloseAt } = entry;
   const { icon, color } = LOOKS[type];
-  const when = useReader((reader) => timeAgo(createdAt, reader));
+  const when = useReader((reader) =>
+    [timeAgo(createdAt, reader), reviewsCloseAt && timeLeft(reviewsCloseAt, reader.now)]
+      .filter(Boolean)
+      .join(' · '),
+  );
 
   return (
     <Touchable
