@@ -32,11 +32,25 @@ export const LIMITS = {
   mapPins: 5000,
   alerts: { searches: 5, hosts: 50, matchesPerDay: 5 },
   jsonBodyBytes: 64 * 1024,
-  photo: { bytes: 10 * 1024 * 1024, pixels: 50_000_000, longestSide: 1600 },
+  photo: {
+    bytes: 10 * 1024 * 1024,
+    pixels: 50_000_000,
+    uploadedSide: 20_000,
+    /** By how it is decoded: a few rows at a time, whole, or whole and several times over. */
+    decodedBytes: { inRows: 200_000_000, whole: 75_000_000, avif: 40_000_000 },
+    longestSide: 1600,
+    serverUploadsAtOnce: 100,
+  },
   code: { length: 6, validMin: 10, resendSec: 60, wrongTries: 5, lockMin: 15 },
   codesSent: { perNumberHour: 5, perNumberDay: 10, perAddressHour: 30 },
   sessionIdleDays: 30,
-  perAccount: { requestsPerMinute: 600, photosPerDay: 60, reportsPerDay: 30, joinsPerDay: 40 },
+  perAccount: {
+    requestsPerMinute: 600,
+    photosPerDay: 60,
+    uploadsAtOnce: 3,
+    reportsPerDay: 30,
+    joinsPerDay: 40,
+  },
   inbox: { entries: 500, unreadEdits: 5 },
   formerNumberDays: 30,
   /** How long a score under the starting one follows a deleted account's number. */

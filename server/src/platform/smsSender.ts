@@ -2,8 +2,14 @@
 import { HttpError } from './http/errors';
 import type { Log } from './log';
 import type { Settings } from './settings';
+import { webhookAt } from './webhook';
 
 const WEBHOOK_TIMEOUT_MS = 8000;
+const GATEWAY_TIMEOUT = 504;
+const LOST_AFTER_CONNECTING = ['UND_ERR_SOCKET', 'ECONNRESET'];
+
+/** The message certainly did not go out. After any other error, it may have. */
+export class NotSentError extends Error {}
 
 export interface SmsSender {
   /** Rejects when the message was not handed over. */
@@ -16,26 +22,20 @@ const loggingSms = (log: Log): SmsSender => ({
   send: async (to, text) => log.info(`SMS to the number ending in ${to.slice(-2)}: ${text}`),
 });
 
+function failedToPost(error: Error): never {
+  const { code = '' } = Object(error.cause) as NodeJS.ErrnoException;
+  if (error.name === 'TimeoutError' || LOST_AFTER_CONNECTING.includes(code)) throw error;
+  throw new NotSentError('The SMS webhook could not be reached', { cause: error });
+}
+
 export function webhookSms(address: string, timeoutMs = WEBHOOK_TIMEOUT_MS): SmsSender {
-  const url = new URL(address);
-  const headers = new Headers({ 'content-type': 'application/json' });
-  // fetch refuses an address that holds a password, and would quote it in the error.
-  if (url.username || url.password) {
-    const login = decodeURIComponent(`${url.username}:${url.password}`);
-    headers.set('authorization', `Basic ${Buffer.from(login).toString('base64')}`);
-    url.username = url.password = '';
-  }
+  const post = webhookAt(address, timeoutMs);
   return {
     async send(to, text) {
-      const response = await fetch(url, {
-        method: 'POST',
-        headers,
-        body: JSON.stringify({ to, text }),
-        redirect: 'error',
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      await response.body?.cancel();
-      if (!response.ok) throw new Error(`The SMS webhook answered ${response.status}`);
+      const { ok, status, body } = await post({ to, text }).catch(failedToPost);
+      await body?.cancel();
+      const Failure = status === GATEWAY_TIMEOUT ? Error : NotSentError;
+      if (!ok) throw new Failure(`The SMS webhook answered ${status}`);
     },
   };
 }

@@ -2,18 +2,19 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-import { HOUR_MS } from '@nearby/core';
+import { DAY_MS, HOUR_MS } from '@nearby/core';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { webhookSms } from '../../src/platform/smsSender';
 import { createLog } from '../../src/platform/log';
 import { httpClient, newPhone, startTestServer, testServer } from '../support';
 import { TYPED_NUMBERS } from './typedNumbers';
 
-let webhookStatus: number | 'silent';
+let webhookStatus: number | 'silent' | 'hangs up';
 let posted: { to: string; text: string; authorization?: string }[];
 const webhook = createServer(async (request, response) => {
   posted.push({ ...Object(await json(request)), authorization: request.headers.authorization });
-  if (webhookStatus !== 'silent') response.writeHead(webhookStatus).end();
+  if (webhookStatus === 'hangs up') response.destroy();
+  else if (webhookStatus !== 'silent') response.writeHead(webhookStatus).end();
 });
 await once(webhook.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => void webhook.close().closeAllConnections());
@@ -73,6 +74,28 @@ async function serverWith(options: Parameters<typeof startTestServer>[0]) {
   onTestFinished(other.close);
   return other;
 }
+
+test('a password may hold a bare %', async () => {
+  await webhookSms(SMS_WEBHOOK_URL.replace('p%40ss', '100%sure')).send(newPhone(), 'Hello');
+  expect(posted[0]?.authorization).toBe(`Basic ${btoa('user:100%sure')}`);
+});
+
+test('the daily total counts only codes that may have been sent', async () => {
+  clock.advance(DAY_MS);
+  const closed = createServer();
+  await once(closed.listen(0, '127.0.0.1'), 'listening');
+  const nowhere = `http://127.0.0.1:${(closed.address() as AddressInfo).port}/`;
+  const limited = { local: false, log, env: { ...env, SMS_DAILY_LIMIT: '2' } };
+  const up = await serverWith(limited);
+  const down = await serverWith({ ...limited, env: { ...limited.env, SMS_WEBHOOK_URL: nowhere } });
+  closed.close();
+
+  const statuses = [(await down.nobody.post('/auth/phone', { phone: newPhone() })).status];
+  for (webhookStatus of [500, 502, 'hangs up', 200, 200] as const) {
+    statuses.push((await up.nobody.post('/auth/phone', { phone: newPhone() })).status);
+  }
+  expect(statuses).toEqual([503, 503, 503, 503, 200, 429]);
+});
 
 test('without a webhook, asking for a code names the setting', async () => {
   const other = await serverWith({ local: false, env: { ...env, SMS_WEBHOOK_URL: '' } });

@@ -24,3 +24,11 @@ test('a wrong setting stops it with one line', async () => {
     stderr: 'error: PORT must be a number from 0 to 65535.\n',
   });
 });
+
+test('a DATA_DIR that cannot be written stops it with the way out', async () => {
+  const { exitCode, stderr } = await runCommand(['serve'], {
+    DATA_DIR: `${import.meta.filename}/data`,
+  });
+  expect(exitCode).toBe(1);
+  expect(stderr).toMatch(/^error: Cannot write to \S+\/data\. Set DATA_DIR to .*\n$/);
+});

@@ -2,6 +2,7 @@
 import { networkInterfaces } from 'node:os';
 import type { Command } from 'commander';
 import type { Context } from '../../model/context';
+import { prepareDataFolder } from '../../platform/dataFolder';
 import { isPrivate } from '../../platform/http/addresses';
 import type { Repeating } from '../../platform/repeat';
 import { readSettings, type Settings } from '../../platform/settings';
@@ -32,6 +33,7 @@ export async function serveUntilStopped(
   const stopRequested = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
+  await prepareDataFolder(settings.dataDir);
   await (await import('../../model/places/towns/indexFile')).prepareTowns(settings);
   const { startServer } = await import('../server');
   const server = await startServer(settings);

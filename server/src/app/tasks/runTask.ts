@@ -2,6 +2,7 @@
 import type { Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { systemClock } from '../../platform/clock';
+import { prepareDataFolder } from '../../platform/dataFolder';
 import { connectToHolder } from '../../platform/db/folderLock';
 import { createLog } from '../../platform/log';
 import { readSettings, type Settings } from '../../platform/settings';
@@ -49,6 +50,7 @@ export async function runTask<Name extends TaskName>(
   options: RunOptions = {},
 ) {
   const { databaseUrl, dataDir } = options.settings ?? readSettings(process.env);
+  if (!databaseUrl) await prepareDataFolder(dataDir);
   const holder = databaseUrl ? undefined : await connectToHolder(dataDir);
   const result = holder
     ? await askHolder(holder, { name, args }, options).finally(() => holder.destroy())

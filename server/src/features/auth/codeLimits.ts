@@ -1,7 +1,7 @@
 // How often codes may be sent and guessed. Callers hold a lock, so the counts are exact.
 import { countOf, DAY_MS, HOUR_MS, LIMITS, MINUTE_MS } from '@nearby/core';
 import type { Generated } from 'kysely';
-import { after } from '../../platform/clock';
+import { after, latestBelievable } from '../../platform/clock';
 import type { Db } from '../../platform/db/database';
 import { type HttpError, tooMany } from '../../platform/http/errors';
 
@@ -9,7 +9,7 @@ declare module '../../platform/db/tables' {
   interface Tables {
     signInCodes: {
       id: Generated<number>;
-      /** Null once the code has led to a sign-in or could not be sent. */
+      /** Null once the code has led to a sign-in or its sending went unanswered. */
       phoneHash: string | null;
       addressHash: string | null;
       /** Null once the code is spent. */
@@ -22,12 +22,13 @@ declare module '../../platform/db/tables' {
 
 const { code: CODE, codesSent: SENT } = LIMITS;
 
-export function newestCode(db: Db, phoneHash: string) {
+export function newestCode(db: Db, phoneHash: string, now: Date) {
   return db
     .selectFrom('signInCodes')
     .select(['id', 'codeHash', 'sentAt'])
     .where('phoneHash', '=', phoneHash)
     .where('codeHash', 'is not', null)
+    .where('sentAt', '<=', latestBelievable(now))
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -46,6 +47,7 @@ export async function wrongCodesSoFar(db: Db, phoneHash: string, now: Date): Pro
     .selectFrom('wrongCodes')
     .selectAll()
     .where('phoneHash', '=', phoneHash)
+    .where('lastAt', '<=', latestBelievable(now))
     .executeTakeFirst();
   if (!wrong || wrong.count < CODE.wrongTries) return wrong?.count ?? 0;
   if (now < after(wrong.lastAt, CODE.lockMin * MINUTE_MS)) throw lockedOut(wrong.lastAt, now);
@@ -110,7 +112,8 @@ export async function assertMaySend(db: Db, sender: Sender, dailyLimit: number, 
     const recent = db
       .selectFrom('signInCodes')
       .select('sentAt')
-      .where('sentAt', '>', after(now, -windowMs));
+      .where('sentAt', '>', after(now, -windowMs))
+      .where('sentAt', '<=', latestBelievable(now));
     const oldestThatFills = await (by ? recent.where(by, '=', sender[by]) : recent)
       .orderBy('sentAt', 'desc')
       .offset(max - 1)
@@ -121,7 +124,7 @@ export async function assertMaySend(db: Db, sender: Sender, dailyLimit: number, 
     }
   }
 
-  const newest = await newestCode(db, sender.phoneHash);
+  const newest = await newestCode(db, sender.phoneHash, now);
   const resendAt = newest && after(newest.sentAt, CODE.resendSec * 1000);
   if (resendAt && now < resendAt) {
     const message = `A code is on its way. You can ask for another ${CODE.resendSec} seconds after it.`;

@@ -16,6 +16,7 @@ import type { Db } from '../../platform/db/database';
 import { holdLock } from '../../platform/db/locks';
 import { isLoopback, subscriberOf } from '../../platform/http/addresses';
 import { HttpError, invalidField } from '../../platform/http/errors';
+import { NotSentError } from '../../platform/smsSender';
 import { accountFor } from './accounts';
 import { assertMaySend, newestCode, recordWrongCode, wrongCodesSoFar } from './codeLimits';
 import { hashesFor, holdNumber } from '../../model/accounts/signInRecords';
@@ -58,10 +59,14 @@ export async function sendCode(
     await sms.send(phone, `${code} is your Nearby code. Never share it.`);
   } catch (err) {
     log.error({ err }, 'A sign-in code could not be sent');
-    await stopCounting(database.db, id);
+    await (err instanceof NotSentError ? forgetCode : stopCounting)(database.db, id);
     throw new HttpError(503, 'sms_failed', 'We couldn’t send your code. Try again in a moment.');
   }
   return { phone, resendAfterSec: CODE.resendSec };
+}
+
+async function forgetCode(db: Db, codeId: number): Promise<void> {
+  await db.deleteFrom('signInCodes').where('id', '=', codeId).execute();
 }
 
 /** Frees the number of this code. It still counts for its address and for the daily total. */
@@ -84,7 +89,7 @@ export async function verifyCode(context: Context, request: VerifyCode): Promise
     await holdNumber(db, phoneHash);
     const now = clock.now();
     const wrongCount = (await wrongCodesSoFar(db, phoneHash, now)) + 1;
-    const sent = await newestCode(db, phoneHash);
+    const sent = await newestCode(db, phoneHash, now);
     if (!sent || now >= after(sent.sentAt, CODE.validMin * MINUTE_MS)) {
       return new HttpError(401, 'code_expired', 'That code is no longer valid. Ask for a new one.');
     }

@@ -1,36 +1,26 @@
 // Routes for uploading and fetching photos.
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@nearby/core';
-import type { FastifyRequest } from 'fastify';
 import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
-import { HttpError, invalidField, notFound } from '../../platform/http/errors';
+import { notFound } from '../../platform/http/errors';
 import { uploadPhoto } from '../../model/media/photos';
 import { readPhoto } from '../../model/media/servedPhotos';
-
-const tooLarge = () =>
-  new HttpError(413, 'photo_too_large', `A photo can be at most ${LIMITS.photo.bytes >> 20} MB.`);
-
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  const declaredBytes = Number(request.headers['content-length']);
-  if (declaredBytes > LIMITS.photo.bytes + LIMITS.jsonBodyBytes) throw tooLarge();
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
-  }
-  throw invalidField('file', 'Send one whole photo, as the multipart field "file".');
-}
+import { receivePhoto } from './receivePhoto';
+import { uploadTurns } from './uploadTurns';
 
 export const mediaRoutes: Routes = async (app, context) => {
   await app.register(multipart, {
     limits: { fileSize: LIMITS.photo.bytes, files: 1, fields: 8, fieldSize: 1024 },
   });
 
-  serve(app, 'POST /media', async (request) =>
-    uploadPhoto(context, request.session.userId, await readUpload(request)),
-  );
+  const admit = uploadTurns();
+  serve(app, 'POST /media', (request) => {
+    const { userId } = request.session;
+    return admit(userId, (inTurn) =>
+      uploadPhoto(context, userId, () => receivePhoto(request, inTurn)),
+    );
+  });
 
   serve(app, 'GET /media/:file', async (request, reply) => {
     const photo = await readPhoto(context, `/media/${request.params.file}`);

@@ -1,7 +1,7 @@
 // The limit on requests per account and minute, by the server's clock, across all its processes.
 import { LIMITS, MINUTE_MS } from '@nearby/core';
 import { LRUCache } from 'lru-cache';
-import { after } from '../../platform/clock';
+import { after, latestBelievable } from '../../platform/clock';
 import type { Context } from '../context';
 import { tooMany } from '../../platform/http/errors';
 
@@ -13,6 +13,7 @@ const SHARED_BATCH = 20;
 interface Window {
   countedHere: number;
   countedElsewhere: number;
+  startedAt: Date;
   endsAt: Date;
 }
 
@@ -22,8 +23,14 @@ export function requestLimit({ clock, peers }: Context, kind: 'http' | 'socket')
 
   function windowOf(userId: string, now: Date): Window {
     const current = windows.get(userId);
-    if (current && now < current.endsAt) return current;
-    const fresh = { countedHere: 0, countedElsewhere: 0, endsAt: after(now, MINUTE_MS) };
+    if (current && now < current.endsAt && current.startedAt <= latestBelievable(now))
+      return current;
+    const fresh = {
+      countedHere: 0,
+      countedElsewhere: 0,
+      startedAt: now,
+      endsAt: after(now, MINUTE_MS),
+    };
     windows.set(userId, fresh);
     return fresh;
   }

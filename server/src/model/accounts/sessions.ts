@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS, type Gender, HOUR_MS, howToAppeal, LIMITS } from '@nearby/core';
 import { after } from '../../platform/clock';
 import type { Context } from '../context';
-import type { Db, Tx } from '../../platform/db/database';
+import { DatabaseUnavailableError, type Db, type Tx } from '../../platform/db/database';
 import { HttpError } from '../../platform/http/errors';
 import { hashToken } from './hashes';
 
@@ -69,13 +69,16 @@ export async function authenticate(
   if (row?.status !== 'active' || row.revoked || row.lastUsedAt <= idleLimit(now)) {
     throw signInRequired();
   }
-  // At most hourly, so that reading stays free of writes.
+  // At most hourly, so that reading stays free of writes, and goes on where none can be made.
   if (row.lastUsedAt <= after(now, -HOUR_MS)) {
     await database.db
       .updateTable('sessions')
       .set({ lastUsedAt: now })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch((error: unknown) => {
+        if (!(error instanceof DatabaseUnavailableError)) throw error;
+      });
   }
   const { id, birthDate, gender, languages, isModerator } = row;
   const viewer = birthDate && gender && { id, birthDate, gender, languages, isModerator };

@@ -6,9 +6,9 @@ import { signInRequired } from '../accounts/sessions';
 import { after } from '../../platform/clock';
 import type { Context } from '../context';
 import { assertUnderDailyLimit } from '../dailyLimit';
+import { assertRoom } from '../../platform/dataFolder';
 import type { Db } from '../../platform/db/database';
 import { invalidField } from '../../platform/http/errors';
-import { encodePhoto } from './encodePhoto';
 import type { MediaStore } from './mediaStore';
 
 // Longer than a draft on a phone would sensibly wait for Publish.
@@ -28,11 +28,16 @@ async function removeFiles(media: MediaStore, photos: { url: string }[]): Promis
   await Promise.all(urls.map((url) => media.remove(url)));
 }
 
-export async function uploadPhoto(context: Context, ownerId: string, upload: Buffer) {
-  const { database, clock, media } = context;
+/** Calls `receive` only if the photo would be kept. */
+export async function uploadPhoto(
+  { database, clock, media, settings }: Context,
+  ownerId: string,
+  receive: () => Promise<{ full: Buffer; small: Buffer }>,
+) {
+  assertRoom(settings.dataDir);
   const createdAt = clock.now();
   await assertUnderDailyLimit(database.db, 'photos', ownerId, createdAt);
-  const { full, small } = await encodePhoto(upload);
+  const { full, small } = await receive();
   const url = `/media/${randomBytes(16).toString('hex')}.jpg`;
 
   // The row comes before the files, so that no crash can leave a file that nobody owns.
@@ -93,5 +98,11 @@ export async function removeUnusedPhotos({ database, clock, media }: Context): P
         and ${noReportHasIt}
       limit ${CLEAN_UP_BATCH})
     returning url`;
-  await database.transact(async ({ db }) => removeFiles(media, (await unused.execute(db)).rows));
+  const removeBatch = () =>
+    database.transact(async ({ db }) => {
+      const { rows } = await unused.execute(db);
+      await removeFiles(media, rows);
+      return rows.length;
+    });
+  while ((await removeBatch()) === CLEAN_UP_BATCH);
 }

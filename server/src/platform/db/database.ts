@@ -28,3 +28,9 @@ export interface Database {
 
 /** The database is down or too busy. The same request may succeed in a moment. */
 export class DatabaseUnavailableError extends Error {}
+
+export class DiskFullError extends DatabaseUnavailableError {
+  constructor() {
+    super('The server’s disk is full, so nothing can be saved for now. Try again later.');
+  }
+}

@@ -1,5 +1,6 @@
 // Opens and migrates the database that the settings choose.
 import { sql } from 'kysely';
+import { assertRoom, prepareDataFolder } from '../dataFolder';
 import type { Log } from '../log';
 import { repeat } from '../repeat';
 import type { Settings } from '../settings';
@@ -29,14 +30,16 @@ export async function maintainEmbedded({ db }: Database): Promise<void> {
 }
 
 async function openEmbedded(dataDir: string, log: Log): Promise<OpenDatabase> {
+  await prepareDataFolder(dataDir);
   const lock = await lockFolder(dataDir);
   try {
     const { embeddedEngine } = await import('./embeddedEngine');
     const engine = await embeddedEngine(databaseFolder({ dataDir }));
     const database = databaseOn(engine, 'embedded', log);
-    const maintenance = repeat('Database maintenance', MAINTENANCE_EVERY_MS, log, () =>
-      maintainEmbedded(database),
-    );
+    const maintenance = repeat('Database maintenance', MAINTENANCE_EVERY_MS, log, () => {
+      assertRoom(dataDir);
+      return maintainEmbedded(database);
+    });
     const close = async () => {
       await maintenance.stop();
       await database.close();

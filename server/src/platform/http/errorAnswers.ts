@@ -3,7 +3,7 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { type ErrorBody, fieldMessages, LIMITS } from '@nearby/core';
 import type { FastifyError, FastifyReply } from 'fastify';
-import { DatabaseUnavailableError } from '../db/database';
+import { DatabaseUnavailableError, DiskFullError } from '../db/database';
 import type { Log } from '../log';
 import { HttpError, notFound } from './errors';
 
@@ -31,11 +31,13 @@ export function toHttpError(thrown: unknown, log: Log): HttpError {
   if (thrown instanceof HttpError) return thrown;
   if (thrown instanceof DatabaseUnavailableError) {
     log.warn(thrown.message);
+    if (thrown instanceof DiskFullError) return new HttpError(503, 'disk_full', thrown.message);
     return new HttpError(503, 'unavailable', 'The server is unavailable. Try again in a moment.');
   }
   const error = Object(thrown) as FastifyError;
   const { statusCode = 500, code } = error;
   if (error.validation) return invalidInput(error);
+  if (code === 'ENOSPC') return toHttpError(new DiskFullError(), log);
   if (UNSTORABLE_TEXT.includes(code)) {
     return new HttpError(400, 'invalid', 'That text holds a character that cannot be saved.');
   }

@@ -1,11 +1,9 @@
 // Decodes an upload and encodes it afresh: upright, bounded in size, and without metadata.
 import { LIMITS } from '@nearby/core';
-import { Semaphore } from 'async-mutex';
+import type { Metadata } from 'sharp';
 import { HttpError, invalidField } from '../../platform/http/errors';
 
 const SMALL_SIDE = 800;
-// Decoding is the server's largest use of memory.
-const decoders = new Semaphore(2);
 
 // Told apart by their first bytes, so that no other decoder (SVG above all) ever sees an upload.
 const ACCEPTED = /^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavif)/s;
@@ -27,15 +25,36 @@ function damaged(): never {
 const within = (side: number) =>
   ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
 
-async function encode(upload: Buffer) {
+const tooLarge = (message: string) => new HttpError(413, 'photo_too_large', message);
+
+function decodingOf({ format, isProgressive }: Metadata) {
+  if (format === 'heif') return 'avif';
+  return ['jpeg', 'png'].includes(format) && !isProgressive ? 'inRows' : 'whole';
+}
+
+function assertDecodable(metadata: Metadata): void {
+  const { width, height, channels, depth } = metadata;
+  const { pixels, uploadedSide, decodedBytes } = LIMITS.photo;
+  if (width * height > pixels)
+    throw tooLarge(`A photo can have at most ${pixels / 1e6} megapixels.`);
+  if (Math.max(width, height) > uploadedSide) {
+    throw tooLarge(`A photo can be at most ${uploadedSide} pixels wide or high.`);
+  }
+  const room = decodedBytes[decodingOf(metadata)];
+  if (width * height * channels * (depth === 'uchar' ? 1 : 2) > room) {
+    throw tooLarge(
+      `A photo of this kind can take at most ${room / 1e6} MB once decoded. Make it smaller, or save it as a plain JPEG.`,
+    );
+  }
+}
+
+export async function encodePhoto(upload: Buffer) {
+  assertAcceptedFormat(upload);
   const { default: sharp } = await import('sharp');
+  sharp.cache(false);
   // Cameras write files with harmless oddities, so a mere warning refuses nothing.
   const photo = sharp(upload, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { width, height } = await photo.metadata().catch(damaged);
-  if (width * height > LIMITS.photo.pixels) {
-    const message = `A photo can have at most ${LIMITS.photo.pixels / 1e6} megapixels.`;
-    throw new HttpError(413, 'photo_too_large', message);
-  }
+  assertDecodable(await photo.metadata().catch(damaged));
   const full = await photo
     .resize(within(LIMITS.photo.longestSide))
     .flatten({ background: 'white' })
@@ -44,9 +63,4 @@ async function encode(upload: Buffer) {
     .catch(damaged);
   const small = await sharp(full).resize(within(SMALL_SIDE)).jpeg({ quality: 72 }).toBuffer();
   return { full, small };
-}
-
-export async function encodePhoto(upload: Buffer) {
-  assertAcceptedFormat(upload);
-  return decoders.runExclusive(() => encode(upload));
 }
