@@ -148,8 +148,7 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         calendarPermission: 'Add activities to your calendar, and update them when plans change.',
-        // Never asked for, but without this text expo-calendar ends the app at launch on iOS.
-        remindersPermission: 'Nearby does not use your reminders.',
+        remindersPermission: false,
       },
     ],
     [

@@ -5,6 +5,7 @@ import type { TabScreens } from '@/navigation/screens';
 import { DiscoverRoute } from '../screens/DiscoverRoute';
 import { InboxRoute } from '../screens/InboxRoute';
 import { ProfileRoute } from '../screens/ProfileRoute';
+import { CrashBoundary } from '../shell/CrashBoundary';
 import { MyActivitiesTabs } from './MyActivitiesTabs';
 import { TabBar } from './TabBar';
 
@@ -16,6 +17,8 @@ export function MainTabs() {
       // A browser's Back retraces every step. Android's returns to the first tab.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
+      // A tab that throws leaves the bar, and so the other tabs, within reach.
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Discover" component={DiscoverRoute} />

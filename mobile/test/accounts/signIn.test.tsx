@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/data/account';
+import * as inbox from '@/features/notifications/inbox/useInbox';
+import * as review from '@/features/review/useReview';
 import { useSession } from '@/store/session';
 import { tap, type } from '../support/actions';
+import { openLink } from '../support/fakes/links';
 import { locale } from '../support/fakes/localization';
 import { keychain } from '../support/fakes/secureStore';
-import { renderApp } from '../support/renderApp';
+import { getPathname, navigation, renderApp } from '../support/renderApp';
 import { newPerson, newPhone } from '../support/server';
 
 async function requestCode(phone: string) {
@@ -91,4 +94,55 @@ test('signing out ends the session on the server, and the next person starts at 
   await type('6-digit code', '123456');
   await screen.findByRole('tab', { name: 'Discover', selected: true });
   expect(app.getPathname()).toBe('/');
+});
+
+const stack = () =>
+  navigation()
+    .getState()
+    .routes.map(({ name }) => name);
+
+test('a link that arrives during sign-in is followed, with Discover beneath it', async () => {
+  renderApp();
+  await requestCode((await newPerson()).phone);
+  act(() => openLink('nearby://settings/blocked'));
+  await type('6-digit code', '123456');
+  await screen.findByRole('heading', { name: 'Blocked people' });
+  await tap('Back');
+  expect(getPathname()).toBe('/');
+});
+
+test('a link to a tab returns to it, and an unknown link leads on to Discover', async () => {
+  renderApp('/settings', { as: await newPerson() });
+  await screen.findByRole('heading', { name: 'Settings' });
+  act(() => openLink('nearby://mine/past'));
+  await waitFor(() => expect(getPathname()).toBe('/mine/past'));
+  expect(stack()).toEqual(['Tabs']);
+
+  act(() => openLink('nearby://no/such/page'));
+  await tap('Go to Discover');
+  await screen.findByRole('tab', { name: 'Discover', selected: true });
+  expect(stack()).toEqual(['Tabs']);
+});
+
+test('a screen that throws leaves a way on: another try, back, or the other tabs', async () => {
+  const fail = () => {
+    throw new Error('Broken');
+  };
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(),
+    jest.spyOn(inbox, 'useInbox').mockImplementation(fail),
+    jest.spyOn(review, 'useReview').mockImplementation(fail),
+  ];
+  try {
+    renderApp('/activity/any/review', { as: await newPerson() });
+    await screen.findByText('Something went wrong');
+    await tap('Go back');
+    await tap('Inbox', 'tab');
+    await screen.findByText('Something went wrong');
+    expect(screen.getByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+  } finally {
+    for (const spy of spies) spy.mockRestore();
+  }
+  await tap('Try again');
+  await screen.findByRole('heading', { name: 'Inbox' });
 });

@@ -1,4 +1,5 @@
 import type { Activity } from '@nearby/core';
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
@@ -9,7 +10,9 @@ import { hoursFromNow, newPerson, publish } from '../support/server';
 
 const card = (activity: Activity) => (
   <QueryClientProvider client={queryClient}>
-    <ActivityCard activity={activity} />
+    <NavigationContainer>
+      <ActivityCard activity={activity} />
+    </NavigationContainer>
   </QueryClientProvider>
 );
 

@@ -1,21 +1,12 @@
+import '../support/withMaps';
 import { haversineKm } from '@nearby/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { config } from '@/config';
-import type * as MapModule from '@/components/map';
+import { areaAround, MapPreview, MovablePinMap, PinsMap } from '@/components/map';
 import { flatRing } from '@/components/map/web/flatRing';
 import { tap } from '../support/actions';
 import { mockMapbox, panMapTo, pointFeature, tapMapAt } from '../support/fakes/mapbox';
 import { kmNorthOf, LISBON } from '../support/server';
-
-// The map reads its token as it loads.
-config.mapboxToken = 'pk.test';
-const {
-  areaAround,
-  MapPreview,
-  MovablePinMap,
-  PinsMap,
-}: typeof MapModule = require('@/components/map');
 
 const area = { center: LISBON, radiusKm: 25 };
 const pinAt = (id: string, point = LISBON) => ({

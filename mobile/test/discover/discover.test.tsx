@@ -1,8 +1,8 @@
+import '../support/withMaps';
 import { addDays, dateIn, instantsAt, type Activity, type Page } from '@nearby/core';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
-import { config } from '@/config';
 import { currentReader, useReader } from '@/device/clock';
 import { askForLocation } from '@/device/location';
 import { changeFilters } from '@/features/discover/searchStore';
@@ -15,8 +15,6 @@ import { refuse, requests, spoil } from '../support/fakes/network';
 import { renderApp } from '../support/renderApp';
 import { hoursFromNow, kmNorthOf } from '../support/server';
 import { scene } from './scene';
-
-config.mapboxToken = 'pk.test';
 
 let at: Awaited<ReturnType<typeof scene>>;
 beforeEach(async () => {

@@ -1,12 +1,10 @@
+import '../support/withMaps';
 import { NO_PLACE } from '@nearby/core';
 import { act, screen } from '@testing-library/react-native';
-import { config } from '@/config';
 import { tap, type } from '../support/actions';
 import { tapMapAt } from '../support/fakes/mapbox';
 import { spoil } from '../support/fakes/network';
 import { draftStore, hostedBy, NEXT_YEAR, openDraftAt } from './drafts';
-
-config.mapboxToken = 'pk.test';
 
 // Two kilometres and one hour apart.
 const TUI = { lat: 42.0472, lon: -8.6446 };

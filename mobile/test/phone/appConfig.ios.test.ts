@@ -56,9 +56,6 @@ it('a production build has only the permissions that we use, and no plain HTTP',
     NSCalendarsUsageDescription: expect.stringMatching(/^Add activities/),
     NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Find activities/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Choose a photo/),
-    // expo-calendar ends the app at launch without these.
-    NSRemindersFullAccessUsageDescription: expect.stringMatching(/does not use/),
-    NSRemindersUsageDescription: expect.stringMatching(/does not use/),
   });
   expect(entitlements).toEqual({});
   expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
