@@ -53,11 +53,13 @@ export const SAVED_ANSWERS = {
   upcoming: z.array(activity),
   past: pagesOf(pageOf(activity)),
   toReview: waitingReviewsSchema,
-  inbox: pagesOf(inboxPageSchema.extend({ items: z.array(notification) })),
   reviewSheet: gained(reviewSheetSchema.extend({ items: z.array(reviewee) }), {
     went: null,
     done: false,
     pausedUntil: null,
   }),
+  inbox: pagesOf(
+    gained(inboxPageSchema.extend({ items: z.array(notification) }), { unreadThreads: [] }),
+  ),
   blocks: pagesOf(pageOf(blockedPersonSchema)),
 };

@@ -67,6 +67,14 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 export const isolated = (text: string) =>
   RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069` : text;
 
+/** On one line and at most `max` characters, cut between words where there are any. */
+export function beginningOf(text: string, max: number) {
+  const characters = [...cleanLine(text)];
+  if (characters.length <= max) return characters.join('');
+  const lastSpace = characters.lastIndexOf(' ', max - 1);
+  return `${characters.slice(0, lastSpace > max / 2 ? lastSpace : max - 1).join('')}…`;
+}
+
 /** "a", "a or b", "a, b or c". */
 export function listInWords(items: readonly string[], conjunction: 'and' | 'or') {
   if (items.length < 2) return items.join('');

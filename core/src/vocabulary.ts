@@ -101,6 +101,7 @@ export const NOTIFICATION_TYPES = [
   'promoted',
   'restored',
   'match',
+  'message',
   'reminder',
   'reviewPrompt',
   'reviewSummary',

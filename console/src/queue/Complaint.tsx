@@ -1,11 +1,12 @@
 // What one reporter said, and when.
 import { REPORT_REASON_LABELS, type Report } from '@nearby/core';
 import { Time } from '../components/Time';
+import { Excerpt } from './Excerpt';
 
 const STATE_LABELS = { open: 'Open', dismissed: 'Dismissed', actioned: 'Acted on' };
 
 export function Complaint({ report, showState }: { report: Report; showState?: boolean }) {
-  const { reason, state, note, reporterName, createdAt } = report;
+  const { reason, state, note, thread, reporterName, createdAt } = report;
   return (
     <div className="complaint">
       <p className="tags">
@@ -20,6 +21,7 @@ export function Complaint({ report, showState }: { report: Report; showState?: b
       <p className="muted">
         From <bdi>{reporterName ?? 'a deleted account'}</bdi> · <Time at={createdAt} />
       </p>
+      {thread && <Excerpt thread={thread} />}
     </div>
   );
 }

@@ -11,6 +11,7 @@
 }
 .target,
 .complaint,
+.excerpt,
 .earlier {
   display: grid;
   align-content: start;
@@ -30,6 +31,17 @@
 }
 .earlier h2 {
   font-size: 16px;
+}
+.message {
+  padding: 8px 12px;
+  border-radius: 14px;
+  background: var(--card);
+}
+.message.reported {
+  background: var(--warningSoft);
+}
+.message strong {
+  color: var(--warning);
 }
 .content img {
   float: right;

@@ -3,24 +3,25 @@ import * as z from 'zod';
 import {
   activityDetailSchema,
   activityEditSchema,
+  cancellationSchema,
   newActivitySchema,
   participantParamsSchema,
-  publishKeySchema,
 } from '../contract/activities';
+import { idempotencyHeadersSchema, idempotencyKeySchema } from '../contract/common';
 import { onActivity } from './activities';
 import type { CallTable } from './call';
 
 export const hostingCalls = {
   'POST /activities': {
     summary: 'Publish an activity',
-    headers: z.looseObject({ 'idempotency-key': publishKeySchema.optional() }),
+    headers: idempotencyHeadersSchema,
     body: newActivitySchema,
     answer: activityDetailSchema,
     status: 201,
   },
   'GET /me/published': {
     summary: 'Read the activity that you published under an Idempotency-Key',
-    query: z.object({ key: publishKeySchema }),
+    query: z.object({ key: idempotencyKeySchema }),
     answer: activityDetailSchema,
   },
   'PATCH /activities/:id': {
@@ -28,11 +29,15 @@ export const hostingCalls = {
     ...onActivity,
     body: activityEditSchema,
   },
-  'POST /activities/:id/cancel': { summary: 'Cancel your activity', ...onActivity },
   'POST /activities/:id/participants/:userId': {
     summary: 'Let a waiting person into your activity',
     ...onActivity,
     params: participantParamsSchema,
+  },
+  'POST /activities/:id/cancel': {
+    summary: 'Cancel your activity',
+    ...onActivity,
+    body: cancellationSchema,
   },
   'DELETE /activities/:id/participants/:userId': {
     summary: 'Remove someone from your activity, or decline their request',

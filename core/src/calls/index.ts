@@ -5,6 +5,7 @@ import { alertCalls } from './alerts';
 import { hostingCalls } from './hosting';
 import { joiningCalls } from './joining';
 import { mediaCalls } from './media';
+import { messageCalls } from './messages';
 import { moderationCalls } from './moderation';
 import { notificationCalls } from './notifications';
 import { placeCalls } from './places';
@@ -19,6 +20,7 @@ export const CALLS = {
   ...hostingCalls,
   ...joiningCalls,
   ...mediaCalls,
+  ...messageCalls,
   ...moderationCalls,
   ...notificationCalls,
   ...placeCalls,

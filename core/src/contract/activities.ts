@@ -78,6 +78,10 @@ export type NewActivity = z.input<typeof newActivitySchema>;
 export const activityEditSchema = activityFieldsSchema.partial();
 export type ActivityEdit = z.output<typeof activityEditSchema>;
 
+export const cancellationSchema = z.object({
+  reason: paragraphSchema('reason', LIMITS.cancelReason).default(''),
+});
+
 /** The one list of an activity's own fields. The server reads each from the column of its name. */
 export const storedActivitySchema = z.object({
   id: z.string(),
@@ -136,6 +140,8 @@ export const activityDetailSchema = activitySchema.extend({
   /** For the host alone: when those who wait last heard that a spot is free. */
   spotOfferedAt: z.string().optional(),
   blockedPersonGoing: z.boolean(),
+  /** What the host told those who had joined or were waiting. Empty for everyone else. */
+  cancelReason: z.string(),
 });
 export type ActivityDetail = z.output<typeof activityDetailSchema>;
 
@@ -167,8 +173,3 @@ export const myActivitiesQuerySchema = pageQuerySchema.extend({
 export type MyActivitiesQuery = z.output<typeof myActivitiesQuerySchema>;
 
 export const participantParamsSchema = z.object({ id: idSchema, userId: idSchema });
-
-const KEY_MESSAGE = 'The Idempotency-Key must be 1 to 200 printable ASCII characters.';
-
-/** Names one attempt to publish, so that sending it again makes no second activity. */
-export const publishKeySchema = z.string(KEY_MESSAGE).regex(/^[\x20-\x7E]{1,200}$/, KEY_MESSAGE);

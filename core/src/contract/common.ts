@@ -10,6 +10,17 @@ export const idSchema = z
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+const KEY_MESSAGE = 'The Idempotency-Key must be 1 to 200 printable ASCII characters.';
+
+/** Names one attempt to add something, so that sending it again adds no second one. */
+export const idempotencyKeySchema = z
+  .string(KEY_MESSAGE)
+  .regex(/^[\x20-\x7E]{1,200}$/, KEY_MESSAGE);
+
+export const idempotencyHeadersSchema = z.looseObject({
+  'idempotency-key': idempotencyKeySchema.optional(),
+});
+
 interface Length {
   min?: number;
   max: number;

@@ -17,6 +17,20 @@ const reportedContentSchema = z.object({
 });
 export type ReportedContent = z.output<typeof reportedContentSchema>;
 
+const reportedThreadSchema = z.object({
+  activityTitle: z.string(),
+  /** Oldest first. The last is the reported one, whose text is null if it was already deleted. */
+  messages: z.array(
+    z.object({
+      authorName: z.string(),
+      isByReported: z.boolean(),
+      text: z.string().nullable(),
+      createdAt: z.string(),
+    }),
+  ),
+});
+export type ReportedThread = z.output<typeof reportedThreadSchema>;
+
 const reportSchema = z.object({
   id: z.string(),
   /** Both are null once the reporter's account is deleted. */
@@ -26,6 +40,8 @@ const reportSchema = z.object({
   note: z.string(),
   /** The target as it was then. Null if it was already deleted, or the copy has expired. */
   reported: reportedContentSchema.nullable(),
+  /** For a report of a message, until the copy has expired. */
+  thread: reportedThreadSchema.nullable(),
   state: z.enum(['open', 'dismissed', 'actioned']),
   createdAt: z.string(),
 });

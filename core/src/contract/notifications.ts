@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { NOTIFICATION_TYPES } from '../vocabulary';
 import { idSchema, oneOf, pageOf } from './common';
+import type { Message } from './messages';
+import { namedPersonSchema } from './people';
 
 export const notificationSchema = z.object({
   id: z.string(),
@@ -10,6 +12,8 @@ export const notificationSchema = z.object({
   type: z.enum(NOTIFICATION_TYPES),
   activityId: z.string(),
   activityTitle: z.string(),
+  /** On a `joined`: who, if the reader may see them. */
+  guest: namedPersonSchema.optional(),
   /** What happened, in a sentence. */
   message: z.string(),
   /** On a `reviewPrompt`. The time left is not in `message`, where it would go stale. */
@@ -21,7 +25,11 @@ export type Notification = z.output<typeof notificationSchema>;
 
 export const unreadSchema = z.object({ unreadCount: z.number() });
 
-export const inboxPageSchema = pageOf(notificationSchema).extend(unreadSchema.shape);
+export const inboxPageSchema = pageOf(notificationSchema).extend({
+  ...unreadSchema.shape,
+  /** Every unread `message` entry, on whichever page it is. */
+  unreadThreads: z.array(notificationSchema.pick({ id: true, activityId: true })),
+});
 export type InboxPage = z.output<typeof inboxPageSchema>;
 
 /** Without `ids`, everything is marked. */
@@ -45,6 +53,9 @@ export interface ServerEvents {
   /** Entries were marked as read, perhaps on another device. */
   'inbox.changed': () => void;
   'activity.updated': (event: { activityId: string }) => void;
+  'message.created': (event: { activityId: string; message: Message }) => void;
+  /** Earlier messages have gone or come back. */
+  'thread.changed': (event: { activityId: string }) => void;
   /** Sent just before the server closes the socket for good. */
   'session.ended': (event: { reason: 'signed_out' | 'expired' | 'suspended' | 'deleted' }) => void;
 }

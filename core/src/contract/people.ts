@@ -82,3 +82,11 @@ export const ownUserSchema = publicUserSchema.extend({
   privateGuest: z.boolean(),
 });
 export type OwnUser = z.output<typeof ownUserSchema>;
+
+/** Enough to show who it is. */
+export const namedPersonSchema = publicUserSchema.pick({
+  id: true,
+  displayName: true,
+  photoUrl: true,
+});
+export type NamedPerson = z.output<typeof namedPersonSchema>;

@@ -27,7 +27,7 @@ export const editActivity = activityWrite<{ id: string; edit: ActivityEdit }>({
 
 export const cancelActivity = activityWrite<{ id: string }>({
   name: 'cancelActivity',
-  send: ({ id }, call) => call('POST /activities/:id/cancel', { params: { id } }),
+  send: ({ id }, call) => call('POST /activities/:id/cancel', { params: { id }, body: {} }),
   isDone: ({ status }) => status === 'cancelled',
 });
 

@@ -18,6 +18,7 @@ import { localPushGateway } from '../model/inbox/pushGateway';
 import { forgetDecidedCopies } from '../model/reportedContent';
 import { matchAlerts } from '../features/alerts/matching';
 import { lapseRequests } from '../features/joining/lapsing';
+import { eraseOldThreads } from '../features/messages/erasing';
 import { createSockets } from '../features/realtime/sockets';
 import { repeat } from '../platform/repeat';
 import { sweep } from '../features/reviews/sweep';
@@ -46,6 +47,7 @@ async function tidyUp(context: Context): Promise<void> {
   await forgetIdleSessions(context.database.db, context.clock.now());
   await forgetSettledNumbers(context);
   await forgetDecidedCopies(context.database.db, context.clock.now());
+  await eraseOldThreads(context);
   await removeUnusedPhotos(context);
 }
 

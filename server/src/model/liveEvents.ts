@@ -1,5 +1,5 @@
 // Events for open apps, on whichever server process they are connected to. Send them after commit.
-import type { ClientEvents, Notification, ServerEvents } from '@nearby/core';
+import type { ClientEvents, Message, Notification, ServerEvents } from '@nearby/core';
 import type { DefaultEventsMap, Server } from 'socket.io';
 import type { Session } from './accounts/sessions';
 import type { Peers } from '../platform/peers';
@@ -16,6 +16,9 @@ export interface LiveEvents {
   inboxChanged(userId: string): void;
   /** To these users and to sockets that watch the activity, once each. */
   activityUpdated(activityId: string, userIds: readonly string[]): void;
+  /** To its author and these other readers. */
+  messageCreated(activityId: string, message: Message, readerIds: readonly string[]): void;
+  threadChanged(activityId: string, readerIds: readonly string[]): void;
   disconnectUser(userId: string, reason: 'suspended' | 'deleted'): void;
   disconnectSession(tokenHash: string, reason: 'signed_out' | 'expired'): void;
 }
@@ -29,6 +32,8 @@ function localEvents(io: SocketServer): LiveEvents {
     io.local.to(room).emit('session.ended', { reason });
     io.local.in(room).disconnectSockets();
   }
+  // Given no room at all, Socket.IO would send to everyone.
+  const toUsers = (ids: readonly string[]) => (ids.length ? io.local.to(ids.map(userRoom)) : null);
   return {
     notificationsCreated(notifications) {
       for (const notification of notifications) {
@@ -39,6 +44,14 @@ function localEvents(io: SocketServer): LiveEvents {
     activityUpdated(activityId, userIds) {
       const rooms = [activityRoom(activityId), ...userIds.map(userRoom)];
       io.local.to(rooms).emit('activity.updated', { activityId });
+    },
+    messageCreated(activityId, message, readerIds) {
+      toUsers([message.author.id])?.emit('message.created', { activityId, message });
+      const shared = { ...message, key: undefined };
+      toUsers(readerIds)?.emit('message.created', { activityId, message: shared });
+    },
+    threadChanged(activityId, readerIds) {
+      toUsers(readerIds)?.emit('thread.changed', { activityId });
     },
     disconnectUser: (userId, reason) => disconnect(userRoom(userId), reason),
     disconnectSession: (tokenHash, reason) => disconnect(sessionRoom(tokenHash), reason),
@@ -64,6 +77,8 @@ export function liveEventsOn(io: SocketServer, peers: Peers): LiveEvents {
     notificationsCreated: everywhere('notificationsCreated'),
     inboxChanged: everywhere('inboxChanged'),
     activityUpdated: everywhere('activityUpdated'),
+    messageCreated: everywhere('messageCreated'),
+    threadChanged: everywhere('threadChanged'),
     disconnectUser: everywhere('disconnectUser'),
     disconnectSession: everywhere('disconnectSession'),
   };

@@ -9,7 +9,7 @@ export type ReportedPerson = Pick<Selectable<UsersTable>, 'displayName' | 'photo
 
 type ReportedActivity = Pick<
   Selectable<ActivitiesTable>,
-  'title' | 'description' | 'placeName' | 'address' | 'photoUrl'
+  'title' | 'description' | 'placeName' | 'address' | 'photoUrl' | 'cancelReason'
 >;
 
 /** A report can follow a number to an account that has no profile yet. */
@@ -25,7 +25,12 @@ export const profileContent = (person: ReportedPerson): ReportedContent => ({
 
 export const activityContent = (activity: ReportedActivity): ReportedContent => ({
   name: activity.title,
-  description: activity.description,
+  description: [
+    activity.description,
+    activity.cancelReason && `Cancelled: ${activity.cancelReason}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n'),
   place: [activity.placeName, activity.address].filter(Boolean).join(', '),
   photoUrl: activity.photoUrl,
 });
@@ -41,8 +46,8 @@ export const copyOf = (content: ReportedContent | undefined) => ({
 export async function forgetDecidedCopies(db: Db, now: Date): Promise<void> {
   await db
     .updateTable('reports')
-    .set(copyOf(undefined))
-    .where('seenName', 'is not', null)
+    .set({ ...copyOf(undefined), seenThread: null })
+    .where((has) => has('seenName', 'is not', null).or('seenThread', 'is not', null))
     .where('decidedAt', '<=', after(now, -LIMITS.reportCopyDays * DAY_MS))
     .execute();
 }

@@ -11,11 +11,14 @@ const blockedEitherWay = (viewer: UserRef) => sql`array(
   select blocked_id from blocks where blocker_id = ${viewer}
   union all select blocker_id from blocks where blocked_id = ${viewer})`;
 
+export const noBlockBetween = (person: UserRef, viewer: UserRef) =>
+  sql<boolean>`${person} <> all (${blockedEitherWay(viewer)})`;
+
 /** For the `users` row named `alias`: active, with a profile, and no block either way. */
 export function personVisible(alias: string, viewer: UserRef) {
   const person = sql.raw(alias);
   return sql<boolean>`(${person}.status = 'active' and ${person}.display_name is not null
-    and ${person}.id <> all (${blockedEitherWay(viewer)}))`;
+    and ${noBlockBetween(sql`${person}.id`, viewer)})`;
 }
 
 /**
@@ -26,14 +29,18 @@ const activityRule = (alias: string, hostVisible: Condition, viewerJoined: Condi
   sql<boolean>`(${sql.raw(alias)}.status <> 'hidden' and (${hostVisible} or ${viewerJoined}))`;
 
 /** For the `activities` row named `alias`. */
+export const hasJoined = (alias: string, viewer: UserRef) => sql<boolean>`exists (
+  select from participations own where own.activity_id = ${sql.raw(alias)}.id
+    and own.user_id = ${viewer} and own.state = 'joined')`;
+
+/** For the `activities` row named `alias`. */
 export function activityVisible(alias: string, viewer: UserRef) {
   const activity = sql.raw(alias);
   return activityRule(
     alias,
     sql`exists (select from users visible_host
       where visible_host.id = ${activity}.host_id and ${personVisible('visible_host', viewer)})`,
-    sql`exists (select from participations own
-      where own.activity_id = ${activity}.id and own.user_id = ${viewer} and own.state = 'joined')`,
+    hasJoined(alias, viewer),
   );
 }
 

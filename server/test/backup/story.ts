@@ -40,6 +40,8 @@ export async function actOutStory({ url, context, clock, runChores }: Stage) {
   const coming = await publish(hana, { title: 'Lake walk', spots: 2, ...details });
   await succeeded(ben.post(`/activities/${coming}/join`));
   await succeeded(zoe.post(`/activities/${coming}/waitlist`));
+  await succeeded(zoe.post('/alerts', { hostId: hana.id }));
+  await succeeded(ben.post(`/activities/${coming}/messages`, { text: AWKWARD_TEXT }));
   await succeeded(ben.post(`/activities/${await publish(ben, { title: 'Chess' })}/cancel`));
 
   const { db } = context.database;

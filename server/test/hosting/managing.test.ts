@@ -30,7 +30,7 @@ describe('editing', () => {
     [{ lat: 52.53 }, 'The place changed: the pin for Neptune Fountain has moved.'],
     [
       { placeName: 'Gate 2', address: 'Tempelhof', description: 'Bring water' },
-      'The place changed to Gate 2, Tempelhof. The description changed.',
+      'The place changed to Gate 2, Tempelhof. The description changed: “Bring water”',
     ],
   ])('%j tells guests and waiting people what changed', async (edit, message) => {
     const { path, host, guests, waiting } = await scene(server, { guests: 1, waiting: 1 });

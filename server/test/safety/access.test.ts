@@ -2,6 +2,7 @@
 import { GENDERS } from '@nearby/core';
 import { expect, test } from 'vitest';
 import { succeeded, testServer } from '../support';
+import { signUpMany, tally } from '../support/scene';
 import { ACCESS, CALLERS, nobodysOwn, type Own } from './accessTable';
 import { makeWorld, type World } from './accessWorld';
 
@@ -50,4 +51,28 @@ test.each(Object.entries(ACCESS))('%s', async (route, [call, statuses]) => {
     expect(leaksIn(text, world, caller), kind).toEqual([]);
   }
   expect(answered).toEqual(Object.fromEntries(CALLERS.map((kind, at) => [kind, statuses[at]])));
+});
+
+test('each route of a thread refuses someone who is waiting, has left or was removed', async () => {
+  const world = await makeWorld(server);
+  const { path, callers } = world;
+  const [waiting, gone, removed] = await signUpMany(server, 3);
+  const ownMessages = new Map([[waiting, world.message]]);
+  for (const person of [gone, removed]) {
+    await succeeded(person.post(`${path}/join`));
+    ownMessages.set(person, await succeeded(person.post(`${path}/messages`, { text: 'Mine' })));
+  }
+  await succeeded(gone.post(`${path}/leave`));
+  await succeeded(callers.host.delete(`${path}/participants/${removed.id}`));
+  await succeeded(callers.host.patch(path, { spots: 3 }));
+  await succeeded(waiting.post(`${path}/waitlist`));
+
+  const calls = Object.entries(ACCESS)
+    .filter(([route]) => route.includes('/messages'))
+    .flatMap(([, [call]]) =>
+      [...ownMessages].map(([person, message]) =>
+        call(person, { ...world, message }, nobodysOwn()),
+      ),
+    );
+  expect(await tally(calls)).toEqual({ '403 not_participant': 9 });
 });

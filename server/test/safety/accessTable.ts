@@ -98,6 +98,10 @@ export const ACCESS: Record<string, [Call, Statuses]> = {
     PARTICIPANTS,
   ],
 
+  'GET /activities/{id}/messages': [(c, w) => c.get(`${w.path}/messages`), PARTICIPANTS],
+  'POST /activities/{id}/messages': [(c, w) => c.post(`${w.path}/messages`, { text: 'Hi' }), signedIn(404, 403, 403, 201, 201)],
+  'DELETE /activities/{id}/messages/{messageId}': [(c, w) => c.delete(`${w.path}/messages/${w.message.id}`), signedIn(404, 403, 403, 403, 204)],
+
   'GET /places': [get('/places?q=Berlin'), members(200)],
   'GET /places/reverse': [get(`/places/reverse?${HERE}`), members(200)],
   'GET /places/towns': [get('/places/towns?south=52&west=13&north=53&east=14'), members(200)],

@@ -37,7 +37,8 @@ export async function makeWorld(server: TestServer) {
 
   const callers = { suspended, blocked, stranger, moderator, guest, host };
   const path = `/activities/${activity.id}`;
-  return { callers, bystander, activity, path, past, photoUrl, suspension, openReport };
+  const message = await succeeded(bystander.post(`${path}/messages`, { text: 'Hello' }));
+  return { callers, bystander, message, activity, path, past, photoUrl, suspension, openReport };
 }
 
 export type World = Awaited<ReturnType<typeof makeWorld>>;

@@ -13,6 +13,7 @@ const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
   cancelled: 'changes',
   removed: 'changes',
   match: 'alerts',
+  message: 'changes',
   promoted: 'changes',
   restored: 'changes',
   blockedJoined: 'changes',

@@ -6,6 +6,7 @@ import { discoveryRoutes } from '../../features/discovery/discoveryRoutes';
 import { hostingRoutes } from '../../features/hosting/hostingRoutes';
 import { joiningRoutes } from '../../features/joining/joiningRoutes';
 import { mediaRoutes } from '../../features/media/mediaRoutes';
+import { messageRoutes } from '../../features/messages/messageRoutes';
 import { moderationRoutes } from '../../features/moderation/moderationRoutes';
 import { notificationRoutes } from '../../features/notifications/notificationRoutes';
 import { meRoutes } from '../../features/people/meRoutes';
@@ -28,6 +29,7 @@ export const routes: Routes[] = [
   activityRoutes,
   hostingRoutes,
   joiningRoutes,
+  messageRoutes,
   reviewRoutes,
   placeRoutes,
   notificationRoutes,

@@ -10,20 +10,23 @@ async function blockersOfHost({ tx, activity }: HeldActivity) {
   return rows.map(({ blockerId }) => blockerId);
 }
 
+async function tell(held: HeldActivity, userIds: string[], changed: readonly EditableField[]) {
+  const { context, tx, activity } = held;
+  const detail = summariseEdit(activity, changed);
+  const news = { type: 'edited', activityId: activity.id, actorId: activity.hostId } as const;
+  if (detail) await context.push.send(userIds, { ...news, detail }, tx);
+}
+
 /** Someone who has blocked the host hears only of what changes when or where to turn up. */
 export async function tellOfEdit(held: HeldActivity, changed: readonly EditableField[]) {
-  const { context, tx, activity } = held;
-  const topics = topicsOf(changed);
-  if (!topics.some(isAnnounced)) return;
+  if (!topicsOf(changed).some(isAnnounced)) return;
 
-  const hasMoved = topics.includes('time') || topics.includes('place');
-  const spared = hasMoved ? [] : await blockersOfHost(held);
+  const blockers = await blockersOfHost(held);
   // Waiting people too: a free spot would sign them up for a time that they never chose.
-  const people = (await rosterOf(held)).filter(({ userId }) => !spared.includes(userId));
-  const detail = summariseEdit(activity, changed);
-  await context.push.send(
-    people.map(({ userId }) => userId),
-    { type: 'edited', activityId: activity.id, actorId: activity.hostId, detail },
-    tx,
-  );
+  const people = (await rosterOf(held)).map(({ userId }) => userId);
+  const spared = people.filter((id) => blockers.includes(id));
+  const others = people.filter((id) => !blockers.includes(id));
+  const moves = changed.filter((field) => field !== 'description');
+  await tell(held, others, changed);
+  await tell(held, spared, moves);
 }

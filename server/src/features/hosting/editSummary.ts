@@ -1,5 +1,13 @@
 // Puts an edit into words for the inbox. An entry outlasts a spot, so it names only a public place.
-import { formatDuration, formatFixedStart, topicsOf, type EditableField } from '@nearby/core';
+import {
+  beginningOf,
+  formatDuration,
+  formatFixedStart,
+  isolated,
+  LIMITS,
+  topicsOf,
+  type EditableField,
+} from '@nearby/core';
 import { sql } from 'kysely';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 
@@ -16,13 +24,18 @@ function placeNews({ placeName, address, placeVisibility }: Edited, isRenamed: b
     : `${PLACE_CHANGED}: the pin for ${placeName} has moved.`;
 }
 
+const descriptionNews = ({ description }: Edited) =>
+  description
+    ? `The description changed: “${isolated(beginningOf(description, LIMITS.quoted))}”`
+    : 'The description was removed.';
+
 export function summariseEdit(after: Edited, changed: readonly EditableField[]) {
   const has = (field: EditableField) => changed.includes(field);
   return [
     has('startAt') && `The time changed to ${formatFixedStart(after.startAt, after.timezone)}.`,
     has('durationMin') && `It now lasts ${formatDuration(after.durationMin)}.`,
     topicsOf(changed).includes('place') && placeNews(after, has('placeName') || has('address')),
-    has('description') && 'The description changed.',
+    has('description') && descriptionNews(after),
   ]
     .filter(Boolean)
     .join(' ');

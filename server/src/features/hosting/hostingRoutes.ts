@@ -25,7 +25,9 @@ export const hostingRoutes: Routes = (app, context) => {
     answerChange(context, request, (_, target) => edit(context, target, request.body)),
   );
 
-  serve(app, 'POST /activities/:id/cancel', (request) => answerChange(context, request, cancel));
+  serve(app, 'POST /activities/:id/cancel', (request) =>
+    answerChange(context, request, (_, target) => cancel(context, target, request.body.reason)),
+  );
 
   serve(app, 'POST /activities/:id/participants/:userId', (request) =>
     answerChange(context, request, (_, target) => letIn(context, target, request.params.userId)),

@@ -48,9 +48,9 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
     await announceChange(held, ...shutOut);
   });
 
-export const cancel = (context: Context, target: Target) =>
+export const cancel = (context: Context, target: Target, reason: string) =>
   changeAsHost(context, target, async (held) => {
     if (held.activity.status === 'cancelled') return;
     refuseIf(frozenRefusal(held.activity, held.now));
-    await cancelActivity(held, target.userId);
+    await cancelActivity(held, target.userId, reason);
   });

@@ -1,7 +1,7 @@
 // Guests see who else is going, so without a limit someone could join everything to find a person.
-import { LIMITS } from '@nearby/core';
+import { DAY_MS, LIMITS } from '@nearby/core';
 import { sql } from 'kysely';
-import { assertRoomToday } from '../../model/dailyLimit';
+import { assertRoomWithin } from '../../model/rollingLimit';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 import { holdLock } from '../../platform/db/locks';
 
@@ -10,7 +10,7 @@ const max = LIMITS.perAccount.joinsPerDay;
 /** Waiting counts, since it ends in a spot. So do the joins of the number's deleted accounts. */
 export async function assertMayJoinMore({ tx, activity, now }: HeldActivity, userId: string) {
   await holdLock(tx.db, `joins ${userId}`);
-  await assertRoomToday(tx.db, now, {
+  await assertRoomWithin(DAY_MS, tx.db, now, {
     max,
     code: 'too_many_joins',
     rule: `You can join ${max} different activities a day.`,

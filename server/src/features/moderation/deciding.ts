@@ -4,6 +4,7 @@ import { sql, type Expression, type Selectable } from 'kysely';
 import { isNumberRemembered, suspensionInForce } from '../../model/accounts/formerNumbers';
 import { revokeSessions } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
+import { announceAuthor } from '../../model/messages';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
 import type { Tables } from '../../platform/db/tables';
 import { HttpError, invalidField } from '../../platform/http/errors';
@@ -59,6 +60,7 @@ async function suspend(held: Case, report: Report) {
     await releaseFutureSpots(context, tx, id);
     await tx.db.updateTable('users').set({ status: 'suspended' }).where('id', '=', id).execute();
     await revokeSessions(tx, id, now);
+    await announceAuthor(context, tx, id);
     tx.afterCommit(() => context.live.disconnectUser(id, 'suspended'));
   }
   await close(held, about(report.targetId, id), 'actioned');

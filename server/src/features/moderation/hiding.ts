@@ -14,8 +14,12 @@ import type { HeldActivity } from '../../model/roster/heldActivity';
 import { rosterOf } from '../../model/roster/participations';
 import { passOnSpots } from '../../model/roster/waitlist';
 
-async function setStatus({ tx, activity, now }: HeldActivity, status: ActivityStatus) {
-  const change = { status, updatedAt: now };
+async function setStatus(
+  { tx, activity, now }: HeldActivity,
+  status: ActivityStatus,
+  cancelledAt = activity.cancelledAt,
+) {
+  const change = { status, cancelledAt, updatedAt: now };
   await tx.db.updateTable('activities').set(change).where('id', '=', activity.id).execute();
   Object.assign(activity, change);
 }
@@ -64,7 +68,7 @@ export async function restoreActivity(held: HeldActivity, restoring: Restoring) 
   const status = staysOff ? 'cancelled' : statusBefore;
   const isBackOn = status === 'published' && !isOver;
   if (isBackOn) await assertRoomToHost(tx.db, activity.hostId, now, HOST_IS_FULL);
-  await setStatus(held, status);
+  await setStatus(held, status, status === 'cancelled' ? (activity.cancelledAt ?? hiddenAt) : null);
 
   const news = { type: 'restored', activityId: activity.id, actorId: moderatorId } as const;
   const outcome =

@@ -1,22 +1,29 @@
 // The queue of open reports. A moderator never sees those about themselves, which name the reporter.
 import {
   statusAt,
+  type ActivityDetail,
   type PageQuery,
   type QueuedReport,
   type Report,
   type ReportQueue,
-  type StoredActivity,
 } from '@nearby/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { activityJson } from '../../model/activities/storedFields';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
+import { rowJson } from '../../platform/db/rowJson';
 import { readCursor, toPage } from '../../platform/http/paging';
 import { evidenceUrl, whileServed } from '../../model/media/servedPhotos';
 import { activityContent, nameOf, profileContent } from '../../model/reportedContent';
 
 const OTHER_REPORTS_SHOWN = 10;
+
+const ACTIVITY_FIELDS = [
+  ...(['title', 'description', 'cancelReason', 'placeName', 'address', 'photoUrl'] as const),
+  ...(['status', 'startAt', 'durationMin', 'timezone'] as const),
+];
+
+type ShownActivity = Pick<ActivityDetail, (typeof ACTIVITY_FIELDS)[number]>;
 
 /** Its time is still in the database's format. */
 type StoredReport = Report & { servedPhotoUrl: string | null };
@@ -26,7 +33,7 @@ function reportJson(alias: string) {
   const report = sql.raw(alias);
   return sql<StoredReport>`json_build_object('id', ${report}.id, 'reason', ${report}.reason,
     'note', ${report}.note, 'state', ${report}.state, 'createdAt', ${report}.created_at,
-    'reporterId', ${report}.reporter_id,
+    'reporterId', ${report}.reporter_id, 'thread', ${report}.seen_thread,
     'reporterName', (select display_name from users where id = ${report}.reporter_id),
     'servedPhotoUrl', ${whileServed(`${alias}.seenPhotoUrl`)},
     'reported', case when ${report}.seen_name is not null then json_build_object(
@@ -51,7 +58,7 @@ const queueRows = (db: Db, moderatorId: string, after: number, count: number) =>
     .select(['u.displayName', 'u.photoUrl', 'u.status', 'u.trustScore', 'u.ratingCount'])
     .select([
       reportJson('r').as('report'),
-      sql<StoredActivity | null>`(select ${activityJson('a')} from activities a
+      sql<ShownActivity | null>`(select ${rowJson<ShownActivity>('a', ACTIVITY_FIELDS)} from activities a
         where a.id = r.target_id)`.as('activity'),
       sql<StoredReport[]>`to_json(array(select ${reportJson('added')} from reports added
         where added.adds_to = r.id order by added.sequence))`.as('additions'),

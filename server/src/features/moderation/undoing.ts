@@ -3,6 +3,7 @@ import type { ModerationAction } from '@nearby/core';
 import type { Selectable } from 'kysely';
 import { answeredBy } from '../../model/accounts/successors';
 import type { Context } from '../../model/context';
+import { announceAuthor } from '../../model/messages';
 import type { Tables } from '../../platform/db/tables';
 import { HttpError } from '../../platform/http/errors';
 import { logAction } from './actionLog';
@@ -28,9 +29,11 @@ async function reopen({ tx: { db }, subject }: Case, reportId: string) {
 }
 
 /** Several reports may each have led to a suspension, and one undo lifts them all. */
-async function reinstate({ tx: { db }, subject }: Case) {
+async function reinstate({ context, tx, subject }: Case) {
+  const { db } = tx;
   if (subject.status === 'suspended') {
     await db.updateTable('users').set({ status: 'active' }).where('id', '=', subject.id).execute();
+    await announceAuthor(context, tx, subject.id);
   }
   await db
     .updateTable('moderationActions')

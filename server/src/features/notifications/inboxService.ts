@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Context } from '../../model/context';
 import { readCursor, toPage } from '../../platform/http/paging';
 import {
-  countUnread,
   inboxRows,
   markRead,
+  readUnread,
   toNotification,
 } from '../../model/inbox/notificationQueries';
 
@@ -19,12 +19,12 @@ export async function readInbox(
   const rows = await inboxRows(database, userId, before, limit + 1);
   return {
     ...toPage(rows, { limit, keyOf: (row) => row.sequence, toItem: toNotification }),
-    unreadCount: await countUnread(database, userId),
+    ...(await readUnread(database, userId)),
   };
 }
 
 export async function markInboxRead({ database, live }: Context, userId: string, ids?: string[]) {
   await markRead(database.db, userId, ids);
   live.inboxChanged(userId);
-  return { unreadCount: await countUnread(database, userId) };
+  return readUnread(database, userId);
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
 import { erasePhotos } from '../../model/media/photos';
+import { eraseMessages } from '../../model/messages';
 import { eraseTexts } from './eraseTexts';
 import { rememberNumber } from '../../model/accounts/formerNumbers';
 
@@ -60,6 +61,7 @@ export const deleteAccount = (context: Context, userId: string) =>
     const phone = await holdOwnAccount(tx.db, userId);
     await releaseFutureSpots(context, tx, userId);
     await eraseTexts(context, tx.db, userId);
+    await eraseMessages(context, tx, userId);
     await anonymise(tx.db, userId);
     await removeOwnRows(tx.db, userId);
     await rememberNumber(tx.db, userId, phone, context.clock.now());

@@ -19,12 +19,13 @@ export async function eraseTexts(context: Context, db: Db, hostId: string): Prom
     })),
   );
   await sql`
-    update activities a set title = e.title, description = '', words = '', guest_place = null,
+    update activities a set title = e.title, description = '', cancel_reason = '',
+      words = '', guest_place = null,
       place_name = e."placeName", address = e.address, lat = e.lat, lon = e.lon
     from json_to_recordset(${JSON.stringify(erased)})
       e (id uuid, title text, "placeName" text, address text, lat float8, lon float8)
     where a.id = e.id`.execute(db);
-  // An entry about an edit quotes the place as it was then.
+  // An entry about an edit quotes the place and the description as they were then.
   await sql`
     update notifications n set detail = ''
     from activities a

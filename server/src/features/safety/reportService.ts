@@ -7,6 +7,7 @@ import { assertUnderDailyLimit } from '../../model/dailyLimit';
 import { activityContent, copyOf, profileContent } from '../../model/reportedContent';
 import type { Db, Tx } from '../../platform/db/database';
 import { invalidField } from '../../platform/http/errors';
+import { withMessages } from './reportedMessages';
 import { holdSubject } from './subjects';
 
 async function readActivity(db: Db, id: string) {
@@ -21,7 +22,11 @@ async function readActivity(db: Db, id: string) {
 }
 
 /** The subject is held before the copy is made, so that no deletion or decision misses the report. */
-async function holdTarget(tx: Tx, reporterId: string, { targetType, targetId }: NewReport) {
+async function holdTarget(
+  tx: Tx,
+  reporterId: string,
+  { targetType, targetId }: Pick<NewReport, 'targetType' | 'targetId'>,
+) {
   if (targetType === 'activity') {
     const { hostId } = await readActivity(tx.db, targetId);
     const subjectId = await holdSubject(tx, reporterId, hostId);
@@ -40,7 +45,8 @@ async function holdTarget(tx: Tx, reporterId: string, { targetType, targetId }: 
 /** A further report is added to the open one. Only an exact repeat, as a retry is, adds nothing. */
 export const fileReport = ({ database, clock }: Context, reporterId: string, sent: NewReport) =>
   database.transact(async (tx) => {
-    const report = { ...sent, ...(await holdTarget(tx, reporterId, sent)) };
+    const { seenThread, ...said } = await withMessages(tx.db, reporterId, sent);
+    const report = { ...said, ...(await holdTarget(tx, reporterId, said)) };
     if (report.subjectId === reporterId) {
       throw invalidField('targetId', 'You cannot report yourself or your own activity.');
     }
@@ -59,6 +65,6 @@ export const fileReport = ({ database, clock }: Context, reporterId: string, sen
     const addsTo = open.find((earlier) => !earlier.addsTo)?.id;
     await tx.db
       .insertInto('reports')
-      .values({ ...report, id: randomUUID(), reporterId, addsTo, createdAt })
+      .values({ ...report, id: randomUUID(), reporterId, seenThread, addsTo, createdAt })
       .execute();
   });

@@ -1,10 +1,12 @@
 // The only shape in which one person is shown to another.
 import {
   ageGroupOn,
+  namedPersonSchema,
   publicUserSchema,
   STAND_IN_NAMES,
   utcDate,
   type Instant,
+  type NamedPerson,
   type PublicUser,
 } from '@nearby/core';
 import type { Selectable } from 'kysely';
@@ -20,6 +22,9 @@ export type PersonRow = Pick<
   Omit<Selectable<UsersTable>, 'createdAt'> & { createdAt: Instant },
   (typeof FIELDS)[number]
 >;
+
+export const namedPersonJson = (alias: string) =>
+  rowJson<NamedPerson>(alias, namedPersonSchema.keyof().options);
 
 /** For the `users` row named `alias`. */
 export const personJson = (alias: string) => rowJson<PersonRow>(alias, FIELDS);

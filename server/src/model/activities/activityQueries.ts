@@ -14,6 +14,7 @@ interface DetailRow extends CardRow {
   going: Going[];
   waiting: Waiting | null;
   waitlistCount: number;
+  cancelReason: string;
 }
 
 const viewer = sql`q.viewer`;
@@ -25,6 +26,7 @@ const columns = sql`${cardColumns}, ${reviewsPending(sql`q.now`)} as reviews_pen
 
 const detailColumns = sql`
   ${columns}, ${activityVisible('a', viewer)} as visible, ${peopleGoing(viewer)} as going,
+  case when mine.state in ('joined', 'waiting') then a.cancel_reason else '' end as cancel_reason,
   (select count(*) from participations where activity_id = a.id and state = 'waiting')
     as waitlist_count, ${waitingForHost(viewer)} as waiting`;
 

@@ -20,6 +20,7 @@ async function describe(context: Context, viewer: Viewer, id: string, position?:
     ...guestListFor(row, traits, now),
     ...(row.waiting && waitlistFor(row.waiting, now)),
     waitlistCount: row.waitlistCount,
+    cancelReason: row.cancelReason,
   };
   return { detail, visible: row.visible };
 }

@@ -1,9 +1,12 @@
 // Stores and reads notifications, and puts them into words.
 import {
+  beginningOf,
   CATEGORY_LABELS,
   isolated,
   reviewsCloseAt,
   type Category,
+  type InboxPage,
+  type NamedPerson,
   type Notification,
   type NotificationType,
   type Span,
@@ -12,7 +15,9 @@ import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Db } from '../../platform/db/database';
 import { readPrepared } from '../../platform/db/readPrepared';
 import type { Tables } from '../../platform/db/tables';
-import { personVisible } from '../visibility';
+import { namedPersonJson } from '../accounts/publicUser';
+import { readableMessages } from '../messages';
+import { hasJoined, personVisible } from '../visibility';
 
 type Stored = Selectable<Tables['notifications']>;
 
@@ -22,12 +27,25 @@ interface NotificationRow extends Stored, Span {
   /** Nothing that the host wrote is shown of an activity that a moderator has hidden. */
   isHidden: boolean;
   actorName: string | null;
+  guest: NamedPerson | null;
+  cancelReason: string;
+  lastMessage: { authorName: string; text: string } | null;
 }
+
+const reader = sql`n.user_id`;
+
+/** Looked up at each reading, so that an entry quotes nothing that its reader may no longer read. */
+const lastMessage = sql`case when n.type = 'message' and ${hasJoined('a', reader)} then (
+  select json_build_object('authorName', author.display_name, 'text', m.text)
+  from ${readableMessages(sql`a.id`, reader)} and m.author_id <> ${reader}
+  order by m.created_at desc limit 1) end`;
 
 /** `source` yields rows of `notifications`. An actor whom the reader may not see has no name. */
 const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
   select n.*, a.title as activity_title, a.category, a.status = 'hidden' as is_hidden,
-    a.start_at, a.duration_min, actor.display_name as actor_name
+    a.start_at, a.duration_min, actor.display_name as actor_name,
+    a.cancel_reason, ${lastMessage} as last_message,
+    case when n.type = 'joined' and actor.id is not null then ${namedPersonJson('actor')} end as guest
   from ${source} n join activities a on a.id = n.activity_id
   left join users actor on actor.id = n.actor_id and ${personVisible('actor', sql`n.user_id`)}`;
 
@@ -57,14 +75,16 @@ export const inboxRows = (database: Database, userId: string, before: number, co
       order by n.sequence desc limit ${count}`,
   );
 
-export async function countUnread(database: Database, userId: string) {
-  const [unread] = await readPrepared(
+export async function readUnread(database: Database, userId: string) {
+  const [unread = { unreadCount: 0, unreadThreads: [] }] = await readPrepared(
     database,
-    sql<{
-      count: number;
-    }>`select count(*) from notifications where user_id = ${userId} and not read`,
+    sql<Pick<InboxPage, 'unreadCount' | 'unreadThreads'>>`
+      select count(*) as unread_count,
+        coalesce(json_agg(json_build_object('id', id, 'activityId', activity_id))
+          filter (where type = 'message'), '[]') as unread_threads
+      from notifications where user_id = ${userId} and not read`,
   );
-  return unread?.count ?? 0;
+  return unread;
 }
 
 /** Without `ids`, the whole inbox. */
@@ -78,9 +98,13 @@ export async function markRead(db: Db, userId: string, ids?: readonly string[]) 
     .execute();
 }
 
+/** A host whom the reader may not see has no name here, and no say. */
+const reasonGiven = ({ cancelReason, actorName, isHidden }: NotificationRow) =>
+  cancelReason && actorName && !isHidden ? ` The host says: “${isolated(cancelReason)}”` : '';
+
 const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   edited: (row) => (!row.isHidden && row.detail) || 'The host changed this activity.',
-  cancelled: (row) => row.detail || 'This activity was cancelled.',
+  cancelled: (row) => row.detail || `This activity was cancelled.${reasonGiven(row)}`,
   joined: (row) => `${isolated(row.actorName ?? 'Someone')} joined.`,
   blockedJoined: () => 'Someone you blocked has joined. You can leave until it starts.',
   left: (row) => `${isolated(row.actorName ?? 'Someone')} dropped out.`,
@@ -93,6 +117,10 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
       ? `${isolated(row.actorName)} is hosting something new.`
       : 'This is new, and matches one of your alerts.',
   promoted: (row) => row.detail || 'A spot opened up, and you are in.',
+  message: ({ lastMessage: last, isHidden }) =>
+    last && !isHidden
+      ? `${isolated(last.authorName)}: ${isolated(beginningOf(last.text, LIMITS.quoted))}`
+      : 'This message is no longer available.',
   restored: (row) => row.detail || 'This activity is back on.',
   reminder: () => 'This activity starts soon.',
   reviewPrompt: () => 'How was it? Review the people you met.',
@@ -105,6 +133,7 @@ export const toNotification = (row: NotificationRow): Notification => ({
   type: row.type,
   activityId: row.activityId,
   activityTitle: row.isHidden ? CATEGORY_LABELS[row.category] : row.activityTitle,
+  ...(row.guest && { guest: row.guest }),
   message: MESSAGES[row.type](row),
   ...(row.type === 'reviewPrompt' && { reviewsCloseAt: reviewsCloseAt(row).toISOString() }),
   read: row.read,

@@ -4,11 +4,11 @@ import type { HeldActivity } from './heldActivity';
 import { rosterOf } from './participations';
 
 /** Tells everyone who had joined or was waiting. Only a published activity changes. */
-export async function cancelActivity(held: HeldActivity, actorId?: string) {
+export async function cancelActivity(held: HeldActivity, actorId?: string, cancelReason = '') {
   const { context, tx, activity, now } = held;
   if (activity.status !== 'published') return;
 
-  const change = { status: 'cancelled', updatedAt: now } as const;
+  const change = { status: 'cancelled', cancelledAt: now, cancelReason, updatedAt: now } as const;
   await tx.db.updateTable('activities').set(change).where('id', '=', activity.id).execute();
   Object.assign(activity, change);
 

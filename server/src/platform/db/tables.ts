@@ -8,6 +8,7 @@ import type {
   NewReport,
   NotificationType,
   OwnUser,
+  ReportedThread,
   ReviewTag,
   StoredActivity,
   TimeOfDay,
@@ -59,6 +60,8 @@ export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
   requestsLapsed: Generated<boolean>;
   /** Stays `published` from the end until the sweep: read it through `statusAt`. */
   status: Generated<ActivityStatus>;
+  cancelledAt: Date | null;
+  cancelReason: Generated<string>;
   idempotencyKey: string | null;
   /** When its time or place last changed. */
   movedAt: Date | null;
@@ -126,7 +129,7 @@ export interface Tables {
     seenPhotoUrl: string | null;
     createdAt: Date;
   };
-  reports: NewReport & {
+  reports: Omit<NewReport, 'messageId'> & {
     id: string;
     sequence: Generated<number>;
     reporterId: string | null;
@@ -139,6 +142,8 @@ export interface Tables {
     seenDescription: string;
     seenPlace: string;
     seenPhotoUrl: string | null;
+    messageId: string | null;
+    seenThread: ReportedThread | null;
     state: Generated<'open' | 'dismissed' | 'actioned'>;
     decidedAt: Date | null;
     createdAt: Date;

@@ -70,11 +70,15 @@ async function populate(server: TestServer): Promise<{ people: Person[]; example
     await succeeded(guest.post('/blocks', { userId: id }));
   }
   const moderationIds = await addReports(server, guest, moderator, [host.id, activityIds[1]!]);
+  const message = await succeeded(
+    guest.post(`/activities/${activityIds[1]}/messages`, { text: 'Hi' }),
+  );
   const phone = newPhone();
   await succeeded(server.nobody.post('/auth/phone', { phone }));
 
   const examples = {
     id: [...activityIds, ...idsOf(people), ...moderationIds],
+    messageId: [message.id],
     phone: [phone, newPhone()],
     region: ['US'],
     code: ['123456'],

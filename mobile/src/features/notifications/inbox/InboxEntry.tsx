@@ -26,6 +26,7 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
   removed: { icon: 'person-remove', color: 'danger' },
   promoted: { icon: 'ticket', color: 'success' },
   match: { icon: 'notifications', color: 'brand' },
+  message: { icon: 'chatbubble', color: 'brand' },
   restored: { icon: 'refresh-circle', color: 'success' },
   reminder: { icon: 'alarm', color: 'brand' },
   reviewPrompt: { icon: 'star', color: 'star' },

@@ -16,6 +16,7 @@ import finding from './013-finding';
 import alerts from './014-alerts';
 import approval from './015-approval';
 import trust from './016-trust';
+import messages from './017-messages';
 
 /** A statement, or a function for what SQL alone cannot do. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -37,4 +38,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '014-alerts': alerts,
   '015-approval': approval,
   '016-trust': trust,
+  '017-messages': messages,
 };

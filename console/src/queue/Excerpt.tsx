@@ -1,0 +1,33 @@
+// A reported message, after the few that came before it.
+import type { ReportedThread } from '@nearby/core';
+import { Time } from '../components/Time';
+
+export function Excerpt({ thread: { activityTitle, messages } }: { thread: ReportedThread }) {
+  return (
+    <div className="excerpt">
+      <p className="caption">
+        Messages in “<bdi>{activityTitle}</bdi>”
+      </p>
+      {messages.map((message) => {
+        const { authorName, isByReported, text, createdAt } = message;
+        const isReported = message === messages.at(-1);
+        return (
+          <div key={createdAt} className={isReported ? 'message reported' : 'message'}>
+            <p className="muted">
+              {isReported && <strong>Reported: </strong>}
+              <bdi>{authorName}</bdi>
+              {!isByReported && ' (someone else)'} · <Time at={createdAt} />
+            </p>
+            {text === null ? (
+              <p className="muted">It was deleted before the report.</p>
+            ) : (
+              <p dir="auto" className="written">
+                {text}
+              </p>
+            )}
+          </div>
+        );
+      })}
+    </div>
+  );
+}

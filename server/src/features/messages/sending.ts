@@ -1,0 +1,94 @@
+// Adds a message to a thread: once for each Idempotency-Key, and within the author's rate.
+import { randomUUID } from 'node:crypto';
+import { LIMITS, MINUTE_MS, threadClosesAt, type Message } from '@nearby/core';
+import { sql } from 'kysely';
+import { namedPersonJson } from '../../model/accounts/publicUser';
+import type { Target } from '../../model/activities/activityAccess';
+import type { Context } from '../../model/context';
+import { readersOf } from '../../model/messages';
+import { assertRoomWithin } from '../../model/rollingLimit';
+import type { HeldActivity } from '../../model/roster/heldActivity';
+import type { Db } from '../../platform/db/database';
+import { holdLock } from '../../platform/db/locks';
+import { HttpError } from '../../platform/http/errors';
+import { changeThread } from './threadAccess';
+
+type Sent = Pick<Message, 'text' | 'key'>;
+
+async function sentBefore(db: Db, { activityId, userId }: Target, { text, key }: Sent) {
+  if (!key) return undefined;
+  const earlier = await db
+    .selectFrom('messages')
+    .select(['id', 'text', 'createdAt'])
+    .where((message) => message.and({ activityId, authorId: userId, idempotencyKey: key }))
+    .executeTakeFirst();
+  if (!earlier || earlier.text === text) return earlier;
+  throw earlier.text === null
+    ? new HttpError(409, 'message_deleted', 'This message was sent, and has since been deleted.')
+    : new HttpError(409, 'already_sent', 'Another message was already sent under that key.');
+}
+
+function assertOpen({ activity, now }: HeldActivity) {
+  if (now < threadClosesAt(activity)) return;
+  const event = activity.cancelledAt ? 'was cancelled' : 'ended';
+  const message = `Messages closed ${LIMITS.thread.openHours} hours after this activity ${event}.`;
+  throw new HttpError(409, 'thread_closed', message);
+}
+
+async function assertWithinRate({ tx, now }: HeldActivity, authorId: string) {
+  const max = LIMITS.perAccount.messagesPerMinute;
+  await holdLock(tx.db, `messages ${authorId}`);
+  await assertRoomWithin(MINUTE_MS, tx.db, now, {
+    max,
+    code: 'too_many_messages',
+    rule: `You can send ${max} messages a minute.`,
+    times: sql`select created_at from messages where author_id = ${authorId}`,
+  });
+}
+
+/** It is dated after the one before, even by a server whose clock is behind. */
+const append = ({ tx, activity, now }: HeldActivity, authorId: string, { text, key }: Sent) =>
+  tx.db
+    .insertInto('messages')
+    .values({
+      id: randomUUID(),
+      activityId: activity.id,
+      authorId,
+      text,
+      idempotencyKey: key,
+      createdAt: sql<Date>`greatest(${now}, (select max(created_at) + interval '1 millisecond'
+        from messages where activity_id = ${activity.id}))`,
+    })
+    .returning(['id', 'createdAt'])
+    .executeTakeFirstOrThrow();
+
+/** The new inbox entry replaces the thread's last, so that one left unread silences nothing. */
+async function tellReaders(held: HeldActivity, message: Message, readerIds: string[]) {
+  const { context, tx, activity } = held;
+  const actorId = message.author.id;
+  const others = readerIds.filter((id) => id !== actorId);
+  tx.afterCommit(() => context.live.messageCreated(activity.id, message, others));
+  await sql`delete from notifications where activity_id = ${activity.id} and type = 'message'
+    and user_id = any(${others}::uuid[])`.execute(tx.db);
+  await context.push.send(others, { type: 'message', activityId: activity.id, actorId }, tx);
+}
+
+export const sendMessage = (context: Context, target: Target, sent: Sent) =>
+  changeThread(context, target, async (held): Promise<Message> => {
+    const { activityId, userId } = target;
+    const earlier = await sentBefore(held.tx.db, target, sent);
+    if (!earlier) {
+      assertOpen(held);
+      await assertWithinRate(held, userId);
+    }
+    const { id, createdAt } = earlier ?? (await append(held, userId, sent));
+    const { author, readerIds } = await held.tx.db
+      .selectFrom('users as u')
+      .select([namedPersonJson('u').as('author'), readersOf(activityId, userId).as('readerIds')])
+      .where('u.id', '=', userId)
+      .executeTakeFirstOrThrow();
+    const isByHost = userId === held.activity.hostId;
+    const message = { ...sent, id, author, isByHost, createdAt: createdAt.toISOString() };
+    if (!earlier) await tellReaders(held, message, readerIds);
+    return message;
+  });
