@@ -30,7 +30,8 @@ export default [
   `alter table notifications drop constraint known_notification_type,
     add constraint known_notification_type check (type in ('edited', 'cancelled', 'joined',
       'removed', 'promoted', 'restored', 'reminder', 'reviewPrompt', 'blockedJoined', 'match',
-      'left', 'requested', 'declined', 'spotOpen', 'reviewSummary', 'message'))`,
+      'left', 'requested', 'declined', 'spotOpen', 'invited', 'seriesStopped', 'reviewSummary',
+      'message'))`,
   `create unique index one_message_entry on notifications (activity_id, user_id)
     where type = 'message'`,
 ];
