@@ -29,7 +29,7 @@ test('Acceptance check 5: a person 3 km away sees the distance and joins', async
   const card = page.getByRole('article').filter({ hasText: 'Ridge walk' });
   await expect(card).toContainText('3 km');
   await press(page, 'Join Ridge walk');
-  await expect(card).toContainText('2 of 4 spots');
+  await expect(card).toContainText('2 spots left');
   expect((await guest.call('GET', `/activities/${id}`)).joinedCount).toBe(2);
 
   await press(host, 'Back');

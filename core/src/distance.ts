@@ -18,11 +18,23 @@ export function haversineKm(from: Point, to: Point) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(halfChordSquared)));
 }
 
-/** "350 m", "3.1 km", "5 km", "1,240 km". */
-export function formatDistance(km: number) {
+export type DistanceUnit = 'km' | 'mi';
+
+const KM_PER = { km: 1, mi: 1.609344 };
+
+const inFigures = (length: number) =>
+  length < 10 ? Number(length.toFixed(1)) : Math.round(length).toLocaleString('en-US');
+
+/** "25 km", "16 mi". */
+export const formatRadius = (km: number, unit: DistanceUnit) =>
+  `${Math.round(km / KM_PER[unit])} ${unit}`;
+
+/** "350 m", "3.1 km", "1,240 km", "0.2 mi". */
+export function formatDistance(km: number, unit: DistanceUnit = 'km') {
+  if (unit === 'mi') return `${inFigures(Math.max(0.1, km / KM_PER.mi))} mi`;
   const metres = Math.max(50, Math.round(km * 20) * 50);
   if (metres < 1000) return `${metres} m`;
-  return `${km < 10 ? Number(km.toFixed(1)) : Math.round(km).toLocaleString('en-US')} km`;
+  return `${inFigures(km)} km`;
 }
 
 /** A distance over the surface as the straight line through a sphere of radius 1. */

@@ -45,3 +45,4 @@ export * from './mapLinks';
 export * from './searchColumns';
 export * from './searchFilters';
 export * from './searchWords';
+export * from './webLinks';

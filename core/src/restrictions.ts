@@ -3,6 +3,7 @@ import { languageName } from './languages';
 import { listInWords } from './text';
 import {
   AGE_GROUP_LABELS,
+  AGE_GROUPS,
   RESTRICTABLE_GENDER_LABELS,
   type AgeGroup,
   type Gender,
@@ -57,4 +58,33 @@ export function describeRestrictions(limits: Restrictions) {
   const aged = ageGroups && ` aged ${ageGroups}`;
   const speaking = languages && ` who speak ${languages}`;
   return `Open to ${genders || 'people'}${aged}${speaking}.`;
+}
+
+/** Neighbouring groups as one: "18–44", "45+". */
+function ageSpans(chosen: readonly AgeGroup[]) {
+  const isChosen = AGE_GROUPS.map((group) => chosen.includes(group));
+  const firsts = AGE_GROUPS.filter((_, at) => isChosen[at] && !isChosen[at - 1]);
+  const lasts = AGE_GROUPS.filter((_, at) => isChosen[at] && !isChosen[at + 1]);
+  return lasts.map((last, at) => `${firsts[at]?.slice(0, 2)}${AGE_GROUP_LABELS[last].slice(2)}`);
+}
+
+const MOST_NAMED_LANGUAGES = 3;
+
+function languagesLabel(limits: Restrictions) {
+  const { languages } = limits;
+  if (languages.length <= MOST_NAMED_LANGUAGES)
+    return `${restrictionPhrase(limits, 'languages')} only`;
+  const named = languages.slice(0, MOST_NAMED_LANGUAGES - 1).map(languageName);
+  return `Speakers of ${named.join(', ')} or ${languages.length - named.length} other languages`;
+}
+
+/** Each restriction that is set, short enough for a tag: "Women only", "Ages 18–34". */
+export function restrictionLabels(limits: Restrictions) {
+  const people = restrictionPhrase(limits, 'genders');
+  const labels: { kind: RestrictionKind; label: string }[] = [
+    { kind: 'genders', label: `${people.charAt(0).toUpperCase()}${people.slice(1)} only` },
+    { kind: 'ageGroups', label: `Ages ${listInWords(ageSpans(limits.ageGroups), 'or')}` },
+    { kind: 'languages', label: languagesLabel(limits) },
+  ];
+  return labels.filter(({ kind }) => limits[kind].length > 0);
 }

@@ -76,7 +76,16 @@ export function formatStart(instant: Instant, timeZone: string, reader: Reader) 
   return `${day}, ${clock}${zone ? ` ${zone}` : ''}`;
 }
 
-/** "Tomorrow, 07:30 to 09:30" over "Thursday 7 January · 2 h", and the zone where it differs. */
+/** Below the heading of a day: "07:30", with a date only where the place's differs. */
+export function formatStartUnder(day: string, instant: Instant, timeZone: string, reader: Reader) {
+  const { date, today, clock } = wallWords(instant, timeZone, reader);
+  const zone = foreignZoneName(instant, timeZone, reader);
+  return [date !== day && `${formatShortDate(date, today)},`, clock, zone]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "Tomorrow, 07:30 to 09:30" over "2 h", and the zone where it differs. */
 export function formatSpan(span: Span, timeZone: string, reader: Reader) {
   const start = wallWords(span.startAt, timeZone, reader);
   const end = wallWords(endOf(span), timeZone, reader);
@@ -86,9 +95,7 @@ export function formatSpan(span: Span, timeZone: string, reader: Reader) {
     foreignZoneName(endOf(span), timeZone, reader);
   return {
     headline: `${start.day}, ${start.clock} to ${endDay}${end.clock}`,
-    detail: [formatLongDate(start.date, start.today), formatDuration(span.durationMin), zone]
-      .filter(Boolean)
-      .join(' · '),
+    detail: [formatDuration(span.durationMin), zone].filter(Boolean).join(' · '),
   };
 }
 

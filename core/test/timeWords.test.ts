@@ -34,22 +34,16 @@ describe('formatStart', () => {
 
 describe('formatSpan', () => {
   it.each([
-    ['2027-01-07T07:30:00Z', 120, LISBON, 'Tomorrow, 07:30 to 09:30', 'Thursday 7 January · 2 h'],
-    [
-      '2027-01-09T22:00:00Z',
-      180,
-      LISBON,
-      'Sat 9 Jan, 22:00 to Sun 10 Jan, 01:00',
-      'Saturday 9 January · 3 h',
-    ],
+    ['2027-01-07T07:30:00Z', 120, LISBON, 'Tomorrow, 07:30 to 09:30', '2 h'],
+    ['2027-01-09T22:00:00Z', 180, LISBON, 'Sat 9 Jan, 22:00 to Sun 10 Jan, 01:00', '3 h'],
     // The clocks go forward at 01:00.
-    ['2027-03-28T00:30:00Z', 60, LISBON, 'Sun 28 Mar, 00:30 to 02:30', 'Sunday 28 March · 1 h'],
+    ['2027-03-28T00:30:00Z', 60, LISBON, 'Sun 28 Mar, 00:30 to 02:30', '1 h'],
     [
       '2027-06-12T23:00:00Z',
       90,
       'America/New_York',
       'Sat 12 Jun, 19:00 to 20:30',
-      'Saturday 12 June · 1 h 30 min · New York time',
+      '1 h 30 min · New York time',
     ],
     // Only the end differs from the reader's clock.
     [
@@ -57,7 +51,7 @@ describe('formatSpan', () => {
       60,
       'Atlantic/Reykjavik',
       'Sun 28 Mar, 00:30 to 01:30',
-      'Sunday 28 March · 1 h · Reykjavik time',
+      '1 h · Reykjavik time',
     ],
   ])('reads %s for %i minutes in %s', (startAt, durationMin, zone, headline, detail) => {
     expect(formatSpan({ startAt, durationMin }, zone, reader)).toEqual({ headline, detail });

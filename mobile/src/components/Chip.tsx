@@ -65,15 +65,24 @@ interface TagProps {
   label: string;
   icon?: IconName;
   tone?: keyof typeof TAG_LOOKS;
+  /** No taller than a line of text. */
+  small?: boolean;
 }
 
-export function Tag({ label, icon, tone = 'brand' }: TagProps) {
+export function Tag({ label, icon, tone = 'brand', small }: TagProps) {
   const { colors } = useTheme();
   const look = TAG_LOOKS[tone];
   return (
-    <View style={[styles.pill, styles.tag, { backgroundColor: colors[look.fill] }]}>
+    <View
+      style={[
+        styles.pill,
+        styles.tag,
+        small && styles.small,
+        { backgroundColor: colors[look.fill] },
+      ]}
+    >
       {icon && <Icon name={icon} size={13} color={look.ink} />}
-      <Text variant="chip" color={look.ink} numberOfLines={1} style={styles.label}>
+      <Text variant={small ? 'label' : 'chip'} color={look.ink} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -91,6 +100,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   chip: { minHeight: 38, minWidth: sizes.touch, paddingHorizontal: 14, borderWidth: 1 },
-  tag: { minHeight: 26, paddingHorizontal: space.md, flexShrink: 1 },
+  tag: { minHeight: 26, paddingHorizontal: space.md, borderRadius: radii.icon, flexShrink: 1 },
+  small: { minHeight: 20, paddingHorizontal: space.sm, paddingVertical: 2 },
   label: { flexShrink: 1 },
 });

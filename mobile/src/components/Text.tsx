@@ -12,7 +12,7 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color, center, prose, style, ...rest }: Props) {
   const { colors } = useTheme();
-  const tone = colors[color ?? (variant === 'caption' ? 'muted' : 'ink')];
+  const tone = colors[color ?? (variant === 'caption' || variant === 'detail' ? 'muted' : 'ink')];
   // Left to itself, a right-to-left name would move away from its avatar.
   const textAlign = center ? 'center' : prose ? undefined : 'left';
   return (

@@ -4,10 +4,10 @@ import {
   hasStarted,
   isWaitlistOpen,
   joinRefusal,
-  restrictionPhrase,
   unmetRestriction,
   type Activity,
   type Instant,
+  type RestrictionKind,
   type Traits,
 } from '@nearby/core';
 import { useReader } from '@/device/clock';
@@ -17,10 +17,8 @@ export type Standing =
   | { kind: 'cancelled' | 'ended' | 'open' }
   | { kind: 'underway'; attending: boolean }
   | { kind: 'hosting' | 'joined' }
-  | { kind: 'refused'; brief: string; reason: string }
+  | { kind: 'refused'; brief: string; reason: string; unmet: RestrictionKind | null }
   | { kind: 'full' | 'waiting'; waitlistOpen: boolean };
-
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function standingOf(activity: Activity, me: Traits & { id: string }, now: Instant): Standing {
   const { state } = activity.viewer;
@@ -35,9 +33,10 @@ function standingOf(activity: Activity, me: Traits & { id: string }, now: Instan
     const waitlistOpen = isWaitlistOpen(activity, now);
     return { kind: state === 'waiting' ? 'waiting' : 'full', waitlistOpen };
   }
-  const unmet = refusal.code === 'restricted' && unmetRestriction(activity, me);
-  const brief = unmet ? `${capitalised(restrictionPhrase(activity, unmet))} only` : 'Removed';
-  return { kind: 'refused', brief, reason: refusal.message };
+  const unmet = refusal.code === 'restricted' ? unmetRestriction(activity, me) : null;
+  // A restriction is named by its own tag, which has room for it.
+  const brief = unmet ? 'Join' : 'Removed';
+  return { kind: 'refused', brief, reason: refusal.message, unmet };
 }
 
 /** The signed-in person, as restrictions see them. */

@@ -1,14 +1,16 @@
-// The device's present moment, zone and 12- or 24-hour setting, as core's formatters take them.
-import { dateIn, deviceTimeZone, type Reader } from '@nearby/core';
+// The device's present moment, zone, clock style and unit, as core's formatters take them.
+import { dateIn, deviceTimeZone, type DistanceUnit, type Reader } from '@nearby/core';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { deviceUnit } from './units';
 
 const TICK_MS = 20_000;
 
-export const currentReader = (): Reader & { now: number } => ({
+export const currentReader = (): Reader & { now: number; unit: DistanceUnit } => ({
   now: Date.now(),
   timeZone: deviceTimeZone(),
+  unit: deviceUnit(),
   // Browsers do not tell the setting, so there the language decides.
   uses24Hours:
     getCalendars()[0].uses24hourClock ??

@@ -21,6 +21,7 @@ export const sizes = {
   dialog: 420,
   column: 600,
   shortWindow: 660,
+  narrowWindow: 360,
 } as const;
 
 export const shadows = {
@@ -33,11 +34,13 @@ export const typography = {
   display: { fontSize: 30, fontWeight: '900' },
   title: { fontSize: 22, fontWeight: '900' },
   cardTitle: { fontSize: 20, fontWeight: '900' },
+  rowTitle: { fontSize: 17, fontWeight: '900', lineHeight: 21 },
   heading: { fontSize: 16, fontWeight: '800' },
   strong: { fontSize: 15, fontWeight: '800' },
   input: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 15, fontWeight: '600', lineHeight: 21 },
   caption: { fontSize: 14, fontWeight: '500', lineHeight: 19 },
+  detail: { fontSize: 13, fontWeight: '500' },
   chip: { fontSize: 13, fontWeight: '800' },
   label: { fontSize: 12, fontWeight: '800' },
 } as const satisfies Record<string, TextStyle>;

@@ -29,7 +29,7 @@ async function scene() {
 it('reads as one link, with Join beside it', async () => {
   const { activity } = await scene();
   render(card({ ...activity, distanceKm: 3.14 }));
-  const name = /^Sunrise hike, Outdoors & hiking, .* 2 h, 3.1 km, 3 of 4 spots left$/;
+  const name = /^Sunrise hike, Outdoors & hiking, .* 2 h, The viewpoint, 3.1 km, 3 spots left$/;
   const join = screen.getByRole('button', { name: 'Join Sunrise hike' });
   expect(screen.getByRole('link', { name })).not.toContainElement(join);
 });

@@ -21,7 +21,7 @@ async function installOver(changes = {}) {
 test('the account, lists, drafts, filters and settings are all there', async () => {
   await installOver();
   const { useDraftStore } = require('@/features/hosting/draftStore');
-  const { useChoices } = require('@/features/discover/searchStore');
+  const { useChoices } = require('@/store/searchChoices');
   const { readLocalSettings } = require('@/store/localSettings');
   const reviews = require('@/features/review/reviewDrafts');
   const reports = require('@/features/safety/reportDrafts');

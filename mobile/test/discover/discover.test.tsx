@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { currentReader, useReader } from '@/device/clock';
 import { askForLocation } from '@/device/location';
-import { changeFilters } from '@/features/discover/searchStore';
+import { changeFilters } from '@/store/searchChoices';
 import { tap } from '../support/actions';
 import { motion } from '../support/fakes/animation';
 import { gps } from '../support/fakes/location';

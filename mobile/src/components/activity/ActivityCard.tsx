@@ -1,84 +1,114 @@
-// An activity in a list. It keeps no state of its own, so a list can recycle it.
+// An activity in a list: large with a photo, else compact. It keeps no state, so lists can recycle it.
 import {
   CATEGORY_LABELS,
-  formatDistance,
-  formatDuration,
-  formatStart,
+  restrictionLabels,
   type Activity,
-  type Reader,
-  type TrustEvidence,
+  type RestrictionKind,
 } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useStanding } from '@/data/standing';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii, shadows, sizes, space } from '@/theme';
-import { Avatar } from '../Avatar';
-import { Tag } from '../Chip';
 import { Skeleton } from '../Skeleton';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { TrustBadge } from '../TrustBadge';
-import { ActivityArt, CategoryTag, type Pictured } from './ActivityArt';
-import { isCancelled, isOpen, spotsLeftInWords, type Occupancy } from './activityWords';
+import { ActivityArt, CategoryTag } from './ActivityArt';
+import { isCancelled } from './activityWords';
+import { CardHost, CardLines, CardTile, TILE_WIDTH } from './CardParts';
+import { cardWords, type CardFacts, type CardWords } from './cardWords';
 import { JoinButton } from './JoinButton';
 
-const ART_HEIGHT = 132;
+const ART_HEIGHT = 148;
 
-type CardFacts = Pictured &
-  Occupancy &
-  Pick<Activity, 'durationMin' | 'timezone' | 'distanceKm'> & {
-    host: Pick<Activity['host'], 'displayName' | 'photoUrl'> & TrustEvidence;
-  };
-
-function wordsFor(activity: CardFacts, reader: Reader) {
-  const { startAt, timezone, durationMin, distanceKm, joinedCount } = activity;
-  const attendance = isCancelled(activity) ? null : `${joinedCount} joined`;
-  return {
-    when: `${formatStart(startAt, timezone, reader)} · ${formatDuration(durationMin)}`,
-    distance: distanceKm === undefined ? null : formatDistance(distanceKm),
-    spots: isOpen(activity, reader.now) ? spotsLeftInWords(activity) : attendance,
-  };
+interface Look {
+  /** The date of the heading above it. */
+  day?: string;
+  /** Even with a photo. */
+  compact?: boolean;
 }
 
-export function ActivityCard({ activity }: { activity: Activity }) {
+export function ActivityCard({ activity, ...look }: Look & { activity: Activity }) {
   const navigation = useNavigation();
-  const styles = useStyles();
-  const { id, title, category } = activity;
-  const words = wordsFor(activity, useReader());
-  const open = () => navigation.navigate('Activity', { id });
-  const summary = [title, CATEGORY_LABELS[category], words.when, words.distance, words.spots];
-
-  // Join sits beside the card's own button, not inside it, so screen readers reach both.
+  const standing = useStanding(activity);
   return (
-    <View role="article" style={styles.card}>
-      <Touchable
-        role="link"
-        aria-label={[...summary, isCancelled(activity) && 'Cancelled'].filter(Boolean).join(', ')}
-        onPress={open}
-      >
-        <Summary activity={activity} words={words} />
-      </Touchable>
-      <View style={styles.foot}>
-        <Pressable accessible={false} tabIndex={-1} onPress={open} style={styles.host}>
-          <Host host={activity.host} />
-        </Pressable>
-        <View style={styles.action}>
-          <JoinButton activity={activity} />
-        </View>
-      </View>
-    </View>
+    <CardLayout
+      {...look}
+      activity={activity}
+      unmet={standing?.kind === 'refused' ? standing.unmet : null}
+      onOpen={() => navigation.navigate('Activity', { id: activity.id })}
+      action={<JoinButton activity={activity} />}
+    />
   );
 }
 
 /** The card as others will see it, with nothing to tap. */
-export function ActivityCardPreview({ activity }: { activity: CardFacts }) {
+export const ActivityCardPreview = ({ activity }: { activity: CardFacts }) => (
+  <CardLayout activity={activity} />
+);
+
+const spoken = (activity: CardFacts, words: CardWords) =>
+  [
+    activity.title,
+    CATEGORY_LABELS[activity.category],
+    ...restrictionLabels(activity).map(({ label }) => label),
+    words.spokenWhen,
+    activity.placeName,
+    words.distance,
+    words.spots,
+    isCancelled(activity) && 'Cancelled',
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+interface LayoutProps extends Look {
+  activity: CardFacts;
+  unmet?: RestrictionKind | null;
+  onOpen?: () => void;
+  action?: ReactNode;
+}
+
+function CardLayout({ activity, day, compact, unmet, onOpen, action }: LayoutProps) {
   const styles = useStyles();
+  const words = cardWords(activity, useReader(), day);
+  const isLarge = !!activity.photoUrl && !compact;
+  // The tile and the host open it too, but screen readers and keyboards meet one link, then Join.
+  const alsoOpens = { accessible: false, tabIndex: -1, onPress: onOpen } as const;
+
+  const summary = (
+    <>
+      {isLarge && (
+        <ActivityArt
+          activity={activity}
+          style={styles.art}
+          top={<CategoryTag category={activity.category} />}
+        />
+      )}
+      <View style={[styles.lines, isLarge && styles.wide]}>
+        <CardLines activity={activity} words={words} unmet={unmet} withTitle={!isLarge} />
+      </View>
+    </>
+  );
   return (
     <View role="article" style={styles.card}>
-      <Summary activity={activity} words={wordsFor(activity, useReader())} />
-      <View style={styles.foot}>
-        <View style={styles.host}>
-          <Host host={activity.host} />
+      {!isLarge && (
+        <Pressable {...alsoOpens} style={styles.tile}>
+          <CardTile activity={activity} />
+        </Pressable>
+      )}
+      <View style={styles.body}>
+        {onOpen ? (
+          <Touchable role="link" aria-label={spoken(activity, words)} onPress={onOpen}>
+            {summary}
+          </Touchable>
+        ) : (
+          summary
+        )}
+        <View style={[styles.foot, isLarge && styles.wide]}>
+          <Pressable {...alsoOpens} style={styles.host}>
+            <CardHost host={activity.host} />
+          </Pressable>
+          <View style={styles.action}>{action}</View>
         </View>
       </View>
     </View>
@@ -89,96 +119,42 @@ export function ActivityCardSkeleton() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.card}>
-      <View style={styles.art}>
-        <Skeleton height={ART_HEIGHT} radius={0} />
+      <View style={styles.tile}>
+        <Skeleton height={94} width={TILE_WIDTH} radius={radii.icon} />
       </View>
-      <View style={styles.line}>
-        <Skeleton height={18} width="55%" />
-      </View>
-      <View style={styles.foot}>
-        <Skeleton height={32} width={120} radius={radii.round} />
-        <Skeleton height={sizes.touch} width={72} radius={radii.control} />
+      <View style={[styles.body, styles.bones]}>
+        <Skeleton height={12} width="40%" />
+        <Skeleton height={18} width="75%" />
+        <Skeleton height={12} width="55%" />
+        <Skeleton height={24} width={110} radius={radii.round} />
       </View>
     </View>
   );
 }
 
-function Summary({ activity, words }: { activity: CardFacts; words: ReturnType<typeof wordsFor> }) {
-  const styles = useStyles();
-  const cancelled = isCancelled(activity);
-  return (
-    <>
-      <ActivityArt
-        activity={activity}
-        style={styles.art}
-        top={
-          <>
-            <CategoryTag category={activity.category} />
-            {words.distance && <Tag tone="glass" icon="navigate" label={words.distance} />}
-          </>
-        }
-      />
-      <View style={styles.line}>
-        <Text
-          variant="strong"
-          color={cancelled ? 'muted' : 'brand'}
-          style={[styles.shrink, cancelled && styles.struck]}
-        >
-          {words.when}
-        </Text>
-        {words.spots && <Text variant="caption">{words.spots}</Text>}
-      </View>
-    </>
-  );
-}
-
-function Host({ host }: Pick<CardFacts, 'host'>) {
-  const styles = useStyles();
-  return (
-    <>
-      <Avatar person={host} size={32} />
-      <Text
-        variant="strong"
-        numberOfLines={1}
-        aria-label={`Hosted by ${host.displayName}`}
-        style={styles.shrink}
-      >
-        {host.displayName}
-      </Text>
-      <TrustBadge person={host} />
-    </>
-  );
-}
-
-const row = {
-  flexDirection: 'row',
-  flexWrap: 'wrap',
-  alignItems: 'center',
-  justifyContent: 'space-between',
-  paddingHorizontal: 14,
-  columnGap: space.sm,
-} as const;
-
 const useStyles = makeStyles(({ colors }) => ({
-  card: { backgroundColor: colors.card, borderRadius: radii.photo, ...shadows.card },
-  art: {
-    minHeight: ART_HEIGHT,
-    borderTopLeftRadius: radii.photo,
-    borderTopRightRadius: radii.photo,
-    overflow: 'hidden',
+  card: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    ...shadows.card,
   },
-  line: { ...row, paddingTop: space.lg, paddingBottom: space.sm },
-  foot: { ...row, paddingBottom: space.lg, rowGap: space.xs },
-  host: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 160,
+  tile: { padding: space.sm, paddingEnd: 0 },
+  body: { flex: 1 },
+  art: { minHeight: ART_HEIGHT, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lines: { paddingTop: space.sm, paddingHorizontal: space.md, gap: 1 },
+  foot: {
     minHeight: sizes.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    alignContent: 'center',
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    columnGap: space.xs,
   },
+  wide: { paddingHorizontal: 14 },
+  host: { flexGrow: 1, flexShrink: 1 },
   action: { marginStart: 'auto', maxWidth: '100%' },
-  shrink: { flexShrink: 1 },
-  struck: { textDecorationLine: 'line-through' },
+  bones: { padding: space.md, justifyContent: 'space-between' },
 }));

@@ -1,20 +1,17 @@
 // A card's Join button, or in a few words why there is none.
 import type { Activity } from '@nearby/core';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStanding } from '@/data/standing';
-import { makeStyles, radii, sizes, space } from '@/theme';
+import { space } from '@/theme';
 import { Button } from '../Button';
 import { Tag } from '../Chip';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { useJoining } from './useJoining';
 
 export function JoinButton({ activity }: { activity: Activity }) {
-  const styles = useStyles();
   const standing = useStanding(activity);
   const { join, wait } = useJoining(activity);
   const joinProps = {
-    compact: true,
+    slim: true,
     label: 'Join',
     'aria-label': `Join ${activity.title}`,
     ...join,
@@ -28,7 +25,7 @@ export function JoinButton({ activity }: { activity: Activity }) {
         <View style={styles.pair}>
           {standing.waitlistOpen && (
             <Button
-              compact
+              slim
               variant="tinted"
               label="Waitlist"
               aria-label={`Waitlist for ${activity.title}`}
@@ -40,15 +37,13 @@ export function JoinButton({ activity }: { activity: Activity }) {
       );
     case 'refused':
       return (
-        <Touchable
+        <Button
+          slim
           disabled
+          icon="lock-closed"
+          label={standing.brief}
           aria-label={`Join ${activity.title}. ${standing.reason}`}
-          style={styles.refused}
-        >
-          <Text variant="chip" color="muted" center numberOfLines={2}>
-            {standing.brief}
-          </Text>
-        </Touchable>
+        />
       );
     case 'waiting':
       return standing.waitlistOpen ? (
@@ -75,14 +70,6 @@ export function JoinButton({ activity }: { activity: Activity }) {
   }
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  refused: {
-    minHeight: sizes.touch,
-    maxWidth: 140,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: radii.control,
-    backgroundColor: colors.disabled,
-  },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-}));
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

@@ -31,5 +31,5 @@ export function MapPreview({ point, category, label }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 140, borderRadius: radii.control, pointerEvents: 'none' },
+  frame: { height: 104, borderRadius: radii.control, pointerEvents: 'none' },
 });

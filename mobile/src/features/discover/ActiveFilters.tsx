@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components';
 import { space } from '@/theme';
 import { JOINABLE_LABEL, NO_FILTERS, SORT_OPTIONS, WHEN_OPTIONS } from './filters';
-import { changeFilters, searchArea } from './searchStore';
+import { changeFilters, searchArea } from '@/store/searchChoices';
 import type { Search } from './useSearch';
 
 export function ActiveFilters({ search: { filters, mapArea } }: { search: Search }) {

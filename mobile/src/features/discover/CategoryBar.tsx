@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, toggled } from '@/components';
 import { sizes, space } from '@/theme';
 import { CATEGORY_OPTIONS } from './filters';
-import { changeFilters } from './searchStore';
+import { changeFilters } from '@/store/searchChoices';
 
 export function CategoryBar({ selected }: { selected: Category[] }) {
   const bar = useRef<ScrollView>(null);

@@ -6,7 +6,7 @@ import { placeAtQuery } from '@/data/places';
 import { sizes, space } from '@/theme';
 import { CategoryBar } from './CategoryBar';
 import { countFilters, type Scope } from './filters';
-import { chooseScope } from './searchStore';
+import { chooseScope } from '@/store/searchChoices';
 import type { Search } from './useSearch';
 
 const SCOPES = [

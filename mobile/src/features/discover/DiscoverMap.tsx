@@ -11,7 +11,7 @@ import { useBackButton } from '@/device/backButton';
 import { useReader } from '@/device/clock';
 import { sizes, space } from '@/theme';
 import { MapStatus } from './MapStatus';
-import { searchArea } from './searchStore';
+import { searchArea } from '@/store/searchChoices';
 import type { Discover } from './useDiscover';
 import { useFrame } from './useFrame';
 import { asShown, useResults } from './useResults';

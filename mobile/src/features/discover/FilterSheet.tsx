@@ -13,7 +13,7 @@ import {
   type Scope,
 } from './filters';
 import { RadiusField } from './RadiusField';
-import { changeFilters, useChoices } from './searchStore';
+import { changeFilters, useChoices } from '@/store/searchChoices';
 
 interface Props {
   open: boolean;

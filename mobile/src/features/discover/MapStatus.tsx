@@ -4,7 +4,7 @@ import { useOnline } from '@/api/connection';
 import { Button, Card, Row, Text } from '@/components';
 import { makeStyles, radii, shadows, space } from '@/theme';
 import { useWaysOnward } from './NothingFound';
-import { searchArea } from './searchStore';
+import { searchArea } from '@/store/searchChoices';
 import type { useResults } from './useResults';
 import type { Search } from './useSearch';
 

@@ -8,7 +8,7 @@ import { Button, EmptyState, Spinner, Text } from '@/components';
 import { closestQuery } from '@/data/discover';
 import { space } from '@/theme';
 import { countFilters, RADIUS_STEP_KM, UNNARROWED } from './filters';
-import { changeFilters, chooseScope } from './searchStore';
+import { changeFilters, chooseScope } from '@/store/searchChoices';
 import type { Search } from './useSearch';
 
 const SEE_GLOBAL = { label: 'See Global', onPress: () => chooseScope('global') };

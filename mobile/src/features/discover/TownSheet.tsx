@@ -6,7 +6,7 @@ import { PlaceRow } from '@/components/PlaceRow';
 import { usePlaceSearch } from '@/data/usePlaceSearch';
 import { LOCATION_PROBLEMS } from '@/device/locationAnswers';
 import { WHY_LOCATION } from './LocationCard';
-import { lookAround, type Town } from './searchStore';
+import { lookAround, type Town } from '@/store/searchChoices';
 import type { Search } from './useSearch';
 
 interface Props {

@@ -5,16 +5,13 @@ import {
   CATEGORY_LABELS,
   dateIn,
   instantsAt,
-  LIMITS,
   weekdayOf,
-  type Category,
-  type DiscoverQuery,
-  type DiscoverSort,
   type Instant,
 } from '@nearby/core';
+import { NO_FILTERS, type Filters, type Scope } from '@/store/searchChoices';
 import { categoryLooks } from '@/theme';
 
-export type Scope = DiscoverQuery['scope'];
+export { NO_FILTERS, UNNARROWED, type Filters, type Scope } from '@/store/searchChoices';
 
 export const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   value,
@@ -36,27 +33,6 @@ export const SORT_OPTIONS = [
 
 export const JOINABLE_LABEL = 'Only ones I can join';
 export const RADIUS_STEP_KM = 5;
-
-export interface Filters {
-  radiusKm: number;
-  categories: Category[];
-  when: (typeof WHEN_OPTIONS)[number]['value'];
-  sort: DiscoverSort;
-  joinable: boolean;
-}
-
-/** Everything that can leave out an activity which is within reach. */
-export const UNNARROWED: Omit<Filters, 'radiusKm' | 'sort'> = {
-  categories: [],
-  when: 'any',
-  joinable: false,
-};
-
-export const NO_FILTERS: Filters = {
-  ...UNNARROWED,
-  radiusKm: LIMITS.radiusKm.default,
-  sort: 'soonest',
-};
 
 /** Global has no radius, and is always by start time. */
 export const inEffect = (filters: Filters, scope: Scope): Filters =>

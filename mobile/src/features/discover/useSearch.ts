@@ -1,28 +1,16 @@
 // The search in force: the person's choices, as far as the device's position allows them.
-import { haversineKm, LIMITS, type Point } from '@nearby/core';
-import { hashKey, useQuery } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { useSavedList, type SearchQuery } from '@/data/discover';
-import { metaQuery } from '@/data/meta';
-import { useDevicePosition } from '@/data/useDevicePosition';
+import { useOrigin } from '@/data/useOrigin';
 import { useReader } from '@/device/clock';
-import { inEffect, startRange, type Scope } from './filters';
-import { useChoices } from './searchStore';
-
-/** The chosen town, or a demo server's own unless the device is there anyway. */
-function useTown(position: Point | undefined) {
-  const around = useChoices((choices) => choices.around);
-  const homeTown = useQuery(metaQuery).data?.homeTown;
-  if (around) return around === 'device' ? undefined : around;
-  const isThere = homeTown && position && haversineKm(homeTown, position) < LIMITS.radiusKm.min;
-  return isThere ? undefined : homeTown;
-}
+import { useChoices, type Scope } from '@/store/searchChoices';
+import { inEffect, startRange } from './filters';
 
 export function useSearch() {
   const { scope: chosenScope, mapArea, filters: chosenFilters } = useChoices();
   const { now, timeZone } = useReader();
-  const device = useDevicePosition();
-  const town = useTown(device.position);
+  const { device, town } = useOrigin();
   const online = useOnline();
   const savedNearby = useSavedList('nearby');
 

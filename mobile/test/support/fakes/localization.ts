@@ -1,5 +1,10 @@
 // The phone's language, region and clock style.
-const DEFAULTS = { languageCode: 'en', regionCode: 'US', uses24hourClock: true };
+const DEFAULTS = {
+  languageCode: 'en',
+  regionCode: 'US',
+  uses24hourClock: true,
+  measurementSystem: 'metric',
+};
 const mockLocale = { ...DEFAULTS };
 
 jest.mock('expo-localization', () => ({

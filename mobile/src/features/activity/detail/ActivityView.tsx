@@ -3,8 +3,10 @@ import type { Activity, ActivityDetail } from '@nearby/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Screen, Text } from '@/components';
+import { Card, Screen } from '@/components';
 import { ActivityArt, CategoryTag } from '@/components/activity/ActivityArt';
+import { RestrictionTags } from '@/components/activity/RestrictionTags';
+import { Prose } from '@/components/Prose';
 import { useStanding } from '@/data/standing';
 import { space } from '@/theme';
 import { ActivityNotices } from './ActivityNotices';
@@ -16,7 +18,7 @@ import { RestrictionsCard } from './RestrictionsCard';
 import { TopBar } from './TopBar';
 import { WhenWhereCard } from './WhenWhereCard';
 
-const ART_HEIGHT = 212;
+const ART_HEIGHT = 190;
 const TITLE_PASSES_AT = 90;
 
 interface Props {
@@ -49,6 +51,7 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
           overline={
             <View style={styles.overline}>
               <CategoryTag category={activity.category} />
+              <RestrictionTags onArt limits={activity} />
             </View>
           }
         />
@@ -57,15 +60,13 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
           <parts.ReviewCallout activity={activity} />
           <WhenWhereCard activity={activity} parts={parts} />
           {detail && <parts.HostTools activity={detail} />}
-          <ParticipantsCard activity={activity} detail={detail} />
           <HostCard host={activity.host} />
           {activity.description !== '' && (
             <Card title="About">
-              <Text prose selectable variant="caption">
-                {activity.description}
-              </Text>
+              <Prose>{activity.description}</Prose>
             </Card>
           )}
+          <ParticipantsCard activity={activity} detail={detail} />
           <RestrictionsCard activity={activity} hostMeetsThem={detail?.hostMeetsRestrictions} />
         </View>
       </ScrollView>
@@ -74,6 +75,6 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cards: { padding: space.gutter, gap: space.lg },
-  overline: { flexDirection: 'row' },
+  cards: { padding: space.gutter, paddingTop: space.lg, gap: space.md },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

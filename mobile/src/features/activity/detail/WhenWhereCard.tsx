@@ -1,9 +1,9 @@
 // The time and the place, with a still map and the way there.
-import { formatDistance, formatSpan, haversineKm, type Activity } from '@nearby/core';
+import { formatDistance, formatSpan, haversineKm, publicPoint, type Activity } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
 import { isMapAvailable, MapPreview } from '@/components/map';
-import { useDevicePosition } from '@/data/useDevicePosition';
+import { useOrigin } from '@/data/useOrigin';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
 import { space } from '@/theme';
@@ -11,9 +11,12 @@ import type { DetailParts } from './parts';
 
 export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: DetailParts }) {
   const { placeName, address, timezone, category, lat, lon } = activity;
-  const { headline, detail } = formatSpan(activity, timezone, useReader());
-  const { position } = useDevicePosition();
-  const away = position && `${formatDistance(haversineKm(position, activity))} away`;
+  const reader = useReader();
+  const { headline, detail } = formatSpan(activity, timezone, reader);
+  const origin = useOrigin();
+  const distance =
+    origin.point && formatDistance(haversineKm(origin.point, publicPoint(activity)), reader.unit);
+  const away = distance && `${distance} ${origin.name ? `from ${origin.name}` : 'away'}`;
   const showTheWay = () =>
     void openDirections(activity).catch(() => toast.error('This device has no maps app.'));
 

@@ -1,20 +1,47 @@
 // What the person has chosen to look for. All but the map's area is remembered on the device.
-import type { Point } from '@nearby/core';
-import type { Area } from '@/components/map';
-import { createAccountStore } from '@/store/accountStorage';
-import { NO_FILTERS, type Filters, type Scope } from './filters';
+import {
+  LIMITS,
+  type Category,
+  type DiscoverQuery,
+  type DiscoverSort,
+  type Point,
+} from '@nearby/core';
+import { createAccountStore } from './accountStorage';
+
+export type Scope = DiscoverQuery['scope'];
 
 export interface Town extends Point {
   name: string;
   timezone: string;
 }
 
+export interface Filters {
+  radiusKm: number;
+  categories: Category[];
+  when: 'any' | 'today' | 'tomorrow' | 'weekend';
+  sort: DiscoverSort;
+  joinable: boolean;
+}
+
+/** Everything that can leave out an activity which is within reach. */
+export const UNNARROWED: Omit<Filters, 'radiusKm' | 'sort'> = {
+  categories: [],
+  when: 'any',
+  joinable: false,
+};
+
+export const NO_FILTERS: Filters = {
+  ...UNNARROWED,
+  radiusKm: LIMITS.radiusKm.default,
+  sort: 'soonest',
+};
+
 interface Choices {
   scope: Scope;
   /** What Nearby is measured from. Null until the person chooses. */
   around: Town | 'device' | null;
   /** Set by "Search this area", in place of the centre and the radius. */
-  mapArea: Area | null;
+  mapArea: { center: Point; radiusKm: number } | null;
   filters: Filters;
 }
 
@@ -29,7 +56,7 @@ export const chooseScope = (scope: Scope) => useChoices.setState({ scope, mapAre
 export const lookAround = (around: Town | 'device') =>
   useChoices.setState({ around, scope: 'nearby', mapArea: null });
 
-export const searchArea = (mapArea: Area | null) => useChoices.setState({ mapArea });
+export const searchArea = (mapArea: Choices['mapArea']) => useChoices.setState({ mapArea });
 
 export const changeFilters = (change: Partial<Filters>) =>
   useChoices.setState(({ filters, mapArea }) => ({

@@ -1,0 +1,52 @@
+// What a card knows of an activity, and how it says so.
+import {
+  countOf,
+  formatDistance,
+  formatDuration,
+  formatStart,
+  formatStartUnder,
+  type Activity,
+  type DistanceUnit,
+  type Reader,
+  type Restrictions,
+} from '@nearby/core';
+import type { ComponentProps } from 'react';
+import type { Avatar } from '../Avatar';
+import type { TrustBadge } from '../TrustBadge';
+import type { Pictured } from './ActivityArt';
+import { isCancelled, isOpen, type Occupancy } from './activityWords';
+
+export type CardFacts = Pictured &
+  Occupancy &
+  Restrictions &
+  Pick<Activity, 'durationMin' | 'timezone' | 'placeName' | 'distanceKm'> & {
+    host: ComponentProps<typeof Avatar>['person'] & ComponentProps<typeof TrustBadge>['person'];
+  };
+
+function spotsInWords(activity: Occupancy, { now }: Reader) {
+  const { spots, joinedCount } = activity;
+  if (!isOpen(activity, now)) return isCancelled(activity) ? null : `${joinedCount} joined`;
+  return joinedCount < spots ? `${countOf(spots - joinedCount, 'spot')} left` : 'Full';
+}
+
+/** `day` is the date of the heading above the card, which then need not repeat it. */
+export function cardWords(
+  activity: CardFacts,
+  reader: Reader & { unit: DistanceUnit },
+  day?: string,
+) {
+  const { startAt, timezone, durationMin, distanceKm } = activity;
+  const start = day
+    ? formatStartUnder(day, startAt, timezone, reader)
+    : formatStart(startAt, timezone, reader);
+  const when = (from: string) => [from, formatDuration(durationMin)].join(' · ');
+  return {
+    when: when(start),
+    /** With its day, for someone who hears the card alone. */
+    spokenWhen: when(formatStart(startAt, timezone, reader)),
+    distance: distanceKm === undefined ? null : formatDistance(distanceKm, reader.unit),
+    spots: spotsInWords(activity, reader),
+  };
+}
+
+export type CardWords = ReturnType<typeof cardWords>;
