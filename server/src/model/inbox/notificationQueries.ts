@@ -3,6 +3,7 @@ import {
   beginningOf,
   CATEGORY_LABELS,
   isolated,
+  LIMITS,
   reviewsCloseAt,
   type Category,
   type InboxPage,
