@@ -17,9 +17,11 @@ export const hasStarted = (span: Pick<Span, 'startAt'>, now: Instant) =>
 
 export const hasEnded = (span: Span, now: Instant) => toMs(now) >= endOf(span).getTime();
 
-/** An activity reads as completed from its end, whether or not the sweep has run. */
-export const statusAt = (activity: Scheduled, now: Instant): ActivityStatus =>
-  activity.status === 'published' && hasEnded(activity, now) ? 'completed' : activity.status;
+/** Time alone decides between published and completed, whatever the sweep has stored. */
+export function statusAt(activity: Scheduled, now: Instant): ActivityStatus {
+  if (activity.status === 'cancelled' || activity.status === 'hidden') return activity.status;
+  return hasEnded(activity, now) ? 'completed' : 'published';
+}
 
 export const overlaps = (a: Span, b: Span) => !hasEnded(a, b.startAt) && !hasEnded(b, a.startAt);
 

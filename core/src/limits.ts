@@ -39,9 +39,9 @@ export const LIMITS = {
   photo: {
     bytes: 10 * 1024 * 1024,
     pixels: 50_000_000,
-    uploadedSide: 20_000,
+    uploadedSide: 16_384,
     /** By how it is decoded: a few rows at a time, whole, or whole and several times over. */
-    decodedBytes: { inRows: 200_000_000, whole: 75_000_000, avif: 40_000_000 },
+    decodedBytes: { inRows: 200_000_000, whole: 50_000_000, avif: 20_000_000 },
     longestSide: 1600,
     serverUploadsAtOnce: 100,
   },

@@ -96,16 +96,16 @@ test.each([
   ['a byte over 10 MB', () => paddedTo(TEN_MB + 1), 413, '10 MB'],
   ['30 MB', () => paddedTo(3 * TEN_MB), 413, '10 MB'],
   ['just over 50 megapixels', () => claimingSize(10_001, 5000), 413, '50 megapixels'],
-  ['a strip 20,001 pixels long', () => claimingSize(20_001, 8), 413, '20000 pixels'],
+  ['a strip 16,385 pixels long', () => claimingSize(16_385, 8), 413, '16384 pixels'],
   [
     'a large interlaced 16-bit PNG',
     () =>
-      plain(3200, 3000)
+      plain(3200, 2000)
         .toColourspace('rgb16')
         .png({ progressive: true, compressionLevel: 1 })
         .toBuffer(),
     413,
-    '75 MB once decoded',
+    '50 MB once decoded',
   ],
 ])('%s is refused with the reason', async (_name, make, expectedStatus, reason) => {
   const { status, body } = await (await signIn()).upload(await make());

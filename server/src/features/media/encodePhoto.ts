@@ -1,9 +1,12 @@
-// Decodes an upload and encodes it afresh: upright, bounded in size, and without metadata.
+// Checks that an upload is a photo within the limits, before anything decodes it.
 import { LIMITS } from '@nearby/core';
 import type { Metadata } from 'sharp';
 import { HttpError, invalidField } from '../../platform/http/errors';
+import { resizeApart } from './resizeApart';
+import { openPhoto, resizePhoto } from './resizePhoto';
 
-const SMALL_SIDE = 800;
+/** Decoded, every photo that the app sends is smaller. */
+const LARGE_FROM_BYTES = 12_000_000;
 
 // Told apart by their first bytes, so that no other decoder (SVG above all) ever sees an upload.
 const ACCEPTED = /^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavif)/s;
@@ -22,9 +25,6 @@ function damaged(): never {
   throw invalidField('file', 'That photo is damaged or incomplete. Choose another.', 'bad_photo');
 }
 
-const within = (side: number) =>
-  ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
-
 const tooLarge = (message: string) => new HttpError(413, 'photo_too_large', message);
 
 function decodingOf({ format, isProgressive }: Metadata) {
@@ -32,16 +32,20 @@ function decodingOf({ format, isProgressive }: Metadata) {
   return ['jpeg', 'png'].includes(format) && !isProgressive ? 'inRows' : 'whole';
 }
 
+const decodedSize = ({ width, height, channels, depth }: Metadata) =>
+  width * height * channels * (depth === 'uchar' ? 1 : 2);
+
 function assertDecodable(metadata: Metadata): void {
-  const { width, height, channels, depth } = metadata;
+  const { width, height } = metadata;
   const { pixels, uploadedSide, decodedBytes } = LIMITS.photo;
-  if (width * height > pixels)
+  if (width * height > pixels) {
     throw tooLarge(`A photo can have at most ${pixels / 1e6} megapixels.`);
+  }
   if (Math.max(width, height) > uploadedSide) {
     throw tooLarge(`A photo can be at most ${uploadedSide} pixels wide or high.`);
   }
   const room = decodedBytes[decodingOf(metadata)];
-  if (width * height * channels * (depth === 'uchar' ? 1 : 2) > room) {
+  if (decodedSize(metadata) > room) {
     throw tooLarge(
       `A photo of this kind can take at most ${room / 1e6} MB once decoded. Make it smaller, or save it as a plain JPEG.`,
     );
@@ -50,17 +54,8 @@ function assertDecodable(metadata: Metadata): void {
 
 export async function encodePhoto(upload: Buffer) {
   assertAcceptedFormat(upload);
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  // Cameras write files with harmless oddities, so a mere warning refuses nothing.
-  const photo = sharp(upload, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  assertDecodable(await photo.metadata().catch(damaged));
-  const full = await photo
-    .resize(within(LIMITS.photo.longestSide))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(damaged);
-  const small = await sharp(full).resize(within(SMALL_SIDE)).jpeg({ quality: 72 }).toBuffer();
-  return { full, small };
+  const metadata = await (await openPhoto(upload)).metadata().catch(damaged);
+  assertDecodable(metadata);
+  const resize = decodedSize(metadata) < LARGE_FROM_BYTES ? resizePhoto : resizeApart;
+  return resize(upload, LIMITS.photo.longestSide).catch(damaged);
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../model/context';
 import { holdAccounts } from '../../model/roster/heldActivity';
 import type { Db, Tx } from '../../platform/db/database';
 import { complete, selectEnded } from './completing';
+import { reopen, selectEarly } from './reopening';
 import { selectClosed, settle } from './settling';
 
 /** Bounds how long one transaction holds people's rows, and the embedded database's connection. */
@@ -41,6 +42,7 @@ async function inBatches(
 }
 
 export async function sweep(context: Context): Promise<void> {
+  await inBatches(context, selectEarly, reopen);
   await inBatches(context, selectEnded, complete);
   await inBatches(context, selectClosed, settle);
 }
