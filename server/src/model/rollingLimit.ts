@@ -1,6 +1,6 @@
 // A limit on how often something may happen in any stretch of time, counted from stored rows.
 import { sql, type RawBuilder } from 'kysely';
-import { after } from '../platform/clock';
+import { after, latestBelievable } from '../platform/clock';
 import type { Db } from '../platform/db/database';
 import { tooMany } from '../platform/http/errors';
 
@@ -15,7 +15,8 @@ interface RollingLimit {
 export async function assertRoomWithin(spanMs: number, db: Db, now: Date, limit: RollingLimit) {
   const { times, max, code, rule } = limit;
   const { rows } = await sql<{ at: Date }>`
-    select at from (${times}) counted (at) where at > ${after(now, -spanMs)}
+    select at from (${times}) counted (at)
+    where at > ${after(now, -spanMs)} and at <= ${latestBelievable(now)}
     order by at desc offset ${max - 1} limit 1`.execute(db);
   const [oldestThatFills] = rows;
   if (!oldestThatFills) return;
