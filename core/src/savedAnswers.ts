@@ -27,6 +27,7 @@ const personGained = {
 const person = gained(publicUserSchema, personGained);
 const viewer = gained(activitySchema.shape.viewer, {});
 const activity = gained(activitySchema.extend({ host: person, viewer }), {
+  placeVisibility: 'public',
   hostMeetsRestrictions: true,
   approval: false,
 });
