@@ -1,6 +1,6 @@
 // Runs a write for a screen: once however often it is tapped, and only within its own sign-in.
 import { useMutation, useMutationState, type Mutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { toast } from '@/device/toast';
 import { currentSignIn } from '@/store/session';
@@ -37,15 +37,15 @@ function useSending<Input, Answer>(
   { onDone, onRefused }: Reactions<Input, Answer>,
   offerRetry: (message: string, run: Run<Input>, input: Input) => void,
 ) {
+  const [signIn] = useState(currentSignIn);
   const { mutate, reset, error, status } = useMutation({
     mutationKey: [write.name],
     mutationFn: (input: Input) => perform(write, input),
-    onMutate: currentSignIn,
-    onSuccess(answer, input, signIn) {
+    onSuccess(answer, input) {
       if (!signIn.isOver()) onDone?.(answer, input);
     },
-    onError(failure, input, signIn) {
-      if (signIn?.isOver()) return;
+    onError(failure, input) {
+      if (signIn.isOver()) return;
       if (isRetryable(failure)) offerRetry(failure.message, run, input);
       else if (onRefused) onRefused(failure, input);
       else toast.error(failure.message);
@@ -53,6 +53,7 @@ function useSending<Input, Answer>(
   });
 
   function run(input: Input) {
+    if (signIn.isOver()) return;
     const subject = write.subject?.(input);
     if (!underWay(write).some((other) => write.subject?.(other) === subject)) mutate(input);
   }

@@ -4,9 +4,18 @@ import { useReader } from '@/device/clock';
 import { useSession } from '@/store/session';
 import { tap, type } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
+import {
+  bodies,
+  holdNext,
+  loseAnswer,
+  refuse,
+  spoil,
+  spoilOnce,
+  hang,
+} from '../support/fakes/network';
 import { photoLibrary } from '../support/fakes/photoLibrary';
 import { pick } from '../support/pickers';
-import { renderApp } from '../support/renderApp';
+import { renderApp, restartApp } from '../support/renderApp';
 import { call, newPerson, newPhone, server } from '../support/server';
 
 async function openSetup() {
@@ -22,12 +31,14 @@ async function openSetup() {
 const setDevice = (now: string, timeZone: string) =>
   act(() => useReader.setState({ now: Date.parse(now), timeZone }));
 
-test('setup saves every answer, with a birth date from before 1970', async () => {
+test('setup saves every answer though the app closes halfway, with a birth date from before 1970', async () => {
   await openSetup();
   const picker = await pick('Birth date', '1962-08-15');
   expect(picker.minimumDate.getFullYear()).toBeLessThan(1920);
   await tap('Next');
   await tap('Non-binary', 'radio');
+  await restartApp('/profile-edit');
+  expect(await screen.findByRole('radio', { name: 'Non-binary' })).toBeChecked();
   await tap('Next');
   await tap('Next');
   await screen.findByText('Choose at least one language.');
@@ -94,4 +105,54 @@ test('an HDR HEIC file named .jpg goes up as a JPEG of 1600 px, after a retry', 
   await screen.findByText('Profile saved.');
   expect(photoLibrary.saved).toEqual([{ width: 1200, height: 1600, format: 'jpeg' }]);
   expect((await person.call<OwnUser>('GET', '/me')).photoUrl).toMatch(/^\/media\/.+\.jpg$/);
+});
+
+describe('saving an edit', () => {
+  async function rename(name: string) {
+    const person = await newPerson();
+    renderApp('/profile-edit', { as: person });
+    await type('Display name', name);
+    return async () => (await person.call<OwnUser>('GET', '/me')).displayName;
+  }
+
+  test('Retry sends the name as it was corrected, and a lost answer is no failure', async () => {
+    const savedName = await rename('Bne');
+    spoilOnce('PATCH /me', refuse(503, 'Try again in a moment.'));
+    await tap('Save');
+    await screen.findByText('Try again in a moment.');
+    await type('Display name', 'Ben');
+    spoilOnce('PATCH /me', loseAnswer);
+    await tap('Retry');
+    await screen.findByText('Profile saved.');
+    expect(await savedName()).toBe('Ben');
+  });
+
+  test('what is typed during a slow save stays in the form, also once the app has closed', async () => {
+    const savedName = await rename('Ben');
+    const release = holdNext('PATCH /me');
+    await tap('Save');
+    await type('Display name', 'Benedict');
+    release();
+    await screen.findByText('Saved, apart from what you changed meanwhile.');
+    expect(await savedName()).toBe('Ben');
+
+    await restartApp('/profile-edit');
+    await screen.findByText('Your changes from last time are not saved yet.');
+    await tap('Save');
+    await screen.findByText('Profile saved.');
+    expect(await savedName()).toBe('Benedict');
+  });
+
+  test('a form that stayed open sends only what was changed on it', async () => {
+    const person = await newPerson();
+    renderApp('/profile-edit', { as: person });
+    await screen.findByDisplayValue('Ana');
+    spoil('GET /me', hang);
+    await person.call('PATCH', '/me', { displayName: 'A. N.' });
+    await tap(/Spanish/, 'checkbox');
+    await tap('Save');
+    await screen.findByText('Profile saved.');
+    expect(bodies('PATCH /me')).toEqual([{ languages: ['en', 'es'] }]);
+    expect(useSession.getState().me?.displayName).toBe('A. N.');
+  });
 });

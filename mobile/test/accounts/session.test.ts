@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
-import { refreshMe } from '@/data/account';
+import { watchSignOuts } from '@/api/signOuts';
+import { refreshMe, signOut } from '@/data/account';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { openSavedQueries } from '@/data/savedQueries';
 import { accountKey, createAccountStore, onSignOut } from '@/store/accountStorage';
-import { beginSession, endSession } from '@/store/session';
+import { readLocalSettings, useLocalSettings } from '@/store/localSettings';
+import { beginSession, endSession, useSession } from '@/store/session';
+import { reloadStores } from '../support/fakes/memory';
+import { requests, spoil, timeOut } from '../support/fakes/network';
+import { keychain } from '../support/fakes/secureStore';
 import { newPerson, publish } from '../support/server';
 
 const QUERIES = accountKey('queries');
@@ -57,4 +63,33 @@ test('sign-out runs the cleanups, even after one throws, and then erases the acc
   expect(queryClient.getQueryData(upcomingActivitiesQuery.queryKey)).toBeUndefined();
   const left = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(left).not.toMatch(/Picnic|Sunrise|Ana/);
+});
+
+test('sign-out keeps the notification choices, and forgets the calendar entries', async () => {
+  await beginSession((await newPerson()).token);
+  const notify = { ...(await readLocalSettings()).notify, joins: false };
+  useLocalSettings.setState({ reminderLeadMin: 15, notify, calendarEventIds: { hike: '7' } });
+  await signOut();
+  await reloadStores();
+  expect(useLocalSettings.getState()).toMatchObject({ reminderLeadMin: 15, notify });
+  expect(useLocalSettings.getState().calendarEventIds).toEqual({});
+});
+
+test('a token that was signed out offline ends once the server can be reached', async () => {
+  const person = await newPerson();
+  await beginSession(person.token);
+  const mend = spoil('*', timeOut);
+  onlineManager.setOnline(false);
+  await signOut();
+  expect(useSession.getState().token).toBeNull();
+
+  // As at the app's next start.
+  const stop = watchSignOuts();
+  await waitFor(() => expect(requests('POST /auth/sign-out').length).toBeGreaterThan(1));
+  expect(await person.call('GET', '/me')).toMatchObject({ id: person.id });
+  mend();
+  onlineManager.setOnline(true);
+  await waitFor(() => expect([...keychain.items.keys()]).toEqual([]));
+  await expect(person.call('GET', '/me')).rejects.toThrow('401');
+  stop();
 });

@@ -3,11 +3,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { endSession } from '@/store/session';
-import { tap, type } from '../support/actions';
+import { strayTap, tap, type } from '../support/actions';
 import { dialogs } from '../support/fakes/dateTimePicker';
 import { gps } from '../support/fakes/location';
 import { setConnected } from '../support/fakes/netInfo';
-import { loseAnswer, spoil, spoilOnce, timeOut } from '../support/fakes/network';
+import {
+  holdNext,
+  loseAnswer,
+  refuse,
+  requests,
+  spoil,
+  spoilOnce,
+  timeOut,
+} from '../support/fakes/network';
 import { photoLibrary } from '../support/fakes/photoLibrary';
 import { pick } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
@@ -130,6 +138,52 @@ it('warns of an overlap, and Android’s Back goes one step back', async () => {
   expect(screen.getByDisplayValue('Coffee walk')).toBeOnTheScreen();
 });
 
+it('takes a double tap on Next no further than Spots', async () => {
+  await openDraftAt('place');
+  await tap('Next');
+  await strayTap('Next');
+  expect(screen.getByText('How many spots?')).toBeOnTheScreen();
+});
+
+describe('the photo', () => {
+  beforeEach(() => void (photoLibrary.next = { width: 40, height: 30 }));
+
+  it('of a discarded draft does not land in the next', async () => {
+    await openDraftAt('photo');
+    const release = holdNext('POST /media');
+    await tap(/Add a photo/);
+    await waitFor(() => expect(requests('POST /media')).toHaveLength(1));
+    await tap('Start over');
+    await tap('Delete draft');
+    await screen.findByRole('radio', { name: 'Coffee' });
+
+    // It has gone too far to be called back.
+    await act(
+      () =>
+        new Promise<void>((arrived) =>
+          release((pass) => pass({ signal: undefined }).finally(arrived)),
+        ),
+    );
+    expect(draftStore().getState().draft.photoUrl).toBeNull();
+  });
+
+  it('that could not be replaced goes on only once the host has chosen to keep it', async () => {
+    const photoUrl = '/media/the-photo-from-earlier.jpg';
+    await openDraftAt('photo', { photoUrl });
+    spoilOnce('POST /media', refuse(503, 'Try again in a moment.'));
+    await tap('Replace photo');
+    await screen.findByText('Try again in a moment.');
+    await tap('Next');
+    expect(screen.getByText(/^The new photo was not uploaded/)).toBeOnTheScreen();
+    await tap('Keep the earlier photo');
+    await tap('Next');
+    expect(draftStore().getState()).toMatchObject({
+      draft: { photoUrl },
+      progress: { step: 'preview' },
+    });
+  });
+});
+
 describe('the place', () => {
   it('offers the town of an unknown street, and takes only a real point in it', async () => {
     await openDraftAt('place', NO_PLACE);
@@ -202,14 +256,36 @@ describe('Publish', () => {
     await waitFor(() => expect(button()).toBeEnabled());
   });
 
+  it('says that it went through when only its answer was lost', async () => {
+    const { host } = await openDraftAt('preview');
+    spoilOnce('POST /activities', loseAnswer);
+    await tap('Publish');
+    await screen.findByText(/^Published/);
+    expect(await hostedBy(host)).toHaveLength(1);
+  });
+
+  it('lets no draft be deleted that may be live', async () => {
+    await openDraftAt('preview');
+    const mend = loseNextAnswer();
+    await tap('Publish');
+    await screen.findByText(/This may have gone through all the same/);
+    await tap('Start over');
+    await screen.findByText(/may have been published/);
+    mend();
+    await tap('Start over');
+    await screen.findByText('Your last draft was published');
+    expect(screen.queryByText('Delete draft')).toBeNull();
+  });
+
   it('makes one activity, with the latest changes, when its first answer was lost', async () => {
     const { host } = await openDraftAt('preview');
-    loseNextAnswer();
+    const mend = loseNextAnswer();
     await tap('Publish');
     await screen.findByText(/Nothing that you entered is lost/);
     await tap(/^Spots:/);
     await tap('More spots');
     await tap('Preview');
+    spoilOnce('POST /activities', (pass) => pass().finally(mend));
     await tap('Publish');
     await screen.findByText(/^Published/);
     expect(await hostedBy(host)).toMatchObject([{ spots: 5 }]);

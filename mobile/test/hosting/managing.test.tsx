@@ -1,9 +1,9 @@
 import type { NewActivity } from '@nearby/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { tap, type } from '../support/actions';
-import { bodies, spoilOnce } from '../support/fakes/network';
+import { bodies, holdNext, loseAnswer, spoilOnce } from '../support/fakes/network';
 import { pick } from '../support/pickers';
-import { renderApp } from '../support/renderApp';
+import { renderApp, restartApp } from '../support/renderApp';
 import {
   activityFields,
   hoursFromNow,
@@ -96,6 +96,27 @@ it.each([
     description: 'We are by the kiosk.',
     startAt,
   });
+});
+
+it('keeps what is changed during a slow save, across a closed app, and saves it without an answer', async () => {
+  const { host, id, read } = await withGuests([], { spots: 4 });
+  renderApp(`/host/${id}`, { as: host });
+  await tap(/^Spots:/);
+  await tap('More spots');
+  await tap('Preview');
+  const release = holdNext('PATCH /activities/:id');
+  await tap('Save changes');
+  await tap(/^Title and description:/);
+  await type('Description', 'Bring water.');
+  release();
+  await screen.findByText('Saved, apart from what you changed meanwhile.');
+
+  await host.call('PATCH', `/activities/${id}`, { spots: 8 });
+  await restartApp(`/host/${id}`);
+  spoilOnce('PATCH /activities/:id', loseAnswer);
+  await tap('Save changes');
+  await screen.findByText('Your changes are saved.');
+  expect(await read()).toMatchObject({ spots: 8, description: 'Bring water.' });
 });
 
 it('lets nobody but the host edit', async () => {

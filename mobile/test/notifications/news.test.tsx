@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { socket } from '@/api/socket';
+import { queriesSaved } from '@/data/savedQueries';
 import { endSession } from '@/store/session';
 import { tap } from '../support/actions';
 import { setAppState } from '../support/fakes/appState';
@@ -11,17 +12,9 @@ import { runBackgroundTasks } from '../support/fakes/backgroundTask';
 import { setConnected } from '../support/fakes/netInfo';
 import { bodies, holdNext, refuse } from '../support/fakes/network';
 import { notificationCentre, tapNotification } from '../support/fakes/notifications';
-import { navigation } from '../support/renderApp';
+import { closeApp, navigation, restartApp } from '../support/renderApp';
 import { newPerson, publishEnded } from '../support/server';
-import {
-  closeApp,
-  expectReminders,
-  hike,
-  inboxTab,
-  openApp,
-  reminderTimes,
-  shownBodies,
-} from './scene';
+import { expectReminders, hike, inboxTab, openApp, reminderTimes, shownBodies } from './scene';
 
 const MOVED = expect.stringContaining('20:00');
 const CANCELLED = 'This activity was cancelled.';
@@ -140,6 +133,32 @@ test('marking as read shows at once, and is undone if it fails', async () => {
   expect(entries()).toHaveLength(2);
 });
 
+test('what is read offline leaves the badge for good, and the server hears of it later', async () => {
+  const { guest, moveTo } = await hike();
+  await moveTo(20);
+  await openApp('/inbox', guest);
+  await queriesSaved();
+  act(() => setConnected(false));
+  await tap(/^Unread/, 'link');
+  act(() => navigation().goBack());
+  await inboxTab(0);
+
+  await restartApp('/inbox');
+  await screen.findByRole('link', { name: /^Sunrise hike: / });
+  await inboxTab(0);
+  act(() => setConnected(true));
+  await waitFor(async () => expect(await unreadOf(guest)).toBe(0));
+});
+
+test('the badge goes when everything is marked as read on another device', async () => {
+  const { guest, moveTo } = await hike();
+  await moveTo(20);
+  await openApp('/inbox', guest);
+  await inboxTab(1);
+  await guest.call('POST', '/notifications/read', {});
+  await inboxTab(0);
+});
+
 const unreadOf = async (person) => (await person.call('GET', '/notifications')).unreadCount;
 
 test('a review prompt opens the review screen, and the installation is registered', async () => {
@@ -153,6 +172,19 @@ test('a review prompt opens the review screen, and the installation is registere
   fireEvent.press(await prompt);
   expect(app.getPathname()).toBe(`/activity/${id}/review`);
   await waitFor(async () => expect(await unreadOf(guest)).toBe(0));
+});
+
+test('the badge goes once the reviews are done, though their prompt was never opened', async () => {
+  const [host, guest] = [await newPerson(), await newPerson()];
+  const { id } = await publishEnded(host, [guest]);
+  await openApp('/inbox', guest);
+  await screen.findByRole('tab', { name: 'Inbox, 1 unread' }, { timeout: 30_000 });
+  act(() => navigation().navigate('Review', { id }));
+  await tap('5 stars, Great', 'radio');
+  await tap('Submit and finish');
+  await screen.findByText('Review saved.');
+  act(() => navigation().navigate('Tabs', { screen: 'Inbox' }, { pop: true }));
+  await inboxTab(0);
 });
 
 // Last, because the fresh copy of the app takes over the task.

@@ -3,14 +3,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { syncReminders } from '@/features/notifications/reminders/syncReminders';
 import { useLocalSettings } from '@/store/localSettings';
+import { answer } from '../safety/answer';
 import { tap } from '../support/actions';
 import { setAppState } from '../support/fakes/appState';
 import { runBackgroundTasks } from '../support/fakes/backgroundTask';
 import { setConnected } from '../support/fakes/netInfo';
 import { notificationCentre, tapNotification } from '../support/fakes/notifications';
-import { renderApp } from '../support/renderApp';
+import { closeApp, renderApp } from '../support/renderApp';
 import { hoursFromNow } from '../support/server';
-import { closeApp, expectReminders, hike, openApp, pending, reminderTimes } from './scene';
+import { expectReminders, hike, openApp, pending, reminderTimes } from './scene';
 
 test('one reminder follows a move, and goes with a cancellation', async () => {
   notificationCentre.permission = 'undetermined';
@@ -62,8 +63,7 @@ test('Settings change the lead and turn reminders off, and sign-out leaves nothi
   expect(notificationCentre.tray).toHaveLength(1);
 
   await tap('Sign out');
-  await screen.findByText('Sign out?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+  await answer('Sign out?', 'Sign out');
   await expectReminders([]);
   await waitFor(() => expect(notificationCentre.tray).toEqual([]));
   expect(await runBackgroundTasks()).toEqual([]);

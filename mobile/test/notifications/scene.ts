@@ -2,8 +2,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { socket } from '@/api/socket';
-import { closeSavedQueries } from '@/data/savedQueries';
-import { useSession } from '@/store/session';
 import { notificationCentre } from '../support/fakes/notifications';
 import { renderApp } from '../support/renderApp';
 import { join, newPerson, publish, type Person } from '../support/server';
@@ -39,13 +37,6 @@ export async function openApp(path: string, as: Person) {
     expect(queryClient.isFetching()).toBe(0);
   });
   return app;
-}
-
-/** Without signing out. */
-export function closeApp() {
-  screen.unmount();
-  closeSavedQueries();
-  useSession.setState(useSession.getInitialState(), true);
 }
 
 export const pending = () => [...notificationCentre.pending.values()];

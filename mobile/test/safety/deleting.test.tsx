@@ -1,11 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { accountKey } from '@/store/accountStorage';
+import { beginSession } from '@/store/session';
 import { tap } from '../support/actions';
-import { refuse, requests, spoilOnce } from '../support/fakes/network';
+import {
+  holdNext,
+  loseAnswer,
+  refuse,
+  requests,
+  spoilOnce,
+  timeOut,
+} from '../support/fakes/network';
 import { keychain } from '../support/fakes/secureStore';
-import { renderApp } from '../support/renderApp';
+import { getPathname, renderApp } from '../support/renderApp';
 import { newPerson } from '../support/server';
+import { answer } from './answer';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -29,4 +38,32 @@ test('deleting asks first, stays signed in on a failure, and then empties the de
   expect(keychain.items.has('nearby.token')).toBe(false);
   expect(await AsyncStorage.getItem(accountKey('me'))).toBeNull();
   await expect(me.call('GET', '/me')).rejects.toThrow('401');
+});
+
+test('a deletion whose answer was lost is reported as done', async () => {
+  spoilOnce('DELETE /me', loseAnswer);
+  renderApp('/settings', { as: await newPerson() });
+  await tap('Delete account');
+  await tap('Delete for good');
+  await screen.findByText('Your account has been deleted.');
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
+test('neither a stalled deletion, nor its Retry or its screen, reaches whoever signs in next', async () => {
+  const [first, next] = [await newPerson(), await newPerson()];
+  const release = holdNext('DELETE /me');
+  renderApp('/settings', { as: first });
+  await tap('Delete account');
+  await tap('Delete for good');
+  await tap('Sign out');
+  await answer('Sign out?', 'Sign out');
+  await screen.findByText('Sign in or join');
+  await act(() => beginSession(next.token));
+  await screen.findByRole('tab', { name: 'Discover' });
+
+  await act(async () => release(timeOut));
+  expect(screen.queryByText('Retry')).toBeNull();
+  expect(getPathname()).toBe('/');
+  expect(requests('DELETE /me')).toHaveLength(1);
+  expect(await next.call('GET', '/me')).toMatchObject({ id: next.id });
 });

@@ -8,3 +8,8 @@ export async function tap(name: string | RegExp, role = 'button') {
 export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** The second half of a double tap: it lands on whatever has just appeared, ready or not. */
+export async function strayTap(name: string) {
+  fireEvent.press(screen.queryByRole('button', { name }) ?? (await screen.findByText(name)));
+}

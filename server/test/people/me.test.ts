@@ -29,6 +29,17 @@ test('a new account is empty until its profile is saved', async () => {
   expect((await person.get('/me')).body).toEqual(saved.body);
 });
 
+test('an edit changes only the fields that it names, and cannot stand in for a first profile', async () => {
+  const person = await signUp();
+  const before = (await person.get('/me')).body;
+  expect((await person.patch('/me', {})).body).toEqual(before);
+  const edited = await person.patch('/me', { languages: ['PT'], trustScore: 100 });
+  expect(edited.body).toEqual({ ...before, languages: ['pt'] });
+  for (const wrong of [{ birthDate: '2020-01-01' }, { displayName: null }, { languages: [] }])
+    expect((await person.patch('/me', wrong)).status).toBe(400);
+  expect((await (await signIn()).patch('/me', { displayName: 'Ben' })).status).toBe(403);
+});
+
 test('someone is 18 from the first moment of their birthday in UTC', async () => {
   clock.set('2027-01-06T23:59:59.999Z');
   const person = await signIn();
