@@ -28,6 +28,7 @@ export const EMPTY_DRAFT: ActivityDraft = {
   time: '',
   chosenStart: null,
   durationMin: 120,
+  repeat: null,
   spots: 4,
   approval: false,
   ageGroups: [],
@@ -38,11 +39,11 @@ export const EMPTY_DRAFT: ActivityDraft = {
 };
 
 export function draftOf(activity: Activity): ActivityDraft {
-  const { category, title, description, startAt, timezone, durationMin, spots } = activity;
+  const { category, title, description, startAt, timezone, durationMin, repeat, spots } = activity;
   const { ageGroups, genders, languages, photoUrl, placeVisibility, approval } = activity;
   const [date = '', time = ''] = toWallTime(startAt, timezone).split('T');
   return {
-    ...{ category, title, description, date, time, durationMin, spots },
+    ...{ category, title, description, date, time, durationMin, repeat, spots },
     ...{ ageGroups, genders, languages, photoUrl, placeVisibility, approval },
     ...placeChosen({ ...activity, kind: 'venue' }),
     chosenStart: { startAt, timezone },

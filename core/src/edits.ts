@@ -9,6 +9,7 @@ export type EditableField = keyof ActivityFields;
 const TOPIC_OF = {
   startAt: 'time',
   durationMin: 'time',
+  repeat: 'repeat',
   placeName: 'place',
   address: 'place',
   lat: 'place',

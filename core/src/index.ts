@@ -18,6 +18,7 @@ export * from './publicPlace';
 export * from './restrictions';
 export * from './safety';
 export * from './savedAnswers';
+export * from './series';
 export * from './text';
 export * from './thread';
 export * from './timeWords';

@@ -24,6 +24,7 @@ export const LIMITS = {
   startLeadMin: 30,
   startAheadYears: 2,
   upcomingHosted: 10,
+  series: { datesAhead: 2, emptyDates: 3 },
   waitlistClosesHours: 2,
   reviewWindowDays: 7,
   tagsPerReview: 4,

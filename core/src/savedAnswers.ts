@@ -30,6 +30,7 @@ const activity = gained(activitySchema.extend({ host: person, viewer }), {
   placeVisibility: 'public',
   hostMeetsRestrictions: true,
   approval: false,
+  repeat: null,
 });
 const notification = gained(notificationSchema, {});
 const reviewee = gained(revieweeSchema, {

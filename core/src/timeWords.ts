@@ -105,6 +105,10 @@ export function formatFixedStart(instant: Instant, timeZone: string) {
   return `${formatDate(date, 'EEE d MMM yyyy')}, ${time} ${zoneName(timeZone)}`;
 }
 
+/** "Sat 9 Jan", at the place. */
+export const formatFixedDay = (instant: Instant, timeZone: string) =>
+  formatDate(dateIn(instant, timeZone), 'EEE d MMM');
+
 /** "45 min", "2 h", "1 h 30 min", "2 days 3 h". */
 export function formatDuration(durationMin: number) {
   const days = Math.floor(durationMin / 1440);

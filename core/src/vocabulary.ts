@@ -80,6 +80,10 @@ export const TIME_OF_DAY_LABELS = {
 export type TimeOfDay = keyof typeof TIME_OF_DAY_LABELS;
 export const TIMES_OF_DAY = valuesOf(TIME_OF_DAY_LABELS);
 
+export const REPEAT_LABELS = { weekly: 'Weekly', fortnightly: 'Every 2 weeks' };
+export type Repeat = keyof typeof REPEAT_LABELS;
+export const REPEATS = valuesOf(REPEAT_LABELS);
+
 export const PLACE_VISIBILITIES = ['public', 'guests'] as const;
 
 export const ACTIVITY_STATUSES = ['published', 'cancelled', 'completed', 'hidden'] as const;
@@ -97,6 +101,8 @@ export const NOTIFICATION_TYPES = [
   'requested',
   'declined',
   'spotOpen',
+  'invited',
+  'seriesStopped',
   'removed',
   'promoted',
   'restored',

@@ -38,6 +38,7 @@ const saved = {
   languages: [],
   placeVisibility: 'public',
   approval: false,
+  repeat: null,
   photoUrl: null,
 } as unknown as Activity;
 

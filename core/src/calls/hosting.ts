@@ -4,8 +4,10 @@ import {
   activityDetailSchema,
   activityEditSchema,
   cancellationSchema,
+  invitationSchema,
   newActivitySchema,
   participantParamsSchema,
+  scopeQuerySchema,
 } from '../contract/activities';
 import { idempotencyHeadersSchema, idempotencyKeySchema } from '../contract/common';
 import { onActivity } from './activities';
@@ -27,7 +29,13 @@ export const hostingCalls = {
   'PATCH /activities/:id': {
     summary: 'Edit your activity',
     ...onActivity,
+    query: scopeQuerySchema,
     body: activityEditSchema,
+  },
+  'POST /activities/:id/invitations': {
+    summary: 'Tell the guests of one of your past activities of this one, once',
+    ...onActivity,
+    body: invitationSchema,
   },
   'POST /activities/:id/participants/:userId': {
     summary: 'Let a waiting person into your activity',
@@ -37,6 +45,7 @@ export const hostingCalls = {
   'POST /activities/:id/cancel': {
     summary: 'Cancel your activity',
     ...onActivity,
+    query: scopeQuerySchema,
     body: cancellationSchema,
   },
   'DELETE /activities/:id/participants/:userId': {

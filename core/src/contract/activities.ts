@@ -6,6 +6,7 @@ import {
   AGE_GROUPS,
   CATEGORIES,
   PLACE_VISIBILITIES,
+  REPEATS,
   RESTRICTABLE_GENDERS,
   VIEWER_STATES,
 } from '../vocabulary';
@@ -44,6 +45,7 @@ export const activityFieldsSchema = z.object({
     durationMin.min,
     durationMin.max,
   ),
+  repeat: oneOf('repeat', REPEATS).nullable(),
   placeName: lineSchema('place name', LIMITS.placeName),
   address: lineSchema('address', LIMITS.address),
   lat: latSchema.overwrite(withoutDust),
@@ -66,6 +68,7 @@ const fields = activityFieldsSchema.shape;
 
 export const newActivitySchema = activityFieldsSchema.extend({
   description: fields.description.default(''),
+  repeat: fields.repeat.default(null),
   placeVisibility: fields.placeVisibility.default('public'),
   approval: fields.approval.default(false),
   ageGroups: fields.ageGroups.default([]),
@@ -82,6 +85,12 @@ export const cancellationSchema = z.object({
   reason: paragraphSchema('reason', LIMITS.cancelReason).default(''),
 });
 
+/** Without it, only the one date of a series changes. */
+export const scopeQuerySchema = z.object({ scope: oneOf('scope', ['following']).optional() });
+export type Scope = z.output<typeof scopeQuerySchema>['scope'];
+
+export const invitationSchema = z.object({ pastId: idSchema });
+
 /** The one list of an activity's own fields. The server reads each from the column of its name. */
 export const storedActivitySchema = z.object({
   id: z.string(),
@@ -92,6 +101,8 @@ export const storedActivitySchema = z.object({
   photoUrl: z.string().nullable(),
   startAt: z.string(),
   durationMin: z.number(),
+  /** Null too on the dates that remain of a series that has stopped. */
+  repeat: z.enum(REPEATS).nullable(),
   timezone: z.string(),
   placeName: z.string(),
   address: z.string(),
@@ -130,6 +141,16 @@ export type Activity = z.output<typeof activitySchema>;
 
 export const activityPageSchema = pageOf(activitySchema);
 
+export const seriesSchema = z.object({
+  /** The usual one. 0 is Sunday. */
+  weekday: z.number(),
+  /** Those that are still to start, soonest first. */
+  otherDates: z.array(storedActivitySchema.pick({ id: true, startAt: true, timezone: true })),
+  /** For the host alone: the next date waits for room under the hosting limit. */
+  waitsForRoom: z.boolean(),
+});
+export type Series = z.output<typeof seriesSchema>;
+
 /** The answer to reading one activity, and to every change of one. */
 export const activityDetailSchema = activitySchema.extend({
   /** The host first. Shorter than `joinedCount` by those whom the viewer may not know of. */
@@ -142,6 +163,9 @@ export const activityDetailSchema = activitySchema.extend({
   blockedPersonGoing: z.boolean(),
   /** What the host told those who had joined or were waiting. Empty for everyone else. */
   cancelReason: z.string(),
+  series: seriesSchema.nullable(),
+  /** For the host alone: its guests have had their one invitation to a later activity. */
+  guestsInvited: z.boolean(),
 });
 export type ActivityDetail = z.output<typeof activityDetailSchema>;
 

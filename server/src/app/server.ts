@@ -17,6 +17,7 @@ import { removeUnusedPhotos } from '../model/media/photos';
 import { localPushGateway } from '../model/inbox/pushGateway';
 import { forgetDecidedCopies } from '../model/reportedContent';
 import { matchAlerts } from '../features/alerts/matching';
+import { renewSeries } from '../features/hosting/renewing';
 import { lapseRequests } from '../features/joining/lapsing';
 import { eraseOldThreads } from '../features/messages/erasing';
 import { createSockets } from '../features/realtime/sockets';
@@ -111,6 +112,7 @@ export async function startServer(
 
     const chores = [
       repeat('The sweep', SWEEP_EVERY_MS, log, () => sweep(context)),
+      repeat('Renewing series', SWEEP_EVERY_MS, log, () => renewSeries(context)),
       repeat('Lapsing requests', SWEEP_EVERY_MS, log, () => lapseRequests(context)),
       repeat('Closing ended sessions', SWEEP_EVERY_MS, log, () => sockets.closeEnded(context)),
       repeat('Matching alerts', ALERTS_EVERY_MS, log, () => matchAlerts(context)),

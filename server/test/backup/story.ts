@@ -43,6 +43,7 @@ export async function actOutStory({ url, context, clock, runChores }: Stage) {
   await succeeded(zoe.post('/alerts', { hostId: hana.id }));
   await succeeded(ben.post(`/activities/${coming}/messages`, { text: AWKWARD_TEXT }));
   await succeeded(ben.post(`/activities/${await publish(ben, { title: 'Chess' })}/cancel`));
+  await publish(zoe, { title: 'Book club', repeat: 'fortnightly', approval: true });
 
   const { db } = context.database;
   await db.updateTable('users').set({ isModerator: true }).where('id', '=', mod.id).execute();

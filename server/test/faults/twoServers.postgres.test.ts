@@ -7,6 +7,7 @@ import { DAY_MS, endOf, smallPhotoUrl } from '@nearby/core';
 import pg from 'pg';
 import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
+import { sweep } from '../../src/features/reviews/sweep';
 import { migrations } from '../../src/platform/db/migrations';
 import { activityBodyAt, connectSocket, fakeClock, freshStorage, httpClient } from '../support';
 import { newPhone, startTestServer, succeeded } from '../support';
@@ -151,12 +152,12 @@ test('two sweeps at the same moment prompt each person once', async () => {
     guests: 2,
     startAt: clock.in(9 * DAY_MS),
   });
-  const sweep = await collideAt(`select from users where id = '${host.id}' for no key update`);
+  const goOn = await collideAt(`select from users where id = '${host.id}' for no key update`);
   await database.query('update activities set start_at = $1 where id = $2', [
     clock.in(0),
     activity.id,
   ]);
-  await sweep();
+  await goOn();
 
   // A server finishes its sweep before it stops.
   for (const server of [one, other]) expect((await server.stop()).exitCode).toBe(0);
@@ -194,5 +195,32 @@ test('when a server is killed while settling attendance, two others settle it on
     'came to 1, missed 0, told 1',
     'came to 0, missed 1, told 1',
   ]);
+  survivors.forEach(expectNoErrorsLogged);
+});
+
+test('when a server is killed while renewing series, two others make each next date once', async () => {
+  clock.set(Date.now() - 2 * DAY_MS);
+  const weekly = (durationMin: number) => scene(past, { guests: 1, repeat: 'weekly', durationMin });
+  const casts = [await weekly(30), await weekly(60), await weekly(90)];
+  const [next] = (await casts[1]!.read()).series.otherDates;
+  clock.set(Date.now());
+  await sweep(past.context);
+
+  // The invitations need this row, so the server stops with the new date already written.
+  const goOn = await collideAt(`select from activities where id = '${next.id}' for update`, 3);
+  const doomed = await serve(env, []);
+  await untilWaiting(1);
+  const survivors = await Promise.all([serve(env, []), serve(env, [])]);
+  await doomed.stop('SIGKILL');
+  await goOn();
+
+  for (const server of survivors) expect((await server.stop()).exitCode).toBe(0);
+  for (const { host, guests } of casts) {
+    const weeks = 'select series_week as week from activities where host_id = $1 order by start_at';
+    expect((await database.query(weeks, [host.id])).rows.map(({ week }) => week)).toEqual([
+      0, 1, 2,
+    ]);
+    expect(await inboxTypes(guests[0]!)).toEqual(['invited']);
+  }
   survivors.forEach(expectNoErrorsLogged);
 });

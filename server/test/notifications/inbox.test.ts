@@ -68,7 +68,7 @@ describe('the inbox', () => {
     }
     expect(await comeAndGo()).toEqual(['left', 'joined']);
     server.clock.advance(DAY_MS);
-    expect(await comeAndGo()).toEqual(['left', 'joined', 'left', 'joined']);
+    expect(await comeAndGo()).toEqual(['joined', 'left', 'left', 'joined']);
   });
 });
 

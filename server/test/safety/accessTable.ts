@@ -79,6 +79,7 @@ export const ACCESS: Record<string, [Call, Statuses]> = {
   'POST /activities': [(c, w) => c.post('/activities', activityBodyAt(new Date(w.activity.startAt))), members(201)],
   'PATCH /activities/{id}': [(c, w) => c.patch(w.path, { title: 'Evening hike' }), HOST_ONLY],
   'POST /activities/{id}/cancel': [(c, w) => c.post(`${w.path}/cancel`), HOST_ONLY],
+  'POST /activities/{id}/invitations': [(c, w) => c.post(`${w.path}/invitations`, { pastId: w.past.id }), HOST_ONLY],
   'POST /activities/{id}/participants/{userId}': [(c, w) => c.post(`${w.path}/participants/${w.bystander.id}`), HOST_ONLY],
   'DELETE /activities/{id}/participants/{userId}': [(c, w) => c.delete(`${w.path}/participants/${w.bystander.id}`), HOST_ONLY],
   'POST /activities/{id}/join': [(c, w) => c.post(`${w.path}/join`), UNLESS_BLOCKED],

@@ -21,6 +21,8 @@ const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
   spotOpen: 'changes',
   joined: 'joins',
   left: 'joins',
+  invited: 'alerts',
+  seriesStopped: 'changes',
   requested: 'joins',
   reminder: 'reminders',
   reviewPrompt: 'reviews',

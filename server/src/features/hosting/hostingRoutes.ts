@@ -5,6 +5,7 @@ import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
 import { notFound } from '../../platform/http/errors';
 import { letIn, removeParticipant } from './guests';
+import { invite } from './inviting';
 import { cancel, edit } from './managing';
 import { publish, publishedUnder } from './publishing';
 
@@ -22,11 +23,19 @@ export const hostingRoutes: Routes = (app, context) => {
   });
 
   serve(app, 'PATCH /activities/:id', (request) =>
-    answerChange(context, request, (_, target) => edit(context, target, request.body)),
+    answerChange(context, request, (_, target) =>
+      edit(context, target, request.body, request.query.scope),
+    ),
   );
 
   serve(app, 'POST /activities/:id/cancel', (request) =>
-    answerChange(context, request, (_, target) => cancel(context, target, request.body.reason)),
+    answerChange(context, request, (_, target) =>
+      cancel(context, target, request.body.reason, request.query.scope),
+    ),
+  );
+
+  serve(app, 'POST /activities/:id/invitations', (request) =>
+    answerChange(context, request, (_, target) => invite(context, target, request.body.pastId)),
   );
 
   serve(app, 'POST /activities/:id/participants/:userId', (request) =>

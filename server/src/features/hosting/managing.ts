@@ -1,56 +1,48 @@
-// A host's side of a published activity: editing it and cancelling it.
+// A host's side of a published activity: editing or cancelling it, alone or with its later dates.
+import { frozenRefusal, type ActivityEdit, type EditableField, type Scope } from '@nearby/core';
 import {
-  changedFields,
-  editRefusal,
-  frozenRefusal,
-  topicsOf,
-  isMove,
-  type ActivityEdit,
-} from '@nearby/core';
-import { changeAsHost, refuseIf, type Target } from '../../model/activities/activityAccess';
-import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
+  holdAsHost,
+  holdCaller,
+  refuseIf,
+  type Target,
+} from '../../model/activities/activityAccess';
+import { fieldsOf } from '../../model/activities/activityColumns';
 import type { Context } from '../../model/context';
-import { announceChange } from '../../model/roster/announcements';
-import { admitWaiting, dismissUnqualified, passOnSpots } from '../../model/roster/waitlist';
-import { checkFields } from './activityFields';
 import { cancelActivity } from '../../model/roster/cancelling';
-import { tellOfEdit } from './editNotices';
-import { unquotePlace } from './editSummary';
+import type { HeldActivity } from '../../model/roster/heldActivity';
+import { stopSeries } from '../../model/series';
+import { applyEdit } from './applyEdit';
+import { datesAfter, editSeries, holdDates } from './laterDates';
+import { renewSeriesOf } from './renewing';
 
-export const edit = (context: Context, target: Target, sent: ActivityEdit) =>
-  changeAsHost(context, target, async (held) => {
-    const { tx, activity, now } = held;
-    const changed = changedFields(fieldsOf(activity), sent);
-    const changes: ActivityEdit = Object.fromEntries(changed.map((field) => [field, sent[field]]));
-    refuseIf(editRefusal(activity, changes, now));
-    if (changed.length === 0) return;
-    await checkFields(tx.db, activity.hostId, changes, now);
-    if (changes.placeVisibility === 'guests') await unquotePlace(held);
-
-    const columns = {
-      ...(await activityColumns(context, { ...fieldsOf(activity), ...changes })),
-      ...(isMove(changed) && { movedAt: now }),
-      updatedAt: now,
-    };
-    held.activity = await tx.db
-      .updateTable('activities')
-      .set(columns)
-      .where('id', '=', activity.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-
-    const shutOut = topicsOf(changed).includes('restrictions')
-      ? await dismissUnqualified(held)
-      : [];
-    await tellOfEdit(held, changed);
-    const opensSpots = held.activity.spots > activity.spots || changes.approval === false;
-    await (opensSpots ? passOnSpots : admitWaiting)(held);
-    await announceChange(held, ...shutOut);
+/** The change may leave a series short of a date, or make room for one that waits. */
+const manage = (
+  context: Context,
+  target: Target,
+  change: (held: HeldActivity, later: HeldActivity[]) => Promise<void>,
+) =>
+  context.database.transact(async (tx) => {
+    await holdCaller(tx, target.userId, 'sole');
+    const dates = await holdDates(context, tx, target);
+    const held = await holdAsHost(context, tx, target);
+    await change(held, datesAfter(held, dates));
+    await renewSeriesOf(held, target.userId);
   });
 
-export const cancel = (context: Context, target: Target, reason: string) =>
-  changeAsHost(context, target, async (held) => {
-    if (held.activity.status === 'cancelled') return;
-    refuseIf(frozenRefusal(held.activity, held.now));
-    await cancelActivity(held, target.userId, reason);
+export const edit = (context: Context, target: Target, sent: ActivityEdit, scope?: Scope) =>
+  manage(context, target, async (held, later) => {
+    const before = fieldsOf(held.activity);
+    await applyEdit(held, sent);
+    const shared = scope ? (Object.keys(sent) as EditableField[]) : [];
+    await editSeries({ held, later, before, shared });
+  });
+
+export const cancel = (context: Context, target: Target, reason: string, scope?: Scope) =>
+  manage(context, target, async (held, later) => {
+    const { status, seriesId } = held.activity;
+    if (status !== 'cancelled') refuseIf(frozenRefusal(held.activity, held.now));
+    for (const date of scope ? [held, ...later] : [held]) {
+      await cancelActivity(date, target.userId, reason);
+    }
+    if (scope && seriesId) await stopSeries(held, { id: seriesId });
   });

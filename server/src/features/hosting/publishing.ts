@@ -1,14 +1,16 @@
 // Publishes an activity: once for each Idempotency-Key, and within the host's limit.
-import { randomUUID } from 'node:crypto';
 import { changedFields, LIMITS, type ActivityFields } from '@nearby/core';
 import { holdCaller } from '../../model/activities/activityAccess';
 import { assertRoomToHost } from '../../model/activities/hostingLimit';
-import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
+import { fieldsOf } from '../../model/activities/activityColumns';
 import { queueForAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { HttpError } from '../../platform/http/errors';
 import { checkFields } from './activityFields';
+import { addActivity } from './addActivity';
+import { beginSeries } from './laterDates';
+import { renewSeriesOf } from './renewing';
 
 export const publishedUnder = (db: Db, hostId: string, key: string) =>
   db
@@ -45,31 +47,11 @@ export const publish = (context: Context, { hostId, fields, key }: Publication) 
     await checkFields(tx.db, hostId, fields, now);
     await assertRoomToHost(tx.db, hostId, now, AT_LIMIT);
 
-    const id = randomUUID();
-    await tx.db
-      .insertInto('activities')
-      .values({
-        ...(await activityColumns(context, fields)),
-        id,
-        hostId,
-        joinedCount: 1,
-        idempotencyKey: key,
-        createdAt: now,
-        updatedAt: now,
-      })
-      .execute();
-    await tx.db
-      .insertInto('participations')
-      .values({
-        activityId: id,
-        userId: hostId,
-        role: 'host',
-        state: 'joined',
-        turn: 0,
-        joinedAt: now,
-      })
-      .execute();
-    await queueForAlerts(tx.db, id);
-    tx.afterCommit(() => context.live.activityUpdated(id, [hostId]));
-    return id;
+    const held = await addActivity({ context, tx, now }, fields, { hostId, idempotencyKey: key });
+    await queueForAlerts(tx.db, held.activity.id);
+    if (fields.repeat) {
+      await beginSeries(held);
+      await renewSeriesOf(held, hostId);
+    }
+    return held.activity.id;
   });

@@ -6,6 +6,7 @@ import { revokeSessions } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
 import { announceAuthor } from '../../model/messages';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
+import { stopSeries } from '../../model/series';
 import type { Tables } from '../../platform/db/tables';
 import { HttpError, invalidField } from '../../platform/http/errors';
 import { logAction } from './actionLog';
@@ -58,6 +59,7 @@ async function suspend(held: Case, report: Report) {
   }
   if (status === 'active') {
     await releaseFutureSpots(context, tx, id);
+    await stopSeries(held, { hostId: id }, 'Your account was suspended');
     await tx.db.updateTable('users').set({ status: 'suspended' }).where('id', '=', id).execute();
     await revokeSessions(tx, id, now);
     await announceAuthor(context, tx, id);

@@ -13,6 +13,7 @@ import { announceChange } from '../../model/roster/announcements';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 import { rosterOf } from '../../model/roster/participations';
 import { passOnSpots } from '../../model/roster/waitlist';
+import { stopSeries } from '../../model/series';
 
 async function setStatus(
   { tx, activity, now }: HeldActivity,
@@ -44,6 +45,8 @@ export async function hideActivity(held: HeldActivity, moderatorId: string) {
     const detail = `A moderator hid this ${what}`;
     await context.push.send(await guestsOf(held), { ...news, detail }, tx);
   }
+  const { seriesId: id } = activity;
+  if (id) await stopSeries(held, { id }, 'A moderator hid one of its dates');
   await announceChange(held);
 }
 

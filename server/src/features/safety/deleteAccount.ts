@@ -5,6 +5,7 @@ import { eraseAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
+import { stopSeries } from '../../model/series';
 import { erasePhotos } from '../../model/media/photos';
 import { eraseMessages } from '../../model/messages';
 import { eraseTexts } from './eraseTexts';
@@ -60,6 +61,7 @@ export const deleteAccount = (context: Context, userId: string) =>
   context.database.transact(async (tx) => {
     const phone = await holdOwnAccount(tx.db, userId);
     await releaseFutureSpots(context, tx, userId);
+    await stopSeries({ context, tx }, { hostId: userId });
     await eraseTexts(context, tx.db, userId);
     await eraseMessages(context, tx, userId);
     await anonymise(tx.db, userId);

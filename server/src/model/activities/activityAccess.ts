@@ -38,22 +38,34 @@ export interface Target {
   userId: string;
 }
 
+async function holdVisible(context: Context, tx: Tx, { activityId, userId }: Target) {
+  const held = await holdActivity(context, tx, activityId);
+  // A statement of its own: the one that waited for the lock saw other tables as they were.
+  const { rows } = await sql<{ state: ViewerState }>`
+    select coalesce(mine.state, 'none') as state from activities a
+    left join participations mine on mine.activity_id = a.id and mine.user_id = ${userId}
+    where a.id = ${activityId} and ${activityVisible('a', userId)}`.execute(tx.db);
+  if (!held || !rows[0]) throw activityNotFound();
+  return { held, state: rows[0].state };
+}
+
+/** The caller's account must be held. */
+export async function holdAsHost(context: Context, tx: Tx, target: Target) {
+  const { held } = await holdVisible(context, tx, target);
+  if (held.activity.hostId === target.userId) return held;
+  throw new HttpError(403, 'not_host', 'Only the host can do that.');
+}
+
 /** Runs `change` in one transaction, on an activity that the caller can see. */
 export const changeActivity = <Result>(
   context: Context,
-  { activityId, userId }: Target,
+  target: Target,
   change: (held: HeldActivity, caller: Caller) => Promise<Result>,
 ) =>
   context.database.transact(async (tx) => {
-    const traits = await holdCaller(tx, userId, 'shared');
-    const held = await holdActivity(context, tx, activityId);
-    // A statement of its own: the one that waited for the lock saw other tables as they were.
-    const { rows } = await sql<{ state: ViewerState }>`
-      select coalesce(mine.state, 'none') as state from activities a
-      left join participations mine on mine.activity_id = a.id and mine.user_id = ${userId}
-      where a.id = ${activityId} and ${activityVisible('a', userId)}`.execute(tx.db);
-    if (!held || !rows[0]) throw activityNotFound();
-    return change(held, { ...traits, id: userId, state: rows[0].state });
+    const traits = await holdCaller(tx, target.userId, 'shared');
+    const { held, state } = await holdVisible(context, tx, target);
+    return change(held, { ...traits, id: target.userId, state });
   });
 
 export const changeAsHost = (
@@ -61,7 +73,7 @@ export const changeAsHost = (
   target: Target,
   change: (held: HeldActivity) => Promise<void>,
 ) =>
-  changeActivity(context, target, (held, caller) => {
-    if (held.activity.hostId === caller.id) return change(held);
-    throw new HttpError(403, 'not_host', 'Only the host can do that.');
+  context.database.transact(async (tx) => {
+    await holdCaller(tx, target.userId, 'shared');
+    await change(await holdAsHost(context, tx, target));
   });

@@ -1,9 +1,10 @@
 // One activity in full, and a person's own activities: one statement each.
-import type { MyActivitiesQuery } from '@nearby/core';
+import type { MyActivitiesQuery, Series } from '@nearby/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/db/database';
 import { readPrepared } from '../../platform/db/readPrepared';
 import type { TimeCursor } from '../../platform/http/timeCursor';
+import { seriesFor } from '../series';
 import { activityVisible } from '../visibility';
 import { cardColumns, activityJoins, type CardRow } from './activityView';
 import { peopleGoing, waitingForHost, type Going, type Waiting } from './guestList';
@@ -11,6 +12,8 @@ import { reviewsPending } from './reviewsPending';
 
 interface DetailRow extends CardRow {
   visible: boolean;
+  series: Series | null;
+  guestsInvited: boolean;
   going: Going[];
   waiting: Waiting | null;
   waitlistCount: number;
@@ -28,7 +31,9 @@ const detailColumns = sql`
   ${columns}, ${activityVisible('a', viewer)} as visible, ${peopleGoing(viewer)} as going,
   case when mine.state in ('joined', 'waiting') then a.cancel_reason else '' end as cancel_reason,
   (select count(*) from participations where activity_id = a.id and state = 'waiting')
-    as waitlist_count, ${waitingForHost(viewer)} as waiting`;
+    as waitlist_count, ${waitingForHost(viewer)} as waiting,
+  ${seriesFor(viewer, sql`q.now`)} as series,
+  a.host_id = ${viewer} and a.invited_to is not null as guests_invited`;
 
 export async function findDetail(database: Database, id: string, viewerId: string, now: Date) {
   const query = sql<DetailRow>`

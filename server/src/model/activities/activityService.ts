@@ -18,6 +18,8 @@ async function describe(context: Context, viewer: Viewer, id: string, position?:
   const detail: ActivityDetail = {
     ...toActivity(row, { traits, now, position }),
     ...guestListFor(row, traits, now),
+    series: row.series,
+    guestsInvited: row.guestsInvited,
     ...(row.waiting && waitlistFor(row.waiting, now)),
     waitlistCount: row.waitlistCount,
     cancelReason: row.cancelReason,

@@ -2,6 +2,7 @@
 import {
   beginningOf,
   CATEGORY_LABELS,
+  formatFixedDay,
   isolated,
   LIMITS,
   reviewsCloseAt,
@@ -25,6 +26,8 @@ type Stored = Selectable<Tables['notifications']>;
 interface NotificationRow extends Stored, Span {
   activityTitle: string;
   category: Category;
+  timezone: string;
+  isInSeries: boolean;
   /** Nothing that the host wrote is shown of an activity that a moderator has hidden. */
   isHidden: boolean;
   actorName: string | null;
@@ -45,6 +48,7 @@ const lastMessage = sql`case when n.type = 'message' and ${hasJoined('a', reader
 const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
   select n.*, a.title as activity_title, a.category, a.status = 'hidden' as is_hidden,
     a.start_at, a.duration_min, actor.display_name as actor_name,
+    a.timezone, a.series_id is not null as is_in_series,
     a.cancel_reason, ${lastMessage} as last_message,
     case when n.type = 'joined' and actor.id is not null then ${namedPersonJson('actor')} end as guest
   from ${source} n join activities a on a.id = n.activity_id
@@ -103,6 +107,8 @@ export async function markRead(db: Db, userId: string, ids?: readonly string[]) 
 const reasonGiven = ({ cancelReason, actorName, isHidden }: NotificationRow) =>
   cancelReason && actorName && !isHidden ? ` The host says: “${isolated(cancelReason)}”` : '';
 
+const dayOf = ({ startAt, timezone }: NotificationRow) => formatFixedDay(startAt, timezone);
+
 const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   edited: (row) => (!row.isHidden && row.detail) || 'The host changed this activity.',
   cancelled: (row) => row.detail || `This activity was cancelled.${reasonGiven(row)}`,
@@ -111,6 +117,9 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   left: (row) => `${isolated(row.actorName ?? 'Someone')} dropped out.`,
   requested: (row) => `${isolated(row.actorName ?? 'Someone')} asked to join.`,
   declined: (row) => row.detail || 'The host did not accept your request this time.',
+  invited: (row) =>
+    `${isolated(row.actorName ?? 'The host')} is hosting again on ${dayOf(row)}. Join if you can come.`,
+  seriesStopped: (row) => row.detail,
   spotOpen: () => 'A spot is free. The first to tap Join gets it.',
   removed: (row) => row.detail || 'The host removed you from this activity.',
   match: (row) =>
@@ -128,6 +137,12 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
   reviewSummary: (row) => row.detail,
 };
 
+const UNDATED: readonly NotificationType[] = ['invited', 'match', 'seriesStopped'];
+
+/** The dates of a series share a title, so news of one says which. */
+const whichDate = (row: NotificationRow) =>
+  row.isInSeries && !UNDATED.includes(row.type) ? `${dayOf(row)} · ` : '';
+
 export const toNotification = (row: NotificationRow): Notification => ({
   id: row.id,
   userId: row.userId,
@@ -135,7 +150,7 @@ export const toNotification = (row: NotificationRow): Notification => ({
   activityId: row.activityId,
   activityTitle: row.isHidden ? CATEGORY_LABELS[row.category] : row.activityTitle,
   ...(row.guest && { guest: row.guest }),
-  message: MESSAGES[row.type](row),
+  message: whichDate(row) + MESSAGES[row.type](row),
   ...(row.type === 'reviewPrompt' && { reviewsCloseAt: reviewsCloseAt(row).toISOString() }),
   read: row.read,
   createdAt: row.createdAt.toISOString(),

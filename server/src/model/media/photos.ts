@@ -95,6 +95,8 @@ export async function removeUnusedPhotos({ database, clock, media }: Context): P
         and (was_used or created_at < ${after(clock.now(), -KEEP_UNUSED_DAYS * DAY_MS)})
         and not exists (select from users where id = m.owner_id and photo_url = m.url)
         and not exists (select from activities where host_id = m.owner_id and photo_url = m.url)
+        and not exists (select from series
+          where host_id = m.owner_id and template->>'photoUrl' = m.url)
         and ${noReportHasIt}
       limit ${CLEAN_UP_BATCH})
     returning url`;

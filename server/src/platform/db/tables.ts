@@ -65,6 +65,11 @@ export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
   idempotencyKey: string | null;
   /** When its time or place last changed. */
   movedAt: Date | null;
+  seriesId: string | null;
+  /** Which date of its series it is: see `Schedule`. */
+  seriesWeek: number | null;
+  /** The later activity of which its guests have been told. */
+  invitedTo: string | null;
   createdAt: Date;
   updatedAt: Date;
 }

@@ -26,15 +26,15 @@ async function webFolder() {
 
 async function addActivities(server: TestServer, people: Person[], photoUrl: string) {
   const [host, guest, waiting] = people as [Person, Person, Person];
-  async function withGuest(spots: number) {
-    const { id } = await server.publish(host, { spots, photoUrl });
+  async function withGuest(spots: number, repeat?: 'weekly') {
+    const { id } = await server.publish(host, { spots, photoUrl, repeat });
     await succeeded(guest.post(`/activities/${id}/join`));
     return id;
   }
   const ended = await withGuest(4);
   server.clock.advance(2 * DAY_MS);
   await server.runChores();
-  const [open, full] = [await withGuest(4), await withGuest(2)];
+  const [open, full] = [await withGuest(4, 'weekly'), await withGuest(2)];
   await succeeded(waiting.post(`/activities/${full}/waitlist`));
   await succeeded(host.post('/activities', server.activityBody(), { 'idempotency-key': 'first' }));
   return [ended, open, full];

@@ -22,6 +22,8 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
   left: { icon: 'exit', color: 'star' },
   requested: { icon: 'hand-right', color: 'accent' },
   declined: { icon: 'remove-circle', color: 'muted' },
+  invited: { icon: 'repeat', color: 'brand' },
+  seriesStopped: { icon: 'stop-circle', color: 'muted' },
   spotOpen: { icon: 'flash', color: 'star' },
   removed: { icon: 'person-remove', color: 'danger' },
   promoted: { icon: 'ticket', color: 'success' },
