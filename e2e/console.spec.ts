@@ -6,7 +6,7 @@ import { shown } from './steps/shown';
 import { join, newPhone, publish, signUp } from './support/api';
 import { expect, test } from './support/fixtures';
 
-const SUSPENDED = /This account has been suspended/;
+const SUSPENDED = /This account has been suspended by a moderator\..* help@nearby\.example/;
 
 const area = (lon) => ({ lat: -29, lon });
 

@@ -8,7 +8,7 @@ import { saveList } from '@/data/discover';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
-import { hang, requests, spoil } from '../support/fakes/network';
+import { hang, refuse, requests, spoil, spoilOnce } from '../support/fakes/network';
 import { navigation, renderApp } from '../support/renderApp';
 import { join, newPerson, publish, publishEnded, type Person } from '../support/server';
 import { answer } from './answer';
@@ -118,4 +118,34 @@ test('only a saved review of one or two stars offers Report and Block', async ()
   expect(await blockedBy(me)).toEqual([tom.id]);
   expect(screen.getByRole('button', { name: 'Report Tom' })).toBeEnabled();
   expect(screen.queryByRole('button', { name: /(Report|Block) Mei/ })).toBeNull();
+});
+
+test('a first block turns Private guest on, and Settings turns it off', async () => {
+  const [me, tom] = await pair();
+  const privateGuest = () => screen.getByRole('switch', { name: 'Private guest' });
+  renderApp(`/user/${tom.id}`, { as: me });
+  await chooseBlock();
+  await answer('Block Tom?', 'Block');
+  await screen.findByText('Tom is blocked.');
+  act(() => navigation().navigate('Settings'));
+  await waitFor(() => expect(privateGuest()).toBeChecked());
+
+  spoilOnce('PATCH /me', refuse(503, 'Try again in a moment.'));
+  fireEvent(privateGuest(), 'valueChange', false);
+  await screen.findByText('Try again in a moment.');
+  await waitFor(() => expect(privateGuest()).toBeChecked());
+  await tap('Retry');
+  await waitFor(async () => expect(await me.call('GET', '/me')).toHaveProperty('privateGuest', false));
+  await waitFor(() => expect(privateGuest()).not.toBeChecked());
+});
+
+test('when someone whom the person blocked joins, the inbox leads to the warning and to Leave', async () => {
+  const [me, tom] = await pair();
+  const activity = await join(me, await publish(await newPerson()));
+  await me.call('POST', '/blocks', { userId: tom.id });
+  await join(tom, activity);
+  renderApp('/inbox', { as: me });
+  await tap(/Someone you blocked has joined/, 'link');
+  await screen.findByText('Someone you blocked is going');
+  expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen();
 });

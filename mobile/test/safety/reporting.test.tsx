@@ -86,3 +86,18 @@ test('nobody is offered to report their own activity or profile', async () => {
   await screen.findByText('Trust score');
   expect(screen.queryByRole('button', { name: 'Block or report' })).toBeNull();
 });
+
+test('a host who has deleted their account can be reported, and then blocked', async () => {
+  const { me, tom, activity } = await scene();
+  await join(me, activity);
+  await tom.call('DELETE', '/me');
+  renderApp(`/activity/${activity.id}`, { as: me });
+  await tap('Report');
+  await tap('Unsafe', 'radio');
+  await tap('Submit');
+  await tap('Block Deleted account');
+  await answer('Block Deleted account?', 'Block');
+
+  await screen.findByText('Deleted account is blocked.');
+  expect(await me.call('GET', '/blocks')).toMatchObject({ items: [{ id: tom.id }] });
+});

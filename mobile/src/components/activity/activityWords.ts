@@ -11,3 +11,5 @@ export const isOpen = (activity: Occupancy, now: Instant) => !frozenRefusal(acti
 export function spotsLeftInWords({ spots, joinedCount }: Occupancy) {
   return joinedCount < spots ? `${spots - joinedCount} of ${spots} spots left` : 'Full';
 }
+
+export const HOST_IS_OUTSIDE = 'The host does not meet these restrictions.';

@@ -1,5 +1,6 @@
 // Joining, leaving and the waitlist, for one activity.
 import {
+  describeRestrictions,
   isWaitlistOpen,
   unmetRestriction,
   type Activity,
@@ -13,6 +14,7 @@ import { useJoiner } from '@/data/standing';
 import { haptics } from '@/device/haptics';
 import { toast } from '@/device/toast';
 import { confirm } from '../confirm';
+import { HOST_IS_OUTSIDE } from './activityWords';
 import { announceJoin } from './announceJoin';
 
 function announce(activity: ActivityDetail, { move }: { move: Move }) {
@@ -48,8 +50,19 @@ export function useJoining(activity: Activity, held = false) {
     if (await confirm({ cancelLabel: 'Stay', destructive: true, ...question })) make(move);
   }
 
+  function enter(move: Move) {
+    if (activity.hostMeetsRestrictions) return make(move);
+    void makeIfConfirmed(move, {
+      title: 'Before you join',
+      message: `${describeRestrictions(activity)} ${HOST_IS_OUTSIDE}`,
+      confirmLabel: 'Join anyway',
+      cancelLabel: 'Not now',
+      destructive: false,
+    });
+  }
+
   const disabled = !useOnline();
-  const buttonFor = (move: Move, onPress = () => make(move)) => ({
+  const buttonFor = (move: Move, onPress: () => void) => ({
     disabled,
     held,
     // By id, so that a recycled card shows no other's spinner.
@@ -59,8 +72,8 @@ export function useJoining(activity: Activity, held = false) {
 
   // Each is spread into a Button.
   return {
-    join: buttonFor('join'),
-    wait: buttonFor('wait'),
+    join: buttonFor('join', () => enter('join')),
+    wait: buttonFor('wait', () => enter('wait')),
     leave: buttonFor(
       'leave',
       () =>

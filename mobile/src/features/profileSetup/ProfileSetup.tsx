@@ -1,8 +1,10 @@
 // A new account's profile, one question a step and a summary last.
 import type { OwnUser } from '@nearby/core';
+import { useState } from 'react';
 import { useFormWrite } from '@/api/useWrite';
-import { confirm, StepsLayout } from '@/components';
-import { createProfile, signOut } from '@/data/account';
+import { StepsLayout } from '@/components';
+import { createProfile } from '@/data/account';
+import { LeaveSetupSheet } from './LeaveSetupSheet';
 import { discardChanges, useSetupProgress, type ProfileField } from './profileDraft';
 import {
   BirthDateField,
@@ -22,17 +24,6 @@ const STEPS = [
   { field: 'photoUrl', question: 'Help people recognise you', Input: ProfilePhotoField },
 ] as const;
 
-async function leave() {
-  const agreed = await confirm({
-    title: 'Leave setup?',
-    message: 'You will be signed out, and your answers will not be kept.',
-    confirmLabel: 'Sign out',
-    cancelLabel: 'Keep going',
-    destructive: true,
-  });
-  if (agreed) await signOut();
-}
-
 const goTo = (index: number, fromSummary = false) =>
   void useSetupProgress.setState({ index, fromSummary });
 
@@ -43,6 +34,7 @@ export function ProfileSetup({ me }: { me: OwnUser }) {
     onDone: () => discardChanges(me.id),
   });
   const { index, fromSummary } = useSetupProgress();
+  const [leaving, setLeaving] = useState(false);
   const step = STEPS[index];
 
   function advance() {
@@ -69,7 +61,7 @@ export function ProfileSetup({ me }: { me: OwnUser }) {
       stepCount={STEPS.length + 1}
       question={step?.question ?? 'Is this right?'}
       closeLabel="Leave setup"
-      onClose={() => void leave()}
+      onClose={() => setLeaving(true)}
       // Setup ends with the answer, so a change made while it is awaited would be lost.
       onBack={index > 0 && !save.busy ? back : undefined}
       next={{ label, onPress: advance, busy: save.busy }}
@@ -79,6 +71,7 @@ export function ProfileSetup({ me }: { me: OwnUser }) {
       ) : (
         <ProfileSummary form={form} onEdit={save.busy ? undefined : edit} />
       )}
+      <LeaveSetupSheet open={leaving} onClose={() => setLeaving(false)} />
     </StepsLayout>
   );
 }

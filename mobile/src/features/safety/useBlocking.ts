@@ -7,7 +7,7 @@ import { block, unblock, useBlocked } from '@/data/blocks';
 const BLOCK = {
   verb: 'Block',
   consequence:
-    'You will no longer see each other’s profile or activities, and they are not told. An activity that you have both joined stays, so leave it if you do not want to meet.',
+    'You will no longer see each other’s profile or activities, and they are not told. An activity that you have both joined stays, so leave it if you do not want to meet. Your first block also makes you a private guest, which Settings explains.',
 };
 
 const UNBLOCK = {

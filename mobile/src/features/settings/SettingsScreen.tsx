@@ -8,6 +8,7 @@ import { useLocalSettings } from '@/store/localSettings';
 import { BlockedRow } from './BlockedRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { NotifyRow } from './NotifyRow';
+import { PrivateGuestRow } from './PrivateGuestRow';
 import { Section } from './Section';
 
 const LEAD_LABELS: Record<ReminderLeadMin, string> = { 15: '15 min', 60: '1 hour', 1440: '1 day' };
@@ -74,6 +75,7 @@ export function SettingsScreen({ parts }: Props) {
         <Text variant="caption">Your inbox lists all of these either way.</Text>
       </Section>
       <Section title="Safety and help">
+        <PrivateGuestRow />
         <BlockedRow />
         <Row
           icon="information-circle"

@@ -1,6 +1,7 @@
 // Who can join, in a sentence.
 import { describeRestrictions, type Restrictions } from '@nearby/core';
 import { Card, Notice, Text } from '@/components';
+import { HOST_IS_OUTSIDE } from '@/components/activity/activityWords';
 
 interface Props {
   activity: Restrictions;
@@ -13,7 +14,7 @@ export function RestrictionsCard({ activity, hostMeetsThem }: Props) {
     <Card title="Who can join">
       <Text variant="caption">{describeRestrictions(activity)}</Text>
       {hostMeetsThem === false && (
-        <Notice tone="warning" message="The host does not meet these restrictions." />
+        <Notice tone="warning" message={HOST_IS_OUTSIDE} />
       )}
     </Card>
   );
