@@ -123,6 +123,9 @@ test('markup in names, titles and notes shows as text, on a page that fits a pho
   const activity = await publish(host, { ...area(128), title, description: '<i>Slanted</i>' });
   for (const reporter of reporters) await report(reporter, 'activity', activity, note);
   await host.call('PATCH', `/activities/${activity.id}`, { description: 'Harmless now' });
+  await join(reporters[0], activity);
+  const message = await host.call('POST', `/activities/${activity.id}/messages`, { text: note });
+  await reporters[0].call('POST', '/reports', { targetType: 'user', targetId: host.id, reason: 'spam', messageId: message.id });
 
   const desk = await openApp({ site: 'console' });
   await moderateOn(desk, server);
@@ -137,7 +140,11 @@ test('markup in names, titles and notes shows as text, on a page that fits a pho
   ]) {
     await expect(row).toContainText(text);
   }
-  await expect(row.locator('img, b, script, a, i')).toHaveCount(0);
+  const aboutMessage = queued(desk, name);
+  for (const text of [`Messages in “${title}”`, `Reported: ${name}`, note]) {
+    await expect(aboutMessage).toContainText(text);
+  }
+  await expect(row.or(aboutMessage).locator('img, b, script, a, i')).toHaveCount(0);
   expect(await desk.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
   expect((await new AxeBuilder({ page: desk }).analyze()).violations).toEqual([]);
 

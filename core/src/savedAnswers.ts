@@ -3,6 +3,7 @@
 import * as z from 'zod';
 import { activitySchema } from './contract/activities';
 import { metaSchema, pageOf } from './contract/common';
+import { threadPageSchema } from './contract/messages';
 import { inboxPageSchema, notificationSchema } from './contract/notifications';
 import { ownUserSchema, publicProfileSchema, publicUserSchema } from './contract/people';
 import { revieweeSchema, reviewSheetSchema, waitingReviewsSchema } from './contract/reviews';
@@ -63,5 +64,6 @@ export const SAVED_ANSWERS = {
   inbox: pagesOf(
     gained(inboxPageSchema.extend({ items: z.array(notification) }), { unreadThreads: [] }),
   ),
+  thread: pagesOf(threadPageSchema),
   blocks: pagesOf(pageOf(blockedPersonSchema)),
 };

@@ -5,7 +5,7 @@ import type { ActivityStatus } from './vocabulary';
 import { toMs, type Instant } from './zonedTime';
 
 /** The first instant at which messages are no longer taken. */
-export const threadClosesAt = (activity: Span & { cancelledAt: Instant | null }) =>
+export const threadClosesAt = (activity: Span & { cancelledAt?: Instant | null }) =>
   new Date(toMs(activity.cancelledAt ?? endOf(activity)) + LIMITS.thread.openHours * HOUR_MS);
 
 const QUICK_MESSAGES = ['I’m here', 'Running late', 'Can’t find you'];

@@ -99,6 +99,12 @@ export function formatSpan(span: Span, timeZone: string, reader: Reader) {
   };
 }
 
+/** "19:05", or "Yesterday, 19:05", on the reader's own clock. */
+export function formatSentAt(instant: Instant, reader: Reader) {
+  const { date, today, day, clock } = wallWords(instant, reader.timeZone, reader);
+  return date === today ? clock : `${day}, ${clock}`;
+}
+
 /** "Sat 9 Jan 2027, 19:00 Lisbon time": for text that is stored, or whose reader is unknown. */
 export function formatFixedStart(instant: Instant, timeZone: string) {
   const [date = '', time = ''] = toWallTime(instant, timeZone).split('T');

@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* Grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

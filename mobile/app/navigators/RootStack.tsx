@@ -5,6 +5,7 @@ import { AboutRoute } from '../screens/AboutRoute';
 import { ActivityRoute } from '../screens/ActivityRoute';
 import { BlockedRoute } from '../screens/BlockedRoute';
 import { EditActivityRoute } from '../screens/EditActivityRoute';
+import { MessagesRoute } from '../screens/MessagesRoute';
 import { NewActivityRoute } from '../screens/NewActivityRoute';
 import { NotFoundRoute } from '../screens/NotFoundRoute';
 import { ProfileEditRoute } from '../screens/ProfileEditRoute';
@@ -32,6 +33,7 @@ export function RootStack() {
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Activity" component={ActivityRoute} />
+      <Stack.Screen name="Messages" component={MessagesRoute} />
       <Stack.Screen name="Review" component={ReviewRoute} />
       <Stack.Screen name="NewActivity" component={NewActivityRoute} />
       <Stack.Screen name="EditActivity" component={EditActivityRoute} />

@@ -13,6 +13,7 @@ const screens: Required<PathConfigMap<StackScreens>> = {
     },
   },
   Activity: 'activity/:id',
+  Messages: 'activity/:id/messages',
   Review: 'activity/:id/review',
   NewActivity: 'host/new',
   EditActivity: 'host/:id',

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { openSocket } from '@/api/socket';
 import { useActivityUpdates } from '@/features/activity/useActivityUpdates';
 import { useCalendarSync } from '@/features/calendar/useCalendarSync';
+import { useMessageUpdates } from '@/features/messages/useMessageUpdates';
 import { useReminders } from '@/features/notifications/reminders/useReminders';
 import { useNotifications } from '@/features/notifications/useNotifications';
 
@@ -10,6 +11,7 @@ export function SignedInServices() {
   useEffect(() => openSocket(), []);
   useActivityUpdates();
   useCalendarSync();
+  useMessageUpdates();
   useNotifications();
   useReminders();
   return null;

@@ -1,6 +1,7 @@
 // Reading the server's lists, which come a page at a time.
 import type { Page } from '@nearby/core';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { queryClient } from './queryClient';
 
 /** Spread into an infinite query's options. */
 export const byCursor = {
@@ -18,6 +19,22 @@ export const withItems = <Answer extends Page<unknown>>(
   ...list,
   pages: list.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
 });
+
+export async function loadNextPage(list: UseInfiniteQueryResult) {
+  if (!list.hasNextPage) return;
+  // While the list is being refreshed, the first call only waits for that.
+  if (list.isRefetching) await list.fetchNextPage({ cancelRefetch: false });
+  await list.fetchNextPage({ cancelRefetch: false });
+}
+
+/** Every page that was ever scrolled to would otherwise be read again at each refresh. */
+export function forgetOlderPages({ queryKey }: { queryKey: QueryKey }) {
+  queryClient.setQueryData<InfiniteData<unknown>>(queryKey, (list) =>
+    list && list.pages.length > 1
+      ? { pages: list.pages.slice(0, 1), pageParams: [null] }
+      : undefined,
+  );
+}
 
 export async function everyPage<Item>(readPage: (cursor?: string) => Promise<Page<Item>>) {
   const items: Item[] = [];

@@ -8,6 +8,7 @@ import { defineWrite } from '@/api/write';
 import { activityQuery, cachedDetails, forgetActivities } from './activities';
 import { activityKeys } from './activityKeys';
 import { inboxQuery } from './inbox';
+import { reloadThreads } from './messages';
 import { hideProfile, reloadProfile } from './people';
 
 const readPage = (cursor?: string, signal?: AbortSignal) =>
@@ -36,6 +37,7 @@ const isBlocked = async (person: BlockedPerson) =>
 function reloadLists() {
   for (const queryKey of [BLOCKED_KEY, activityKeys.all, inboxQuery.queryKey])
     void readAgain({ queryKey });
+  reloadThreads();
 }
 
 function listAsBlocked(person: BlockedPerson, blocked: boolean) {

@@ -2,9 +2,9 @@
 import { deviceSchema, type Device } from '@nearby/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryOptions } from '@tanstack/react-query';
-import { getRandomValues } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { defineWrite, perform } from '@/api/write';
+import { randomId } from '@/device/randomId';
 
 // Not an account's key: the installation stays the same when someone else signs in.
 const KEY = 'nearby.installation';
@@ -12,9 +12,7 @@ const KEY = 'nearby.installation';
 async function installationId() {
   const saved = await AsyncStorage.getItem(KEY);
   if (saved) return saved;
-  // Not randomUUID, which browsers withhold from a page served without TLS.
-  const bytes = getRandomValues(new Uint8Array(16));
-  const id = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const id = randomId();
   await AsyncStorage.setItem(KEY, id);
   return id;
 }

@@ -26,23 +26,18 @@ export const inboxQuery = infiniteQueryOptions({
 
 const { queryKey } = inboxQuery;
 
-/** Every page that was ever scrolled to would otherwise be read again at each refresh. */
-export function forgetOlderPages() {
-  queryClient.setQueryData(queryKey, (inbox) =>
-    inbox && inbox.pages.length > 1
-      ? { pages: inbox.pages.slice(0, 1), pageParams: [null] }
-      : undefined,
-  );
-}
-
 /** Without `ids`, everything is read. */
 function withRead(inbox: InfiniteData<InboxPage>, ids?: string[]) {
   const isMarked = (entry: Notification) => !entry.read && (!ids || ids.includes(entry.id));
   const unreadCount = ids
     ? (inbox.pages[0]?.unreadCount ?? 0) - itemsOf(inbox).filter(isMarked).length
     : 0;
-  const counted = { ...inbox, pages: inbox.pages.map((page) => ({ ...page, unreadCount })) };
-  return withItems(counted, (entries) =>
+  const pages = inbox.pages.map((page) => ({
+    ...page,
+    unreadCount,
+    unreadThreads: page.unreadThreads.filter(({ id }) => ids && !ids.includes(id)),
+  }));
+  return withItems({ ...inbox, pages }, (entries) =>
     entries.map((entry) => (isMarked(entry) ? { ...entry, read: true } : entry)),
   );
 }
@@ -55,8 +50,8 @@ function storeRead(ids?: string[]) {
 /** Entries that were read on this device, until the server has heard of it. */
 const useReadHere = createAccountStore('readEntries', () => ({ ids: [] as string[] }));
 
-export const noteAsRead = (id: string) =>
-  void useReadHere.setState(({ ids }) => ({ ids: [...new Set([...ids, id])] }));
+export const noteAsRead = (...read: string[]) =>
+  void useReadHere.setState(({ ids }) => ({ ids: [...new Set([...ids, ...read])] }));
 
 type Unread = CallAnswer<'POST /notifications/read'>;
 
@@ -96,7 +91,12 @@ export function useInboxEntries() {
   const { ids } = useReadHere();
   const isMarkingAll = useUnderWay(markAllRead).length > 0;
   const inbox = query.data && withRead(query.data, isMarkingAll ? undefined : ids);
-  return { query, entries: inbox && itemsOf(inbox), unread: inbox?.pages[0]?.unreadCount ?? 0 };
+  const { unreadCount: unread = 0, unreadThreads = [] } = inbox?.pages[0] ?? {};
+  return { query, entries: inbox && itemsOf(inbox), unread, unreadThreads };
 }
 
 export const useUnreadCount = () => useInboxEntries().unread;
+
+/** An activity's messages are unread for as long as their inbox entry is. Gives that entry's id. */
+export const useUnreadEntryOf = (activityId: string) =>
+  useInboxEntries().unreadThreads.find((entry) => entry.activityId === activityId)?.id;

@@ -9,6 +9,7 @@ import { accountKey, onSignOut } from '@/store/accountStorage';
 import { activityKeys } from './activityKeys';
 import { BLOCKED_KEY } from './blocks';
 import { inboxQuery } from './inbox';
+import { THREADS_KEY } from './messages';
 import { metaQuery } from './meta';
 import { PEOPLE_KEY } from './people';
 import { REVIEWS_KEY } from './reviews';
@@ -21,6 +22,7 @@ const KEPT = [
   [activityKeys.past, SAVED_ANSWERS.past],
   [activityKeys.toReview, SAVED_ANSWERS.toReview],
   [inboxQuery.queryKey, SAVED_ANSWERS.inbox],
+  [THREADS_KEY, SAVED_ANSWERS.thread],
   [PEOPLE_KEY, SAVED_ANSWERS.profile],
   [REVIEWS_KEY, SAVED_ANSWERS.reviewSheet],
   [BLOCKED_KEY, SAVED_ANSWERS.blocks],

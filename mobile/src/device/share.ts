@@ -7,9 +7,11 @@ import { Share } from 'react-native';
 // The library that writes calendar files always draws a random id, and Hermes has no `crypto`.
 if (!('crypto' in globalThis)) Object.assign(globalThis, { crypto: { getRandomValues } });
 
-/** The link goes in the message, since Android ignores `url`. */
-export const shareLink = ({ title, text, url }: Record<'title' | 'text' | 'url', string>) =>
-  Share.share({ title, message: `${text}\n${url}` }, { subject: title });
+/** A link goes in the message, since Android ignores `url`. */
+export async function shareText(shared: { title: string; text: string; url?: string }) {
+  const { title, text, url } = shared;
+  await Share.share({ title, message: url ? `${text}\n${url}` : text }, { subject: title });
+}
 
 export async function shareCalendarFile({ name, text }: { name: string; text: string }) {
   const file = new File(Paths.cache, name);

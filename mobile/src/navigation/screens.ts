@@ -21,6 +21,7 @@ export type StackScreens = {
   /** Always at the foot of the stack. From a screen above, navigate with `{ pop: true }`. */
   Tabs: NavigatorScreenParams<TabScreens>;
   Activity: { id: string };
+  Messages: { id: string };
   Review: { id: string };
   NewActivity: undefined;
   EditActivity: { id: string };

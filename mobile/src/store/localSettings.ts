@@ -11,6 +11,7 @@ export interface LocalSettings {
   notify: {
     reminders: boolean;
     changes: boolean;
+    messages: boolean;
     joins: boolean;
     reviews: boolean;
     alerts: boolean;
@@ -22,7 +23,14 @@ export const useLocalSettings = createSavedStore<LocalSettings>(
   () => ({
     reminderLeadMin: 60,
     calendarEventIds: {},
-    notify: { reminders: true, changes: true, joins: true, reviews: true, alerts: true },
+    notify: {
+      reminders: true,
+      changes: true,
+      messages: true,
+      joins: true,
+      reviews: true,
+      alerts: true,
+    },
   }),
   { formerKey: accountKey('settings') },
 );

@@ -117,6 +117,23 @@ export const WRITE_CASES: Record<string, (me: Person) => Promise<Scene>> = {
       happened: shows(me, `/users/${guest.id}`, ({ ratingCount }) => ratingCount === 1),
     };
   },
+  async sendMessage(me) {
+    const { id } = await publish(me);
+    return {
+      call: 'POST /activities/:id/messages',
+      input: { activityId: id, text: 'Hello', key: 'first' },
+      happened: shows(me, `/activities/${id}/messages`, ({ items }) => items.length === 1),
+    };
+  },
+  async deleteMessage(me) {
+    const { id } = await publish(me);
+    const thread = `/activities/${id}/messages`;
+    return {
+      call: 'DELETE /activities/:id/messages/:messageId',
+      input: { id, messageId: (await me.call('POST', thread, { text: 'Oops' })).id },
+      happened: shows(me, thread, ({ items }) => items.length === 0),
+    };
+  },
   async markRead(me) {
     await withGuest(me);
     const { items } = await me.call('GET', '/notifications');

@@ -135,7 +135,9 @@ test('a first block turns Private guest on, and Settings turns it off', async ()
   await screen.findByText('Try again in a moment.');
   await waitFor(() => expect(privateGuest()).toBeChecked());
   await tap('Retry');
-  await waitFor(async () => expect(await me.call('GET', '/me')).toHaveProperty('privateGuest', false));
+  await waitFor(async () =>
+    expect(await me.call('GET', '/me')).toHaveProperty('privateGuest', false),
+  );
   await waitFor(() => expect(privateGuest()).not.toBeChecked());
 });
 

@@ -17,6 +17,7 @@ import { ReviewBadge } from '@/components/activity/ReviewBadge';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { categoryLooks, radii, space } from '@/theme';
+import { MessagesButton } from './MessagesButton';
 
 function whenInWords({ startAt, timezone, durationMin }: Activity, reader: Reader) {
   const clock = formatClock(toWallTime(startAt, timezone).slice(11), reader.uses24Hours);
@@ -48,45 +49,48 @@ export function AgendaEntry({ activity }: { activity: Activity }) {
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        role="link"
-        onPress={() => navigation.navigate('Activity', { id })}
-        style={styles.row}
-      >
-        <Thumbnail activity={activity} />
-        <View style={styles.texts}>
-          <Text variant="chip" color={cancelled || ended ? 'muted' : 'brand'}>
-            {whenInWords(activity, reader)}
-          </Text>
-          <Text
-            variant="heading"
-            color={cancelled ? 'muted' : 'ink'}
-            numberOfLines={2}
-            style={cancelled && styles.struck}
-          >
-            {title}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {activity.placeName}
-          </Text>
-          <View style={styles.marks}>
-            {cancelled ? (
-              <Tag tone="danger" icon="close-circle" label="Cancelled" />
-            ) : (
-              <Text variant="caption">{`${joinedCount} of ${spots} spots taken`}</Text>
-            )}
-            {hosting && <Tag icon="megaphone" label="Host" />}
-            {!cancelled && viewer.state === 'waiting' && (
-              <Tag
-                tone="warning"
-                icon="hourglass"
-                label={`Waitlist, no. ${viewer.waitlistPosition}`}
-              />
-            )}
-            {!cancelled && underWay && <Tag tone="success" icon="radio" label="Happening now" />}
+      <View style={styles.top}>
+        <Touchable
+          role="link"
+          onPress={() => navigation.navigate('Activity', { id })}
+          style={styles.row}
+        >
+          <Thumbnail activity={activity} />
+          <View style={styles.texts}>
+            <Text variant="chip" color={cancelled || ended ? 'muted' : 'brand'}>
+              {whenInWords(activity, reader)}
+            </Text>
+            <Text
+              variant="heading"
+              color={cancelled ? 'muted' : 'ink'}
+              numberOfLines={2}
+              style={cancelled && styles.struck}
+            >
+              {title}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {activity.placeName}
+            </Text>
+            <View style={styles.marks}>
+              {cancelled ? (
+                <Tag tone="danger" icon="close-circle" label="Cancelled" />
+              ) : (
+                <Text variant="caption">{`${joinedCount} of ${spots} spots taken`}</Text>
+              )}
+              {hosting && <Tag icon="megaphone" label="Host" />}
+              {!cancelled && viewer.state === 'waiting' && (
+                <Tag
+                  tone="warning"
+                  icon="hourglass"
+                  label={`Waitlist, no. ${viewer.waitlistPosition}`}
+                />
+              )}
+              {!cancelled && underWay && <Tag tone="success" icon="radio" label="Happening now" />}
+            </View>
           </View>
-        </View>
-      </Touchable>
+        </Touchable>
+        <MessagesButton activity={activity} />
+      </View>
       <ReviewBadge activity={activity} />
     </Card>
   );
@@ -94,7 +98,8 @@ export function AgendaEntry({ activity }: { activity: Activity }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: space.md, padding: space.lg },
-  row: { flexDirection: 'row', gap: space.lg },
+  top: { flexDirection: 'row', gap: space.xs },
+  row: { flex: 1, flexDirection: 'row', gap: space.lg },
   thumbnail: {
     width: 76,
     height: 84,

@@ -1,11 +1,12 @@
 // Keeps the inbox current and presents its news, for as long as someone is signed in.
 import { focusManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { forgetOlderPages } from '@/api/paging';
 import { queryClient, readAgain } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
 import { activityKeys } from '@/data/activityKeys';
 import { deviceQuery } from '@/data/devices';
-import { forgetOlderPages, inboxQuery, useReadReceipts } from '@/data/inbox';
+import { inboxQuery, useReadReceipts } from '@/data/inbox';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { startBackgroundSync } from '@/device/backgroundSync';
 import { toast } from '@/device/toast';
@@ -34,7 +35,7 @@ function catchUpOnReturn(focused: boolean) {
 
 export function useNotifications() {
   useEffect(() => {
-    forgetOlderPages();
+    forgetOlderPages(inboxQuery);
     void checkPermission();
     startBackgroundSync().catch(reportNoBackground);
     return focusManager.subscribe(catchUpOnReturn);
@@ -47,7 +48,8 @@ export function useNotifications() {
   useSocketEvent('inbox.changed', () => void readAgain(inboxQuery));
   useSocketEvent('notification.created', (entry) => {
     presentEntry(entry).catch(reportUnshown);
-    catchUp();
+    if (entry.type === 'message') void readAgain(inboxQuery);
+    else catchUp();
   });
 
   const { data, dataUpdatedAt } = useInfiniteQuery(inboxQuery);

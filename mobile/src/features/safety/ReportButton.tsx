@@ -6,7 +6,7 @@ import { ReportSheet } from './ReportSheet';
 import { useReport } from './useReport';
 
 export function ReportButton({ activity }: { activity: Activity }) {
-  const report = useReport(activity.host, activity);
+  const report = useReport(activity.host, { activity });
   if (useMe()?.id === activity.hostId) return null;
   return (
     <>

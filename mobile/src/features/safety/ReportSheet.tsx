@@ -1,5 +1,5 @@
 // The report sheet: the target, a reason and a note. Once it is sent, it offers Block.
-import { LIMITS, REPORT_REASON_LABELS, REPORT_REASONS } from '@nearby/core';
+import { beginningOf, LIMITS, REPORT_REASON_LABELS, REPORT_REASONS } from '@nearby/core';
 import { View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import {
@@ -27,16 +27,20 @@ interface Props {
 const REASONS = REPORT_REASONS.map((value) => ({ value, label: REPORT_REASON_LABELS[value] }));
 
 /** Reads the draft itself: props cross the sheet's portal a render late, which moves the caret. */
-function Form({ report: { person, activity, targetId, tried, sending } }: Props) {
+function Form({ report: { person, activity, message, draftId, tried, sending } }: Props) {
   const styles = useStyles();
-  const { reason, note = '' } = useDraft(targetId);
+  const { reason, note = '' } = useDraft(draftId);
   const target = activity
     ? {
         icon: categoryLooks[activity.category].icon,
         title: activity.title,
         subtitle: `Hosted by ${person.displayName}`,
       }
-    : { leading: <Avatar person={person} />, title: person.displayName };
+    : {
+        leading: <Avatar person={person} />,
+        title: person.displayName,
+        subtitle: message && `“${beginningOf(message.text, LIMITS.quoted)}”`,
+      };
 
   return (
     <>
@@ -46,7 +50,7 @@ function Form({ report: { person, activity, targetId, tried, sending } }: Props)
           label="Reason"
           options={REASONS}
           selected={reason}
-          onPress={(chosen) => sending || changeDraft(targetId, { reason: chosen })}
+          onPress={(chosen) => sending || changeDraft(draftId, { reason: chosen })}
         />
       </Field>
       <TextField
@@ -57,9 +61,11 @@ function Form({ report: { person, activity, targetId, tried, sending } }: Props)
         value={note}
         editable={!sending}
         error={noteProblem(note)}
-        onChangeText={(typed) => changeDraft(targetId, { note: typed })}
+        onChangeText={(typed) => changeDraft(draftId, { note: typed })}
       />
       <Text variant="caption">
+        {message &&
+          `Moderators get this message and the ${LIMITS.thread.reportedBefore} before it. `}
         Only moderators see who made a report. If anyone is in danger, call your local emergency
         number.
       </Text>
@@ -106,8 +112,8 @@ function Sent({ report: { person } }: Props) {
 }
 
 export function ReportSheet({ report }: Props) {
-  const { activity, open, sent, close } = report;
-  const question = activity ? 'Report activity' : 'Report person';
+  const { activity, message, open, sent, close } = report;
+  const question = activity ? 'Report activity' : message ? 'Report message' : 'Report person';
   return (
     <Sheet
       open={open}

@@ -1,5 +1,5 @@
 // The report sheet's state: open or closed, being sent, failed or sent.
-import type { Activity, BlockedPerson } from '@nearby/core';
+import type { Activity, BlockedPerson, Message } from '@nearby/core';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { failureInWords } from '@/api/errors';
@@ -9,18 +9,25 @@ import { sendReport } from '@/data/reports';
 import { haptics } from '@/device/haptics';
 import { draftOf, noteProblem, setDraft } from './reportDrafts';
 
-/** With an activity, that is what is reported, and `person` is its host. */
-export function useReport(person: BlockedPerson, activity?: Activity) {
+interface Content {
+  activity?: Activity;
+  message?: Message;
+}
+
+/** With content, that is what is reported, and `person` is its host or author. */
+export function useReport(person: BlockedPerson, { activity, message }: Content = {}) {
   const targetId = (activity ?? person).id;
+  const draftId = message?.id ?? targetId;
   const [open, setOpen] = useState(false);
   const [tried, setTried] = useState(false);
 
   function readReport() {
-    const { reason, note = '' } = draftOf(targetId);
+    const { reason, note = '' } = draftOf(draftId);
     Keyboard.dismiss();
     setTried(true);
     if (!reason || noteProblem(note)) return undefined;
-    return { targetType: activity ? 'activity' : 'user', targetId, reason, note } as const;
+    const targetType = activity ? 'activity' : 'user';
+    return { targetType, targetId, messageId: message?.id, reason, note } as const;
   }
 
   const { submit, reset, error, status, underWay } = useFormWrite(sendReport, readReport, {
@@ -28,14 +35,14 @@ export function useReport(person: BlockedPerson, activity?: Activity) {
     onRefused: () => undefined,
     onDone() {
       haptics.success();
-      setDraft(targetId, {});
+      setDraft(draftId, {});
     },
   });
   const sending = underWay.some((report) => report.targetId === targetId);
 
   async function cancel() {
     const agreed =
-      !draftOf(targetId).note?.trim() ||
+      !draftOf(draftId).note?.trim() ||
       (await confirm({
         title: 'Discard this report?',
         message: 'Your note has not been sent.',
@@ -45,13 +52,14 @@ export function useReport(person: BlockedPerson, activity?: Activity) {
       }));
     if (!agreed) return;
     setOpen(false);
-    setDraft(targetId, {});
+    setDraft(draftId, {});
   }
 
   return {
     person,
     activity,
-    targetId,
+    message,
+    draftId,
     open,
     tried,
     sending,

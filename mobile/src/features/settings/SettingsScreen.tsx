@@ -66,6 +66,12 @@ export function SettingsScreen({ parts }: Props) {
           subtitle="Edits, cancellations and your spot"
         />
         <NotifyRow
+          kind="messages"
+          icon="chatbubbles"
+          title="Messages"
+          subtitle="From the people you are meeting"
+        />
+        <NotifyRow
           kind="joins"
           icon="person-add"
           title="New guests"

@@ -2,7 +2,7 @@
 import type { Activity } from '@nearby/core';
 import { useState } from 'react';
 import { IconButton, Row, Sheet, toast } from '@/components';
-import { shareCalendarFile, shareLink } from '@/device/share';
+import { shareCalendarFile, shareText } from '@/device/share';
 import { calendarFileOf } from '@/data/calendarFile';
 import { useInvitation } from './useInvitation';
 
@@ -28,7 +28,7 @@ export function ShareButton({ activity }: { activity: Activity }) {
           icon="link"
           title="Send the link"
           subtitle="Shows the time and the town, without an account."
-          onPress={() => send(() => shareLink(invitation()))}
+          onPress={() => send(() => shareText(invitation()))}
         />
         <Row
           icon="calendar"

@@ -1,5 +1,5 @@
 // What someone must know before they read the rest of an activity.
-import type { ActivityDetail } from '@nearby/core';
+import { isolated, type ActivityDetail } from '@nearby/core';
 import { useOnline } from '@/api/connection';
 import { Notice, OfflineBanner } from '@/components';
 import type { Standing } from '@/data/standing';
@@ -29,7 +29,11 @@ export function ActivityNotices({ standing, detail, onRetry }: Props) {
           tone="danger"
           icon="close-circle"
           title="Cancelled"
-          message="This activity will not take place."
+          message={
+            detail?.cancelReason
+              ? `The host says: “${isolated(detail.cancelReason)}”`
+              : 'This activity will not take place.'
+          }
         />
       )}
       {standing?.kind === 'underway' && (
@@ -39,7 +43,7 @@ export function ActivityNotices({ standing, detail, onRetry }: Props) {
           title="Happening now"
           message={
             standing.attending
-              ? 'Enjoy it. You can review each other when it ends.'
+              ? 'Late or lost? Message the group. You can review each other when it ends.'
               : 'It has started, so nobody else can join.'
           }
         />

@@ -58,6 +58,7 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
         <View style={styles.cards}>
           <ActivityNotices standing={standing} detail={detail} onRetry={onRetry} />
           <parts.ReviewCallout activity={activity} />
+          <parts.ThreadCard activity={activity} />
           <WhenWhereCard activity={activity} parts={parts} />
           {detail && <parts.HostTools activity={detail} />}
           <HostCard host={activity.host} />

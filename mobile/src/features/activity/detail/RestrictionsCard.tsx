@@ -13,9 +13,7 @@ export function RestrictionsCard({ activity, hostMeetsThem }: Props) {
   return (
     <Card title="Who can join">
       <Text variant="caption">{describeRestrictions(activity)}</Text>
-      {hostMeetsThem === false && (
-        <Notice tone="warning" message={HOST_IS_OUTSIDE} />
-      )}
+      {hostMeetsThem === false && <Notice tone="warning" message={HOST_IS_OUTSIDE} />}
     </Card>
   );
 }

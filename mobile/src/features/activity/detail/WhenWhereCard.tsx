@@ -40,6 +40,7 @@ export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: 
           onPress={showTheWay}
         />
       </View>
+      <parts.SendPlanButton activity={activity} />
     </Card>
   );
 }

@@ -7,6 +7,8 @@ export interface DetailParts {
   ShareButton: ComponentType<{ activity: Activity }>;
   ReportButton: ComponentType<{ activity: Activity }>;
   ReviewCallout: ComponentType<{ activity: Activity }>;
+  ThreadCard: ComponentType<{ activity: Activity }>;
+  SendPlanButton: ComponentType<{ activity: Activity }>;
   AddToCalendarButton: ComponentType<{ activity: Activity; style?: StyleProp<ViewStyle> }>;
   HostTools: ComponentType<{ activity: ActivityDetail }>;
 }

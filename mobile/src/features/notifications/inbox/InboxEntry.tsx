@@ -4,12 +4,12 @@ import {
   formatDay,
   HOUR_MS,
   MINUTE_MS,
-  type Notification,
+  type InboxRow,
   type NotificationType,
   type Reader,
 } from '@nearby/core';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components';
+import { Avatar, Icon, Text, Touchable } from '@/components';
 import { timeLeft } from '@/components/activity/reviewWindow';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii, space, useTheme, type ColorName, type IconName } from '@/theme';
@@ -35,6 +35,8 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
   reviewSummary: { icon: 'ribbon', color: 'star' },
 };
 
+const MOST_AVATARS = 5;
+
 function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {
   const elapsed = now - Date.parse(instant);
   if (elapsed < MINUTE_MS) return 'Just now';
@@ -43,10 +45,10 @@ function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {
   return formatDay(dateIn(instant, timeZone), dateIn(now, timeZone));
 }
 
-export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: () => void }) {
+export function InboxEntry({ entry, onPress }: { entry: InboxRow; onPress: () => void }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { type, activityTitle, message, read, createdAt, reviewsCloseAt } = entry;
+  const { type, activityTitle, message, guests, read, createdAt, reviewsCloseAt } = entry;
   const { icon, color } = LOOKS[type];
   const when = useReader((reader) =>
     [timeAgo(createdAt, reader), reviewsCloseAt && timeLeft(reviewsCloseAt, reader.now)]
@@ -72,6 +74,13 @@ export function InboxEntry({ entry, onPress }: { entry: Notification; onPress: (
         <Text variant="caption" color={read ? 'muted' : 'ink'}>
           {message}
         </Text>
+        {guests.length > 0 && (
+          <View style={styles.guests}>
+            {guests.slice(0, MOST_AVATARS).map((guest) => (
+              <Avatar key={guest.id} person={guest} size={28} />
+            ))}
+          </View>
+        )}
         <Text variant="label" color={read ? 'muted' : 'brand'} style={styles.when}>
           {when}
         </Text>
@@ -104,6 +113,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   texts: { flex: 1, gap: 2 },
+  guests: { flexDirection: 'row', gap: space.xs, marginVertical: 2 },
   when: { marginTop: 2 },
   dot: {
     width: space.md,

@@ -1,5 +1,5 @@
 // The Inbox tab: what has happened to the person's activities, newest first.
-import type { Notification } from '@nearby/core';
+import type { InboxRow } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -55,7 +55,7 @@ const Failure = ({ message, retry }: { message: string; retry: () => unknown }) 
   />
 );
 
-function Entries({ entries, inbox }: { entries: Notification[]; inbox: Inbox }) {
+function Entries({ entries, inbox }: { entries: InboxRow[]; inbox: Inbox }) {
   return (
     <List
       data={entries}

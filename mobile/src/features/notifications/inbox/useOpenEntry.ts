@@ -4,13 +4,17 @@ import { noteAsRead } from '@/data/inbox';
 import type { Subject } from '@/device/notificationShapes';
 import type { StackScreens } from '@/navigation/screens';
 
+const SCREENS: Partial<Record<Subject['type'], keyof StackScreens>> = {
+  reviewPrompt: 'Review',
+  message: 'Messages',
+};
+
 export function useOpenEntry() {
   const navigation = useNavigation();
   return ({ id, type, activityId, read }: Subject & { read?: boolean }) => {
     // A reminder is the device's own, and has no entry.
     if (!read && type !== 'reminder') noteAsRead(id);
     // Pushed, so that another activity that is open stays beneath it.
-    const screen = type === 'reviewPrompt' ? 'Review' : 'Activity';
-    navigation.dispatch(StackActions.push(screen satisfies keyof StackScreens, { id: activityId }));
+    navigation.dispatch(StackActions.push(SCREENS[type] ?? 'Activity', { id: activityId }));
   };
 }

@@ -1,0 +1,18 @@
+// What someone sends a friend before they meet strangers.
+import type { Activity } from './contract/activities';
+import { endOf } from './lifecycle';
+import { isolated } from './text';
+import { formatFixedStart } from './timeWords';
+
+/** Times name their zone, since the friend may be anywhere. The point finds a place without a street. */
+export function planInWords(activity: Activity) {
+  const { title, host, placeName, address, lat, lon, startAt, timezone } = activity;
+  const place = [...new Set([placeName, address])].filter(Boolean).join(', ');
+  return [
+    `My plan: ${isolated(title)}`,
+    `Host: ${isolated(host.displayName)}`,
+    `Place: ${isolated(place)} (${lat.toFixed(5)}, ${lon.toFixed(5)})`,
+    `Starts: ${formatFixedStart(startAt, timezone)}`,
+    `Ends: ${formatFixedStart(endOf(activity), timezone)}`,
+  ].join('\n');
+}

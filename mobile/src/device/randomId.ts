@@ -1,0 +1,7 @@
+// Not randomUUID, which browsers withhold from a page served without TLS.
+import { getRandomValues } from 'expo-crypto';
+
+export function randomId() {
+  const bytes = getRandomValues(new Uint8Array(16));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
