@@ -125,7 +125,12 @@ test('markup in names, titles and notes shows as text, on a page that fits a pho
   await host.call('PATCH', `/activities/${activity.id}`, { description: 'Harmless now' });
   await join(reporters[0], activity);
   const message = await host.call('POST', `/activities/${activity.id}/messages`, { text: note });
-  await reporters[0].call('POST', '/reports', { targetType: 'user', targetId: host.id, reason: 'spam', messageId: message.id });
+  await reporters[0].call('POST', '/reports', {
+    targetType: 'user',
+    targetId: host.id,
+    reason: 'spam',
+    messageId: message.id,
+  });
 
   const desk = await openApp({ site: 'console' });
   await moderateOn(desk, server);

@@ -94,7 +94,12 @@ test('a long thread pages backwards, shows markup as text, and fits the narrowes
   const { id } = await publish(people[0], { lat: -27, lon: 120, startAt: hoursFromNow(1) });
   for (const guest of people.slice(1)) await join(guest, { id });
   const markup = '<img src=x onerror=alert(1)>';
-  const texts = ['The first', ...Array.from({ length: 23 }, (_, n) => `No. ${n}`), 'W'.repeat(200), markup];
+  const texts = [
+    'The first',
+    ...Array.from({ length: 23 }, (_, n) => `No. ${n}`),
+    'W'.repeat(200),
+    markup,
+  ];
   for (const [index, text] of texts.entries()) {
     await people[index % 3].call('POST', `/activities/${id}/messages`, { text });
   }

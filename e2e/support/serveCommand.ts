@@ -8,7 +8,10 @@ export async function serveOn(port: number, env: NodeJS.ProcessEnv) {
   const child = spawn(
     process.execPath,
     ['--import', 'tsx', 'server/src/app/cli/main.ts', 'serve', '--local'],
-    { env: { ...env, PORT: String(port), LOG_LEVEL: 'error' }, stdio: ['ignore', 'pipe', 'inherit'] },
+    {
+      env: { ...env, PORT: String(port), LOG_LEVEL: 'error' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
   );
   const exited = once(child, 'exit');
   for await (const line of createInterface(child.stdout)) if (line.includes(url)) break;

@@ -59,12 +59,17 @@ test('setup saves every answer though the app closes halfway, with a birth date 
   });
 });
 
-test('just after midnight in Kolkata, someone who turns 18 tomorrow is refused', async () => {
+test('just after midnight in Kolkata, someone who turns 18 tomorrow is refused, and deletes their sign-up', async () => {
   await openSetup();
   await pick('Birth date', '2009-01-07');
   setDevice('2027-01-06T00:30+05:30', 'Asia/Kolkata');
   await tap('Next');
   await screen.findByText('You must be 18 or over to use Nearby.');
+
+  await tap('Leave setup');
+  await tap(/^Delete my sign-up/);
+  await tap('Delete for good');
+  await screen.findByText('Your account has been deleted.');
 });
 
 test('a birth date is the same day in Los Angeles, and an edit outlasts going offline', async () => {

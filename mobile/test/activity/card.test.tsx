@@ -4,8 +4,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { ActivityCard } from '@/components/activity/ActivityCard';
+import { ConfirmHost } from '@/components/confirm';
 import { useSession } from '@/store/session';
 import { tap } from '../support/actions';
+import { requests } from '../support/fakes/network';
 import { hoursFromNow, newPerson, publish } from '../support/server';
 
 const card = (activity: Activity) => (
@@ -64,4 +66,22 @@ it('joins the activity that was tapped, though the card is recycled at once', as
   expect(queryClient.getQueryData(['activities', 'detail', activity.id])).toMatchObject({
     viewer: { state: 'joined' },
   });
+});
+
+it('says that its host is outside its restrictions, and asks before joining', async () => {
+  const { activity } = await scene();
+  const shown = { ...activity, languages: ['en'], hostMeetsRestrictions: false };
+  render(
+    <>
+      {card(shown)}
+      <ConfirmHost />
+    </>,
+  );
+  expect(screen.getByText('The host does not meet these restrictions.')).toBeOnTheScreen();
+  await tap('Join Sunrise hike');
+  await tap('Not now');
+  expect(requests('POST /activities/:id/join')).toEqual([]);
+  await tap('Join Sunrise hike');
+  await tap('Join anyway');
+  await waitFor(() => expect(requests('POST /activities/:id/join')).toHaveLength(1));
 });

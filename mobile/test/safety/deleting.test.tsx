@@ -23,7 +23,9 @@ test('deleting asks first, stays signed in on a failure, and then empties the de
   spoilOnce('DELETE /me', refuse(503, 'Try again in a moment.'));
   renderApp('/settings', { as: me });
   await tap('Delete account');
-  await screen.findByText(/This cannot be undone/);
+  await screen.findByText(
+    /Kept: the reviews.*your number is kept for 30 days.*This cannot be undone/s,
+  );
   await tap('Keep my account');
   await tap('Delete account');
   await tap('Delete for good');

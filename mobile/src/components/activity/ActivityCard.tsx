@@ -52,6 +52,7 @@ const spoken = (activity: CardFacts, words: CardWords) =>
     activity.title,
     CATEGORY_LABELS[activity.category],
     ...restrictionLabels(activity).map(({ label }) => label),
+    words.warning,
     words.spokenWhen,
     activity.placeName,
     words.distance,

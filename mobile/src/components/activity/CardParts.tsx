@@ -63,6 +63,11 @@ export function CardLines({ activity, words, unmet, withTitle }: LinesProps) {
         )}
         <RestrictionTags limits={activity} unmet={unmet} />
       </View>
+      {words.warning && (
+        <Text variant="chip" color="warning">
+          {words.warning}
+        </Text>
+      )}
       <View style={styles.place}>
         <Text variant="detail" numberOfLines={1} style={styles.shrink}>
           {activity.placeName}

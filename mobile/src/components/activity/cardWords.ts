@@ -14,12 +14,13 @@ import type { ComponentProps } from 'react';
 import type { Avatar } from '../Avatar';
 import type { TrustBadge } from '../TrustBadge';
 import type { Pictured } from './ActivityArt';
-import { isCancelled, isOpen, type Occupancy } from './activityWords';
+import { HOST_IS_OUTSIDE, isCancelled, isOpen, type Occupancy } from './activityWords';
 
 export type CardFacts = Pictured &
   Occupancy &
   Restrictions &
   Pick<Activity, 'durationMin' | 'timezone' | 'placeName' | 'distanceKm'> & {
+    hostMeetsRestrictions?: boolean;
     host: ComponentProps<typeof Avatar>['person'] & ComponentProps<typeof TrustBadge>['person'];
   };
 
@@ -46,6 +47,7 @@ export function cardWords(
     spokenWhen: when(formatStart(startAt, timezone, reader)),
     distance: distanceKm === undefined ? null : formatDistance(distanceKm, reader.unit),
     spots: spotsInWords(activity, reader),
+    warning: activity.hostMeetsRestrictions === false ? HOST_IS_OUTSIDE : null,
   };
 }
 

@@ -68,7 +68,7 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
             </Card>
           )}
           <ParticipantsCard activity={activity} detail={detail} />
-          <RestrictionsCard activity={activity} hostMeetsThem={detail?.hostMeetsRestrictions} />
+          <RestrictionsCard activity={activity} />
         </View>
       </ScrollView>
     </Screen>
