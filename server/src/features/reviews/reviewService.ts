@@ -20,11 +20,11 @@ const markPromptRead = (db: Db, { activityId, reviewerId }: Reviewing) =>
     .execute();
 
 export const submitReviews = (
-  { database, clock }: Context,
+  { database, clock, live }: Context,
   reviewing: Reviewing,
   batch: ReviewBatch,
 ): Promise<ReviewSheet> =>
-  database.transact(async ({ db }) => {
+  database.transact(async ({ db, afterCommit }) => {
     const { reviewerId } = reviewing;
     await openWindow(db, reviewing, clock.now());
     // The author's row too: neither their deletion nor the settling may miss what is being saved.
@@ -48,6 +48,9 @@ export const submitReviews = (
     await saveMarks(db, reviewing, batch);
     await saveOwnAnswers(db, reviewing, answers);
     const sheet = await sheetOf(db, reviewing, { ...activity, ...answers }, now);
-    if (sheet.done) await markPromptRead(db, reviewing);
+    if (sheet.done) {
+      await markPromptRead(db, reviewing);
+      afterCommit(() => live.inboxChanged(reviewerId));
+    }
     return sheet;
   });
