@@ -182,7 +182,7 @@ test('the badge goes once the reviews are done, though their prompt was never op
   act(() => navigation().navigate('Review', { id }));
   await tap('5 stars, Great', 'radio');
   await tap('Submit and finish');
-  await screen.findByText('Review saved.');
+  await screen.findByText(/You have reviewed everyone/);
   act(() => navigation().navigate('Tabs', { screen: 'Inbox' }, { pop: true }));
   await inboxTab(0);
 });

@@ -52,7 +52,7 @@ test('a profile shows its totals, and explains the score with them', async () =>
   }
   await tap('Close');
   act(() => navigation().navigate('Activity', { id: first.id }));
-  await screen.findByText(/^Reviewed by 2 people · You met in /);
+  await screen.findByText(/^Reviewed by 2 people You met in /);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { useReader } from '@/device/clock';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
-import { loseAnswer, refuse, spoilOnce, timeOut } from '../support/fakes/network';
+import { holdNext, loseAnswer, refuse, spoilOnce, timeOut } from '../support/fakes/network';
 import { renderApp } from '../support/renderApp';
 import { newPerson, publish, publishEnded, server, signUp, type Person } from '../support/server';
 
@@ -73,7 +73,7 @@ test('a group’s stars go only to those picked as met who have none of their ow
   rateGroup('5 stars, Great');
   await tap(SUBMIT);
 
-  await screen.findByText('Reviews saved.');
+  await screen.findByText(/^Thank you\. You can add the others/);
   expect(await starsOf(others)).toEqual([5, 3, 5, 0]);
 });
 
@@ -89,7 +89,7 @@ test('after a failed submit, new stars for the group change the group and nobody
   rateGroup('3 stars, Okay');
   await tap(SUBMIT);
 
-  await screen.findByText('Reviews saved.');
+  await screen.findByText(/^Thank you\. You can add the others/);
   expect(await starsOf(others)).toEqual([3, 3, 3, 0]);
 });
 
@@ -174,7 +174,7 @@ test('a submit whose answer was lost ends as a success', async () => {
   spoilOnce('POST /activities/:id/reviews', loseAnswer);
   await tap(SUBMIT);
 
-  await screen.findByText('Review saved.');
+  await screen.findByText(/You have reviewed everyone/);
   expect(await profileOf(others[0]!)).toMatchObject({ ratingCount: 1 });
 });
 
@@ -191,6 +191,17 @@ test('when part of a batch was already saved, or its person has gone, the rest i
   await screen.findByText(/You have reviewed everyone/);
   const profiles = await Promise.all(others.map(profileOf));
   expect(profiles.map(({ ratingCount }) => ratingCount)).toEqual([1, 1]);
+});
+
+test('an answer that comes after the screen was left is told in a toast', async () => {
+  await openReview(['Tom']);
+  await rate('Tom', '5 stars, Great');
+  const release = holdNext('POST /activities/:id/reviews');
+  await tap(SUBMIT);
+  await tap('Later');
+  release();
+
+  await screen.findByText('Your answers are saved.');
 });
 
 test('the screen closes with the window', async () => {

@@ -206,9 +206,11 @@ test('finishing early stops the asking, and the rest can still be added', async 
     activityCount: 2,
     next: { activityId: first.id, title: first.title, closesAt: server.clock.in(142 * HOUR_MS) },
   });
+  const otherDevice = await server.connect(guest);
 
   const sheet = await succeeded(answer(guest, first, { reviews: [rating(host)], done: true }));
 
+  await otherDevice.waitFor('inbox.changed');
   expect(sheet).toMatchObject({ went: true, done: true });
   expect(await waiting()).toMatchObject({ activityCount: 1, next: { activityId: second.id } });
   expect((await guest.get(`/activities/${first.id}`)).body.viewer.reviewsPending).toBe(0);

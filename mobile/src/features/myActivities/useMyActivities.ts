@@ -17,6 +17,8 @@ export function useUpcomingList() {
   const { hosting, passes } = useFilter();
   const { now } = useReader();
   const { data, error, isFetching, refetch } = useUpcomingActivities();
+  // Loaded with this list, so that it too is there offline.
+  usePastActivities({ hosting: false });
   const shown = data?.filter((activity) => passes(activity) && !hasEnded(activity, now));
 
   return { hosting, query: { data: shown, error, isFetching, refetch } };

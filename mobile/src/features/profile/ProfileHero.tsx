@@ -13,7 +13,7 @@ export function ProfileHero({ person, own }: { person: PublicUser; own: boolean 
 
   return (
     <View style={styles.hero}>
-      <Avatar person={person} size={76} />
+      <Avatar person={person} size={64} />
       <View style={styles.texts}>
         <Text role="heading" variant="cardTitle" color="white">
           {person.displayName}

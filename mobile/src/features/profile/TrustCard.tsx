@@ -11,7 +11,7 @@ import { TrustRing } from './TrustRing';
 function evidenceInWords({ ratingAvg, reviewerCount, reviewedActivityCount }: PublicUser) {
   const from = `${ratingAvg.toFixed(1)} stars from ${countOf(reviewerCount, 'person', 'people')}`;
   const at = countOf(reviewedActivityCount, 'activity', 'activities');
-  return reviewedActivityCount > 0 ? `${from} at ${at}` : from;
+  return reviewedActivityCount > 0 ? `${from}\nat ${at}` : from;
 }
 
 export function TrustCard({ person }: { person: PublicUser }) {

@@ -1,7 +1,8 @@
 // "Everyone at once": the same stars for all whom the reviewer picks as met.
+import { countOf } from '@nearby/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, ChipGroup, Icon, Row, toggled } from '@/components';
+import { Button, Card, ChipGroup, Icon, Row, Text, toggled } from '@/components';
 import { space } from '@/theme';
 import { hasOwnAnswer, isInGroup } from './choices';
 import { StarPicker } from './StarPicker';
@@ -24,7 +25,7 @@ export function GroupCard({ review }: { review: ReviewController }) {
       <Row
         icon="people"
         title="Everyone at once"
-        subtitle="Pick the people you met, then their stars."
+        subtitle="Pick the people you met."
         aria-expanded={expanded}
         onPress={() => setExpanded(!expanded)}
         trailing={<Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />}
@@ -54,6 +55,13 @@ export function GroupCard({ review }: { review: ReviewController }) {
             disabled={submitting}
             onChange={(groupStars) => answer({ groupStars })}
           />
+          {draft.groupStars > 0 && (
+            <Text role="status" aria-live="polite" variant="caption">
+              {met.length > 0
+                ? `For ${countOf(met.length, 'person', 'people')}. Adjust anyone below.`
+                : 'Nobody gets these stars until you pick them.'}
+            </Text>
+          )}
         </>
       )}
     </Card>

@@ -16,7 +16,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, ChipGroup, Row, Tag, Text, toggled } from '@/components';
 import { useReader } from '@/device/clock';
-import { space } from '@/theme';
+import { sizes, space } from '@/theme';
 import type { Choice } from './choices';
 import { StarPicker } from './StarPicker';
 
@@ -130,5 +130,5 @@ export function ReviewedCard({ person }: { person: Reviewee }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  undo: { marginEnd: -space.lg },
+  undo: { minWidth: sizes.touch, paddingHorizontal: space.sm, marginEnd: -space.sm },
 });

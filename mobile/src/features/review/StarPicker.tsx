@@ -40,7 +40,7 @@ export function StarPicker({ label, stars, disabled, onChange }: Props) {
           </Touchable>
         ))}
       </View>
-      <Text aria-hidden variant="strong" color="brand">
+      <Text aria-hidden variant="strong" color="muted">
         {WORDS[stars - 1]}
       </Text>
     </View>

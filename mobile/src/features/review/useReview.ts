@@ -1,5 +1,6 @@
 // The review screen's state: who is left, what has been chosen, and the submit.
 import { isNegative, isolated, toMs } from '@nearby/core';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOnline } from '@/api/connection';
@@ -19,6 +20,7 @@ const refusalIn = (error: Error | null) =>
   error instanceof ApiError && [403, 404, 409].includes(error.status) ? error.message : undefined;
 
 export function useReview(activityId: string) {
+  const navigation = useNavigation();
   const { now } = useReader();
   const online = useOnline();
   const title = useActivity(activityId).data?.title;
@@ -31,11 +33,12 @@ export function useReview(activityId: string) {
   const { error, underWay, submit } = useFormWrite(sendReviews, () => batch, {
     // The screen shows `failure`.
     onRefused: () => undefined,
-    onDone({ closesAt }, { reviews }) {
+    onDone({ closesAt }) {
       changeDraft(activityId, closesAt, () => NO_CHOICES);
       setSavedCount((count) => count + 1);
       haptics.success();
-      toast.success(['Saved.', 'Review saved.'][reviews.length] ?? 'Reviews saved.');
+      // On the screen itself, a toast would cover the notice that says so.
+      if (!navigation.isFocused()) toast.success('Your answers are saved.');
     },
   });
   const submitting = underWay.some(({ id }) => id === activityId);

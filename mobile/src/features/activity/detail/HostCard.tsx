@@ -27,7 +27,7 @@ export function HostCard({ host }: { host: PublicUser }) {
         role="link"
         leading={<Avatar person={host} size={48} />}
         title={`Hosted by ${displayName}`}
-        subtitle={[reviews, met].filter(Boolean).join(' · ')}
+        subtitle={[reviews, met].filter(Boolean).join('\n')}
         trailing={!isDeleted && <TrustBadge person={host} />}
         onPress={isDeleted ? undefined : () => navigation.navigate('User', { id })}
       />
