@@ -41,6 +41,7 @@ export * from './contract/places';
 export * from './contract/reviews';
 export * from './contract/safety';
 export * from './activityDraft';
+export * from './address';
 export * from './coordinates';
 export * from './draftPlace';
 export * from './draftStart';

@@ -19,8 +19,10 @@ export const placeSchema = z.object({
   /** In a big city, the city and not the borough. Null far from every town. */
   town: z.string().nullable(),
   distanceKm: z.number().optional(),
-  /** The words that were not found, when only their town or street was: ask for the pin. */
+  /** The typed words that this place does not explain, such as a floor or an unknown street. */
   unmatched: z.string().optional(),
+  /** Only a namesake: far from the given position, and from any town or region that was typed. */
+  isElsewhere: z.literal(true).optional(),
 });
 export type Place = z.output<typeof placeSchema>;
 

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { addPlaces } from '../../src/model/places/imported/addPlaces';
 import { readExtract } from '../../src/model/places/osm/readExtract';
 import { runCommand, scratchFolder, testServer } from '../support';
@@ -207,6 +207,62 @@ describe('after an import', () => {
     }));
     await addPlaces(server.context, bakeries);
     expect((await search('zimbro pad', { lat: 41.95, lon: -8 }))[0]!.lat).toBe(41.95);
+  });
+});
+
+describe('as people write a place', () => {
+  const HERE = { lat: 50.94, lon: 6.96 };
+  const north = (metres: number): [number, number] => [HERE.lat + metres / 111_000, HERE.lon];
+
+  beforeAll(async () => {
+    const map = mapBuilder();
+    const house = (number: string) => ({
+      'addr:street': 'Möwengasse',
+      'addr:housenumber': number,
+      'addr:postcode': '50667',
+      'addr:city': 'Köln',
+    });
+    map.line([north(0), north(300)], { highway: 'residential', name: 'Möwengasse' });
+    map.node(north(100), { amenity: 'restaurant', name: 'Zinnober', ...house('13') });
+    map.node(north(50), house('2'));
+    map.node(north(250), { amenity: 'cafe', name: 'Café de Paris' });
+    map.node(north(150), { amenity: 'cafe', name: 'Quittenbaum' });
+    for (const metres of [900, 400]) map.node(north(metres), { leisure: 'playground' });
+    map.node(north(10), { leisure: 'playground', access: 'private' });
+    map.node(north(500), { leisure: 'pitch', sport: 'tennis' });
+    map.node(north(700), { leisure: 'pitch', sport: 'soccer' });
+    // Past the ids of the other extract.
+    const renumbered = map.elements.map((element) => ({
+      ...element,
+      id: element.id + 10_000,
+      ...('refs' in element && { refs: element.refs.map((ref) => ref + 10_000) }),
+    }));
+    await importFile(await fileOf('cologne.osm.pbf', extractOf(renumbered)));
+  });
+
+  test.each([
+    ['Zinnober, Möwengasse 13, 50667 Köln', 'Zinnober', undefined],
+    ['zinnober mowengasse', 'Zinnober', undefined],
+    ['Restaurant Zinnober', 'Zinnober', undefined],
+    ['Zinnober, back room', 'Zinnober', 'back room'],
+    ['Moewengasse 13', 'Möwengasse 13', undefined],
+    ['Möwengasse 13, 2. Stock, Köln', 'Möwengasse 13', '2. Stock'],
+    ['Flat 2, Möwengasse 13', 'Möwengasse 13', 'Flat 2'],
+    ['Café de Paris, Möwengasse', 'Café de Paris', 'Möwengasse'],
+    ['Bar Unbekannt, Möwengasse 77', 'Möwengasse', 'Bar Unbekannt, 77'],
+  ])('"%s" finds %s', async (q, placeName, unmatched) => {
+    const [first] = await search(q, HERE);
+    expect([first?.placeName, first?.unmatched]).toEqual([placeName, unmatched]);
+  });
+
+  test.each([
+    ['cafe', [150, 250]],
+    ['playground', [400, 900]],
+    ['football pitch', [700]],
+    ['tennis court', [500]],
+  ])('"%s" finds its kind, with or without a name, nearest first', async (q, metres) => {
+    const near = (await search(q, HERE)).filter(({ distanceKm }) => distanceKm! < 5);
+    expect(near.map(({ distanceKm }) => Math.round(distanceKm! * 100) * 10)).toEqual(metres);
   });
 });
 

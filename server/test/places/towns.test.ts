@@ -105,6 +105,18 @@ describe('searching for a town', () => {
     ]);
   });
 
+  test.each([
+    ['Hyde Park', 'London', undefined],
+    ['The Red Lion', 'Red Lion', true],
+    ['Hotel Berlin', 'Berlin', true],
+    ['Berlin', 'Berlin', undefined],
+    ['Hyde Park, Utah', 'Hyde Park', undefined],
+    ['Rua Nova 12, Sintra', 'Sintra', undefined],
+  ])('from London, "%s" leads with %s, and tells if it is a far namesake', async (q, ...wanted) => {
+    const [first] = await search(q, { lat: 51.51, lon: -0.13 });
+    expect([first?.placeName, first?.isElsewhere]).toEqual(wanted);
+  });
+
   test('pages neither skip nor repeat', async () => {
     const query = { q: 'springfield', ...DALLAS, limit: 4 };
     const first = (await get('/places', query)).body;

@@ -33,6 +33,10 @@ export const INTENDED_CHANGES: Record<string, Change[]> = {
       answers: (answers) => change(answers, { action: 'dismiss' }, { canUndo: true }),
     },
     {
+      why: 'Imported places are indexed under other terms, and their answers show that they are found',
+      rows: ({ places = [] }) => places.forEach((place) => delete place.terms),
+    },
+    {
       why: 'A hidden title leaves the inboxes',
       answers(answers) {
         for (const activityId of ['<hidden>', '<hiddenAfterwards>']) {

@@ -18,11 +18,7 @@ export const placeRoutes: Routes = (app, context) => {
   serve(app, 'GET /places', async ({ query: { limit, cursor, ...query } }) => {
     const offset = readCursor(cursor, offsetSchema) ?? 0;
     const places = await searchPlaces(context, query, Math.min(offset + limit + 1, MOST_RESULTS));
-    return toPage(places.slice(offset), {
-      limit,
-      keyOf: () => offset + limit,
-      toItem: (place) => place,
-    });
+    return toPage(places.slice(offset), { limit, keyOf: () => offset + limit, toItem: (p) => p });
   });
 
   serve(app, 'GET /places/reverse', ({ query }) => reversePlace(context, query));

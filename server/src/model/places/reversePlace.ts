@@ -30,30 +30,21 @@ function remoteness(point: Point, row: StoredPlace & { shape: string }): number 
   return away + (row.kind === 'address' ? HOUSE_AFTER_VENUE_M : 0);
 }
 
-function townOnly(index: TownIndex, point: Point, timezone: string) {
-  const around = surroundingsOf(index, point, timezone);
-  if (around) return { placeName: around.town, address: around.address, town: around.town };
+function townOnly(index: TownIndex, point: Point): Place {
+  const around = surroundingsOf(index, point);
+  if (around) return { ...around.city, address: around.address };
   const nearest = townPlace(index, nearestTown(index, point));
   const away = `${formatDistance(haversineKm(point, nearest))} from`;
-  return {
-    placeName: `${away} ${nearest.placeName}`,
-    address: `${away} ${nearest.address}`,
-    town: null,
-  };
+  const [placeName, address] = [`${away} ${nearest.placeName}`, `${away} ${nearest.address}`];
+  return { ...nearest, placeName, address, town: null };
 }
 
 export async function reversePlace({ database, settings }: Context, point: Point): Promise<Place> {
-  const timezone = timezoneAt(point);
   const rows = await selectShapes(database, anyOf(cellsToReach(point, ON_STREET_M / 1000)));
   const [best] = rows
     .map((row) => ({ row, remoteness: remoteness(point, row) }))
     .filter((candidate) => candidate.remoteness < Infinity)
     .sort((a, b) => a.remoteness - b.remoteness);
-  if (best) return { ...toPlace(best.row), ...point, timezone };
-  return {
-    ...townOnly(await loadTowns(settings), point, timezone),
-    kind: 'town',
-    ...point,
-    timezone,
-  };
+  const place = best ? toPlace(best.row) : townOnly(await loadTowns(settings), point);
+  return { ...place, ...point, timezone: timezoneAt(point) };
 }

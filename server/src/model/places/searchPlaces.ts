@@ -1,82 +1,64 @@
-// Place search: the words as typed first, then looser readings until something is found.
-import { haversineKm, type Place, type PlaceQuery } from '@nearby/core';
+// Place search: gathers a bounded number of towns and imported places, and scores them alike.
+import { haversineKm, type Place, type PlaceQuery, type Point } from '@nearby/core';
 import type { Context } from '../context';
-import { findImported, type Match } from './imported/findImported';
-import {
-  inTown,
-  looserMatches,
-  ownTownOnOffer,
-  type Search,
-  townMatches,
-  withUnmatched,
-} from './searchSteps';
-import { townPlace } from './towns/describe';
-import { findTowns, type TownMatch } from './towns/findTowns';
+import { findImported } from './imported/findImported';
+import { Query } from './query';
+import { scoreAll } from './score';
+import { surroundingsOf } from './towns/describe';
+import { findTowns } from './towns/findTowns';
 import { loadTowns } from './towns/indexFile';
-import { townInQuery } from './towns/townInQuery';
-import { queryWords } from './words';
+import { isStreetWord } from './words';
 
-/** With fewer matches than this, the words may well end in a town. */
-const FEW = 3;
-/** A town that fits worse than this is probably not what was meant. */
-const DOUBTFUL_PENALTY = 2;
+const NAMESAKES = 4;
+/** A place that explains less than the best one is shown only within this much of its score. */
+const CLOSE_SECOND = 2;
+/** A sight is often mapped twice, as a point and as its building; a stop, once for each side. */
+const SAME_PLACE_KM = { town: 0.2, venue: 0.1, address: 0.2, street: 1.5 };
 
-const anyFits = (towns: TownMatch[]) =>
-  towns.slice(0, FEW).some(({ penalty }) => penalty <= DOUBTFUL_PENALTY);
-
-async function findMatches(search: Search): Promise<Match[]> {
-  const { index, text, words, near, count } = search;
-  const places = await search.imported({ words, near });
-  let towns = findTowns(index, words, { near, count });
-  if (anyFits(towns) || places.length >= FEW) return [...townMatches(search, towns), ...places];
-
-  let split = townInQuery(index, text, { near });
-  places.push(...(await inTown(search, split)));
-  if (places.length === 0) {
-    towns = findTowns(index, words, { near, count, allowTypo: true });
-    places.push(...(await looserMatches(search, split)));
-  }
-  if (places.length === 0) {
-    if (towns.length === 0) split ??= townInQuery(index, text, { near, allowTypo: true });
-    if (split) places.push(...withUnmatched(townMatches(search, split.towns), split.rest));
-    else if (towns.length === 0) return ownTownOnOffer(search);
-  }
-  return [...townMatches(search, towns), ...places];
-}
+const isSamePlace = (a: Place, b: Place) =>
+  a.placeName === b.placeName &&
+  haversineKm(a, b) <= (a.kind === b.kind ? SAME_PLACE_KM[a.kind] : 0);
 
 /** The best `count` places. A longer list begins with the shorter one. */
 export async function searchPlaces(
   { database, settings }: Pick<Context, 'database' | 'settings'>,
-  { q: text, lat, lon, kind }: Omit<PlaceQuery, 'limit' | 'cursor'>,
+  { q, lat, lon, kind }: Omit<PlaceQuery, 'limit' | 'cursor'>,
   count: number,
 ): Promise<Place[]> {
-  const words = queryWords(text);
-  if (words.length === 0) return [];
+  const query = new Query(q);
+  if (query.words.length === 0) return [];
   const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
-  const matches = await findMatches({
-    text,
-    words,
-    near,
-    count: Math.max(count, FEW),
-    index: await loadTowns(settings),
-    imported: async (search) => (kind === 'town' ? [] : findImported(database, search)),
-  });
-  const seen = new Set<string>();
-  return matches
-    .sort((a, b) => b.score - a.score)
-    .filter(({ place }) => {
-      const key = `${place.placeName} ${place.lat} ${place.lon}`;
-      return !seen.has(key) && seen.add(key);
-    })
-    .slice(0, count)
-    .map(({ place }) => (near ? { ...place, distanceKm: haversineKm(near, place) } : place));
+  const index = await loadTowns(settings);
+  const candidates = findTowns(index, query, near);
+  const towns = scoreAll({ query, near, towns: [] }, query.words.length > 1 ? candidates : [])
+    .filter(({ unexplained }) => unexplained)
+    .slice(0, NAMESAKES);
+  const centres = [towns[0]?.candidate, near].filter((centre) => centre !== undefined);
+  if (kind !== 'town') candidates.push(...(await findImported(database, query, centres)));
+
+  const matches = scoreAll({ query, near, towns }, candidates);
+  const { score: bestScore = 0, unexplained: bestLeaves = 0 } = matches[0] ?? {};
+  const places: Place[] = [];
+  for (const { candidate, score, unexplained, isElsewhere } of matches) {
+    const leavesMore = query.wordsIn(unexplained).length > query.wordsIn(bestLeaves).length;
+    if (leavesMore && score < bestScore - CLOSE_SECOND) continue;
+    const unmatched = query.textOf(unexplained) || undefined;
+    const place = { ...candidate.describe(), unmatched, ...(isElsewhere && { isElsewhere }) };
+    if (!places.some((other) => isSamePlace(place, other))) places.push(place);
+    if (places.length === count) break;
+  }
+  if (!near) return places;
+  // "Rua Augusta 100", with no town named, is most likely in the town where the person is.
+  const isStreet = !kind && query.words.some(isStreetWord);
+  const own =
+    isStreet && matches.every((match) => match.isElsewhere) && surroundingsOf(index, near);
+  if (own) places.unshift({ ...own.city, unmatched: q });
+  return places.slice(0, count).map((to) => ({ ...to, distanceKm: haversineKm(near, to) }));
 }
 
 /** The town that a name most likely means. It needs no database. */
 export async function findTown(settings: Context['settings'], name: string) {
-  const index = await loadTowns(settings);
-  const best = (allowTypo: boolean) =>
-    findTowns(index, queryWords(name), { count: 1, allowTypo })[0];
-  const town = best(false) ?? best(true);
-  return town && townPlace(index, town.id);
+  const query = new Query(name);
+  const candidates = findTowns(await loadTowns(settings), query);
+  return scoreAll({ query, towns: [] }, candidates)[0]?.candidate.describe();
 }

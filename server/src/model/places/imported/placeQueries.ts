@@ -2,7 +2,6 @@
 import type { PlaceKind, Point } from '@nearby/core';
 import { sql } from 'kysely';
 import type { Database, Db } from '../../../platform/db/database';
-import { NEARNESS } from '../ranking';
 
 export interface StoredPlace extends Point {
   kind: Exclude<PlaceKind, 'town'>;
@@ -13,6 +12,8 @@ export interface StoredPlace extends Point {
   prominence: number;
   /** Folded, the main name first, separated by "|". */
   nameForms: string;
+  /** Folded: "pitch soccer". */
+  kindWords: string;
 }
 
 interface PlaceRow extends StoredPlace {
@@ -42,46 +43,8 @@ declare module '../../../platform/db/tables' {
   }
 }
 
-const COLUMNS = 'kind, name, address, town, timezone, lat, lon, prominence, name_forms';
-const MOST = { wide: 120, narrow: 50, returned: 25 };
-const KM_PER_DEGREE = 111;
-
-// Parameters are read through subqueries, which hides their values and lets one plan serve all.
-const ROUGH_SCORE = `
-  prominence - 0.03::float8 * octet_length(name) - coalesce(${NEARNESS.weight}::float8 * log(
-    1 + ${KM_PER_DEGREE / NEARNESS.withinKm}::float8 *
-    sqrt((lat - (select $3::float8)) ^ 2 + ((lon - (select $4::float8)) * (select cosd($3))) ^ 2)
-  ), 0)`;
-
-// Materialized, so that the limit never tempts the planner into scanning the table.
-const firstHits = (query: string, limit: number) => `
-  with hits as materialized (
-    select ctid as location, ${ROUGH_SCORE} as score from places where terms @@ ${query}
-  )
-  select * from hits limit ${limit}`;
-
-const CANDIDATES = `
-  with wide as (${firstHits('(select $1::tsquery)', MOST.wide)}),
-  narrow as (
-    select found.*
-    from unnest((select $2::tsquery[])) as ring,
-      lateral (${firstHits('((select $1::tsquery) && ring)', MOST.narrow)}) as found
-    where (select count(*) from wide) = ${MOST.wide}
-  )
-  select ${COLUMNS} from places
-  where ctid = any (array(
-    select location from (select * from wide union select * from narrow) as candidates
-    order by score desc, location limit ${MOST.returned}
-  ))
-  order by id`;
-
-/** The likeliest few, by a read that is bounded however much is imported. */
-export const selectCandidates = (
-  database: Database,
-  { wide, narrow }: { wide: string; narrow: string[] },
-  near?: Point,
-) =>
-  database.prepared<StoredPlace>(CANDIDATES, [wide, narrow, near?.lat ?? null, near?.lon ?? null]);
+export const COLUMNS =
+  'kind, name, address, town, timezone, lat, lon, prominence, name_forms, kind_words';
 
 const SHAPES_IN_CELLS = `
   select ${COLUMNS}, shape
@@ -107,26 +70,17 @@ function rowsOf(table: string, rows: object[]) {
 
 /** A newer import replaces a place. Within one import, its longest part speaks for it. */
 export async function upsertParts(db: Db, parts: PlacePart[]): Promise<void> {
+  const [places, shapes] = [parts.map(({ place }) => place), parts.map(({ shape }) => shape)];
   await sql`
     insert into places
-    select distinct on (id) * from ${rowsOf(
-      'places',
-      parts.map(({ place }) => place),
-    )}
-    order by id, part_km desc
+    select distinct on (id) * from ${rowsOf('places', places)} order by id, part_km desc
     on conflict (id) do update set ${takeNew(`${COLUMNS}, terms, import_id, part_km`)}
     where places.import_id <> excluded.import_id or places.part_km < excluded.part_km`.execute(db);
   await sql`
-    insert into place_shapes
-    select distinct on (id) * from ${rowsOf(
-      'place_shapes',
-      parts.map(({ shape }) => shape),
-    )}
-    order by id
+    insert into place_shapes as kept
+    select distinct on (id) * from ${rowsOf('place_shapes', shapes)} order by id
     on conflict (id) do update set ${takeNew('place_id, shape, cells')}
-    where (place_shapes.place_id, place_shapes.shape) <> (excluded.place_id, excluded.shape)`.execute(
-    db,
-  );
+    where (kept.place_id, kept.shape) <> (excluded.place_id, excluded.shape)`.execute(db);
 }
 
 export const refreshStatistics = (db: Db) => sql`analyze places, place_shapes`.execute(db);

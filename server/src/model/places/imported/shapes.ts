@@ -76,10 +76,7 @@ export function middleOf(shape: Shape): Point {
 
 function cellsAlong(shape: Shape): string[] {
   return segmentsOf(shape).flatMap(([from, to]) => {
-    const steps = Math.max(
-      1,
-      Math.ceil(Math.min(haversineKm(from, to), LARGEST_AREA_KM) / STEP_KM),
-    );
+    const steps = Math.ceil(Math.min(haversineKm(from, to), LARGEST_AREA_KM) / STEP_KM) || 1;
     return Array.from({ length: steps }, (_, step) => {
       const share = (step + 1) / steps;
       const lon = wrapped(from.lon + share * wrapped(to.lon - from.lon));
@@ -91,14 +88,9 @@ function cellsAlong(shape: Shape): string[] {
 /** An area too large to say where to meet is found only around its middle. */
 export function cellsOf(shape: Shape, middle: Point): string[] {
   if (!shape.isArea) return [...new Set(cellsAlong(shape))];
-  const km = shape.lines
-    .flat()
-    .reduce((most, point) => Math.max(most, haversineKm(middle, point)), 0);
-  return cellsAround(
-    middle,
-    Math.min(km, LARGEST_AREA_KM),
-    km > LARGEST_FINE_AREA_KM ? COARSE : FINE,
-  );
+  const km = shape.lines.flat().reduce((most, to) => Math.max(most, haversineKm(middle, to)), 0);
+  const precision = km > LARGEST_FINE_AREA_KM ? COARSE : FINE;
+  return cellsAround(middle, Math.min(km, LARGEST_AREA_KM), precision);
 }
 
 /** Every shape within `km` of the point is in one of these cells. */

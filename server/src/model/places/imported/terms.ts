@@ -1,28 +1,32 @@
-// The terms under which a place is indexed, and the text queries that find it by them.
-// They only narrow the candidates: names are compared in full afterwards.
-import { geohash, type Point } from '@nearby/core';
-import { hasDigit, mayBeMistyped, type QueryWord, SHORTEST_MISTYPED, wordsOf } from '../words';
-import { cellsAround } from './shapes';
+// The terms under which a place is indexed: the starts of its words, each also joined to the cells
+// that it lies in. A search costs as much as its terms have places, and so can stay among few.
+import { foldForSearch, geohash, type Point } from '@nearby/core';
+import { SHORTEST_MISTYPED, wordsOf } from '../words';
 
-const LONGEST_START = 6;
+const STARTS = [1, 2, 3, 4, 6];
+const LONG_STARTS = [4, 6];
 const TYPO_KEY_LETTERS = 5;
-/** Everything but house numbers, which would crowd out their own street. */
-const NAMED = '+';
-const NOTABLE = '*';
-/** Around a town, widest first. */
-const RINGS = [
-  { km: 40, precision: 3 },
-  { km: 12, precision: 4 },
-  { km: 2, precision: 5 },
-];
+/** In place of a cell, for what is found from anywhere. */
+export const FAMOUS = '*';
 
-const startOf = (word: string, letters = LONGEST_START) => [...word].slice(0, letters).join('');
-const houseTerm = (word: string) => `#${/\d{1,6}/.exec(word)?.[0] ?? ''}`;
-const cellTerm = (cell: string) => `@${cell}`;
+const firstLetters = (word: string, count = 1) => [...word].slice(0, count).join('');
+const startsOf = (words: string[], counts: number[]) =>
+  words.flatMap((word) => counts.map((count) => firstLetters(word, count)));
+
+/** The longest start of a typed word that is indexed. */
+export function startOf(word: string) {
+  const longest = STARTS.findLast((count) => count <= [...word].length);
+  return firstLetters(word, longest);
+}
+/** One or two Latin letters begin too much to be looked for everywhere. */
+export const isLong = (word: string) => Buffer.byteLength(word) > 2;
+export const houseMark = (word: string) => `#${/\d{1,6}/.exec(word)?.[0] ?? ''}`;
+export const cellMark = (cell: string) => `@${cell}`;
+export const onStreet = (word: string) => `/${startOf(word)}`;
 
 /** Two words that differ by one typo have one of these in common. */
-function typoKeys(word: string): string[] {
-  const letters = [...startOf(word, TYPO_KEY_LETTERS)];
+export function typoKeys(word: string): string[] {
+  const letters = [...firstLetters(word, TYPO_KEY_LETTERS)];
   const shortened = letters.map((_, index) => letters.toSpliced(index, 1).join(''));
   return [...shortened, ...(letters.length < TYPO_KEY_LETTERS ? [word] : [])].map(
     (key) => `~${key}`,
@@ -36,47 +40,28 @@ export const anyOf = (terms: string[]) => `(${quoted(terms).join('|')})`;
 
 interface Indexed {
   forms: string[];
+  kindWords: string[];
+  street: string;
   point: Point;
   houseNumber?: string;
   notable: boolean;
 }
 
-export function termsOf({ forms, point, houseNumber, notable }: Indexed): string {
+const joined = (starts: string[], ends: string[]) =>
+  starts.flatMap((start) => ends.map((end) => start + end));
+
+export function termsOf({ forms, kindWords, street, point, houseNumber, notable }: Indexed) {
   const words = [...new Set(forms.flatMap(wordsOf))];
+  const cell = (precision: number) => cellMark(geohash(point, precision));
+  if (houseNumber !== undefined) {
+    const houses = joined(startsOf(words, LONG_STARTS), wordsOf(houseNumber).map(houseMark));
+    return termList(joined(houses, ['', cell(4)]));
+  }
+  const areas = ['', cell(4), cell(5), ...(notable ? [FAMOUS] : [])];
+  const starts = [...startsOf(words, STARTS), ...wordsOf(foldForSearch(street)).map(onStreet)];
   return termList([
-    ...words.flatMap((word) =>
-      Array.from({ length: LONGEST_START }, (_, n) => startOf(word, n + 1)),
-    ),
+    ...joined(starts, areas).filter(isLong),
+    ...joined(startsOf(kindWords, LONG_STARTS), [...areas, cell(6)]),
     ...words.filter(({ length }) => length >= SHORTEST_MISTYPED).flatMap(typoKeys),
-    ...RINGS.map(({ precision }) => cellTerm(geohash(point, precision))),
-    ...(houseNumber === undefined ? [NAMED] : wordsOf(houseNumber).map(houseTerm)),
-    ...(notable ? [NOTABLE] : []),
   ]);
-}
-
-const ringsAround = (point: Point) =>
-  RINGS.map(({ km, precision }) => anyOf(cellsAround(point, km, precision).map(cellTerm)));
-
-export interface TermSearch {
-  words: QueryWord[];
-  near?: Point;
-  /** Only the surroundings of `near`. */
-  nearOnly?: boolean;
-  allowTypo?: boolean;
-}
-
-/** `wide` finds every candidate. When that is too many, `narrow` keeps the likeliest among them. */
-export function termQueries({ words, near, nearOnly, allowTypo }: TermSearch) {
-  const rings = near ? ringsAround(near) : [];
-  const wide = [
-    ...words.map((word) =>
-      anyOf([
-        ...[word.text, ...word.synonyms].map((spelling) => startOf(spelling)),
-        ...(allowTypo && mayBeMistyped(word) ? typoKeys(word.text) : []),
-      ]),
-    ),
-    anyOf([NAMED, ...words.filter(hasDigit).map(({ text }) => houseTerm(text))]),
-    ...(nearOnly ? rings.slice(0, 1) : []),
-  ].join('&');
-  return { wide, narrow: [anyOf([NOTABLE]), ...rings] };
 }

@@ -71,10 +71,9 @@ async function survey(file: PbfFile, report: (progress: Progress) => void) {
   }
 }
 
-function shapeOf(
-  element: OsmElement,
-  { outlines, points }: Awaited<ReturnType<typeof survey>>,
-): Shape {
+type Survey = Awaited<ReturnType<typeof survey>>;
+
+function shapeOf(element: OsmElement, { outlines, points }: Survey): Shape {
   if (element.type === 'node') {
     return { lines: [[{ lat: element.lat, lon: element.lon }]], isArea: false };
   }
@@ -83,9 +82,7 @@ function shapeOf(
       ? [element.refs]
       : outlineWays(element).map((way) => outlines.get(way) ?? []);
   const lines = ways.map((refs) => points.line(refs));
-  const complete = ways.every(
-    (refs, index) => refs.length > 0 && refs.length === lines[index]?.length,
-  );
+  const complete = ways.every(({ length }, way) => length > 0 && length === lines[way]?.length);
   const closed = element.type === 'relation' || element.refs[0] === element.refs.at(-1);
   return { lines: lines.filter(({ length }) => length > 0), isArea: closed && complete };
 }

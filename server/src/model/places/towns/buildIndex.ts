@@ -4,12 +4,11 @@ import { Leaders } from '../ranking';
 import { nameForms, wordsOf } from '../words';
 import { areaRegister } from './areas';
 import { type GeoNamesTown, readRegionNames, readTowns } from './geonames';
-import { NOTABLE_POPULATION, type TownIndex, unitVector } from './townIndex';
+import { type Area, POPULATION, type TownIndex, unitVector } from './townIndex';
 
 /** Many seats of a district are listed with no population. */
 const SMALLEST_POPULATION = 300;
 const FEATURE_BONUS: Record<string, number> = { PPLC: 0.5, PPLA: 0.15, PPLX: -0.2 };
-const WELL_KNOWN_POPULATION = 100_000;
 const TOWNS_FOR_AN_AREA = 5;
 /** GeoNames writes its machine transliterations, such as "mwnykh", in lower case. */
 const TRANSLITERATED = /^[a-z][^A-Z]*$/;
@@ -20,21 +19,21 @@ const prominenceOf = ({ population, feature }: GeoNamesTown) =>
 function formsOf({ name, otherNames, population }: GeoNamesTown) {
   const main = nameForms([name]);
   const others = otherNames.split(',').filter((other) => other && !TRANSLITERATED.test(other));
-  if (population >= WELL_KNOWN_POPULATION) others.push(name.replace(/[ -]/g, ''));
+  if (population >= POPULATION.wellKnown) others.push(name.replace(/[ -]/g, ''));
   return { main, others: nameForms(others).filter((form) => !main.includes(form)) };
 }
 
 function largestTownsByArea(towns: GeoNamesTown[], namesOfArea: (town: number) => string[]) {
   const leaders = new Map<string, Leaders<{ id: number; score: number }>>();
   towns.forEach((town, id) => {
-    if (town.population < NOTABLE_POPULATION) return;
+    if (town.population < POPULATION.notable) return;
     for (const name of namesOfArea(id)) {
       const largest = leaders.get(name) ?? new Leaders(TOWNS_FOR_AN_AREA);
       leaders.set(name, largest);
       largest.offer({ id, score: prominenceOf(town) });
     }
   });
-  return new Map([...leaders].map(([name, { entries }]) => [name, entries.map(({ id }) => id)]));
+  return new Map([...leaders].map(([name, largest]) => [name, largest.ids()]));
 }
 
 function invert({ items, starts }: PackedLists, wordCount: number): PackedLists {
@@ -67,10 +66,12 @@ function indexNames(towns: GeoNamesTown[]) {
       items.push(id);
     }
   }
-  const forms = towns.map(formsOf);
-  forms.forEach(({ main }, town) => main.forEach((form) => addName(town, form)));
+  const forms = towns
+    .map((town, id) => ({ id, prominence: prominenceOf(town), ...formsOf(town) }))
+    .sort((a, b) => b.prominence - a.prominence);
+  forms.forEach(({ id, main }) => main.forEach((form) => addName(id, form)));
   const mainNameCount = townOfName.length;
-  forms.forEach(({ others }, town) => others.forEach((form) => addName(town, form)));
+  forms.forEach(({ id, others }) => others.forEach((form) => addName(id, form)));
 
   const sorted = [...firstSeen.keys()].sort();
   const position = new Uint32Array(sorted.length);
@@ -86,6 +87,15 @@ function indexNames(towns: GeoNamesTown[]) {
     wordsOfName,
     namesOfWord: invert(wordsOfName, sorted.length),
   };
+}
+
+function indexAreas(areas: Area[]) {
+  const words = areas.flatMap((area) => area.words);
+  const ids = new Map([...new Set(words)].sort().map((word, id) => [word, id]));
+  const items = new Uint32Array(words.map((word) => ids.get(word) ?? 0));
+  const starts = startsOf(areas.map((area) => area.words.length));
+  const areasOfWord = invert({ items, starts }, ids.size);
+  return { areaVocabulary: packTexts([...ids.keys()]), areasOfWord };
 }
 
 export async function buildTownIndex(): Promise<TownIndex> {
@@ -104,7 +114,7 @@ export async function buildTownIndex(): Promise<TownIndex> {
     divisions: packTexts(towns.map(({ divisions }) => divisions)),
     areaOf,
     areas,
-    areaVocabulary: packTexts([...new Set(areas.flatMap(({ words }) => words))].sort()),
+    ...indexAreas(areas),
     largestTownsOf: largestTownsByArea(towns, (town) => areas[at(areaOf, town)]?.names ?? []),
     ...indexNames(towns),
   };

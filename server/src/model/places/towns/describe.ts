@@ -16,43 +16,33 @@ function addressOf(index: TownIndex, town: number, city: number): string {
   return [...new Set(parts)].filter(Boolean).join(', ');
 }
 
-// A town has the same id in every copy of the index, and its zone and city are slow to find.
-const places = new LRUCache<number, Place>({ max: 20_000 });
-const cities = new LRUCache<number, number>({ max: 20_000 });
-
-function knownCityOf(index: TownIndex, town: number): number {
-  const city = cities.get(town) ?? cityOf(index, town);
-  cities.set(town, city);
-  return city;
+/** A town has the same id in every copy of the index, and its zone and city are slow to find. */
+function remembered<Value extends object | number>(find: (of: TownIndex, town: number) => Value) {
+  const cache = new LRUCache<number, Value, TownIndex>({
+    max: 20_000,
+    memoMethod: (town, _stale, { context }) => find(context, town),
+  });
+  return (index: TownIndex, town: number) => cache.memo(town, { context: index });
 }
 
-export function townPlace(index: TownIndex, town: number): Place {
-  const known = places.get(town);
-  if (known) return known;
-  const point = pointOf(index, town);
-  const city = index.isQuarter[town] ? knownCityOf(index, town) : town;
-  const place: Place = {
-    placeName: textAt(index.names, town),
-    address: addressOf(index, town, city),
-    ...point,
-    timezone: timezoneAt(point),
-    kind: 'town',
-    town: textAt(index.names, city),
-  };
-  places.set(town, place);
-  return place;
-}
+const knownCityOf = remembered(cityOf);
 
-/** Null far from every town. In a big city, `town` is the city and the address has the borough. */
-export function surroundingsOf(index: TownIndex, point: Point, timezone: string) {
+export const townPlace = remembered((index, id): Place => {
+  const [point, city] = [pointOf(index, id), index.isQuarter[id] ? knownCityOf(index, id) : id];
+  const [placeName, town] = [textAt(index.names, id), textAt(index.names, city)];
+  const address = addressOf(index, id, city);
+  return { placeName, address, ...point, timezone: timezoneAt(point), kind: 'town', town };
+});
+
+/** Null far from every town. In a big city, the address has the borough too. */
+export function surroundingsOf(index: TownIndex, point: Point, timezone = timezoneAt(point)) {
   const locality = localityAt(index, point, timezone);
   if (locality === undefined) return null;
   const city = knownCityOf(index, locality);
   return {
     /** Tells namesakes apart, and outlasts a rebuild of the index. */
     key: textAt(index.divisions, city) + textAt(index.names, city),
-    town: textAt(index.names, city),
+    city: townPlace(index, city),
     address: addressOf(index, locality, city),
-    townAddress: addressOf(index, city, city),
   };
 }

@@ -1,120 +1,99 @@
-// The towns that some words may name, best first.
+// The towns worth scoring for a query, from a bounded amount of work whatever was typed.
 import type { Point } from '@nearby/core';
-import { at } from '../packed';
-import { distancePenalty, isWholeName, Leaders, leastPenalty, namePenalty } from '../ranking';
-import { FIT, mayBeMistyped, type QueryWord } from '../words';
-import { type Reading, readingsOf } from './readings';
-import { chordsFrom, type TownIndex } from './townIndex';
-import { fitIn, mistypedRanges, type WordRange, wordRanges } from './vocabulary';
+import { at, textAt } from '../packed';
+import type { Query } from '../query';
+import { distancePenalty, Leaders, NAME_COST, otherTownNameCost } from '../ranking';
+import type { Candidate } from '../score';
+import { townPlace } from './describe';
+import { bandAround } from './locate';
+import { chordsFrom, radiusKm, type TownIndex } from './townIndex';
+import { rangesToRead, wordRanges } from './vocabulary';
 
-export interface TownMatch {
-  id: number;
-  score: number;
-  /** The part of the score that the wording cost. */
-  penalty: number;
+const SHORTLIST = 20;
+const FAR_KM = 200;
+const FAR_COST = distancePenalty(FAR_KM);
+const EACH_WORD_EXPLAINED = 2.5;
+/** Rare words and large towns are read first, so what this cuts off is the least likely. */
+const WORK = { budget: 40_000, eachName: 10 };
+
+function sizeOf(set: number) {
+  let size = 0;
+  for (let rest = set; rest; rest &= rest - 1) size += 1;
+  return size;
 }
 
-interface TownSearch {
-  count: number;
-  near?: Point;
-  allowTypo?: boolean;
-  /** Leaves out towns that the words name only in part. */
-  wholeNames?: boolean;
+/** For each area, the typed words that name its region or country. */
+function areasNamed({ areas, areaVocabulary, areasOfWord }: TownIndex, { words }: Query) {
+  const named = new Uint32Array(words.length > 1 ? areas.length : 0);
+  for (const { from, to, bit } of words.flatMap((word) => wordRanges(areaVocabulary, word))) {
+    const [start, end] = [at(areasOfWord.starts, from), at(areasOfWord.starts, to)];
+    for (const area of areasOfWord.items.subarray(start, named.length && end)) {
+      named[area] = (named[area] ?? 0) | bit;
+    }
+  }
+  return named;
 }
 
-interface Scan {
-  index: TownIndex;
-  leaders: Leaders<TownMatch>;
-  kmTo?: (town: number) => number;
-  wholeNames: boolean;
-}
-
-const PENALTY = { looseNameInArea: 1, onlyAreaNamed: 1.5 };
-const WELL_KNOWN_PROMINENCE = 5;
-
-/** Large cities have hundreds of other names, so a few letters would begin one of them all. */
-function otherNamePenalties(words: QueryWord[]) {
-  const bytes = Buffer.byteLength(words.map(({ text }) => text).join(''));
-  if (bytes <= 3) return { whole: 1.6, part: 3.5 };
-  return { whole: 1, part: bytes === 4 ? 2.2 : 1.3 };
-}
-
-function rarest({ namesOfWord: { starts } }: TownIndex, ranges: WordRange[][]) {
-  const sizes = ranges.map((list) =>
-    list.reduce((sum, { from, to }) => sum + at(starts, to) - at(starts, from), 0),
-  );
-  return ranges[sizes.indexOf(Math.min(...sizes))] ?? [];
-}
-
-/**
- * Offers every name that has a word from each typed word's ranges. This loop is most of a search,
- * so it indexes the arrays itself: `at` sees too many kinds of array to be compiled well.
- */
-function scanNames(scan: Scan, { town, areaPenalty }: Reading, ranges: WordRange[][]) {
-  const { index, leaders, kmTo, wholeNames } = scan;
-  const { namesOfWord, wordsOfName, townOfName, prominence, mainNameCount } = index;
-  const otherName = otherNamePenalties(town);
-  let firstWord = 0;
-  const fitOf = (typedAt: number, nameAt: number) =>
-    fitIn(ranges[typedAt] ?? [], wordsOfName.items[firstWord + nameAt] ?? 0);
-
-  for (const { from, to, fit } of rarest(index, ranges)) {
-    const least = leastPenalty(fit);
-    const leastForOtherName = least + (fit === FIT.whole ? otherName.whole : otherName.part);
+/** This loop is most of a search, so it indexes the arrays itself: `at` is not compiled well. */
+function shortlist(index: TownIndex, query: Query, near?: Point) {
+  const { namesOfWord, wordsOfName, townOfName, prominence, mainNameCount, areaOf } = index;
+  const leaders = new Leaders<{ id: number; score: number; name: number }>(SHORTLIST);
+  const [ranges, areas] = [rangesToRead(index, query), areasNamed(index, query)];
+  const kmTo = near && chordsFrom(index, near);
+  const [south, north] = near ? bandAround(index, near, FAR_KM) : [0, Infinity];
+  let budget = WORK.budget;
+  for (const { from, to, cost: fitCost, isFinished } of ranges) {
+    const otherName = otherTownNameCost(query, isFinished);
     const end = at(namesOfWord.starts, to);
-    for (let entry = at(namesOfWord.starts, from); entry < end; entry++) {
+    for (let entry = at(namesOfWord.starts, from); entry < end && budget > 0; entry++) {
       const name = namesOfWord.items[entry] ?? 0;
+      if (name >= mainNameCount && otherName === Infinity) continue;
       const id = townOfName[name] ?? 0;
-      const isMain = name < mainNameCount;
-      const size = prominence[id] ?? 0;
-      // Most names are ruled out by size and distance, before their words are looked at.
-      const needed = leaders.threshold + (isMain ? least : leastForOtherName);
-      if (size <= needed) continue;
-      firstWord = wordsOfName.starts[name] ?? 0;
-      const length = (wordsOfName.starts[name + 1] ?? 0) - firstWord;
-      if (wholeNames ? length !== ranges.length : length < ranges.length) continue;
-      const standing = kmTo ? size - distancePenalty(kmTo(id)) : size;
-      if (standing <= needed) continue;
+      let score = (prominence[id] ?? 0) - (name < mainNameCount ? 0 : otherName);
+      const isFar = id < south || id >= north;
+      if (score - fitCost - (isFar ? FAR_COST : 0) <= leaders.threshold) continue;
+      if (kmTo) score -= distancePenalty(kmTo(id));
+      if (score - fitCost <= leaders.threshold) continue;
 
-      let penalty = namePenalty(ranges.length, length, fitOf);
-      if (penalty === Infinity) continue;
-      const wholeName = isWholeName(penalty);
-      if (!isMain) penalty += wholeName ? otherName.whole : otherName.part;
-      if (areaPenalty) {
-        // "New York" is not New Rochelle in New York, and its Central Park is not a village's old name.
-        const isLoose = !wholeName || (!isMain && size < WELL_KNOWN_PROMINENCE);
-        penalty += areaPenalty(id) + (isLoose ? PENALTY.looseNameInArea : 0);
+      budget -= WORK.eachName + ranges.length;
+      let taken = 0;
+      let isWhole = true;
+      const first = wordsOfName.starts[name] ?? 0;
+      for (let item = first; item < (wordsOfName.starts[name + 1] ?? 0); item++) {
+        const word = wordsOfName.items[item] ?? 0;
+        const range = ranges.find((r) => word >= r.from && word < r.to && !(taken & r.bit));
+        taken |= range?.bit ?? 0;
+        isWhole &&= range !== undefined;
+        score -= range?.cost ?? (item > first ? 0 : NAME_COST.firstWordLeftOut);
       }
-      leaders.offer({ id, score: standing - penalty, penalty });
+      const unexplained = query.words.length - sizeOf(taken | (areas[areaOf[id] ?? 0] ?? 0));
+      score -= unexplained * EACH_WORD_EXPLAINED + (isWhole ? 0 : NAME_COST.anyWordLeftOut);
+      // One word may yet prove to be the city around it: "camden london".
+      if (isWhole || unexplained <= 1) leaders.offer({ id, score, name });
     }
-  }
-}
-
-export function findTowns(index: TownIndex, words: QueryWord[], search: TownSearch): TownMatch[] {
-  const { count, near, allowTypo, wholeNames = false } = search;
-  const leaders = new Leaders<TownMatch>(count);
-  const scan = { index, leaders, kmTo: near && chordsFrom(index, near), wholeNames };
-
-  for (const reading of readingsOf(index, words)) {
-    const unfinished = !wholeNames && reading.town.at(-1) === words.at(-1);
-    const ranges = reading.town.map((word) => wordRanges(index.vocabulary, word, unfinished));
-    scanNames(scan, reading, ranges);
-    for (const [position, word] of allowTypo ? reading.town.entries() : []) {
-      const othersExist = ranges.every((list, other) => other === position || list.length > 0);
-      if (!othersExist || !mayBeMistyped(word)) continue;
-      const mistyped = mistypedRanges(
-        index.vocabulary,
-        word.text,
-        unfinished && word === words.at(-1),
-      );
-      scanNames(scan, reading, ranges.with(position, mistyped));
-    }
-  }
-
-  const areaName = wholeNames ? '' : words.map(({ text }) => text).join(' ');
-  for (const id of index.largestTownsOf.get(areaName) ?? []) {
-    const standing = at(index.prominence, id) - distancePenalty(scan.kmTo?.(id) ?? 0);
-    leaders.offer({ id, score: standing - PENALTY.onlyAreaNamed, penalty: PENALTY.onlyAreaNamed });
   }
   return leaders.entries;
+}
+
+export function findTowns(index: TownIndex, query: Query, near?: Point): Candidate[] {
+  const { items, starts } = index.wordsOfName;
+  const candidate = (id: number, words: string[], isMain = true): Candidate => ({
+    kind: 'town',
+    lat: at(index.lat, id),
+    lon: at(index.lon, id),
+    names: [{ words, isMain }],
+    kindWords: [],
+    addressWords: index.areas[at(index.areaOf, id)]?.words ?? [],
+    prominence: at(index.prominence, id),
+    radiusKm: radiusKm(index, id),
+    describe: () => townPlace(index, id),
+  });
+  const inArea = index.largestTownsOf.get(query.words.map(({ text }) => text).join(' ')) ?? [];
+  return shortlist(index, query, near)
+    .map(({ id, name }) => {
+      const wordIds = [...items.subarray(at(starts, name), at(starts, name + 1))];
+      const words = wordIds.map((word) => textAt(index.vocabulary, word));
+      return candidate(id, words, name < index.mainNameCount);
+    })
+    .concat(inArea.map((id) => candidate(id, [])));
 }

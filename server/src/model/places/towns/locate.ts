@@ -14,6 +14,12 @@ const CITY = { population: 250_000, timesItsBorough: 3 };
 const firstNorthOf = ({ lat, count }: TownIndex, degrees: number) =>
   firstPassing(0, count, (town) => at(lat, town) >= degrees);
 
+/** Every town within `km` of the point has an id from the first of these up to the second. */
+export function bandAround(index: TownIndex, { lat }: Point, km: number) {
+  const degrees = km / KM_PER_DEGREE;
+  return [firstNorthOf(index, lat - degrees), firstNorthOf(index, lat + degrees)] as const;
+}
+
 /** The best few towns within reach. A score of -Infinity leaves a town out. */
 function bestAround(
   index: TownIndex,
@@ -23,12 +29,12 @@ function bestAround(
 ) {
   const kmTo = chordsFrom(index, point);
   const leaders = new Leaders(count);
-  const end = firstNorthOf(index, point.lat + reachKm / KM_PER_DEGREE);
-  for (let id = firstNorthOf(index, point.lat - reachKm / KM_PER_DEGREE); id < end; id++) {
+  const [start, end] = bandAround(index, point, reachKm);
+  for (let id = start; id < end; id++) {
     const km = kmTo(id);
     if (km <= reachKm) leaders.offer({ id, score: scoreOf(id, km) });
   }
-  return leaders.entries.map(({ id }) => id);
+  return leaders.ids();
 }
 
 /** The city that a quarter or borough belongs to, or else the town itself. */
@@ -55,14 +61,11 @@ export function cityOf(index: TownIndex, town: number): number {
 
 /** The town or quarter whose disc the point is deepest in, on its own side of any zone border. */
 export function localityAt(index: TownIndex, point: Point, timezone: string): number | undefined {
-  const candidates = bestAround(
-    index,
-    point,
-    { count: BORDER_CANDIDATES },
+  const candidates = bestAround(index, point, { count: BORDER_CANDIDATES }, (town, km) => {
     // Outside the disc, plain distance takes over, or a city would claim all its countryside.
-    (town, km) =>
-      -Math.min(1, km / radiusKm(index, town)) - Math.max(0, km - radiusKm(index, town)),
-  );
+    const radius = radiusKm(index, town);
+    return -Math.min(1, km / radius) - Math.max(0, km - radius);
+  });
   return candidates.find((town) => timezoneAt(pointOf(index, town)) === timezone) ?? candidates[0];
 }
 
@@ -79,8 +82,6 @@ export function largestTowns(index: TownIndex, bounds: Bounds, count: number): T
     const inside = west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
     if (inside) leaders.offer({ id, score: at(index.prominence, id) });
   }
-  return leaders.entries.map(({ id }) => ({
-    name: textAt(index.names, id),
-    ...pointOf(index, id),
-  }));
+  const labelOf = (id: number) => ({ name: textAt(index.names, id), ...pointOf(index, id) });
+  return leaders.ids().map(labelOf);
 }

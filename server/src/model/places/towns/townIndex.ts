@@ -3,10 +3,10 @@ import { EARTH_RADIUS_KM, type Point, toRadians } from '@nearby/core';
 import { at, type PackedLists, type PackedTexts } from '../packed';
 
 /** Raise this when the shape or the words of the index change, so that old files are rebuilt. */
-export const INDEX_VERSION = 5;
+export const INDEX_VERSION = 6;
 
-/** Smaller towns are offered only to someone who names them or is near them. */
-export const NOTABLE_POPULATION = 10_000;
+/** Towns that are not notable are offered only to someone who names them or is near them. */
+export const POPULATION = { notable: 10_000, wellKnown: 100_000 };
 
 export interface Area {
   region: string | null;
@@ -34,11 +34,12 @@ export interface TownIndex {
   areas: Area[];
   /** Every word of every area, sorted. */
   areaVocabulary: PackedTexts;
+  areasOfWord: PackedLists;
   /** By the folded name of a country or region. */
   largestTownsOf: Map<string, number[]>;
   /** Every word of every name, sorted. A word's id is its position. */
   vocabulary: PackedTexts;
-  /** Names below this are ways to type a town's main name. */
+  /** Names below this are ways to type a town's main name. Large towns come first. */
   mainNameCount: number;
   townOfName: Uint32Array;
   wordsOfName: PackedLists;
@@ -46,12 +47,8 @@ export interface TownIndex {
 }
 
 export function unitVector({ lat, lon }: Point): [number, number, number] {
-  const width = Math.cos(toRadians(lat));
-  return [
-    width * Math.cos(toRadians(lon)),
-    width * Math.sin(toRadians(lon)),
-    Math.sin(toRadians(lat)),
-  ];
+  const [north, east] = [toRadians(lat), toRadians(lon)];
+  return [Math.cos(north) * Math.cos(east), Math.cos(north) * Math.sin(east), Math.sin(north)];
 }
 
 /** Measures straight through the earth: quick, in the right order, and exact for near towns. */
@@ -74,8 +71,7 @@ const PEOPLE_PER_SQUARE_KM = 5000;
 const SMALLEST_RADIUS_KM = 0.7;
 
 /** GeoNames has no boundaries, so a town counts as a disc that would hold its people. */
-export const radiusKm = (index: TownIndex, town: number) =>
-  Math.max(
-    SMALLEST_RADIUS_KM,
-    Math.sqrt(at(index.population, town) / PEOPLE_PER_SQUARE_KM / Math.PI),
-  );
+export function radiusKm(index: TownIndex, town: number) {
+  const squareKm = at(index.population, town) / PEOPLE_PER_SQUARE_KM;
+  return Math.max(SMALLEST_RADIUS_KM, Math.sqrt(squareKm / Math.PI));
+}

@@ -1,12 +1,21 @@
 // Finds the words of the index that a typed word may stand for, as ranges of word ids.
 import { at, firstPassing, type PackedTexts } from '../packed';
-import { FIT, type QueryWord } from '../words';
+import type { Query, TypedWord } from '../query';
+import { FIT_COST } from '../ranking';
+import { FIT, mayBeMistyped } from '../words';
+import type { TownIndex } from './townIndex';
 
-export interface WordRange {
-  from: number;
-  to: number;
-  fit: number;
-}
+const rangeOf = ({ bit }: TypedWord, fit: number, from: number, to = from + 1) => ({
+  from,
+  to,
+  bit,
+  cost: at(FIT_COST, fit),
+  isFinished: fit === FIT.whole || fit === FIT.mistyped,
+});
+type WordRange = ReturnType<typeof rangeOf>;
+
+/** Only the last few words that are in hardly any name are tried as typos. */
+const TYPOS = { words: 2, inFewerNamesThan: 4, longest: 20 };
 
 const ALPHABETS = [
   'abcdefghijklmnopqrstuvwxyz',
@@ -41,7 +50,8 @@ function wordsStarting(
   };
 }
 
-export function mistypedRanges(vocabulary: PackedTexts, typed: string, unfinished: boolean) {
+function mistypedRanges(vocabulary: PackedTexts, word: TypedWord) {
+  const typed = word.text;
   const alphabet = [...(ALPHABETS.find((letters) => letters.includes(typed.charAt(0))) ?? '')];
   const ranges: WordRange[] = [];
   for (let cut = 0; cut <= typed.length; cut++) {
@@ -52,28 +62,33 @@ export function mistypedRanges(vocabulary: PackedTexts, typed: string, unfinishe
     for (const letter of alphabet) endings.push(letter + after, letter + wrong + after);
     for (const ending of endings) {
       const { from, to, isWord } = wordsStarting(vocabulary, before + ending, within);
-      if (isWord) ranges.push({ from, to: from + 1, fit: FIT.mistyped });
+      if (isWord) ranges.push(rangeOf(word, FIT.mistyped, from));
       // Without its last letter, a word is the start of far too many others.
-      if (unfinished && after && to > from) ranges.push({ from, to, fit: FIT.mistypedStart });
+      if (word.isLast && after && to > from)
+        ranges.push(rangeOf(word, FIT.mistypedStart, from, to));
     }
   }
-  return ranges.sort((a, b) => b.fit - a.fit);
+  return ranges.sort((a, b) => a.cost - b.cost);
 }
 
-export function wordRanges(vocabulary: PackedTexts, word: QueryWord, unfinished: boolean) {
-  const ranges: WordRange[] = [];
-  for (const spelling of [...word.synonyms, word.text]) {
+export function wordRanges(vocabulary: PackedTexts, word: TypedWord) {
+  return [...word.synonyms, word.text].flatMap((spelling) => {
     const { from, to, isWord } = wordsStarting(vocabulary, spelling);
-    if (isWord) ranges.push({ from, to: from + 1, fit: FIT.whole });
-    if (unfinished && spelling === word.text && to > from + Number(isWord)) {
-      ranges.push({ from: from + Number(isWord), to, fit: FIT.start });
-    }
-  }
-  return ranges;
+    const whole = isWord ? [rangeOf(word, FIT.whole, from)] : [];
+    const isBegun = word.isLast && spelling === word.text && to > from + whole.length;
+    return isBegun ? [...whole, rangeOf(word, FIT.start, from + whole.length, to)] : whole;
+  });
 }
 
-/** Both kinds of list have their best fits first. */
-export function fitIn(ranges: readonly WordRange[], word: number): number {
-  for (const { from, to, fit } of ranges) if (word >= from && word < to) return fit;
-  return FIT.none;
+/** The rarest words first, and typos last. */
+export function rangesToRead({ vocabulary, namesOfWord: { starts } }: TownIndex, query: Query) {
+  const namesIn = (...ranges: WordRange[]) =>
+    ranges.reduce((sum, { from, to }) => sum + at(starts, to) - at(starts, from), 0);
+  const asTyped = query.words.map((word) => wordRanges(vocabulary, word));
+  const mistyped = query.words
+    .filter((word) => mayBeMistyped(word) && word.text.length <= TYPOS.longest)
+    .filter((word) => namesIn(...(asTyped[word.at] ?? [])) < TYPOS.inFewerNamesThan)
+    .slice(-TYPOS.words)
+    .flatMap((word) => mistypedRanges(vocabulary, word));
+  return [...asTyped.flat().sort((a, b) => namesIn(a) - namesIn(b)), ...mistyped];
 }

@@ -17,6 +17,7 @@ import alerts from './014-alerts';
 import approval from './015-approval';
 import trust from './016-trust';
 import messages from './017-messages';
+import placeTerms from './018-place-terms';
 
 /** A statement, or a function for what SQL alone cannot do. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -39,4 +40,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '015-approval': approval,
   '016-trust': trust,
   '017-messages': messages,
+  '018-place-terms': placeTerms,
 };
