@@ -153,7 +153,7 @@ test('the draft survives a bad photo, a closed app and a Publish whose answer is
   const host = await signUp(server);
   const page = await openApp({ as: host, at: DUBLIN });
   await reachPlaceStep(page);
-  await press(page, 'Use my location');
+  await press(page, 'I am there now');
   await expect(field(page, 'Address')).toHaveValue(/Ireland/);
   await reachPreview(page);
   await press(page, /^Photo:/);

@@ -1,7 +1,7 @@
 // An activity as its host fills it in, and the check that turns it into what the server takes.
 import { activityFieldsSchema, type Activity, type ActivityFields } from './contract/activities';
 import { fieldMessages } from './contract/common';
-import { NO_PLACE, placeChosen, type DraftPlace } from './draftPlace';
+import { NO_PLACE, placeOf, strayedKm, type DraftPlace } from './draftPlace';
 import { resolveStart, type DraftStart } from './draftStart';
 import { changedFields, editRefusal, type EditableField } from './edits';
 import type { Reader } from './timeWords';
@@ -35,17 +35,16 @@ export const EMPTY_DRAFT: ActivityDraft = {
   genders: [],
   languages: [],
   photoUrl: null,
-  placeVisibility: 'public',
 };
 
 export function draftOf(activity: Activity): ActivityDraft {
   const { category, title, description, startAt, timezone, durationMin, repeat, spots } = activity;
-  const { ageGroups, genders, languages, photoUrl, placeVisibility, approval } = activity;
+  const { ageGroups, genders, languages, photoUrl, approval } = activity;
   const [date = '', time = ''] = toWallTime(startAt, timezone).split('T');
   return {
     ...{ category, title, description, date, time, durationMin, repeat, spots },
-    ...{ ageGroups, genders, languages, photoUrl, placeVisibility, approval },
-    ...placeChosen({ ...activity, kind: 'venue' }),
+    ...{ ageGroups, genders, languages, photoUrl, approval },
+    ...placeOf(activity),
     chosenStart: { startAt, timezone },
   };
 }
@@ -57,10 +56,11 @@ export const draftToRepeat = (activity: Activity): ActivityDraft => ({
   chosenStart: null,
 });
 
-function pointProblem({ point, middleOf, timezone }: DraftPlace) {
+function pointProblem(draft: DraftPlace) {
+  const { point, middleOf } = draft;
   if (!point) return 'Choose where you meet.';
   if (middleOf) return `That is only the middle of ${middleOf}. Set the exact meeting point.`;
-  return timezone ? undefined : 'The address and time zone of the pin are not known yet.';
+  return strayedKm(draft) === null ? undefined : 'The pin has moved. Check the name and address.';
 }
 
 /** `saved` is the activity being edited. `fields` is there when nothing is wrong. */
@@ -76,10 +76,12 @@ export function checkDraft(draft: ActivityDraft, reader: Reader, saved?: Activit
   if (!draft.category) problems.category = 'Choose a category.';
   if (start.problem) problems.startAt = start.problem;
   const noPoint = pointProblem(draft);
-  if (noPoint) Object.assign(problems, { lat: noPoint, lon: undefined, placeName: undefined });
+  // Offline, the host goes on: the look-up brings the zone and any missing name before Publish.
+  const isOpen = noPoint !== undefined || !draft.timezone;
+  if (isOpen) Object.assign(problems, { lat: noPoint, lon: undefined, placeName: undefined });
   const refusal = saved && editRefusal(saved, { spots: draft.spots ?? undefined }, reader.now);
   if (refusal?.code === 'spots_taken') problems.spots ??= `${refusal.message}.`;
-  const fields = Object.values(problems).some(Boolean) ? undefined : parsed.data;
+  const fields = isOpen || Object.values(problems).some(Boolean) ? undefined : parsed.data;
   return { start, problems, fields };
 }
 

@@ -92,4 +92,9 @@ export function readCoordinates(typed: string): PointReading | null {
   return readings[0] ?? null;
 }
 
-export const formatPoint = ({ lat, lon }: Point) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+const MARKED_ANGLE =
+  String.raw`(?:\b(?:[Ll](?:at|on|ng)[a-z]*[:= ]+|[NSEW] ?))?[-−+]?\b\d{1,3}` +
+  String.raw`(?:[.,]\d{3,} ?°?|[°º](?: ?[\d.,]{1,9} ?['"′″’”]{1,2}){1,2})(?: ?[NSEW]\b)?`;
+
+/** Among words, only three decimals or degree signs tell coordinates from prices and times. */
+export const COORDINATES_IN_TEXT = new RegExp(`${MARKED_ANGLE}[,;/\\s]{1,3}${MARKED_ANGLE}`);

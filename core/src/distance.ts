@@ -37,5 +37,9 @@ export function formatDistance(km: number, unit: DistanceUnit = 'km') {
   return `${inFigures(km)} km`;
 }
 
+/** "about 1 km", for a point that is known only to within its area. */
+export const formatRoughDistance = (km: number, unit: DistanceUnit) =>
+  `about ${inFigures(Math.max(1, Math.round(km / KM_PER[unit])))} ${unit}`;
+
 /** A distance over the surface as the straight line through a sphere of radius 1. */
 export const unitChord = (km: number) => 2 * Math.sin(km / EARTH_RADIUS_KM / 2);

@@ -1,69 +1,116 @@
-// Finds the point in a pasted Google, Apple, OpenStreetMap or geo: link. It is never fetched.
+// Finds the point and the words in a map link. It is never fetched.
+import { joinAddress } from './address';
 import { readCoordinates, type PointReading } from './coordinates';
-import type { Point } from './distance';
-
-export type PastedPoint = { point: Point; viewOnly?: boolean } | { problem: string };
-
-const LINK =
-  /(?:https?:\/\/|geo:|\b(?:www\.|maps\.|goo\.gl\/|osm\.org\/|(?:google|openstreetmap)\.[a-z.]{2,6}\/))\S+/i;
-const SHORT_LINK = /goo\.gl\/|\bg\.co\/|share\.google\/|maps\.apple(?:\.com)?\/p\/|\.org\/go\//i;
-const LONGEST = 4000;
 
 const DEGREES = String.raw`-?\d+(?:\.\d+)?`;
 const LAT = `(?<lat>${DEGREES})`;
 const LON = `(?<lon>${DEGREES})`;
-const parameter = (name: string) => `[?&]${name}=(?:loc:)?(?<pair>[^&#(@]+)`;
-const patterns = (sources: string[]) => sources.map((source) => new RegExp(source, 'i'));
+const pairIn = (name: string) => `[?&]${name}=(?:loc:)?(?<pair>[^&#(@]+)`;
+const valueOf = (name: string) => `[?&]${name}=([^&#]+)`;
+const host = (name: string) => String.raw`^(?:https?://)?(?:[\w-]+\.)*${name}(?:[/?#]|$)`;
+const inAnyCountry = (name: string) => host(String.raw`${name}(?:\.[a-z]{2,3}){1,2}`);
 
-/** Where a link names its marked point, the surest first. */
-const PINS = patterns([
-  // Google lists places that were looked at earlier before the chosen one.
-  `^.*!3d${LAT}!4d${LON}`,
-  `^(?=.*[?&]mlat=${LAT})(?=.*[?&]mlon=${LON})`,
-  ...['coordinate', 'destination', 'daddr', 'query', 'q'].map(parameter),
-  `apple.*${parameter('ll')}`,
-  '/maps/(?:place|search)/(?<pair>[^/?]+)',
-  '/maps/dir/(?:[^/@]*/)+(?<pair>[^/@?=]+)(?:/@|/data=|/?$|/?\\?)',
-  `/maps/dir/.*!1d${LON}!2d${LAT}`,
-  // "geo:0,0" stands for no point.
-  `^geo:(?!0(?:\\.0+)?,0(?:\\.0+)?(?:[?;]|$))${LAT},${LON}`,
-]);
+const NAMED_AXES = `^(?=.*[?&#]lat(?:itude)?=${LAT})(?=.*[?&#](?:lon|lng|longitude)=${LON})`;
 
-/** Where it names the middle of the map, which can be streets away from the place. */
-const VIEWS = patterns([
-  `@${LAT},${LON}`,
-  `map=[\\d.]+/${LAT}/${LON}`,
-  `^(?=.*[?&]lat=${LAT})(?=.*[?&]lon=${LON})`,
-  ...['ll', 'center', 'sll'].map(parameter),
-]);
+interface LinkKind {
+  is: string;
+  /** Where it names its marked point, the surest first. */
+  pins: string[];
+  /** Where it names the middle of the map, which can be streets away from the place. */
+  views?: string[];
+  /** The name, then the address. */
+  words?: string[];
+}
+
+// Maps differ in which of two numbers comes first, so a pair is read only where its kind is known.
+const KINDS: LinkKind[] = [
+  {
+    is: inAnyCountry('google'),
+    pins: [
+      // Places that were looked at earlier come before the chosen one.
+      `^.*!3d${LAT}!4d${LON}`,
+      ...['destination', 'daddr', 'query', 'q'].map(pairIn),
+      '/maps/(?:place|search)/(?<pair>[^/?]+)',
+      '/maps/dir/(?:[^/@]*/)+(?<pair>[^/@?=]+)(?:/@|/data=|/?$|/?\\?)',
+      `/maps/dir/.*!1d${LON}!2d${LAT}`,
+    ],
+    views: [`@${LAT},${LON}`, ...['ll', 'center', 'sll'].map(pairIn)],
+    words: ['/maps/place/(?!data=)([^/?@]+)', valueOf('(?:q|query|destination|daddr)')],
+  },
+  {
+    is: host(String.raw`maps\.apple(?:\.com)?`),
+    pins: ['coordinate', 'destination', 'daddr', 'q', 'll'].map(pairIn),
+    views: ['center', 'sll'].map(pairIn),
+    words: ['(?:q|name)', '(?:address|daddr|destination)'].map(valueOf),
+  },
+  {
+    is: inAnyCountry('(?:openstreetmap|osm)'),
+    pins: [`^(?=.*[?&]mlat=${LAT})(?=.*[?&]mlon=${LON})`, pairIn('query')],
+    views: [`map=[\\d.]+/${LAT}/${LON}`, NAMED_AXES],
+    words: [valueOf('query')],
+  },
+  {
+    is: '^geo:',
+    // "geo:0,0" stands for no point.
+    pins: [pairIn('q'), `^geo:(?!0(?:\\.0+)?,0(?:\\.0+)?(?:[?;]|$))${LAT},${LON}`],
+    words: [valueOf('q')],
+  },
+  {
+    is: inAnyCountry('yandex'),
+    pins: [`[?&](?:pt|\\w+\\[point\\])=${LON},${LAT}`],
+    views: [`[?&]ll=${LON},${LAT}`],
+    words: [valueOf('text')],
+  },
+  {
+    is: inAnyCountry('waze'),
+    pins: [`[?&]to=ll\\.${LAT},${LON}`, pairIn('ll')],
+    words: [valueOf('q')],
+  },
+  {
+    is: inAnyCountry('bing'),
+    pins: [`[?&]sp=point\\.${LAT}_${LON}`],
+    views: [`[?&]cp=${LAT}~${LON}`],
+    words: [valueOf('(?:q|where1)')],
+  },
+];
+
+const UNKNOWN_KIND: LinkKind = { is: '', pins: [], views: [NAMED_AXES] };
+
+function decodeRun(run: string) {
+  try {
+    return decodeURIComponent(run);
+  } catch {
+    return run;
+  }
+}
 
 // Run by run, so that one stray % does not spoil the rest.
-const decode = (link: string) =>
-  link.replace(/\+/g, ' ').replace(/(?:%[0-7][0-9a-f]|%C2%B0)+/gi, decodeURIComponent);
+const decode = (text: string) => text.replace(/\+/g, ' ').replace(/(%[0-9a-f]{2})+/gi, decodeRun);
 
-function firstReading(link: string, places: RegExp[]): PointReading | null {
-  for (const place of places) {
-    const { pair, lat, lon } = place.exec(link)?.groups ?? {};
+const find = (source: string, text: string) => new RegExp(source, 'i').exec(text);
+
+function firstReading(link: string, sources: string[]): PointReading | null {
+  for (const source of sources) {
+    const { pair, lat, lon } = find(source, link)?.groups ?? {};
     const reading = readCoordinates(pair ?? `${lat}, ${lon}`);
     if (reading) return reading;
   }
   return null;
 }
 
-function readMapLink(link: string): PastedPoint {
-  const pin = firstReading(link, PINS);
-  if (pin) return pin;
-  const view = firstReading(link, VIEWS);
-  if (view) return 'point' in view ? { ...view, viewOnly: true } : view;
-
-  const why = SHORT_LINK.test(link)
-    ? 'A short link holds no coordinates, and Nearby does not open links.'
-    : 'That link holds no coordinates.';
-  return { problem: `${why} In your maps app, hold the spot and copy its coordinates.` };
+/** A value such as "38.7,-9.1(The park)" has only its label for words, and an id has none. */
+function wordsIn(value: string) {
+  const [, pair = '', label = ''] = /^(?:loc:)?([^(]*)(?:\((.*?)\)?$)?/.exec(value) ?? [];
+  return readCoordinates(pair) || value.startsWith('place_id:') ? label : value.split('@')[0];
 }
 
-/** Coordinates, or a link with any text around it. Null for words that should be searched. */
-export function readPastedPoint(text: string): PastedPoint | null {
-  const link = LINK.exec(text.slice(0, LONGEST))?.[0];
-  return link ? readMapLink(decode(link)) : readCoordinates(text);
+export function readMapLink(link: string) {
+  const { pins, views = [], words = [] } = KINDS.find(({ is }) => find(is, link)) ?? UNKNOWN_KIND;
+  // Words are cut out before they are decoded, since a name may hold an "&".
+  const values = words.map((source) => wordsIn(decode(find(source, link)?.[1] ?? '')));
+  return {
+    pin: firstReading(decode(link), pins),
+    view: firstReading(decode(link), views),
+    words: joinAddress(...values),
+  };
 }

@@ -1,5 +1,6 @@
 // A place to choose, with what tells it from its namesakes.
 import { formatDistance, type Place } from '@nearby/core';
+import { useReader } from '@/device/clock';
 import type { IconName } from '@/theme';
 import { Row } from './Row';
 
@@ -21,7 +22,10 @@ export function PlaceRow({
   icon,
   onPress,
 }: Props) {
-  const details = [address, distanceKm !== undefined && formatDistance(distanceKm)].filter(Boolean);
+  const { unit } = useReader();
+  const details = [address, distanceKm !== undefined && formatDistance(distanceKm, unit)].filter(
+    Boolean,
+  );
   return (
     <Row
       haptic

@@ -1,5 +1,11 @@
 // One activity. A change to it shows at once, in every list and detail screen that holds it.
-import { activitySchema, type Activity, type ActivityDetail } from '@nearby/core';
+import {
+  activitySchema,
+  hasEnded,
+  isPlaceHidden,
+  type Activity,
+  type ActivityDetail,
+} from '@nearby/core';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { read } from '@/api/client';
 import { hasCode } from '@/api/errors';
@@ -84,6 +90,19 @@ export const activityQuery = (id: string) =>
 export async function refreshActivity(id: string) {
   await queryClient.cancelQueries({ queryKey: activityKeys.detail(id) });
   await queryClient.prefetchQuery(activityQuery(id));
+}
+
+/** A removal that came while the app was closed leaves a private address in the saved lists. */
+export function dropLostAddresses(plans: Activity[]) {
+  const holdsAddress = (activity: Activity) =>
+    activity.placeVisibility === 'guests' &&
+    !isPlaceHidden(activity) &&
+    !hasEnded(activity, Date.now());
+  const lost = new Set(
+    [...listedActivities(), ...cachedDetails()].filter(holdsAddress).map(({ id }) => id),
+  );
+  for (const { id } of plans.filter(holdsAddress)) lost.delete(id);
+  for (const id of lost) void refreshActivity(id);
 }
 
 /** A list's copy lacks the participants and the other fields that only the detail has. */

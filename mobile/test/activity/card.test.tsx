@@ -52,6 +52,12 @@ it.each<[string, Partial<Activity>, string[]]>([
   );
 });
 
+it('gives only a rough distance to an address that is for guests only', async () => {
+  const { activity } = await scene();
+  render(card({ ...activity, placeVisibility: 'guests', distanceKm: 0.2 }));
+  expect(screen.getByText(/about 1 (km|mi)/, { includeHiddenElements: true })).toBeTruthy();
+});
+
 it('joins the activity that was tapped, though the card is recycled at once', async () => {
   const { host, activity } = await scene();
   render(card(activity));

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { socket } from '@/api/socket';
+import { activityKeys } from '@/data/activityKeys';
 import { addToCalendar } from '@/features/calendar/addToCalendar';
 import { syncCalendar } from '@/features/calendar/syncCalendar';
 import { useLocalSettings } from '@/store/localSettings';
@@ -209,4 +210,41 @@ it('offers Settings when the permission is denied', async () => {
   await tap('Open Settings');
   await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
   expect(entries()).toEqual([]);
+});
+
+describe('an address for guests only', () => {
+  const HOME = { placeVisibility: 'guests', placeName: 'Quokka flat', address: 'Quokka Lane 9' };
+  const onTheDevice = () =>
+    JSON.stringify([entries(), queryClient.getQueriesData({ queryKey: activityKeys.all })]);
+
+  it('comes with joining, and leaves the screen, the caches and the calendar on leaving', async () => {
+    await open({ ...HOME, joined: false });
+    await screen.findByText(/^Guests get the address/);
+    expect(screen.queryByRole('button', { name: 'Directions' })).toBeNull();
+    await tap('Join');
+    await screen.findByRole('button', { name: 'Directions' });
+    await tap(ADD);
+    await screen.findByText(/^Added to your calendar/);
+    expect(entries()).toMatchObject([{ location: 'Quokka flat, Quokka Lane 9' }]);
+
+    await tap('Leave');
+    await tap('Leave activity');
+    await screen.findByText(/^Guests get the address/);
+    await waitFor(() => expect(onTheDevice()).not.toContain('Quokka'));
+  });
+
+  it('goes after a removal that the app did not hear of, from a past entry too', async () => {
+    const { path, activity } = await openAndAdd(HOME);
+    const items = [await guest.call('GET', path)];
+    screen.unmount();
+    entries()[0].endDate = hoursFromNow(-1);
+    await host.call('DELETE', `${path}/participants/${guest.id}`);
+    queryClient.removeQueries({ queryKey: activityKeys.detail(activity.id) });
+    queryClient.setQueryData([...activityKeys.savedLists, 'global'], { name: '', items });
+    await queryClient.invalidateQueries({ queryKey: activityKeys.upcoming });
+
+    renderApp('/inbox');
+    await waitFor(() => expect(onTheDevice()).not.toContain('Quokka'));
+    expect(entries()).toMatchObject([{ location: expect.stringMatching(/^Near /) }]);
+  });
 });

@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { endSession } from '@/store/session';
 import { strayTap, tap, type } from '../support/actions';
+import { clipboard } from '../support/fakes/clipboard';
 import { dialogs } from '../support/fakes/dateTimePicker';
 import { gps } from '../support/fakes/location';
 import { setConnected } from '../support/fakes/netInfo';
@@ -188,14 +189,64 @@ describe('the place', () => {
   it('offers the town of an unknown street, and takes only a real point in it', async () => {
     await openDraftAt('place', NO_PLACE);
     await type('Search for a place', 'Rua Inventada 12, Lisbon');
-    await tap(/^Lisbon, .*Portugal/);
+    await screen.findByText('Lisbon, Portugal. Next, set its pin.');
+    await tap(/^Use “Rua Inventada 12”/);
     await tap('Next');
     expect(screen.getByText('Where exactly in Lisbon?')).toBeOnTheScreen();
 
     gps.position = LISBON;
-    await tap('Use my location');
+    await tap('I am there now');
     expect(await screen.findByDisplayValue('Rua Inventada 12')).toBeOnTheScreen();
     expect(draftStore().getState().draft.point).toEqual(LISBON);
+  });
+
+  it('leads with the typed words in the host’s town, and puts far namesakes elsewhere', async () => {
+    Object.assign(gps, { permission: 'granted', position: { lat: 51.51, lon: -0.13 } });
+    await openDraftAt('place', NO_PLACE);
+    await type('Search for a place', 'Hyde Park');
+    await screen.findByText('Elsewhere');
+    await screen.findByText('London. Next, set its pin.');
+    const [first, second] = screen.getAllByRole('button', { name: /Hyde Park/ });
+    expect(first).toHaveTextContent(/Use “Hyde Park”/);
+    expect(second).toHaveTextContent(/Chicago/);
+
+    await tap(/^Use “Hyde Park”/);
+    clipboard.text = 'GR4M+WP London';
+    await tap('Paste from a maps app');
+    await tap(/^Put the pin here/);
+    await screen.findByDisplayValue('Hyde Park, London, United Kingdom');
+    expect(draftStore().getState().draft).toMatchObject({
+      placeName: 'Hyde Park',
+      placeVisibility: 'public',
+      point: { lat: expect.closeTo(51.5073, 3), lon: expect.closeTo(-0.1657, 3) },
+    });
+  });
+
+  it('goes on offline, and publishes a home with its flat for guests only', async () => {
+    const { host } = await openDraftAt('place', NO_PLACE);
+    await screen.findByLabelText('Search for a place');
+    act(() => setConnected(false));
+    gps.position = LISBON;
+    await type('Search for a place', 'Rua Inventada 12, 3º esq');
+    await tap('I am there now');
+    await screen.findByText(/title and description are public/);
+    for (const name of ['Next', 'Next', 'Skip', 'Skip']) await tap(name);
+    act(() => setConnected(true));
+    await tap('Publish');
+    await screen.findByText(/^Published/);
+    expect(await hostedBy(host)).toMatchObject([
+      { address: 'Rua Inventada 12, 3º esq, Lisbon, Portugal', placeVisibility: 'guests' },
+    ]);
+  });
+
+  it('asks before the host’s words go with a pin that has moved far', async () => {
+    await openDraftAt('place', { typedName: true, typedAddress: true });
+    clipboard.text = NEW_YORK_LINK;
+    await tap('Paste from a maps app');
+    await screen.findByText('Is it still “The viewpoint, Hill Road”?');
+    await tap('Next');
+    await tap('No, a new place');
+    expect(await screen.findByDisplayValue(/United States/)).toBeOnTheScreen();
   });
 
   it('keeps a recent place that was chosen while the position was on its way', async () => {
@@ -204,7 +255,7 @@ describe('the place', () => {
     let arrive!: (point: typeof LISBON) => void;
     gps.position = new Promise((resolve) => (arrive = resolve));
     await openDraftAt('place', NO_PLACE, host);
-    await tap('Use my location');
+    await tap('I am there now');
     await tap(/^Old haunt/);
     await act(async () => arrive({ lat: 52.52, lon: 13.405 }));
     expect(draftStore().getState().draft).toMatchObject({ point: LISBON, placeName: 'Old haunt' });
@@ -213,10 +264,10 @@ describe('the place', () => {
   it('tells a refused location from one that is switched off', async () => {
     gps.answer = 'denied';
     await openDraftAt('place', NO_PLACE);
-    await tap('Use my location');
+    await tap('I am there now');
     expect(await screen.findByText(/not allowed to use your location/)).toBeOnTheScreen();
     gps.switchedOn = false;
-    await tap('Use my location');
+    await tap('I am there now');
     expect(await screen.findByText(/switched off/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });

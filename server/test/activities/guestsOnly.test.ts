@@ -1,5 +1,5 @@
 // An address for guests only: whatever an outsider can learn is the same for every door in a cell.
-import { geohash, HOUR_MS, standInPoint } from '@nearby/core';
+import { CALLS, geohash, HOUR_MS, standInPoint } from '@nearby/core';
 import { expect, test } from 'vitest';
 import { destination } from '../../../core/test/support/destination';
 import { searchPath } from '../discovery/support';
@@ -32,6 +32,11 @@ const SEARCHES = [45, 225].flatMap((bearing) =>
     ].map((filter) => ({ ...destination(CENTRE, km, bearing), radiusKm: 5, ...filter })),
   ),
 );
+
+/** From the contract, so that a new route is asked too. An own profile has its own number. */
+const EVERY_READ = Object.keys(CALLS)
+  .filter((call) => call.startsWith('GET ') && !['GET /me', 'GET /openapi.json'].includes(call))
+  .map((call) => call.slice('GET '.length));
 
 /** Acts out one dinner, and returns everything that reached people who were not in it. */
 async function seenByOutsiders(door: (typeof HOMES)[number]) {
@@ -81,6 +86,14 @@ async function seenByOutsiders(door: (typeof HOMES)[number]) {
       await read(person, url);
     await read(person, searchPath({ ...near, sort: 'nearest', limit: 1 }));
     await read(person, searchPath({ ...near, hostId: host.id }));
+    for (const route of EVERY_READ) {
+      const url = route.replace('users/:id', `users/${host.id}`).replace(':id', activity.id);
+      seen.push((await person.get(searchPath({ ...near, q: 'dinner' }, url))).body);
+    }
+    const report = { targetType: 'activity', targetId: activity.id, reason: 'spam' };
+    seen.push((await person.post('/reports', report)).body);
+    seen.push((await person.post(`${path}/messages`, { text: 'Where?' })).body);
+    seen.push((await person.patch(path, HOMES[0])).body);
     seen.push((await person.post(`${path}/join`)).body);
   }
   for (const search of SEARCHES) {

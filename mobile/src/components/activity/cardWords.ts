@@ -3,6 +3,7 @@ import {
   countOf,
   formatDistance,
   formatDuration,
+  formatRoughDistance,
   formatStart,
   formatStartUnder,
   type Activity,
@@ -19,7 +20,7 @@ import { HOST_IS_OUTSIDE, isCancelled, isOpen, type Occupancy } from './activity
 export type CardFacts = Pictured &
   Occupancy &
   Restrictions &
-  Pick<Activity, 'durationMin' | 'timezone' | 'placeName' | 'distanceKm'> & {
+  Pick<Activity, 'durationMin' | 'timezone' | 'placeName' | 'placeVisibility' | 'distanceKm'> & {
     hostMeetsRestrictions?: boolean;
     host: ComponentProps<typeof Avatar>['person'] & ComponentProps<typeof TrustBadge>['person'];
   };
@@ -41,11 +42,12 @@ export function cardWords(
     ? formatStartUnder(day, startAt, timezone, reader)
     : formatStart(startAt, timezone, reader);
   const when = (from: string) => [from, formatDuration(durationMin)].join(' · ');
+  const distanceOf = activity.placeVisibility === 'guests' ? formatRoughDistance : formatDistance;
   return {
     when: when(start),
     /** With its day, for someone who hears the card alone. */
     spokenWhen: when(formatStart(startAt, timezone, reader)),
-    distance: distanceKm === undefined ? null : formatDistance(distanceKm, reader.unit),
+    distance: distanceKm === undefined ? null : distanceOf(distanceKm, reader.unit),
     spots: spotsInWords(activity, reader),
     warning: activity.hostMeetsRestrictions === false ? HOST_IS_OUTSIDE : null,
   };

@@ -4,3 +4,4 @@ export { isMapAvailable } from './MapSurface';
 export { MovablePinMap } from './MovablePinMap';
 export { PinsMap } from './PinsMap';
 export type { MapPin } from './pinGroups';
+export { mapHasStreets } from './surface';

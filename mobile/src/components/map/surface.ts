@@ -3,6 +3,8 @@ import type { Point } from '@nearby/core';
 import type { ReactElement } from 'react';
 import { config } from '@/config';
 
+export const mapHasStreets = Boolean(config.mapboxToken);
+
 /**
  * `place` shows one spot. From `fan` on, clusters fan out, since no zoom would part activities at
  * the same address. Without tiles there are no streets to see, so both stay among the towns.
@@ -10,7 +12,7 @@ import { config } from '@/config';
 export const ZOOM = {
   min: 0,
   max: 18,
-  ...(config.mapboxToken ? { place: 14.5, fan: 15 } : { place: 10, fan: 12 }),
+  ...(mapHasStreets ? { place: 14.5, fan: 15 } : { place: 10, fan: 12 }),
 };
 
 export const MOVE_MS = 400;

@@ -1,14 +1,17 @@
 // Follows what other people do to activities, through the socket.
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { socket, useSocketEvent } from '@/api/socket';
-import { activityQuery, refreshActivity } from '@/data/activities';
+import { activityQuery, dropLostAddresses, refreshActivity } from '@/data/activities';
 import { activityKeys } from '@/data/activityKeys';
+import { useUpcomingActivities } from '@/data/myActivities';
 
 /** Mounted once, for as long as someone is signed in. */
 export function useActivityUpdates() {
   useSocketEvent('activity.updated', ({ activityId }) => void refreshActivity(activityId));
+  const plans = useUpcomingActivities().data;
+  useEffect(() => plans && dropLostAddresses(plans), [plans]);
   // Events that were sent while the socket was down are lost.
   useSocketEvent('connect', () => {
     void queryClient.invalidateQueries({ queryKey: activityKeys.all }, { cancelRefetch: false });

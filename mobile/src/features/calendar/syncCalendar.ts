@@ -1,5 +1,5 @@
 // Makes calendar entries follow their activities. Only the server's own answer changes an entry.
-import { hasEnded, hasStarted, toMs, type Activity } from '@nearby/core';
+import { hasEnded, hasStarted, isPlaceHidden, toMs, type Activity } from '@nearby/core';
 import { ApiError, unlessGone } from '@/api/errors';
 import { readActivity } from '@/data/activities';
 import { deleteEntry, mayUseCalendar, updateEntry, type SavedEntry } from '@/device/calendar';
@@ -19,8 +19,10 @@ async function neededChange(activity: Activity) {
   return stateChanged || hasEnded(activity, Date.now()) ? 'note' : null;
 }
 
-async function removeUnlessPast(activityId: string, entry: SavedEntry) {
+/** A past entry stays, but without an address that is for guests only. */
+async function removeUnlessPast(activityId: string, entry: SavedEntry, activity?: Activity | null) {
   if (toMs(entry.endDate) > Date.now()) await deleteEntry(entry);
+  else if (activity && isPlaceHidden(activity)) await updateEntry(entry, entryOf(activity));
   forgetEntry(activityId);
 }
 
@@ -33,7 +35,7 @@ async function follow(activityId: string, known: Activity | undefined) {
 
   const activity = await unlessGone(readActivity(activityId));
   const change = activity && (await neededChange(activity));
-  if (!activity || change === 'remove') return removeUnlessPast(activityId, entry);
+  if (!activity || change === 'remove') return removeUnlessPast(activityId, entry, activity);
 
   keepEntry(
     activity,

@@ -60,7 +60,7 @@ export function HostingSteps({ form, title, onClose, submit, above, below }: Pro
     ? {
         label: submit.label,
         onPress: submit.submit,
-        busy: submit.busy || photo.uploading,
+        busy: submit.busy || photo.uploading || lookUp.busy,
         disabled: submit.disabled || !online,
       }
     : {

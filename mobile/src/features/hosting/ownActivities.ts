@@ -1,5 +1,5 @@
 // What the host's other activities tell the steps: plans to clash with, and places to go back to.
-import { foldForSearch, haversineKm, type Activity, type ChosenPlace } from '@nearby/core';
+import { foldForSearch, haversineKm, type Activity } from '@nearby/core';
 import { usePastActivities, useUpcomingActivities } from '@/data/myActivities';
 import { useMe } from '@/store/session';
 
@@ -11,20 +11,12 @@ export const useOwnUpcoming = () => useUpcomingActivities().data ?? [];
 const isSamePlace = (a: Activity, b: Activity) =>
   foldForSearch(a.placeName) === foldForSearch(b.placeName) && haversineKm(a, b) < SAME_PLACE_KM;
 
-export function useRecentPlaces(): ChosenPlace[] {
+export function useRecentPlaces() {
   const me = useMe();
   const past = usePastActivities({ hosting: true }).data ?? [];
   return [...useOwnUpcoming(), ...past]
     .filter((activity) => activity.hostId === me?.id)
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
     .filter((activity, at, all) => all.findIndex((other) => isSamePlace(activity, other)) === at)
-    .slice(0, RECENT_PLACES)
-    .map(({ placeName, address, lat, lon, timezone }) => ({
-      placeName,
-      address,
-      lat,
-      lon,
-      timezone,
-      kind: 'venue',
-    }));
+    .slice(0, RECENT_PLACES);
 }

@@ -5,7 +5,7 @@ export const STEP_FIELDS = {
   category: ['category'],
   about: ['title', 'description'],
   time: ['startAt', 'durationMin'],
-  place: ['lat', 'lon', 'placeName', 'address'],
+  place: ['lat', 'lon', 'placeName', 'address', 'placeVisibility'],
   spots: ['spots'],
   restrictions: ['ageGroups', 'genders', 'languages'],
   photo: ['photoUrl'],

@@ -4,6 +4,7 @@ import {
   formatDuration,
   formatFixedStart,
   isolated,
+  joinAddress,
   LIMITS,
   topicsOf,
   type EditableField,
@@ -20,7 +21,7 @@ function placeNews({ placeName, address, placeVisibility }: Edited, isRenamed: b
     return `${PLACE_CHANGED} (${placeName}). Guests find the address in the activity.`;
   }
   return isRenamed
-    ? `${PLACE_CHANGED} to ${[...new Set([placeName, address])].filter(Boolean).join(', ')}.`
+    ? `${PLACE_CHANGED} to ${joinAddress(placeName, address)}.`
     : `${PLACE_CHANGED}: the pin for ${placeName} has moved.`;
 }
 

@@ -1,5 +1,5 @@
 // Place search: gathers a bounded number of towns and imported places, and scores them alike.
-import { haversineKm, type Place, type PlaceQuery, type Point } from '@nearby/core';
+import { haversineKm, type Place, type PlaceQuery } from '@nearby/core';
 import type { Context } from '../context';
 import { findImported } from './imported/findImported';
 import { Query } from './query';

@@ -1,5 +1,13 @@
 // The time and the place, with a still map and the way there.
-import { formatDistance, formatSpan, haversineKm, publicPoint, type Activity } from '@nearby/core';
+import {
+  formatDistance,
+  formatRoughDistance,
+  formatSpan,
+  haversineKm,
+  isPlaceHidden,
+  publicPoint,
+  type Activity,
+} from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
 import { isMapAvailable, MapPreview } from '@/components/map';
@@ -14,9 +22,14 @@ export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: 
   const reader = useReader();
   const { headline, detail } = formatSpan(activity, timezone, reader);
   const origin = useOrigin();
+  const [isPrivate, isHidden] = [activity.placeVisibility === 'guests', isPlaceHidden(activity)];
+  const distanceOf = isPrivate ? formatRoughDistance : formatDistance;
   const distance =
-    origin.point && formatDistance(haversineKm(origin.point, publicPoint(activity)), reader.unit);
+    origin.point && distanceOf(haversineKm(origin.point, publicPoint(activity)), reader.unit);
   const away = distance && `${distance} ${origin.name ? `from ${origin.name}` : 'away'}`;
+  const details = isHidden
+    ? ['Guests get the address']
+    : [address !== placeName && address, isPrivate && 'For guests only'];
   const showTheWay = () =>
     void openDirections(activity).catch(() => toast.error('This device has no maps app.'));
 
@@ -24,21 +37,25 @@ export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: 
     <Card>
       <Row icon="calendar" title={headline} subtitle={detail} />
       <Row
-        icon="location"
+        icon={isHidden ? 'lock-closed' : 'location'}
         title={placeName}
-        subtitle={[address !== placeName && address, away].filter(Boolean).join(' · ')}
+        subtitle={[...details, away].filter(Boolean).join(' · ')}
       />
-      {isMapAvailable && <MapPreview point={{ lat, lon }} category={category} label={placeName} />}
+      {isMapAvailable && (
+        <MapPreview point={{ lat, lon }} category={category} label={placeName} isArea={isHidden} />
+      )}
       <View style={styles.actions}>
         <parts.AddToCalendarButton activity={activity} style={styles.action} />
-        <Button
-          compact
-          variant="tinted"
-          icon="navigate"
-          label="Directions"
-          style={styles.action}
-          onPress={showTheWay}
-        />
+        {!isHidden && (
+          <Button
+            compact
+            variant="tinted"
+            icon="navigate"
+            label="Directions"
+            style={styles.action}
+            onPress={showTheWay}
+          />
+        )}
       </View>
       <parts.SendPlanButton activity={activity} />
     </Card>

@@ -1,32 +1,36 @@
-// Where people meet: a search that also takes coordinates and map links, a map, and the words for it.
-import { formatPoint } from '@nearby/core';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+// Where people meet: a search that also takes what maps apps share, a map, and the words for it.
+import { pinOf, strayedKm } from '@nearby/core';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { IconButton, Notice, Row, Text, TextField } from '@/components';
-import { isMapAvailable, MovablePinMap } from '@/components/map';
+import { isMapAvailable, mapHasStreets, MovablePinMap } from '@/components/map';
 import { PlaceCredits } from '@/components/PlaceCredits';
 import { PlaceRow } from '@/components/PlaceRow';
 import { space, useTheme } from '@/theme';
 import type { StepProps } from '../useHostingForm';
-import { SearchResults } from './SearchResults';
-import { usePlaceStep } from './usePlaceStep';
+import { GuestsOnlySwitch, PublicWordsNotice } from './GuestsOnly';
+import { LookUpFailure } from './PlacePreview';
+import { PlaceWords, StrayedPinQuestion } from './PlaceWords';
+import { Elsewhere, Suggestions } from './Suggestions';
+import { usePlaceStep, type PlaceProps } from './usePlaceStep';
 
 const WORLD = { center: { lat: 25, lon: 0 }, radiusKm: 12_000 };
-const NEIGHBOURHOOD_KM = 3;
-const HOW_TO_PIN = isMapAvailable
+/** Without streets, only the names of the quarters around tell where the map is. */
+const NEIGHBOURHOOD_KM = mapHasStreets ? 1.5 : 6;
+const HOW_TO_PIN = mapHasStreets
   ? 'Tap the map where you meet.'
-  : 'Use your location there, or paste its coordinates or a map link above.';
+  : 'Use your location when you are there, or paste the spot from a maps app.';
 
 export function PlaceStep({ form }: StepProps) {
-  const { colors } = useTheme();
-  const { draft, errors, lookUp } = form;
-  const { point, middleOf } = draft;
+  const { draft, errors } = form;
   const place = usePlaceStep(form);
-  const { text, pasted, own, near, recent } = place;
+  const { text, suggestions } = place;
+  const pin = pinOf(draft);
   const searching = text.trim() !== '';
-  // The request for the exact point has a notice of its own, which a search hides.
-  const pointError = middleOf && !searching ? undefined : errors.lat;
-  const centre = point ?? near;
-  const spinner = <ActivityIndicator aria-hidden color={colors.brand} />;
+  const where = draft.middleOf ? `in ${draft.middleOf}` : `is “${draft.placeName}”`;
+  const awaitsPin = !pin && Boolean(draft.middleOf ?? draft.placeName) && !searching;
+  const hasOwnNotice = awaitsPin || strayedKm(draft) !== null;
+  const mapLeads = pin ? !searching : mapHasStreets && !searching;
+  const centre = draft.point ?? place.near;
 
   return (
     <>
@@ -39,8 +43,8 @@ export function PlaceStep({ form }: StepProps) {
         returnKeyType="search"
         value={text}
         onChangeText={place.setText}
-        onSubmitEditing={place.pinPasted}
-        error={pasted && 'problem' in pasted ? pasted.problem : pointError}
+        onSubmitEditing={() => suggestions.pin && place.pinPasted(suggestions.pin)}
+        error={suggestions.problem ?? (hasOwnNotice ? undefined : errors.lat)}
         trailing={
           searching && (
             <IconButton
@@ -53,101 +57,78 @@ export function PlaceStep({ form }: StepProps) {
           )
         }
       />
-      {searching && <SearchResults place={place} />}
-      {/* Hidden, not removed, so that the map need not load again after each search. */}
-      <View
-        aria-hidden={searching}
-        collapsable={false}
-        style={[styles.group, searching && styles.hidden]}
-      >
-        <Row
-          icon="locate"
-          title="Use my location"
-          subtitle={
-            own.locating ? 'Finding you…' : point ? undefined : 'Puts the pin where you are now'
-          }
-          aria-label="Use my location"
-          trailing={own.locating ? spinner : null}
-          onPress={own.locate}
+      <Suggestions place={place} />
+      {awaitsPin && (
+        <Notice
+          tone={errors.lat ? 'danger' : 'warning'}
+          icon="pin"
+          title={`Where exactly ${where}?`}
+          message={HOW_TO_PIN}
         />
-        {own.failure && <Notice tone="warning" {...own.failure} />}
-        {!point &&
-          recent.map((other, index) => (
-            <PlaceRow key={index} place={other} icon="time" onPress={() => place.choose(other)} />
-          ))}
-        {middleOf && (
-          <Notice
-            tone={errors.lat ? 'danger' : 'warning'}
-            icon="pin"
-            title={`Where exactly in ${middleOf}?`}
-            message={HOW_TO_PIN}
-          />
-        )}
-        {place.caution && <Notice tone="warning" message={place.caution} />}
-        {lookUp.failure && (
-          <Notice
-            tone="danger"
-            message={lookUp.failure}
-            action={{ label: 'Try again', onPress: lookUp.retry }}
-          />
-        )}
-        {isMapAvailable && (
-          <MovablePinMap
-            pin={middleOf ? null : point}
-            area={centre ? { center: centre, radiusKm: NEIGHBOURHOOD_KM } : WORLD}
-            category={draft.category ?? undefined}
-            onMove={place.movePin}
-            style={styles.map}
-          />
-        )}
-        {!middleOf && (
-          <Text variant="caption">
-            {!point &&
-              (isMapAvailable
-                ? 'Or tap the map to place the pin.'
-                : 'You can also paste coordinates or a map link.')}
-            {point &&
-              `Pin at ${formatPoint(point)}.${isMapAvailable ? ' Tap the map to move it.' : ''}`}
-          </Text>
-        )}
-        {point && !middleOf && <PlaceWords form={form} />}
-      </View>
+      )}
+      {!pin && !awaitsPin && !searching && <RecentPlaces place={place} />}
+      {!mapLeads && <WaysToPin place={place} />}
+      <Elsewhere place={place} />
+      {place.caution && <Notice tone="warning" message={place.caution} />}
+      <LookUpFailure form={form} />
+      <StrayedPinQuestion form={form} />
+      {isMapAvailable && (
+        <MovablePinMap
+          pin={pin}
+          area={centre ? { center: centre, radiusKm: NEIGHBOURHOOD_KM } : WORLD}
+          category={draft.category ?? undefined}
+          onMove={place.movePin}
+          style={styles.map}
+        />
+      )}
+      {isMapAvailable && !(awaitsPin && mapHasStreets) && (
+        <Text variant="caption">Tap the map to {pin ? 'move' : 'place'} the pin.</Text>
+      )}
+      {pin && <PlaceWords form={form} />}
+      <GuestsOnlySwitch form={form} />
+      <PublicWordsNotice form={form} />
+      {mapLeads && <WaysToPin place={place} />}
       <PlaceCredits />
     </>
   );
 }
 
-function PlaceWords({ form: { draft, errors, lookUp, change } }: StepProps) {
-  const placeholder = lookUp.busy ? 'Looking it up…' : undefined;
+function RecentPlaces({ place }: PlaceProps) {
+  return place.recent.map((activity) => (
+    <PlaceRow
+      key={activity.id}
+      place={{ placeName: activity.placeName, address: activity.address, kind: 'venue' }}
+      icon="time"
+      onPress={() => place.chooseRecent(activity)}
+    />
+  ));
+}
+
+function WaysToPin({ place: { own, paste } }: PlaceProps) {
+  const { colors } = useTheme();
   return (
     <>
-      <TextField
-        label="Name of the meeting point"
-        placeholder={placeholder ?? 'e.g. By the fountain'}
-        value={draft.placeName}
-        onChangeText={(placeName) => change({ placeName, typedName: placeName !== '' })}
-        hint={
-          draft.typedName || draft.namedWithin
-            ? undefined
-            : 'Change it to what guests should look for.'
-        }
-        error={errors.placeName}
+      <Row
+        icon="locate"
+        title="I am there now"
+        subtitle={own.locating ? 'Finding you…' : 'Use my location for the pin'}
+        aria-label="I am there now"
+        trailing={own.locating ? <ActivityIndicator aria-hidden color={colors.brand} /> : undefined}
+        onPress={own.locate}
       />
-      <TextField
-        label="Address"
-        placeholder={placeholder}
-        value={draft.address}
-        onChangeText={(address) => change({ address, typedAddress: address !== '' })}
-        error={errors.address}
+      {own.failure && <Notice tone="warning" {...own.failure} />}
+      <Row
+        icon="link"
+        title="Paste from a maps app"
+        subtitle="A link, coordinates or a plus code"
+        aria-label="Paste from a maps app"
+        onPress={paste}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.md },
-  // iOS destroys what is not displayed, and the map that it makes anew reports no camera events.
-  hidden: Platform.OS === 'web' ? { display: 'none' } : { height: 0, overflow: 'hidden' },
-  map: { height: 230 },
+  map: { height: 190 },
   clear: { marginRight: -space.md },
 });

@@ -12,6 +12,8 @@ import {
 import { Notice } from '@/components';
 import { ActivityCardPreview } from '@/components/activity/ActivityCard';
 import { useMe } from '@/store/session';
+import { usePublicPlaceName } from '../place/GuestsOnly';
+import { PlacePreview } from '../place/PlacePreview';
 import { problemOn, STEP_FIELDS, type StepName } from '../stepOrder';
 import { OverlapNotice } from '../steps/timeNotices';
 import type { StepProps } from '../useHostingForm';
@@ -23,6 +25,7 @@ export function PreviewStep({ form }: StepProps) {
   const { draft, saved, reader, problems } = form;
   const { fields, start } = form.check;
   const me = useMe();
+  const placeName = usePublicPlaceName(draft);
   const started = saved !== undefined && hasStarted(saved, reader.now);
   const changed = saved && fields ? changedFields(saved, fields) : [];
   const savedDraft = saved && draftOf(saved);
@@ -37,6 +40,7 @@ export function PreviewStep({ form }: StepProps) {
           <ActivityCardPreview
             activity={{
               ...fields,
+              placeName,
               status: 'published',
               timezone: start.timezone,
               joinedCount: saved?.joinedCount ?? 1,
@@ -47,6 +51,7 @@ export function PreviewStep({ form }: StepProps) {
           <OwnLimitsNotice limits={fields} me={me} />
         </>
       )}
+      <PlacePreview form={form} />
       {!started && <OverlapNotice form={form} />}
       {summarise(draft, start, reader).map((summary, index) => (
         <SummaryRow

@@ -26,6 +26,7 @@ export function summarise(
   reader: Reader,
 ): Summary[] {
   const category = draft.category ?? 'other';
+  const isPrivate = draft.placeVisibility === 'guests';
   const spots = draft.spots ?? 0;
   const occurrence =
     choices.length === 0
@@ -55,9 +56,9 @@ export function summarise(
     {
       step: 'place',
       label: 'Place',
-      icon: 'location',
-      answer: draft.placeName || 'Where do you meet?',
-      detail: draft.address,
+      icon: isPrivate ? 'lock-closed' : 'location',
+      answer: draft.placeName || (draft.point ? 'At the pin' : 'Where do you meet?'),
+      detail: [draft.address, isPrivate && 'For guests only'].filter(Boolean).join(' · '),
     },
     {
       step: 'spots',
