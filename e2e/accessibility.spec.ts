@@ -2,7 +2,7 @@
 import { LIMITS } from '@nearby/core';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './steps/accessible';
-import { enterNameAndBirthDate } from './steps/accounts';
+import { fillFirstStep } from './steps/accounts';
 import { field, pasteCoordinates, press } from './steps/hosting';
 import { moderateOn } from './steps/moderating';
 import { shown } from './steps/shown';
@@ -48,14 +48,10 @@ test('signing in and profile setup are accessible', async ({ openApp }) => {
   await press(page, 'Send code');
   await check(page, '6-digit code');
   await page.getByLabel('6-digit code').fill('123456');
-  await enterNameAndBirthDate(page, LONG_NAME, '1990-05-01');
-  await press(page, 'Woman', 'radio');
-  await press(page, 'Next');
+  await check(page, 'Who are you?');
+  await fillFirstStep(page, LONG_NAME, '1990-05-01');
   await press(page, 'English', 'checkbox');
-  await check(page, 'Which languages do you speak?');
-  await press(page, 'Next');
-  await press(page, 'Skip');
-  await check(page, 'Is this right?');
+  await check(page, 'Help people meet you');
 });
 
 test('finding, joining and reviewing are accessible', async ({ server, openApp }) => {

@@ -1,11 +1,7 @@
 import { addDays, dateIn, type OwnUser } from '@nearby/core';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import {
-  enterNameAndBirthDate,
-  setUpProfileThroughScreens,
-  signInThroughScreens,
-} from './steps/accounts';
+import { fillFirstStep, setUpProfileThroughScreens, signInThroughScreens } from './steps/accounts';
 import { call, newPhone, signUp, type ServerUrls } from './support/api';
 import { PHONE } from './support/browser';
 import { expect, test } from './support/fixtures';
@@ -26,7 +22,7 @@ test('Acceptance check 1: a local number and the right code lead to profile setu
   await page.getByRole('radio', { name: 'Germany' }).click();
   await signInThroughScreens(page, phone.replace('+49', '0'));
 
-  await expect(page.getByRole('heading', { name: 'What should people call you?' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Who are you?' })).toBeVisible();
   expect((await storedUser(page, server)).phone).toBe(phone);
 });
 
@@ -36,7 +32,7 @@ test('Acceptance check 2: a birth date showing age 17 is refused with an age mes
 }) => {
   const page = await openApp();
   await signInThroughScreens(page, newPhone());
-  await enterNameAndBirthDate(page, 'Tom', addDays(dateIn(new Date(), PHONE.timezoneId), -6400));
+  await fillFirstStep(page, 'Tom', addDays(dateIn(new Date(), PHONE.timezoneId), -6400));
 
   await expect(page.getByRole('alert')).toHaveText('You must be 18 or over to use Nearby.');
   expect((await storedUser(page, server)).isNew).toBe(true);

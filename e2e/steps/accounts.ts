@@ -9,22 +9,18 @@ export async function signInThroughScreens(page: Page, phone: string) {
   await page.getByLabel('6-digit code').fill('123456');
 }
 
-export async function enterNameAndBirthDate(page: Page, name: string, birthDate: string) {
+export async function fillFirstStep(page: Page, name: string, birthDate: string) {
   await page.getByLabel('Display name').fill(name);
-  await press(page, 'Next');
   await page.getByLabel('Birth date').fill(birthDate);
+  await page.getByRole('radio', { name: 'Woman' }).click();
   await press(page, 'Next');
 }
 
-/** `photo` is a JPEG; without one that step is skipped. */
+/** `photo` is a JPEG. */
 export async function setUpProfileThroughScreens(page: Page, name: string, photo?: Buffer) {
-  await enterNameAndBirthDate(page, name, '1990-05-01');
-  await page.getByRole('radio', { name: 'Woman' }).click();
-  await press(page, 'Next');
+  await fillFirstStep(page, name, '1990-05-01');
   await page.getByRole('checkbox', { name: 'English' }).click();
-  await press(page, 'Next');
   if (photo) await addPhoto(page, photo);
-  await press(page, photo ? 'Next' : 'Skip');
   await press(page, 'Save profile');
 }
 

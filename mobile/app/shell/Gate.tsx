@@ -10,6 +10,7 @@ import { ProfileSetup } from '@/features/profileSetup/ProfileSetup';
 import { useSession } from '@/store/session';
 import { SignedInApp } from './SignedInApp';
 import { useForgetLink } from './useForgetLink';
+import { useInvitedTo } from './useInvitedTo';
 
 export function Gate() {
   const { restored, token, me } = useSession();
@@ -17,12 +18,16 @@ export function Gate() {
     <>
       <StatusBar style={me ? 'light' : 'auto'} />
       {token && <Account key={token} />}
-      {restored && !token && (
-        <BehindSheets>
-          <SignInFlow />
-        </BehindSheets>
-      )}
+      {restored && !token && <SignIn />}
     </>
+  );
+}
+
+function SignIn() {
+  return (
+    <BehindSheets>
+      <SignInFlow invitedTo={useInvitedTo()} />
+    </BehindSheets>
   );
 }
 

@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 import { forgetLink } from '@/device/links';
 import { useSession } from '@/store/session';
 
-/** A saved session that the server refuses at its first check leaves the link to the next. */
+/** It is left to the next by an unfinished setup, or a saved session that the server refuses. */
 export function useForgetLink(sessionChecked: boolean) {
   useEffect(
     () =>
-      useSession.subscribe(({ token, endedBecause }) => {
+      useSession.subscribe(({ token, endedBecause }, before) => {
+        if (before.me?.isNew) return;
         if (!token && (sessionChecked || !endedBecause)) forgetLink();
       }),
     [sessionChecked],

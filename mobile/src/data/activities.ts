@@ -6,7 +6,7 @@ import {
   type Activity,
   type ActivityDetail,
 } from '@nearby/core';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { read } from '@/api/client';
 import { hasCode } from '@/api/errors';
 import { cachedUnder, queryClient } from '@/api/queryClient';
@@ -84,6 +84,15 @@ export const activityQuery = (id: string) =>
         throw error;
       }
     },
+  });
+
+/** What anyone with the link may know. */
+export const previewQuery = (id: string | undefined) =>
+  queryOptions({
+    queryKey: ['preview', id],
+    queryFn: id
+      ? ({ signal }) => read('GET /activities/:id/preview', { params: { id }, signal })
+      : skipToken,
   });
 
 /** Reads an activity again and shows the result everywhere. It never throws. */

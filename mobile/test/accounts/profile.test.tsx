@@ -25,7 +25,6 @@ async function openSetup() {
     as: await call(`${server.url}/auth/verify`, 'POST', { phone, code: '123456' }),
   });
   await type('Display name', '  Zoë ');
-  await tap('Next');
 }
 
 const setDevice = (now: string, timeZone: string) =>
@@ -36,17 +35,17 @@ test('setup saves every answer though the app closes halfway, with a birth date 
   const picker = await pick('Birth date', '1962-08-15');
   expect(picker.minimumDate.getFullYear()).toBeLessThan(1920);
   await tap('Next');
+  await screen.findByText('Choose one of these.');
   await tap('Non-binary', 'radio');
   await restartApp('/profile-edit');
   expect(await screen.findByRole('radio', { name: 'Non-binary' })).toBeChecked();
   await tap('Next');
-  await tap('Next');
+  await screen.findByText('2 of 2');
+  await tap('Save profile');
   await screen.findByText('Choose at least one language.');
   await tap('Find another language');
   await type('Search languages', 'CESTINA');
   await tap(/Czech/, 'radio');
-  await tap('Next');
-  await tap('Skip');
   await tap('Save profile');
 
   await screen.findByText('Edit profile');

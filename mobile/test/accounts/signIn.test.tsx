@@ -8,7 +8,7 @@ import { openLink } from '../support/fakes/links';
 import { locale } from '../support/fakes/localization';
 import { keychain } from '../support/fakes/secureStore';
 import { getPathname, navigation, renderApp } from '../support/renderApp';
-import { newPerson, newPhone } from '../support/server';
+import { newPerson, newPhone, publish } from '../support/server';
 
 async function requestCode(phone: string) {
   await type('Phone number', phone);
@@ -54,7 +54,7 @@ test('changing the number and sending it again returns to the code that was sent
   await tap('Change number');
   await tap('Send code');
   await type('6-digit code', '123456');
-  await screen.findByText('What should people call you?');
+  await screen.findByText('Who are you?');
 });
 
 test('the fifth wrong code shows the 15-minute lock', async () => {
@@ -145,4 +145,19 @@ test('a screen that throws leaves a way on: another try, back, or the other tabs
   }
   await tap('Try again');
   await screen.findByRole('heading', { name: 'Inbox' });
+});
+
+test('a link names its activity at sign-in, and outlasts leaving setup', async () => {
+  const { id } = await publish(await newPerson());
+  renderApp(`/activity/${id}`);
+  await screen.findByText('Sign in to join Sunrise hike');
+  await requestCode(newPhone());
+  await type('6-digit code', '123456');
+  await tap('Leave setup');
+  await tap(/^Sign out/);
+
+  await screen.findByText('Sign in to join Sunrise hike');
+  await requestCode((await newPerson()).phone);
+  await type('6-digit code', '123456');
+  await screen.findByRole('button', { name: 'Join' });
 });

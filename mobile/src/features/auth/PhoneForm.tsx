@@ -19,7 +19,7 @@ const CHOICES = COUNTRIES.map(({ code, name, dialCode, flag, keywords }) => ({
   ),
 }));
 
-export function PhoneForm({ signIn }: { signIn: SignIn }) {
+export function PhoneForm({ signIn, invitedTo }: { signIn: SignIn; invitedTo?: string }) {
   const endedBecause = useSession((session) => session.endedBecause);
   const [choosing, setChoosing] = useState(false);
   const country = describeCountry(signIn.country);
@@ -32,7 +32,7 @@ export function PhoneForm({ signIn }: { signIn: SignIn }) {
   return (
     <>
       <Text role="heading" variant="title">
-        Sign in or join
+        {invitedTo ? `Sign in to join ${invitedTo}` : 'Sign in or join'}
       </Text>
       {endedBecause && <Notice tone="warning" message={endedBecause} />}
       <SelectField

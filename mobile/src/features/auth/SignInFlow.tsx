@@ -10,7 +10,7 @@ import { CodeForm } from './CodeForm';
 import { PhoneForm } from './PhoneForm';
 import { useSignIn } from './useSignIn';
 
-export function SignInFlow() {
+export function SignInFlow({ invitedTo }: { invitedTo?: string }) {
   const styles = useStyles();
   const { gradients } = useTheme();
   const signIn = useSignIn();
@@ -41,7 +41,7 @@ export function SignInFlow() {
             {signIn.challenge ? (
               <CodeForm signIn={signIn} challenge={signIn.challenge} />
             ) : (
-              <PhoneForm signIn={signIn} />
+              <PhoneForm signIn={signIn} invitedTo={invitedTo} />
             )}
           </Card>
         </ScrollView>

@@ -1,11 +1,13 @@
-// A new account's profile, one question a step and a summary last.
+// A new account's profile, in two steps.
 import type { OwnUser } from '@nearby/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormWrite } from '@/api/useWrite';
 import { StepsLayout } from '@/components';
 import { createProfile } from '@/data/account';
+import { space } from '@/theme';
 import { LeaveSetupSheet } from './LeaveSetupSheet';
-import { discardChanges, useSetupProgress, type ProfileField } from './profileDraft';
+import { discardChanges, useSetupProgress } from './profileDraft';
 import {
   BirthDateField,
   GenderField,
@@ -13,19 +15,11 @@ import {
   NameField,
   ProfilePhotoField,
 } from './profileFields';
-import { ProfileSummary } from './ProfileSummary';
 import { useProfileForm } from './useProfileForm';
 
-const STEPS = [
-  { field: 'displayName', question: 'What should people call you?', Input: NameField },
-  { field: 'birthDate', question: 'When were you born?', Input: BirthDateField },
-  { field: 'gender', question: 'What is your gender?', Input: GenderField },
-  { field: 'languages', question: 'Which languages do you speak?', Input: LanguagesField },
-  { field: 'photoUrl', question: 'Help people recognise you', Input: ProfilePhotoField },
-] as const;
+const FIRST_FIELDS = ['displayName', 'birthDate', 'gender'] as const;
 
-const goTo = (index: number, fromSummary = false) =>
-  void useSetupProgress.setState({ index, fromSummary });
+const goTo = (step: 1 | 2) => void useSetupProgress.setState({ step });
 
 export function ProfileSetup({ me }: { me: OwnUser }) {
   const form = useProfileForm(me);
@@ -33,45 +27,47 @@ export function ProfileSetup({ me }: { me: OwnUser }) {
     onRefused: form.showRefusal,
     onDone: () => discardChanges(me.id),
   });
-  const { index, fromSummary } = useSetupProgress();
   const [leaving, setLeaving] = useState(false);
-  const step = STEPS[index];
+  const { step } = useSetupProgress();
 
-  function advance() {
-    if (!step) save.submit();
-    else if (form.check(step.field)) goTo(fromSummary ? STEPS.length : index + 1);
-  }
+  const isFirstWrong = FIRST_FIELDS.some((field) => form.errors[field]);
+  useEffect(() => {
+    if (isFirstWrong) goTo(1);
+  }, [isFirstWrong]);
 
-  const edit = (field: ProfileField) =>
-    goTo(
-      STEPS.findIndex((other) => other.field === field),
-      true,
-    );
+  const advance = () => void (form.check(...FIRST_FIELDS) && goTo(2));
+  const finish = { label: 'Save profile', onPress: save.submit, busy: save.busy };
 
-  // The step being left may be unfinished, so the way forward leads through it again.
-  const back = () => goTo(index - 1);
-
-  const skipping = step?.field === 'photoUrl' && !form.photo.previewUri;
-  const label = step ? (skipping ? 'Skip' : 'Next') : 'Save profile';
-
+  // Setup ends with the answer, so a change made while it is awaited would be lost.
   return (
     <StepsLayout
       title="Your profile"
-      step={index + 1}
-      stepCount={STEPS.length + 1}
-      question={step?.question ?? 'Is this right?'}
+      step={step}
+      stepCount={2}
+      question={step === 1 ? 'Who are you?' : 'Help people meet you'}
       closeLabel="Leave setup"
       onClose={() => setLeaving(true)}
-      // Setup ends with the answer, so a change made while it is awaited would be lost.
-      onBack={index > 0 && !save.busy ? back : undefined}
-      next={{ label, onPress: advance, busy: save.busy }}
+      onBack={step === 2 && !save.busy ? () => goTo(1) : undefined}
+      next={step === 1 ? { onPress: advance } : finish}
     >
-      {step ? (
-        <step.Input form={form} hideLabel onSubmit={advance} />
+      {step === 1 ? (
+        <>
+          <NameField form={form} />
+          <BirthDateField form={form} />
+          <GenderField form={form} />
+        </>
       ) : (
-        <ProfileSummary form={form} onEdit={save.busy ? undefined : edit} />
+        <View style={[styles.fields, save.busy && styles.held]}>
+          <LanguagesField form={form} />
+          <ProfilePhotoField form={form} />
+        </View>
       )}
       <LeaveSetupSheet open={leaving} onClose={() => setLeaving(false)} />
     </StepsLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: space.gutter },
+  held: { pointerEvents: 'none' },
+});

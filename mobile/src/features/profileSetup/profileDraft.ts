@@ -44,7 +44,4 @@ export function discardChanges(userId: string) {
   setEdit(userId, {});
 }
 
-export const useSetupProgress = createAccountStore('profileSetup', () => ({
-  index: 0,
-  fromSummary: false,
-}));
+export const useSetupProgress = createAccountStore('profileSetup', () => ({ step: 1 }));

@@ -1,4 +1,4 @@
-// The profile's fields. Setup shows one a step, and the edit screen all of them.
+// The profile's fields, for setup and for the edit screen.
 import { GENDER_LABELS, GENDERS, LIMITS } from '@nearby/core';
 import { ChipGroup, Field, LanguagePicker, PhotoField, TextField } from '@/components';
 import { DateTimeField } from '@/components/DateTimeField';
@@ -6,26 +6,21 @@ import type { ProfileForm } from './useProfileForm';
 
 interface Props {
   form: ProfileForm;
-  /** In a step, the question above already names the field. */
-  hideLabel?: boolean;
-  onSubmit?: () => void;
 }
 
 const GENDER_OPTIONS = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));
 
-export function NameField({ form, hideLabel, onSubmit }: Props) {
+export function NameField({ form }: Props) {
   return (
     <TextField
       label="Display name"
       hint="A first name is enough."
       limit={LIMITS.displayName.max}
       error={form.errors.displayName}
-      autoFocus={hideLabel}
       autoCapitalize="words"
       autoComplete="given-name"
       value={form.draft.displayName}
       onChangeText={(name) => form.change('displayName', name)}
-      onSubmitEditing={onSubmit}
     />
   );
 }
@@ -48,13 +43,13 @@ export function BirthDateField({ form }: Props) {
   );
 }
 
-export function GenderField({ form, hideLabel }: Props) {
+export function GenderField({ form }: Props) {
   const hint =
     form.draft.gender === 'prefer_not_to_say'
       ? 'With this choice you cannot join activities that are limited by gender.'
       : 'Not shown on your profile. Some hosts limit their activity by gender.';
   return (
-    <Field label="Gender" hideLabel={hideLabel} hint={hint} error={form.errors.gender}>
+    <Field label="Gender" hint={hint} error={form.errors.gender}>
       <ChipGroup
         label="Gender"
         options={GENDER_OPTIONS}
@@ -65,11 +60,10 @@ export function GenderField({ form, hideLabel }: Props) {
   );
 }
 
-export function LanguagesField({ form, hideLabel }: Props) {
+export function LanguagesField({ form }: Props) {
   return (
     <LanguagePicker
       label="Languages"
-      hideLabel={hideLabel}
       hint="Choose all that you can chat in."
       error={form.errors.languages}
       value={form.draft.languages}
@@ -80,7 +74,7 @@ export function LanguagesField({ form, hideLabel }: Props) {
 
 export function ProfilePhotoField({ form }: Props) {
   return (
-    <Field label="Photo" hideLabel error={form.errors.photoUrl}>
+    <Field label="Photo (optional)" error={form.errors.photoUrl}>
       <PhotoField round photo={form.photo} />
     </Field>
   );
