@@ -63,6 +63,6 @@ test('Acceptance check 7: a restriction disables Join, and the filter hides it',
   await expect(card.getByRole('button', { name: /Spanish speakers/ })).toBeDisabled();
   await press(page, 'Filters');
   await page.getByRole('switch', { name: 'Only ones I can join' }).click();
-  await press(page, 'Apply');
+  await press(page, 'Apply · 0 matches');
   await expect(page.getByText('Nothing matches')).toBeVisible();
 });

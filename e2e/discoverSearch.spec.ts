@@ -19,7 +19,7 @@ function noonIn(days: number) {
 async function applyFilters(page: Page, choose: () => Promise<unknown>) {
   await press(page, /^Filters/);
   await choose();
-  await press(page, 'Apply');
+  await press(page, /^Apply/);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -34,9 +34,11 @@ test('each filter changes the list, is counted, and is remembered', async ({ ser
   const page = await openApp({ as: await signUp(server), at, reducedMotion: 'reduce' });
   await expectListed(page, 'Hike', 'Espresso', 'Chess');
 
-  await applyFilters(page, () => press(page, 'Tomorrow', 'radio'));
+  await applyFilters(page, () =>
+    page.getByRole('dialog').getByRole('radio', { name: 'Tomorrow' }).click(),
+  );
   await expectListed(page, 'Hike');
-  await press(page, 'Remove filter: Tomorrow');
+  await press(page, 'Any day', 'radio');
   await applyFilters(page, () => press(page, 'Nearest first', 'radio'));
   await expectListed(page, 'Espresso', 'Chess', 'Hike');
   await press(page, 'Coffee', 'checkbox');
@@ -47,7 +49,7 @@ test('each filter changes the list, is counted, and is remembered', async ({ ser
 
   await page.reload();
   await expect(page.getByRole('button', { name: 'Filters, 3 on' })).toContainText('3');
-  await expect(page.getByRole('checkbox', { name: 'Coffee' })).toBeInViewport();
+  await expect(page.getByRole('checkbox', { name: 'Gaming' })).toBeInViewport();
   await expectListed(page, 'Espresso', 'Chess', 'Brunch');
 });
 

@@ -52,3 +52,4 @@ export * from './searchColumns';
 export * from './searchFilters';
 export * from './searchWords';
 export * from './webLinks';
+export * from './alertKey';

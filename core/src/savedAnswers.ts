@@ -52,7 +52,7 @@ export const SAVED_ANSWERS = {
     meetings: [],
     meetingCount: 0,
   }).nullable(),
-  search: z.object({ name: z.string(), items: z.array(activity) }),
+  search: z.object({ items: z.array(activity) }),
   upcoming: z.array(activity),
   past: pagesOf(pageOf(activity)),
   toReview: waitingReviewsSchema,

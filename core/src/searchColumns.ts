@@ -3,7 +3,7 @@ import type { Restrictions } from './restrictions';
 import { soleGender, timeOfDayAt } from './searchFilters';
 import { searchPhrases, searchText, type Worded } from './searchWords';
 import type { Gender } from './vocabulary';
-import type { Instant } from './zonedTime';
+import { dateIn, type Instant } from './zonedTime';
 
 /** With its public place. */
 export interface Searchable extends Worded, Pick<Restrictions, 'genders'> {
@@ -17,6 +17,7 @@ const genderPhrase = (gender?: Gender) => (gender ? [` =${gender}`] : []);
 /** A change in what this yields needs a migration that fills the columns again. */
 export const searchColumns = (activity: Searchable) => ({
   words: [searchText(activity), ...genderPhrase(soleGender(activity))].join(''),
+  startDate: dateIn(activity.startAt, activity.timezone),
   timeOfDay: timeOfDayAt(activity.startAt, activity.timezone),
 });
 

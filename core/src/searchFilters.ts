@@ -7,7 +7,7 @@ import { publicPoint } from './publicPlace';
 import type { Restrictions } from './restrictions';
 import { matchesWords } from './searchWords';
 import type { Gender, TimeOfDay } from './vocabulary';
-import { toMs, toWallTime, type Instant } from './zonedTime';
+import { dateIn, toMs, toWallTime, type Instant } from './zonedTime';
 
 /** By the clock at the place. */
 export function timeOfDayAt(instant: Instant, timeZone: string): TimeOfDay {
@@ -20,19 +20,19 @@ export function timeOfDayAt(instant: Instant, timeZone: string): TimeOfDay {
 export const soleGender = ({ genders }: Pick<Restrictions, 'genders'>) =>
   genders.length === 1 ? genders[0] : undefined;
 
-type Filters = Partial<Omit<DiscoverQuery, 'sort' | 'limit' | 'cursor'>>;
+export type SearchFilters = Partial<Omit<DiscoverQuery, 'limit' | 'cursor'>>;
 
 const allows = <Value>(chosen: readonly Value[] | undefined, value: Value) =>
   !chosen?.length || chosen.includes(value);
 
-function isInArea(activity: Activity, { scope, lat, lon, radiusKm }: Filters) {
+function isInArea(activity: Activity, { scope, lat, lon, radiusKm }: SearchFilters) {
   if (scope === 'global' || lat === undefined || lon === undefined) return true;
   return haversineKm({ lat, lon }, publicPoint(activity)) <= (radiusKm ?? LIMITS.radiusKm.default);
 }
 
 export function matchesSearch(
   activity: Activity,
-  filters: Filters,
+  filters: SearchFilters,
   seeker: { gender: Gender | null; now: Instant },
 ) {
   const { from, to, hostId } = filters;
@@ -47,6 +47,7 @@ export function matchesSearch(
     (!filters.joinable || !viewer.joinRefusal || viewer.state === 'waiting') &&
     (!filters.ownGender || soleGender(activity) === seeker.gender) &&
     allows(filters.category, activity.category) &&
+    allows(filters.date, dateIn(start, activity.timezone)) &&
     allows(filters.timeOfDay, timeOfDayAt(start, activity.timezone)) &&
     isInArea(activity, filters) &&
     matchesWords(activity, filters.q)

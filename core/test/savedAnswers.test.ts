@@ -12,7 +12,7 @@ test.each([
   ['me', device['nearby.account.me']],
   ['meta', savedUnder('meta')],
   ['profile', savedUnder('users')],
-  ['search', savedUnder('saved')],
+  ['search', { items: savedUnder('saved').items }],
   ['upcoming', savedUnder('upcoming')],
   ['past', savedUnder('past')],
   ['inbox', savedUnder('inbox')],

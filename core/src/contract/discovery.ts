@@ -72,6 +72,10 @@ export const matchQuerySchema = searchSchema
     /** Starting at or after `from`, and before `to`. */
     from: instantSchema.optional(),
     to: instantSchema.optional(),
+    /** Starting on one of these dates, by the calendar at the place. */
+    date: z
+      .preprocess(splitAtCommas, setOf('dates', z.iso.date('Give each date as YYYY-MM-DD.')))
+      .optional(),
     /** Only those whose `viewer.joinRefusal` is null, and those that the viewer waits for. */
     joinable: queryFlag('joinable').default(false),
   })
@@ -101,6 +105,7 @@ export type MatchCount = z.output<typeof matchCountSchema>;
 /** At the public point, for guests too. */
 export const activityPinSchema = storedActivitySchema.pick({
   id: true,
+  title: true,
   category: true,
   lat: true,
   lon: true,

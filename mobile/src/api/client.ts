@@ -10,6 +10,7 @@ import { onlineManager } from '@tanstack/react-query';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { config } from '@/config';
 import { currentSignIn, endSession, useSession } from '@/store/session';
+import { probeServer } from './connection';
 import { ApiError, SIGN_IN_OVER, toApiError } from './errors';
 
 const http = axios.create({
@@ -54,6 +55,8 @@ export async function exchange(
     if (!isAxiosError(cause) || isCancel(cause)) throw cause;
     const error = toApiError(cause);
     if (error.code === 'unreachable') onlineManager.setOnline(false);
+    // The server may be slow, or the connection may hang.
+    if (error.code === 'timeout') void probeServer();
     throw error;
   }
 }

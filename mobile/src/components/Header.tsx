@@ -21,27 +21,33 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, back, actions, children }: Props) {
+export function TitleBar({ title, subtitle, back, actions }: Omit<Props, 'children'>) {
+  return (
+    <View style={styles.bar}>
+      {back && <BackButton />}
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" color="white" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="chip" color="white" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function Header({ children, ...bar }: Props) {
   const { gradients } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient {...gradients.header} style={[styles.header, { paddingTop: top + space.lg }]}>
-      <View style={styles.bar}>
-        {back && <BackButton />}
-        <View style={styles.titles}>
-          <Text role="heading" variant="title" color="white" maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-          {typeof subtitle === 'string' ? (
-            <Text variant="chip" color="white" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : (
-            subtitle
-          )}
-        </View>
-        {actions}
-      </View>
+      <TitleBar {...bar} />
       {children}
     </LinearGradient>
   );

@@ -4,6 +4,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { createContext, use, useRef, type RefObject } from 'react';
 import { RefreshControl, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { useTheme } from '@/theme';
+import { WhileShown } from './WhileShown';
 
 type Layouts = Pick<FlashListRef<unknown>, 'getLayout'>;
 
@@ -32,16 +33,24 @@ export function List<Item>({ refreshing, onRefresh, ...props }: Props<Item>) {
 
   return (
     <LayoutsContext value={list}>
-      <FlashList
-        {...props}
-        ref={list}
-        CellRendererComponent={Cell}
-        // Otherwise an entry that arrives at the top is added out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={
-          <RefreshControl tintColor={colors.brand} refreshing={refreshing} onRefresh={onRefresh} />
-        }
-      />
+      <WhileShown>
+        {' '}
+        <FlashList
+          {...props}
+          ref={list}
+          CellRendererComponent={Cell}
+          // Otherwise an entry that arrives at the top is added out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={
+            <RefreshControl
+              tintColor={colors.brand}
+              progressViewOffset={props.progressViewOffset}
+              refreshing={refreshing}
+              onRefresh={onRefresh}
+            />
+          }
+        />
+      </WhileShown>{' '}
     </LayoutsContext>
   );
 }

@@ -10,9 +10,12 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** No wider than its labels, to share a row. */
+  snug?: boolean;
 }
 
-export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
+export function Segmented<Value extends string>(props: Props<Value>) {
+  const { label, options, value, onChange, snug } = props;
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -25,10 +28,14 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !snug && styles.wide]}
           >
             <View style={[styles.thumb, selected && styles.selected]}>
-              <Text variant="strong" color={selected ? 'crimson' : 'white'} numberOfLines={1}>
+              <Text
+                variant={snug ? 'chip' : 'strong'}
+                color={selected ? 'crimson' : 'white'}
+                numberOfLines={1}
+              >
                 {option.label}
               </Text>
             </View>
@@ -40,8 +47,20 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.round, backgroundColor: colors.glass },
-  segment: { flex: 1, minHeight: sizes.touch, padding: space.xs },
-  thumb: { flexGrow: 1, borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.glass,
+  },
+  segment: { minHeight: sizes.touch, paddingVertical: space.xs },
+  wide: { flex: 1 },
+  thumb: {
+    flexGrow: 1,
+    paddingHorizontal: space.md,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   selected: { backgroundColor: colors.white },
 }));

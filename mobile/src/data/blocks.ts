@@ -7,6 +7,7 @@ import { queryClient, readAgain } from '@/api/queryClient';
 import { defineWrite } from '@/api/write';
 import { activityQuery, cachedDetails, forgetActivities } from './activities';
 import { activityKeys } from './activityKeys';
+import { alertsQuery } from './alerts';
 import { inboxQuery } from './inbox';
 import { reloadThreads } from './messages';
 import { hideProfile, reloadProfile } from './people';
@@ -33,9 +34,9 @@ export const useBlocked = (userId: string) =>
 const isBlocked = async (person: BlockedPerson) =>
   (await everyPage(readPage)).some(({ id }) => id === person.id);
 
-/** The inbox names people too. */
+/** The inbox and the alerts name people too. */
 function reloadLists() {
-  for (const queryKey of [BLOCKED_KEY, activityKeys.all, inboxQuery.queryKey])
+  for (const queryKey of [BLOCKED_KEY, activityKeys.all, inboxQuery.queryKey, alertsQuery.queryKey])
     void readAgain({ queryKey });
   reloadThreads();
 }

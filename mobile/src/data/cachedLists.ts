@@ -4,8 +4,9 @@ import type { QueryKey } from '@tanstack/react-query';
 import { itemsOf, withItems } from '@/api/paging';
 import { cachedUnder, queryClient, type DataOf } from '@/api/queryClient';
 import { activityKeys } from './activityKeys';
-import type { resultsQuery, savedListQuery } from './discover';
+import type { resultsQuery } from './discover';
 import type { pastActivitiesQuery, upcomingActivitiesQuery } from './myActivities';
+import type { savedListQuery } from './savedLists';
 
 type Change = (activities: Activity[]) => Activity[];
 

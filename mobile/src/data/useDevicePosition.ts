@@ -38,7 +38,10 @@ export function useDevicePosition() {
     problem: data?.problem,
     locating: isFetching,
     locateAgain: () => void refetch(),
-    /** Shows the system's question, if it has not been answered. */
-    ask: () => void askForLocation().finally(refetch),
+    /** Shows the system's question, if it has not been answered, and reads the position. */
+    async ask() {
+      await askForLocation().catch(() => undefined);
+      return (await refetch()).data?.position;
+    },
   };
 }

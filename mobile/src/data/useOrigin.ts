@@ -1,6 +1,7 @@
 // The one point from which every screen measures distances, and Nearby searches.
 import { haversineKm, LIMITS, type Point } from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
 import { useChoices } from '@/store/searchChoices';
 import { metaQuery } from './meta';
 import { useDevicePosition } from './useDevicePosition';
@@ -14,11 +15,23 @@ function useTown(position: Point | undefined) {
   return isThere ? undefined : homeTown;
 }
 
+/** Further than this, what a list holds is no longer what is near. */
+const HOLDS_WITHIN_KM = 2;
+
+const useHeld = create<{ position?: Point }>(() => ({}));
+
+/** Until it is given undefined, short moves are ignored: a new search would lose a reader's place. */
+export const holdPosition = (position: Point | undefined) =>
+  useHeld.setState((held) => (!held.position === !position ? held : { position }));
+
 export function useOrigin() {
   const device = useDevicePosition();
-  const town = useTown(device.position);
+  const held = useHeld().position;
+  const isHeld = held && device.position && haversineKm(held, device.position) < HOLDS_WITHIN_KM;
+  const position = isHeld ? held : device.position;
+  const town = useTown(position);
   const mapArea = useChoices((choices) => choices.mapArea);
-  const point: Point | undefined = mapArea?.center ?? town ?? device.position;
+  const point: Point | undefined = mapArea?.center ?? town ?? position;
   return {
     point,
     /** Undefined for the device. */

@@ -1,25 +1,15 @@
 // Searches the server's places index as one types.
 import { cleanLine, type Point } from '@nearby/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { placesQuery } from './places';
+import { useSettled } from './useSettled';
 
-const PAUSE_MS = 150;
 const RESULTS = 6;
 
 interface Options {
   /** Ranks nearer places first, and gives each result its distance. */
   near?: Point | null;
   kind?: 'town';
-}
-
-function useSettled(text: string) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, text ? PAUSE_MS : 0, text);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
 }
 
 export function usePlaceSearch(typed: string, { near, kind }: Options = {}) {

@@ -91,3 +91,14 @@ it('says that its host is outside its restrictions, and asks before joining', as
   await tap('Join anyway');
   await waitFor(() => expect(requests('POST /activities/:id/join')).toHaveLength(1));
 });
+
+it('says each restriction in full, met or not, apart from the host’s name', async () => {
+  const { activity } = await scene();
+  render(card({ ...activity, genders: ['woman', 'non_binary'], ageGroups: ['25-34', '35-44'] }));
+  const link = screen.getByRole('link');
+  for (const words of ['Women and non-binary people only', 'Ages 25–44']) {
+    expect(link).toContainElement(screen.getByText(words));
+    expect(screen.getByText(words)).not.toHaveProp('numberOfLines');
+  }
+  expect(link).not.toContainElement(screen.getByText('Ana'));
+});

@@ -159,3 +159,10 @@ it('gives directions without a map, and keeps the place’s name from changing t
   );
   expect(screen.queryByTestId('mapbox')).toBeNull();
 });
+
+it('opens a web address in the description', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(undefined);
+  open(await publish(host, { description: 'The route is at www.example.org/loop.' }), guest);
+  await tap('www.example.org/loop', 'link');
+  expect(openURL).toHaveBeenLastCalledWith('https://www.example.org/loop');
+});

@@ -154,6 +154,16 @@ export const WRITE_CASES: Record<string, (me: Person) => Promise<Scene>> = {
     const happened = shows(me, '/blocks', (list) => list.items.length === 0);
     return { call: 'DELETE /blocks/:userId', input: user, happened };
   },
+  saveAlert: async (me) => ({
+    call: 'POST /alerts',
+    input: { scope: 'global', q: 'zeppelin' },
+    happened: shows(me, '/alerts', (list) => list.items.length === 1),
+  }),
+  removeAlert: async (me) => ({
+    call: 'DELETE /alerts/:id',
+    input: await me.call('POST', '/alerts', { scope: 'global', q: 'zeppelin' }),
+    happened: shows(me, '/alerts', (list) => list.items.length === 0),
+  }),
   sendReport: async () => ({
     call: 'POST /reports',
     input: { targetType: 'user', targetId: (await newPerson()).id, reason: 'spam', note: '' },

@@ -2,17 +2,18 @@ import '../support/withMaps';
 import { addDays, dateIn, instantsAt, type Activity, type Page } from '@nearby/core';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform, RefreshControl } from 'react-native';
 import { currentReader, useReader } from '@/device/clock';
 import { askForLocation } from '@/device/location';
-import { changeFilters } from '@/store/searchChoices';
-import { tap } from '../support/actions';
+import { changeFilters, lookAround, searchArea } from '@/store/searchChoices';
+import { tap, type } from '../support/actions';
 import { motion } from '../support/fakes/animation';
+import { locale } from '../support/fakes/localization';
 import { gps } from '../support/fakes/location';
 import { panMapTo } from '../support/fakes/mapbox';
 import { setConnected } from '../support/fakes/netInfo';
-import { refuse, requests, spoil } from '../support/fakes/network';
-import { renderApp } from '../support/renderApp';
+import { refuse, requests, spoil, timeOut } from '../support/fakes/network';
+import { navigation, renderApp } from '../support/renderApp';
 import { hoursFromNow, kmNorthOf } from '../support/server';
 import { scene } from './scene';
 
@@ -120,19 +121,19 @@ it('keeps filters a draft until applied, with reduced motion too', async () => {
   await tap('Nearest first', 'radio');
   if (Platform.OS === 'android') pressBack();
   else await tap('Close');
-  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Apply/ })).toBeNull();
   expect(app.getPathname()).toBe('/');
 
   await tap('Filters');
   expect(screen.getByRole('radio', { name: 'Soonest first' })).toBeChecked();
   await tap('Larger radius');
   fireEvent(screen.getByLabelText('Only ones I can join'), 'valueChange', true);
-  await tap('Apply');
+  await tap('Apply · 2 matches');
   await lists('Swim', 'Sail');
 
   await tap('Filters, 2 on');
   await tap('Reset');
-  await tap('Apply');
+  await tap(/^Apply/);
   await lists('Swim', 'Tertulia');
 });
 
@@ -193,7 +194,7 @@ it('goes on to the next page when everything on the first has started', async ()
   await lists('Sail');
 });
 
-it('opens a pin’s card, and measures a searched area’s distances from the person', async () => {
+it('opens a pin’s card, and measures a searched area’s distances from its centre', async () => {
   await at.plant('Sail', 60);
   at.allowLocation();
   const pressBack = backButton();
@@ -206,10 +207,127 @@ it('opens a pin’s card, and measures a searched area’s distances from the pe
   act(() => panMapTo(kmNorthOf(at.here, 59)));
   await tap('Search this area');
   await tap(`${at.titled('Sail')}, Outdoors & hiking`);
-  expect(screen.getByRole('link', { name: /^Sail.* 60 km,/ })).toBeOnTheScreen();
+  await tap(/^Sail.* 1 km,/, 'link');
+  await screen.findByText(/ 1 km from the map’s centre$/);
+  await tap('Back');
 
   if (Platform.OS === 'android') [pressBack, pressBack].forEach((press) => press());
   else await tap('Show list');
   await tap('Remove filter: Map area');
   await lists('Swim');
+});
+
+it('gives a searched area one radius and one origin, in the header, the sheet and the order', async () => {
+  await at.plant('Sail', 9, { startAt: hoursFromNow(30) });
+  at.allowLocation();
+  changeFilters({ sort: 'nearest' });
+  searchArea({ center: kmNorthOf(at.here, 8), radiusKm: 6 });
+  open();
+  await lists('Sail', 'Swim');
+  expect(screen.getByRole('link', { name: /^Swim.* 5 km,/ })).toBeOnTheScreen();
+  expect(screen.getByText('Within 6 km of the map’s centre')).toBeOnTheScreen();
+  await tap(/^Filters/);
+  await screen.findByText('Within 6 km');
+  await tap('Smaller radius');
+  await screen.findByText('Within 5 km');
+});
+
+it('keeps a faraway town’s Today when an area of it is searched', async () => {
+  const auckland = { lat: -36.85, lon: 174.76 };
+  lookAround({ ...auckland, name: 'Auckland', timezone: 'Pacific/Auckland' });
+  changeFilters({ when: 'today' });
+  open();
+  await screen.findByText('Within 25 km of Auckland');
+  act(() => useReader.setState({ now: Date.parse('2031-01-06T20:00Z'), timeZone: 'UTC' }));
+  act(() => void searchArea({ center: auckland, radiusKm: 7 }));
+  await screen.findByText('Nothing matches');
+  const asked = requests('GET /activities').filter(({ url }) => url?.includes('radiusKm=7'));
+  expect(new Set(asked.map(({ url }) => url?.match(/date=[^&]*/)?.[0]))).toEqual(
+    new Set(['date=2031-01-07']),
+  );
+});
+
+it('keeps the town when location is denied, and measures from it in the device’s miles', async () => {
+  locale.measurementSystem = 'us';
+  gps.permission = 'denied';
+  await askForLocation();
+  lookAround({ ...at.here, name: 'Porto', timezone: 'UTC' });
+  open();
+  await tap('Within 16 mi of Porto. Choose a town');
+  await tap('Use my location');
+  await screen.findByText('Without your position, Nearby stays around Porto.');
+  await tap('Close');
+  await tap(/^Swim.* 1.9 mi,/, 'link');
+  await screen.findByText(/ 1.9 mi from Porto$/);
+});
+
+it('searches as one types, with a filter for one’s own gender, and remembers the words', async () => {
+  await at.plant('Sailing', 4, { startAt: hoursFromNow(30) });
+  await at.plant('Sail', 5, { startAt: hoursFromNow(40), genders: ['woman'] });
+  at.allowLocation();
+  open();
+  await type('Search activities', ' SAÍL ');
+  await lists('Sailing', 'Sail');
+  await tap('Filters');
+  fireEvent(screen.getByLabelText('For women only'), 'valueChange', true);
+  await tap('Apply · 1 match');
+  await lists('Sail');
+  expect(await screen.findByText('Women only')).toBeOnTheScreen();
+
+  await tap('Remove filter: For women only');
+  await tap('Clear search');
+  await lists('Swim', 'Sailing', 'Sail');
+  fireEvent(screen.getByLabelText('Search activities'), 'focus');
+  await tap('SAÍL');
+  await lists('Sailing', 'Sail');
+});
+
+it('saves an empty search as an alert, which tells of a match and ends in Settings', async () => {
+  at.allowLocation();
+  open();
+  await type('Search activities', 'origami');
+  await screen.findByText('Nothing matches');
+  await tap('Tell me when something is on');
+  await screen.findByText('You will be told');
+
+  await at.plant('Origami', 5);
+  await tap(/^Inbox/, 'tab');
+  await screen.findByText(/matches one of your alerts/, {}, { timeout: 20_000 });
+  act(() => navigation().navigate('Settings'));
+  expect(await screen.findByLabelText('New matches')).toHaveProp('value', true);
+  await tap(/^Remove alert: “origami”, Within 25 km/);
+  await screen.findByText(/^None yet/);
+  expect(await at.me.call('GET', '/alerts')).toMatchObject({ items: [] });
+});
+
+describe('the saved list', () => {
+  it('outlasts an empty category, and is filtered offline', async () => {
+    await at.plant('Chess', 5, { startAt: hoursFromNow(48), category: 'gaming' });
+    at.allowLocation();
+    open();
+    await lists('Swim', 'Chess');
+    await tap('Coffee', 'checkbox');
+    await screen.findByText('Nothing matches');
+
+    act(() => setConnected(false));
+    await tap('Tech', 'checkbox');
+    await screen.findByText(/^Nothing that was last loaded matches/);
+    await tap('Gaming', 'checkbox');
+    await lists('Chess');
+  });
+
+  it('stays on a connection that hangs, but not after a journey', async () => {
+    at.allowLocation();
+    open();
+    await lists('Swim');
+    spoil('*', timeOut);
+    const pull = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    pull();
+    await screen.findByText('Showing what was last loaded.');
+    await lists('Swim');
+
+    gps.position = kmNorthOf(at.here, 272);
+    pull();
+    await lists();
+  });
 });

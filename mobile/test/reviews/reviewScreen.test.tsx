@@ -218,3 +218,19 @@ test('before the end it gives the reason', async () => {
 
   await screen.findByText('Reviews open when the activity has ended.');
 });
+
+test('a good review offers to follow the host, whose profile lists what they host next', async () => {
+  const { me, others } = await openReview(['Tom']);
+  await publish(others[0]!, { title: 'Chess' });
+  await rate('Tom', '4 stars, Good');
+  await tap(SUBMIT);
+  await tap('Tell me when Tom hosts again');
+  await screen.findByText('Alert on');
+  expect(await me.call('GET', '/alerts')).toMatchObject({ items: [{ hostId: others[0]!.id }] });
+
+  await tap(/Reviewed/, 'link');
+  await screen.findByRole('link', { name: /^Chess.* · 3 spots left/ });
+  await tap(/when Tom hosts something. Turn off/);
+  await screen.findByText('Tell me');
+  expect(await me.call('GET', '/alerts')).toMatchObject({ items: [] });
+});

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { refreshActivity } from '@/data/activities';
 import { activityKeys } from '@/data/activityKeys';
-import { saveList } from '@/data/discover';
+import { saveList } from '@/data/savedLists';
 import { accountKey } from '@/store/accountStorage';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
@@ -50,7 +50,7 @@ test('a block empties the caches and their saved copies without waiting for a re
   const items = await Promise.all(
     [his, shared].map(({ id }) => me.call('GET', `/activities/${id}`)),
   );
-  saveList('nearby', { name: 'Earlier', items }, Date.now());
+  saveList('nearby', items, Date.now());
   await Promise.all([his, shared, third].map(({ id }) => refreshActivity(id)));
   await waitFor(async () => expect(await savedCopyOf(['users', tom.id])).toHaveProperty('id'));
 

@@ -40,7 +40,7 @@ const TYPED: [string, string[][]][] = [
 ];
 
 /** Minutes east of UTC, all year. */
-const ZONES = { UTC: 0, 'Asia/Kathmandu': 345, 'Pacific/Honolulu': -600 };
+const ZONES = { UTC: 0, 'Asia/Kathmandu': 345, 'Etc/GMT+12': -720, 'Pacific/Kiritimati': 840 };
 
 const REGION = { lat: -16.8, lon: 179.95 };
 const whole = (max: number) => fc.noBias(fc.integer({ min: 0, max }));
@@ -55,7 +55,7 @@ async function scatter(startMs: number) {
     genders: fc.constantFrom([], [], ['woman'], ['man'], ['woman', 'non_binary']),
   });
   const list = fc
-    .sample(drawn, { seed: 1, numRuns: 700 })
+    .sample(drawn, { seed: 1, numRuns: 800 })
     .map(({ km, bearing, hours, ...fields }, n) => ({
       ...fields,
       ...destination(REGION, km + 0.5, bearing * 10),
@@ -68,9 +68,11 @@ async function scatter(startMs: number) {
       hostId: (n % 50 === 0 ? rareHost : host).id,
     }));
   return (await plant(server, host.id, list)).map((row) => {
-    const hour = new Date(+row.startAt + ZONES[row.timezone] * MINUTE_MS).getUTCHours();
+    const wall = new Date(+row.startAt + ZONES[row.timezone] * MINUTE_MS);
+    const hour = wall.getUTCHours();
     return {
       ...row,
+      day: wall.toISOString().slice(0, 10),
       part: hour >= 5 && hour < 12 ? 'morning' : hour >= 12 && hour < 17 ? 'afternoon' : 'evening',
     };
   });
@@ -84,6 +86,10 @@ test('pages, the count, the map, the closest and the offline filter all equal br
   const seldom = <Value>(value: fc.Arbitrary<Value>) =>
     fc.oneof({ arbitrary: fc.constant(undefined), weight: 3 }, value);
   const instants = whole(70).map((hours) => new Date(startMs + hours * HOUR_MS).toISOString());
+  const days = fc.oneof(
+    { arbitrary: instants.map((instant) => instant.slice(0, 10)), weight: 5 },
+    fc.constantFrom('0000-01-01', '9999-12-31'),
+  );
   const searches = fc.record({
     scope: fc.constantFrom('nearby', 'nearby', 'global'),
     radiusKm: fc.constantFrom(10, 25, 100),
@@ -94,6 +100,7 @@ test('pages, the count, the map, the closest and the offline filter all equal br
     hostId: seldom(fc.constantFrom(undefined, rareHost.id)),
     from: seldom(instants),
     to: seldom(instants),
+    date: seldom(fc.uniqueArray(days, { minLength: 1, maxLength: 2 })),
   });
   let compared = 0;
 
@@ -110,6 +117,7 @@ test('pages, the count, the map, the closest and the offline filter all equal br
         .filter(
           (a) => (!category || category.includes(a.category)) && (!hostId || a.hostId === hostId),
         )
+        .filter((a) => !filters.date || filters.date.includes(a.day))
         .filter((a) => !ownGender || a.genders.join() === 'woman')
         .filter((a) => (!from || a.startAt >= new Date(from)) && (!to || a.startAt < new Date(to)))
         .map((a) => ({ ...a, km: haversineKm(centre, a) }));
@@ -204,6 +212,11 @@ test('the count and the map say when they stop short, and leave out a blocked ho
   await succeeded(rareHost.post('/blocks', { userId: viewer.id }));
   const { items, hasMore } = await ask('map', BERLIN);
   expect([items.length, hasMore]).toEqual([LIMITS.mapPins, false]);
-  expect(items[0]).toEqual({ id: expect.any(String), category: 'outdoors', ...BERLIN });
+  expect(items[0]).toEqual({
+    id: expect.any(String),
+    title: expect.any(String),
+    category: 'outdoors',
+    ...BERLIN,
+  });
   expect(await ask('count', { hostId: rareHost.id })).toEqual({ count: 0, hasMore: false });
 });

@@ -93,7 +93,7 @@ export function CardHost({ host }: Pick<CardFacts, 'host'>) {
       >
         {host.displayName}
       </Text>
-      <TrustBadge person={host} />
+      <TrustBadge brief={!hasRoom} person={host} />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function ClusterPin({ count, selected }: { count: number; selected: boole
   const styles = useStyles();
   return (
     <View style={[styles.pin, styles.cluster, selected && styles.selected]}>
-      <Text variant="heading" color="white" allowFontScaling={false}>
+      <Text variant={count < 1000 ? 'heading' : 'chip'} color="white" allowFontScaling={false}>
         {count}
       </Text>
     </View>

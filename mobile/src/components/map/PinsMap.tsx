@@ -3,7 +3,7 @@ import { CATEGORY_LABELS, LIMITS, type Point } from '@nearby/core';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Touchable } from '../Touchable';
-import { cameraOver, clamp, kmPerPoint, pointBeside, type Area } from './geometry';
+import { cameraOver, kmPerPoint, pointBeside, type Area } from './geometry';
 import { MapFrame } from './MapFrame';
 import { MapSurface } from './MapSurface';
 import { ClusterPin, HereDot, Pin } from './Pin';
@@ -16,17 +16,14 @@ const LIFT = 110;
 
 interface Props {
   pins: readonly MapPin[];
-  /**
-   * Framed whenever its values change. Handing back what `onMoved` reported moves nothing, unless
-   * the view was far wider than that.
-   */
+  /** Framed whenever its values change. Handing back what `onMoved` reported moves nothing. */
   area: Area;
   /** The device's position. */
   here?: Point;
   selectedId: string | null;
   /** Null after a tap beside the pins. */
   onSelect: (id: string | null) => void;
-  /** The area in view, as far as one search can cover it, after a pan or a zoom. */
+  /** The area in view, no smaller than the smallest search, after a pan or a zoom. */
   onMoved?: (area: Area) => void;
   bottomInset?: number;
 }
@@ -39,10 +36,9 @@ export function PinsMap({ pins, area, here, selectedId, onSelect, onMoved, botto
   const index = useMemo(() => indexPins(pins), [pins]);
 
   function report(moved: Camera) {
-    const { min, max } = LIMITS.radiusKm;
     const viewKm = (kmPerPoint(moved) * Math.hypot(width, mapHeight)) / 2;
-    camera.setReported(viewKm <= 2 * max ? moved.center : undefined);
-    onMoved?.({ center: moved.center, radiusKm: clamp(Math.ceil(viewKm), min, max) });
+    camera.setReported(moved.center);
+    onMoved?.({ center: moved.center, radiusKm: Math.max(Math.ceil(viewKm), LIMITS.radiusKm.min) });
   }
 
   function select(id: string, point: Point) {

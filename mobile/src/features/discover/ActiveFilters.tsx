@@ -1,18 +1,18 @@
 // What shapes the list but does not show in the header, each as a chip that takes it off.
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components';
+import { changeFilters, NO_FILTERS, searchArea } from '@/store/searchChoices';
 import { space } from '@/theme';
-import { JOINABLE_LABEL, NO_FILTERS, SORT_OPTIONS, WHEN_OPTIONS } from './filters';
-import { changeFilters, searchArea } from '@/store/searchChoices';
+import { JOINABLE_LABEL, ownGenderLabel, SORT_OPTIONS } from './filters';
 import type { Search } from './useSearch';
 
-export function ActiveFilters({ search: { filters, mapArea } }: { search: Search }) {
+export function ActiveFilters({ search: { filters, mapArea, gender } }: { search: Search }) {
   const labels = {
-    when: WHEN_OPTIONS.find(({ value }) => value === filters.when)?.label,
     sort: SORT_OPTIONS.find(({ value }) => value === filters.sort)?.label,
     joinable: JOINABLE_LABEL,
+    ownGender: ownGenderLabel(gender),
   };
-  const chips = (['when', 'sort', 'joinable'] as const)
+  const chips = (['sort', 'joinable', 'ownGender'] as const)
     .filter((name) => filters[name] !== NO_FILTERS[name])
     .map((name) => ({
       label: labels[name] ?? '',
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.sm,
     marginTop: -space.xs,
-    marginBottom: space.sm,
+    marginBottom: space.xs,
   },
 });

@@ -1,18 +1,13 @@
-// Discover's header: where the search is, the map and filter buttons, the scope and the categories.
-import { useQuery } from '@tanstack/react-query';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Header, Icon, IconButton, Segmented, Text, Touchable } from '@/components';
-import { placeAtQuery } from '@/data/places';
-import { sizes, space } from '@/theme';
-import { CategoryBar } from './CategoryBar';
-import { countFilters, type Scope } from './filters';
-import { chooseScope } from '@/store/searchChoices';
+// The part of the header that stays: where the search is, and the map and filter buttons.
+import { formatRadius, type DistanceUnit } from '@nearby/core';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, IconButton, Text, Touchable } from '@/components';
+import { TitleBar } from '@/components/Header';
+import { useReader } from '@/device/clock';
+import { makeStyles, sizes, space } from '@/theme';
+import { countFilters } from './filters';
 import type { Search } from './useSearch';
-
-const SCOPES = [
-  { value: 'nearby', label: 'Nearby' },
-  { value: 'global', label: 'Global' },
-] as const;
 
 const LINE_HEIGHT = 18;
 
@@ -24,29 +19,24 @@ interface Props {
   onChooseTown: () => void;
 }
 
-function useWhereWords({ scope, radiusKm, centre, town, mapArea }: Search) {
-  const { data: place } = useQuery(placeAtQuery(town ? undefined : centre));
-  if (scope === 'global') return 'Everywhere';
-  const name = town?.name ?? place?.town ?? (mapArea ? 'the map’s centre' : 'you');
-  return `Within ${radiusKm} km of ${name}`;
+function whereInWords(search: Search, unit: DistanceUnit) {
+  const { scope, filters, originName, around, ready, device } = search;
+  if (scope === 'global') return `Everywhere${originName ? `, measured from ${originName}` : ''}`;
+  if (!ready) return device.problem ? 'Where you last looked' : 'Finding where you are…';
+  const you = around ? `you, in ${around}` : 'you';
+  return `Within ${formatRadius(filters.radiusKm, unit)} of ${originName ?? you}`;
 }
 
 export function DiscoverHeader({ search, onMap, onToggleMap, onFilters, onChooseTown }: Props) {
-  const { scope, filters, problem, device } = search;
-  const where = useWhereWords(search);
-  const count = countFilters(filters);
-  // The full header and a pin's card would leave no map to see.
-  const isCramped = useWindowDimensions().height < sizes.shortWindow && onMap;
-
-  function changeScope(chosen: Scope) {
-    if (chosen === 'global' || !problem) chooseScope(chosen);
-    else if (problem === 'unasked' && !onMap) device.ask();
-    else onChooseTown();
-  }
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const unit = useReader((reader) => reader.unit);
+  const where = whereInWords(search, unit);
+  const count = countFilters(search.filters);
 
   const subtitle = (
     <Touchable aria-label={`${where}. Choose a town`} onPress={onChooseTown} style={styles.where}>
-      <Icon name={scope === 'global' ? 'earth' : 'location'} size={13} color="white" />
+      <Icon name={search.scope === 'global' ? 'earth' : 'location'} size={13} color="white" />
       <Text variant="chip" color="white" numberOfLines={2} style={styles.words}>
         {where}
       </Text>
@@ -69,18 +59,14 @@ export function DiscoverHeader({ search, onMap, onToggleMap, onFilters, onChoose
     </>
   );
   return (
-    <Header title="Discover" subtitle={subtitle} actions={actions}>
-      {!isCramped && (
-        <>
-          <Segmented label="Where" options={SCOPES} value={scope} onChange={changeScope} />
-          <CategoryBar selected={filters.categories} />
-        </>
-      )}
-    </Header>
+    <View style={[styles.header, { paddingTop: top + space.md }]}>
+      <TitleBar title="Discover" subtitle={subtitle} actions={actions} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  header: { paddingHorizontal: space.gutter, paddingBottom: 6, backgroundColor: colors.headerTop },
   // The target reaches up over the title, so that one line of text is tall enough for a thumb.
   where: {
     marginTop: LINE_HEIGHT - sizes.touch,
@@ -91,4 +77,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   words: { flexShrink: 1 },
-});
+}));

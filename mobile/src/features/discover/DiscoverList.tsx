@@ -1,36 +1,47 @@
-// The results as an endless list of cards, with what explains them above and below.
-import type { Activity } from '@nearby/core';
-import { StyleSheet, View } from 'react-native';
+// The results as an endless list of cards under their days, with what explains them above and below.
+import { addDays, formatDay, formatLongDate } from '@nearby/core';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { useScreenRefresh } from '@/api/useScreenRefresh';
-import { List, Notice, QueryState, Spinner } from '@/components';
+import { List, Notice, QueryState, Spinner, Text } from '@/components';
 import { ActivityCard, ActivityCardSkeleton } from '@/components/activity/ActivityCard';
 import { activityKeys } from '@/data/activityKeys';
+import { holdPosition } from '@/data/useOrigin';
+import { rememberWords } from '@/store/searchChoices';
 import { space } from '@/theme';
 import { ActiveFilters } from './ActiveFilters';
+import { underHeadings, type ListRow } from './days';
+import type { Fold } from './Folding';
 import { LocationCard } from './LocationCard';
-import { ListEnd, NothingFound } from './NothingFound';
+import { ListEnd, NothingFound, NothingSaved } from './NothingFound';
 import type { Discover } from './useDiscover';
-
-const renderCard = ({ item }: { item: Activity }) => (
-  <View style={styles.item}>
-    <ActivityCard activity={item} />
-  </View>
-);
 
 interface Props {
   discover: Discover;
+  fold: Fold;
   onChooseTown: () => void;
 }
 
-export function DiscoverList({ discover, onChooseTown }: Props) {
-  const { search, results, activities, loadMore } = discover;
+export function DiscoverList({ discover, fold, onChooseTown }: Props) {
+  const { search, results, isAnswered, hasSaved, activities, loadMore } = discover;
+  const { filters, timeZone, params, today, device } = search;
   const { refreshing, onRefresh } = useScreenRefresh(activityKeys.discover);
   const online = useOnline();
   const failed = online && results.isError && !results.isFetching;
+  const rows: ListRow[] | undefined =
+    filters.sort === 'soonest'
+      ? activities && underHeadings(activities, timeZone, params.date)
+      : activities?.map((activity) => ({ activity }));
+
+  useEffect(() => () => holdPosition(undefined), []);
+  function followScroll(offset: number) {
+    fold.follow(offset);
+    holdPosition(offset > fold.height ? device.position : undefined);
+  }
 
   function pull() {
-    search.device.locateAgain();
+    device.locateAgain();
     void onRefresh();
   }
 
@@ -43,14 +54,18 @@ export function DiscoverList({ discover, onChooseTown }: Props) {
       )}
     </>
   );
-  const empty = (
-    <QueryState query={{ ...results, data: activities }} loading={<Skeletons />}>
-      {() => <NothingFound search={search} />}
-    </QueryState>
-  );
+  const empty =
+    !online && !activities && hasSaved && search.isNarrowed ? (
+      <NothingSaved />
+    ) : (
+      <QueryState query={{ ...results, data: activities }} loading={<Skeletons />}>
+        {() => <NothingFound search={search} />}
+      </QueryState>
+    );
 
   function footer() {
-    if (!online || !results.data || !activities?.length) return null;
+    if (!online || !activities?.length) return null;
+    if (!isAnswered) return failed ? null : <Spinner />;
     if (!results.hasNextPage) return <ListEnd search={search} />;
     if (!failed || !results.isFetchNextPageError) return <Spinner />;
     return <Failure message="The next ones did not load." onRetry={results.fetchNextPage} />;
@@ -58,24 +73,47 @@ export function DiscoverList({ discover, onChooseTown }: Props) {
 
   return (
     <List
-      data={activities}
-      keyExtractor={({ id }) => id}
-      renderItem={renderCard}
+      data={rows}
+      keyExtractor={({ activity, day = '' }) => activity?.id ?? day}
+      getItemType={({ activity }) => (activity ? (activity.photoUrl ? 'photo' : 'card') : 'day')}
+      renderItem={({ item }) => <Entry {...item} today={today} />}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer()}
+      onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
+      // On a phone, a tap on a card leaves the field focused.
+      onTouchStart={rememberWords}
       onEndReached={loadMore}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       refreshing={refreshing}
       onRefresh={pull}
-      contentContainerStyle={styles.content}
+      progressViewOffset={fold.height}
+      contentContainerStyle={{ padding: space.gutter, paddingTop: fold.height + space.xs }}
     />
+  );
+}
+
+function Entry({ activity, day, today }: ListRow & { today: string }) {
+  if (activity) {
+    return (
+      <View style={styles.item}>
+        <ActivityCard activity={activity} day={day} />
+      </View>
+    );
+  }
+  return (
+    <Text role="heading" variant="strong" style={styles.heading}>
+      {day && (day <= addDays(today, 1) ? formatDay : formatLongDate)(day, today)}
+    </Text>
   );
 }
 
 function Skeletons() {
   return (
     <View accessible role="progressbar" aria-label="Loading activities" style={styles.skeletons}>
+      <ActivityCardSkeleton />
       <ActivityCardSkeleton />
       <ActivityCardSkeleton />
       <ActivityCardSkeleton />
@@ -89,7 +127,7 @@ function Failure({ message, onRetry }: { message: string; onRetry: () => unknown
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.gutter },
-  skeletons: { gap: space.lg },
-  item: { marginBottom: space.lg },
+  skeletons: { gap: space.sm },
+  item: { marginBottom: space.sm },
+  heading: { marginBottom: space.xs },
 });

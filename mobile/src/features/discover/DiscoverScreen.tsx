@@ -1,12 +1,15 @@
 // The Discover tab: what is on nearby or anywhere, as a list or a map.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OfflineBanner, Screen } from '@/components';
-import { space } from '@/theme';
+import { chooseScope, type Scope } from '@/store/searchChoices';
+import { sizes } from '@/theme';
 import { DiscoverHeader } from './DiscoverHeader';
 import { DiscoverList } from './DiscoverList';
 import { DiscoverMap } from './DiscoverMap';
 import { FilterSheet } from './FilterSheet';
+import { Folding, useFolding } from './Folding';
+import { SearchControls } from './SearchControls';
 import { TownSheet } from './TownSheet';
 import { useDiscover } from './useDiscover';
 
@@ -14,9 +17,18 @@ export function DiscoverScreen() {
   const discover = useDiscover();
   const { search } = discover;
   const [onMap, setOnMap] = useState(false);
+  const fold = useFolding(onMap ? 'map' : search.name);
+  // All the controls and a pin's card would leave no map to see.
+  const isCramped = useWindowDimensions().height < sizes.shortWindow && onMap;
   const [sheet, setSheet] = useState<'filters' | 'town' | null>(null);
   const chooseTown = () => setSheet('town');
   const close = () => setSheet(null);
+
+  function changeScope(chosen: Scope) {
+    if (chosen === 'global' || !search.problem) chooseScope(chosen);
+    else if (search.problem === 'unasked' && !onMap) void search.device.ask();
+    else chooseTown();
+  }
 
   const header = (
     <DiscoverHeader
@@ -28,21 +40,33 @@ export function DiscoverScreen() {
     />
   );
   return (
-    <Screen header={header} scroll={false}>
+    <Screen header={header} scroll={false} contentStyle={styles.clipped}>
+      <Folding fold={fold}>
+        <SearchControls search={search} brief={isCramped} onScope={changeScope} />
+      </Folding>
       {onMap ? (
-        <DiscoverMap discover={discover} onClose={() => setOnMap(false)} />
+        <View style={[styles.fill, { marginTop: fold.height }]}>
+          <DiscoverMap discover={discover} onClose={() => setOnMap(false)} />
+        </View>
       ) : (
         <>
+          <DiscoverList
+            key={search.name}
+            discover={discover}
+            fold={fold}
+            onChooseTown={chooseTown}
+          />
           {discover.activities && <OfflineBanner style={styles.banner} />}
-          <DiscoverList key={search.name} discover={discover} onChooseTown={chooseTown} />
         </>
       )}
-      <FilterSheet open={sheet === 'filters'} scope={search.scope} onClose={close} />
+      <FilterSheet open={sheet === 'filters'} search={search} onClose={close} />
       <TownSheet open={sheet === 'town'} search={search} onClose={close} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.gutter, marginTop: space.lg, marginBottom: space.xs },
+  clipped: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  banner: { borderRadius: 0 },
 });

@@ -1,37 +1,61 @@
 // The filters. Changes are a draft until they are applied.
+import { countOf, formatRadius } from '@nearby/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnline } from '@/api/connection';
 import { Button, ChipGroup, Sheet, SwitchRow, Text, toggled } from '@/components';
+import { countQuery } from '@/data/discover';
+import { useSettled } from '@/data/useSettled';
+import { useReader } from '@/device/clock';
+import { changeFilters, NO_FILTERS, type Filters } from '@/store/searchChoices';
 import { space } from '@/theme';
+import { whenAsOf } from './days';
+import { DayStrip } from './DayStrip';
 import {
   CATEGORY_OPTIONS,
   JOINABLE_LABEL,
-  NO_FILTERS,
+  ownGenderLabel,
+  searchFor,
   SORT_OPTIONS,
-  WHEN_OPTIONS,
-  type Filters,
-  type Scope,
 } from './filters';
 import { RadiusField } from './RadiusField';
-import { changeFilters, useChoices } from '@/store/searchChoices';
+import { TimesOfDay } from './TimesOfDay';
+import type { Search } from './useSearch';
 
 interface Props {
   open: boolean;
-  scope: Scope;
+  search: Search;
   onClose: () => void;
 }
 
-export function FilterSheet({ open, scope, onClose }: Props) {
-  const applied = useChoices((choices) => choices.filters);
+function useApplyLabel(draft: Filters, search: Search, open: boolean) {
+  const radiusKm = useSettled(draft.radiusKm);
+  const online = useOnline();
+  const { data } = useQuery({
+    ...countQuery(searchFor({ ...draft, radiusKm }, search)),
+    enabled: open && search.ready,
+    placeholderData: keepPreviousData,
+  });
+  if (!data || !online) return 'Apply';
+  if (data.hasMore) return `Apply · ${data.count.toLocaleString('en-US')}+ matches`;
+  return `Apply · ${countOf(data.count, 'match', 'matches')}`;
+}
+
+export function FilterSheet({ open, search, onClose }: Props) {
+  const { scope, chosen, today, gender } = search;
+  const unit = useReader((reader) => reader.unit);
   const [changes, setChanges] = useState<Partial<Filters>>({});
   const [wasOpen, setWasOpen] = useState(open);
   if (open !== wasOpen) {
     setWasOpen(open);
     if (open) setChanges({});
   }
-  const draft = { ...applied, ...changes };
+  const draft = { ...chosen, ...changes };
   const change = (more: Partial<Filters>) => setChanges((earlier) => ({ ...earlier, ...more }));
   const note = scope === 'global' ? 'Nearby only' : undefined;
+  const applyLabel = useApplyLabel(draft, search, open);
+  const ownGender = ownGenderLabel(gender);
 
   function apply() {
     changeFilters(changes);
@@ -44,18 +68,18 @@ export function FilterSheet({ open, scope, onClose }: Props) {
       onClose={onClose}
       title="Filters"
       action={<Button compact variant="plain" label="Reset" onPress={() => change(NO_FILTERS)} />}
-      footer={<Button label="Apply" onPress={apply} />}
+      footer={<Button label={applyLabel} onPress={apply} />}
     >
-      <Section title={`Within ${draft.radiusKm} km`} note={note}>
+      <Section title={`Within ${formatRadius(draft.radiusKm, unit)}`} note={note}>
         <RadiusField value={draft.radiusKm} onChange={(radiusKm) => change({ radiusKm })} />
       </Section>
       <Section title="When">
-        <ChipGroup
-          label="When"
-          options={WHEN_OPTIONS}
-          selected={draft.when}
-          onPress={(when) => change({ when })}
+        <DayStrip
+          today={today}
+          value={whenAsOf(draft.when, today)}
+          onChange={(when) => change({ when })}
         />
+        <TimesOfDay value={draft.timesOfDay} onChange={change} />
       </Section>
       <Section title="Order" note={note}>
         <ChipGroup
@@ -71,6 +95,14 @@ export function FilterSheet({ open, scope, onClose }: Props) {
         value={draft.joinable}
         onChange={(joinable) => change({ joinable })}
       />
+      {ownGender && (
+        <SwitchRow
+          title={ownGender}
+          subtitle="Activities limited to your gender"
+          value={draft.ownGender}
+          onChange={(isOn) => change({ ownGender: isOn })}
+        />
+      )}
       <Section title="Categories">
         <ChipGroup
           label="Categories"

@@ -23,7 +23,7 @@ export function LocationCard({ search: { problem, device }, onChooseTown, style 
     problem === 'denied' && !settings ? ' Allow it in your browser’s site settings.' : '';
   const ask = {
     label: unasked ? 'Allow location' : 'Try again',
-    onPress: device.ask,
+    onPress: () => void device.ask(),
     busy: device.locating,
   };
 

@@ -1,8 +1,9 @@
 // The radius on a slider, with a button at each end for those who cannot drag.
-import { LIMITS } from '@nearby/core';
+import { formatRadius, LIMITS } from '@nearby/core';
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components';
+import { useReader } from '@/device/clock';
 import { sizes, space, useTheme } from '@/theme';
 import { RADIUS_STEP_KM } from './filters';
 
@@ -16,6 +17,9 @@ export function RadiusField({
   onChange: (km: number) => void;
 }) {
   const { colors } = useTheme();
+  const unit = useReader((reader) => reader.unit);
+  // A radius from the map lies between the steps.
+  const steps = value / RADIUS_STEP_KM;
   return (
     <View style={styles.row}>
       <IconButton
@@ -23,13 +27,14 @@ export function RadiusField({
         label="Smaller radius"
         variant="tinted"
         disabled={value <= min}
-        onPress={() => onChange(value - RADIUS_STEP_KM)}
+        onPress={() => onChange((Math.ceil(steps) - 1) * RADIUS_STEP_KM)}
       />
       <Slider
-        accessibilityLabel="Radius in kilometres"
+        accessibilityLabel="Radius"
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
+        aria-valuetext={formatRadius(value, unit)}
         minimumValue={min}
         maximumValue={max}
         step={RADIUS_STEP_KM}
@@ -46,7 +51,7 @@ export function RadiusField({
         label="Larger radius"
         variant="tinted"
         disabled={value >= max}
-        onPress={() => onChange(value + RADIUS_STEP_KM)}
+        onPress={() => onChange((Math.floor(steps) + 1) * RADIUS_STEP_KM)}
       />
     </View>
   );

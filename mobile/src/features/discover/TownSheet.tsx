@@ -4,6 +4,7 @@ import { Icon, Notice, Row, Sheet, Spinner, Text, TextField } from '@/components
 import { PlaceCredits } from '@/components/PlaceCredits';
 import { PlaceRow } from '@/components/PlaceRow';
 import { usePlaceSearch } from '@/data/usePlaceSearch';
+import { locationSettingsAction } from '@/device/location';
 import { LOCATION_PROBLEMS } from '@/device/locationAnswers';
 import { WHY_LOCATION } from './LocationCard';
 import { lookAround, type Town } from '@/store/searchChoices';
@@ -19,17 +20,23 @@ export function TownSheet({ open, search, onClose }: Props) {
   const { town, centre, mapArea, device } = search;
   const { position, problem } = device;
   const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
   const found = usePlaceSearch(typed, { kind: 'town', near: position });
   const tick = <Icon name="checkmark-circle" size={22} color="success" />;
 
   function close() {
     setTyped('');
+    setRefused(false);
     onClose();
   }
   function choose(around: Town | 'device') {
     lookAround(around);
-    if (around === 'device' && problem) device.ask();
     close();
+  }
+  /** Without a position the town stays, and so does the sheet, which says why. */
+  async function chooseDevice() {
+    if (position ?? (await device.ask())) choose('device');
+    else setRefused(true);
   }
 
   return (
@@ -57,7 +64,18 @@ export function TownSheet({ open, search, onClose }: Props) {
           aria-label="Use my location"
           subtitle={problem && problem !== 'unasked' ? LOCATION_PROBLEMS[problem] : WHY_LOCATION}
           trailing={centre && !town && !mapArea ? tick : null}
-          onPress={() => choose('device')}
+          onPress={() => void chooseDevice()}
+        />
+      )}
+      {!typed && refused && problem && problem !== 'unasked' && (
+        <Notice
+          tone="warning"
+          message={
+            town
+              ? `Without your position, Nearby stays around ${town.name}.`
+              : 'Without your position, Nearby needs a town.'
+          }
+          action={locationSettingsAction(problem)}
         />
       )}
       {!typed && town && <Row icon="business" title={town.name} trailing={tick} />}

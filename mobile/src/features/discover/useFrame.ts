@@ -6,7 +6,7 @@ import type { Search } from './useSearch';
 
 const WORLD: Area = { center: { lat: 20, lon: 0 }, radiusKm: 8000 };
 
-function areaOf({ centre, radiusKm, mapArea }: Search, pins: readonly Point[]): Area {
+function areaOf({ centre, filters: { radiusKm }, mapArea }: Search, pins: readonly Point[]): Area {
   if (mapArea) return mapArea;
   if (!centre) return areaAround(pins) ?? WORLD;
   return (pins.length > 0 && areaAround([centre, ...pins])) || { center: centre, radiusKm };

@@ -1,47 +1,37 @@
 // A search's results from the server, in pages, for as far as they are wanted.
-import { hasStarted, haversineKm, type Activity, type Instant, type Page } from '@nearby/core';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { hasStarted } from '@nearby/core';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { itemsOf } from '@/api/paging';
+import type { DataOf } from '@/api/queryClient';
 import { resultsQuery } from '@/data/discover';
+import { distinct } from '@/data/savedLists';
 import { useReader } from '@/device/clock';
 import type { Search } from './useSearch';
 
 /** An activity whose start is moved between two pages comes in both. */
-const distinct = ({ pages }: InfiniteData<Page<Activity>>) => [
-  ...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values(),
-];
+const everyItem = (list: DataOf<typeof resultsQuery>) => distinct(itemsOf(list));
 
-export function useResults({ params, ready }: Search, pageSize: number, wanted: number) {
+export function useResults({ params, ready }: Search, wanted: number) {
   const results = useInfiniteQuery({
-    ...resultsQuery({ ...params, limit: pageSize }),
+    ...resultsQuery(params),
     enabled: ready,
-    select: distinct,
+    select: everyItem,
+    placeholderData: keepPreviousData,
   });
+  const found = results.isPlaceholderData ? undefined : results.data;
 
   // Waiting for a refresh to end, rather than ignoring the wish, keeps paging from getting stuck.
-  const { data, hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = results;
-  const loaded = data?.length ?? 0;
+  const { hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = results;
+  const loaded = found?.length ?? 0;
   // With no card left there is nothing to scroll, so nothing else would ask for the next page.
-  const isSpent = useReader(({ now }) => data?.every((activity) => hasStarted(activity, now)));
+  const isSpent = useReader(({ now }) => found?.every((activity) => hasStarted(activity, now)));
   const needsMore = loaded < wanted || isSpent;
   const isDue = hasNextPage && needsMore && fetchStatus === 'idle' && !isFetchNextPageError;
   useEffect(() => {
     if (isDue) void fetchNextPage();
   }, [isDue, loaded, fetchNextPage]);
 
-  return results;
-}
-
-/**
- * Leaves out what has started since it was loaded, or is no longer on the chosen days, and
- * measures from the person, not the map.
- */
-export function asShown(activities: Activity[], { origin, mapArea, params }: Search, now: Instant) {
-  const { from, to } = params;
-  const coming = activities.filter(
-    (item) =>
-      !hasStarted(item, now) && (!from || item.startAt >= from) && (!to || item.startAt < to),
-  );
-  if (!origin && !mapArea) return coming;
-  return coming.map((item) => ({ ...item, distanceKm: origin && haversineKm(origin, item) }));
+  /** Until this search's answer has come, `results.data` is the one before it. */
+  return { results, found };
 }

@@ -1,55 +1,61 @@
 // The search in force: the person's choices, as far as the device's position allows them.
-import { hashKey } from '@tanstack/react-query';
+import { cleanLine, dateIn } from '@nearby/core';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
-import { useSavedList, type SearchQuery } from '@/data/discover';
+import { placeAtQuery } from '@/data/places';
+import { useSavedList } from '@/data/savedLists';
 import { useOrigin } from '@/data/useOrigin';
+import { useSettled } from '@/data/useSettled';
 import { useReader } from '@/device/clock';
-import { useChoices, type Scope } from '@/store/searchChoices';
-import { inEffect, startRange } from './filters';
+import { UNNARROWED, useChoices, type Scope } from '@/store/searchChoices';
+import { useMe } from '@/store/session';
+import { countFilters, inEffect, searchFor } from './filters';
 
 export function useSearch() {
-  const { scope: chosenScope, mapArea, filters: chosenFilters } = useChoices();
-  const { now, timeZone } = useReader();
-  const { device, town } = useOrigin();
+  const { scope: chosenScope, mapArea, filters: remembered, typed } = useChoices();
+  const { point, name: originName, town, device } = useOrigin();
   const online = useOnline();
   const savedNearby = useSavedList('nearby');
+  const q = useSettled(cleanLine(typed));
+  const gender = useMe()?.gender ?? null;
 
-  const centre = mapArea?.center ?? town ?? device.position;
   // With neither network nor position, as in a tunnel, the last Nearby list is the best there is.
   const keepsSaved = !online && device.problem === 'unavailable' && savedNearby !== undefined;
-  const problem = chosenScope === 'nearby' && !centre && !keepsSaved ? device.problem : undefined;
+  const problem = chosenScope === 'nearby' && !point && !keepsSaved ? device.problem : undefined;
   const scope: Scope = mapArea ? 'nearby' : problem ? 'global' : chosenScope;
-  const isNearby = scope === 'nearby';
+  const centre = scope === 'nearby' ? point : undefined;
 
-  const filters = inEffect(chosenFilters, scope);
-  const radiusKm = mapArea?.radiusKm ?? filters.radiusKm;
-  const ownTown = isNearby && !mapArea ? town : undefined;
-  const params: SearchQuery = {
-    scope,
-    ...(isNearby && { lat: centre?.lat, lon: centre?.lon, radiusKm, sort: filters.sort }),
-    category: filters.categories.length > 0 ? filters.categories : undefined,
-    joinable: filters.joinable || undefined,
-    // "Tomorrow" in a faraway town is that town's tomorrow, as its cards show it.
-    ...startRange(filters.when, now, ownTown?.timezone ?? timeZone),
-  };
+  // "Tomorrow" in a faraway place is that place's tomorrow, as its cards show it.
+  const { data: place } = useQuery(placeAtQuery(town && !mapArea ? undefined : centre));
+  const deviceZone = useReader((reader) => reader.timeZone);
+  const timeZone = (centre && ((mapArea && place) || town)?.timezone) ?? deviceZone;
+  const today = useReader(({ now }) => dateIn(now, timeZone));
+
+  const setting = { scope, centre, q, today, gender };
+  const chosen = { ...remembered, radiusKm: mapArea?.radiusKm ?? remembered.radiusKm };
+  const filters = inEffect(chosen, setting);
 
   return {
-    scope,
+    ...setting,
+    timeZone,
+    /** As the sheet shows them, with those that do not apply now. */
+    chosen,
     filters,
-    radiusKm,
-    town: ownTown,
+    params: searchFor(chosen, setting),
+    isNarrowed: q !== '' || countFilters(filters, UNNARROWED) > 0,
+    town,
     mapArea,
-    centre: isNearby ? centre : undefined,
-    /** Where the cards' distances are measured from. */
-    origin: chosenScope === 'nearby' ? (town ?? device.position) : device.position,
+    origin: point,
+    originName,
+    /** The town that the origin lies in, where none was chosen. */
+    around: place?.town,
     device,
     /** Why Global is shown in place of Nearby. */
     problem,
-    params,
     /** False while Nearby waits for the position. */
-    ready: !isNearby || centre !== undefined,
-    /** Tells searches apart without the device's position or the date, so it can be saved. */
-    name: hashKey([scope, filters, ownTown, mapArea]),
+    ready: scope === 'global' || centre !== undefined,
+    /** Tells the person's searches apart. A new position or date makes no new one. */
+    name: hashKey([scope, filters, q, town, mapArea]),
   };
 }
 

@@ -27,7 +27,7 @@ export async function askPermission() {
   if ((await checkPermission()) !== 'granted') toast.info(whenDenied.message, whenDenied.action);
 }
 
-/** Asks unprompted once only, when there first is something to be reminded of. */
+/** Asks unprompted once only, when there first is something to be told of. */
 export async function offerNotifications() {
   if (!mayAskWithoutTap || (await checkPermission()) !== 'undetermined') return;
   await hydrated(useOffer);

@@ -4,13 +4,15 @@ import { useEffect } from 'react';
 import { forgetOlderPages } from '@/api/paging';
 import { queryClient, readAgain } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
+import { useUnderWay } from '@/api/useWrite';
 import { activityKeys } from '@/data/activityKeys';
+import { saveAlert } from '@/data/alerts';
 import { deviceQuery } from '@/data/devices';
 import { inboxQuery, useReadReceipts } from '@/data/inbox';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { startBackgroundSync } from '@/device/backgroundSync';
 import { toast } from '@/device/toast';
-import { checkPermission } from './permission';
+import { checkPermission, offerNotifications } from './permission';
 import { presentEntry, presentMissed } from './presentNews';
 import { useBannerTaps } from './useBannerTaps';
 
@@ -43,6 +45,11 @@ export function useNotifications() {
   useQuery(deviceQuery);
   useReadReceipts();
   useBannerTaps();
+
+  const asksToBeTold = useUnderWay(saveAlert).length > 0;
+  useEffect(() => {
+    if (asksToBeTold) void offerNotifications();
+  }, [asksToBeTold]);
 
   useSocketEvent('connect', catchUp);
   useSocketEvent('inbox.changed', () => void readAgain(inboxQuery));

@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, IconButton, OfflineBanner, QueryState, Screen } from '@/components';
 import { makeStyles, space, useTheme } from '@/theme';
+import { HostingNext } from './HostingNext';
 import type { ProfileParts } from './parts';
 import { ProfileHero } from './ProfileHero';
 import { ProfileUnavailable } from './ProfileUnavailable';
@@ -54,6 +55,7 @@ export function ProfileScreen({ profile, parts, back }: Props) {
           <OfflineBanner />
           <TrustCard person={person} />
           <RecordCard person={person} />
+          {!own && <HostingNext host={person} />}
         </View>
       </ScrollView>
       <View style={[styles.statusBar, { height: top }]} />

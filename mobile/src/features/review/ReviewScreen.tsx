@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState, Header, QueryState, Screen, Text } from '@/components';
 import { space } from '@/theme';
 import { choiceFor } from './choices';
+import { FollowHostCard } from './FollowHostCard';
 import { GroupCard } from './GroupCard';
 import { RatingCard, ReviewedCard } from './RevieweeCards';
 import { ReviewFooter } from './ReviewFooter';
@@ -31,6 +32,7 @@ function People({ review, parts }: Props) {
       {review.ratedLow.map((person) => (
         <parts.LowRatingActions key={person.id} person={person} />
       ))}
+      <FollowHostCard reviewed={reviewed} />
       {reviewed.length === 0 && <WentCard review={review} />}
       <GroupCard key={savedCount} review={review} />
     </View>

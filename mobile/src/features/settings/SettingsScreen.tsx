@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import { ChipGroup, confirm, Header, Row, Screen, Text } from '@/components';
 import { signOut } from '@/data/account';
 import { useLocalSettings } from '@/store/localSettings';
+import { AlertsSection } from './AlertsSection';
 import { BlockedRow } from './BlockedRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { NotifyRow } from './NotifyRow';
@@ -80,6 +81,7 @@ export function SettingsScreen({ parts }: Props) {
         <NotifyRow kind="reviews" icon="star" title="Review prompts" subtitle="After an activity" />
         <Text variant="caption">Your inbox lists all of these either way.</Text>
       </Section>
+      <AlertsSection />
       <Section title="Safety and help">
         <PrivateGuestRow />
         <BlockedRow />

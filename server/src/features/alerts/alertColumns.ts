@@ -1,4 +1,4 @@
-// An alert as it is stored: with a rounded centre, and in one form however it was typed.
+// An alert as it is stored: with a rounded centre, and its words ready to be matched.
 import { alertCentre, geohash, likePatterns, searchPhrases, type NewAlert } from '@nearby/core';
 import type { Context } from '../../model/context';
 import { townAt } from '../../model/places/townAt';
@@ -11,17 +11,16 @@ async function areaColumns(context: Context, { hostId, scope, lat, lon, radiusKm
   return { ...centre, radiusKm, town: await townAt(context, centre), cell: geohash(centre, 3) };
 }
 
-/** Two alerts with the same `criteria` are one. */
 export async function alertColumns(context: Context, sent: NewAlert) {
   const { hostId = null, q = '', category = [], timeOfDay = [], ownGender } = sent;
-  const { town, ...area } = await areaColumns(context, sent);
-  const criteria = {
-    ...area,
+  const patterns = likePatterns(searchPhrases(q));
+  return {
+    ...(await areaColumns(context, sent)),
     hostId,
+    q,
+    patterns,
+    category,
+    timeOfDay,
     ownGender,
-    patterns: likePatterns(searchPhrases(q)).sort(),
-    category: [...category].sort(),
-    timeOfDay: [...timeOfDay].sort(),
   };
-  return { criteria, labels: { q, town } };
 }

@@ -1,7 +1,6 @@
 // A person's own alerts. Nobody else can read them, so no host learns who follows them.
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { LIMITS, type Alert, type NewAlert, type PageQuery } from '@nearby/core';
+import { alertKey, LIMITS, type Alert, type NewAlert, type PageQuery } from '@nearby/core';
 import { sql, type InferResult } from 'kysely';
 import { personJson, toPublicUser } from '../../model/accounts/publicUser';
 import { holdCaller } from '../../model/activities/activityAccess';
@@ -65,7 +64,7 @@ async function assertCanFollow(db: Db, userId: string, hostId: string) {
 }
 
 export async function addAlert(context: Context, userId: string, sent: NewAlert) {
-  const { criteria, labels } = await alertColumns(context, sent);
+  const columns = await alertColumns(context, sent);
   return context.database.transact(async (tx) => {
     // The host too, so that they are not blocked or deleted halfway.
     await holdAccounts(tx.db, [userId, sent.hostId ?? userId], 'sole');
@@ -73,13 +72,13 @@ export async function addAlert(context: Context, userId: string, sent: NewAlert)
     const now = context.clock.now();
     const own = ownAlerts(tx.db, userId);
     const earlier = await own.execute();
-    const same = earlier.find((row) => isDeepStrictEqual(row, { ...row, ...criteria }));
+    const same = earlier.find((row) => alertKey(row) === alertKey(sent));
     if (same) return toAlert(same, now);
 
     if (sent.hostId) await assertCanFollow(tx.db, userId, sent.hostId);
     assertRoom(earlier, sent.hostId !== undefined);
     const id = randomUUID();
-    const alert = { ...criteria, ...labels, id, userId, createdAt: now };
+    const alert = { ...columns, id, userId, createdAt: now };
     await tx.db.insertInto('alerts').values(alert).execute();
     return toAlert(await own.where('alert.id', '=', id).executeTakeFirstOrThrow(), now);
   });

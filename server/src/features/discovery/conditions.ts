@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 export const inTimeAndCategory = sql`
   (start_at, id) > (q.after_start, q.after_id) and start_at < q.before
   and (q.categories is null or category = any (q.categories))
+  and (q.dates is null or start_date = any (q.dates))
   and (q.times_of_day is null or time_of_day = any (q.times_of_day))`;
 
 export const hasWords = sql`words like all (q.patterns)`;
@@ -15,7 +16,7 @@ export const asNeeded = sql`limit q.no_limit`;
 
 export const chord = sql`(place <-> q.centre)`;
 
-export const TESTED_COLUMNS = sql`id, start_at, category, time_of_day, place`;
+export const TESTED_COLUMNS = sql`id, start_at, category, start_date, time_of_day, place`;
 
 export const sortKey = (byDistance: boolean) => (byDistance ? sql`chord` : sql`start_at`);
 

@@ -3,18 +3,22 @@ import { createHash } from 'node:crypto';
 import { idSchema, type DiscoverQuery } from '@nearby/core';
 import { z } from 'zod';
 import { readCursor } from '../../platform/http/paging';
+import { LATEST_MS } from './search';
 
-/** Later than any start, and still a date that JavaScript and PostgreSQL write alike. */
-const MAX_SORT_KEY = Date.UTC(9999, 0);
-
-const keySchema = z.tuple([z.number().min(0).max(MAX_SORT_KEY), idSchema, z.string()]);
+const keySchema = z.tuple([z.number().min(0).max(LATEST_MS), idSchema, z.string()]);
 
 // The time window is left out: a client's "from now" moves between pages, and that skips nothing.
 function checksum(query: DiscoverQuery, sortKey: number, id: string) {
-  const { scope, lat, lon, radiusKm, sort, category = [], timeOfDay = [] } = query;
+  const { scope, lat, lon, radiusKm, sort, category = [], date = [], timeOfDay = [] } = query;
   const area = scope === 'nearby' && [lat, lon, radiusKm, sort];
   const filters = [query.q ?? '', query.joinable, query.ownGender, query.hostId];
-  const signed = JSON.stringify([sortKey, id, area, [...category, ...timeOfDay].sort(), filters]);
+  const signed = JSON.stringify([
+    sortKey,
+    id,
+    area,
+    [...category, ...date, ...timeOfDay].sort(),
+    filters,
+  ]);
   return createHash('sha256').update(signed).digest('base64url').slice(0, 8);
 }
 

@@ -15,6 +15,7 @@ export interface Search {
   /** Set to keep only what a person with these traits can join. */
   joinableBy?: Traits;
   categories?: readonly Category[];
+  dates?: readonly string[];
   timesOfDay?: readonly TimeOfDay[];
   /** What an activity's `words` must contain. */
   phrases: readonly string[];
@@ -41,6 +42,9 @@ export interface Area {
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 export const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
+/** Later than any start, and still a date that JavaScript and PostgreSQL write alike. */
+export const LATEST_MS = Date.UTC(9999, 0);
+
 const LONGER_THAN_ANY_CHORD = 3;
 
 /** A `tsquery` for words that begin like these, once a shelf is put in place of each "@". */
@@ -56,6 +60,7 @@ const parameters = namedParameters<Search & Area>({
   gender: ['text', (s) => s.joinableBy?.gender],
   languages: ['text[]', (s) => s.joinableBy?.languages],
   categories: ['text[]', (s) => (s.categories?.length ? s.categories : null)],
+  dates: ['date[]', (s) => s.dates],
   times_of_day: ['text[]', (s) => (s.timesOfDay?.length ? s.timesOfDay : null)],
   patterns: ['text[]', (s) => likePatterns(s.phrases)],
   shelved_words: ['text', (s) => shelvedWords(s.phrases)],

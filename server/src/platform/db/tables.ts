@@ -54,6 +54,8 @@ export interface ActivitiesTable extends Omit<ActivityFields, 'startAt'> {
   /** The door, where it is for guests only. The other place columns then hold its stand-in. */
   guestPlace: Pick<StoredActivity, 'placeName' | 'address' | 'lat' | 'lon' | 'timezone'> | null;
   words: string;
+  /** Both are by the clock at the place. */
+  startDate: string;
   timeOfDay: TimeOfDay;
   joinedCount: number;
   /** Whether those whose request was unanswered at the start have been told. */

@@ -5,6 +5,7 @@ import { Map as LibreMap, ScaleControl, setWorkerCount } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { config } from '@/config';
+import { deviceUnit } from '@/device/units';
 import { useTheme } from '@/theme';
 import { fromLonLat, toLonLat } from '../geometry';
 import { MapNotice } from '../MapNotice';
@@ -31,7 +32,8 @@ function createMap(container: HTMLElement, { camera, still }: SurfaceProps) {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  if (!still) map.addControl(new ScaleControl({ maxWidth: 64 }), 'top-left');
+  const unit = deviceUnit() === 'mi' ? 'imperial' : 'metric';
+  if (!still) map.addControl(new ScaleControl({ maxWidth: 64, unit }), 'top-left');
   return map;
 }
 

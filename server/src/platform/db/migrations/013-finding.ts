@@ -1,4 +1,4 @@
-// Addresses for guests only, and search by word and time of day.
+// Addresses for guests only, and search by word, date and time of day.
 import { searchColumns, type Searchable } from '@nearby/core';
 import { sql } from 'kysely';
 import type { Db } from '../database';
@@ -14,19 +14,23 @@ async function fillSearchColumns(db: Db) {
   for (let { rows } = await next.execute(db); rows.length > 0; { rows } = await next.execute(db)) {
     const filled = rows.map((row) => ({ id: row.id, ...searchColumns(row) }));
     await sql`
-      update activities a set words = f.words, time_of_day = f."timeOfDay"
-      from json_to_recordset(${JSON.stringify(filled)}) f (id uuid, words text, "timeOfDay" text)
+      update activities a set words = f.words, start_date = f."startDate", time_of_day = f."timeOfDay"
+      from json_to_recordset(${JSON.stringify(filled)})
+        f (id uuid, words text, "startDate" date, "timeOfDay" text)
       where a.id = f.id`.execute(db);
   }
   await sql`close unfilled`.execute(db);
 }
 
 const SEARCH_INDEXES = {
-  soonest_by_geohash3: '(geohash3, start_at, id) include (place, category, time_of_day)',
-  soonest_by_geohash4: '(geohash4, start_at, id) include (place, category, time_of_day)',
-  soonest_anywhere: '(geohash0, start_at, id) include (place, category, time_of_day)',
-  nearest_anywhere: 'using gist (place) include (start_at, id, category, time_of_day)',
-  nearest_by_box: 'using spgist (lon_lat) include (place, start_at, id, category, time_of_day)',
+  soonest_by_geohash3:
+    '(geohash3, start_at, id) include (place, category, start_date, time_of_day)',
+  soonest_by_geohash4:
+    '(geohash4, start_at, id) include (place, category, start_date, time_of_day)',
+  soonest_anywhere: '(geohash0, start_at, id) include (place, category, start_date, time_of_day)',
+  nearest_anywhere: 'using gist (place) include (start_at, id, category, start_date, time_of_day)',
+  nearest_by_box:
+    'using spgist (lon_lat) include (place, start_at, id, category, start_date, time_of_day)',
 };
 
 export default [
@@ -37,12 +41,14 @@ export default [
     add place_visibility text not null default 'public',
     add guest_place jsonb,
     add words text collate "C",
+    add start_date date,
     add time_of_day text,
     add constraint known_place_visibility check (place_visibility in ('public', 'guests')),
     add constraint public_has_one_place check (place_visibility = 'guests' or guest_place is null),
     add constraint known_time_of_day check (time_of_day in ('morning', 'afternoon', 'evening'))`,
   fillSearchColumns,
-  `alter table activities alter words set not null, alter time_of_day set not null`,
+  `alter table activities alter words set not null, alter start_date set not null,
+    alter time_of_day set not null`,
 
   ...Object.entries(SEARCH_INDEXES).map(
     ([name, columns]) => `create index ${name} on activities ${columns} where status = 'published'`,
