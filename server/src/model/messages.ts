@@ -10,6 +10,8 @@ declare module '../platform/db/tables' {
       id: string;
       activityId: string;
       authorId: string;
+      /** Stored, so that an index finds the pinned one however far back it is. */
+      isByHost: boolean;
       /** Null once deleted. The row stays, so that no retry revives it and it counts to the rate. */
       text: string | null;
       idempotencyKey: string | null;

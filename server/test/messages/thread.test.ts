@@ -71,6 +71,15 @@ describe('sending', () => {
     expect(await outcome(send(host, 'Again'))).toBe('201');
   });
 
+  test('what a fast clock dated keeps its place, and dates nothing else in the future', async () => {
+    const { host, say, textsFor } = await threadScene(server, { guests: 0 });
+    clock.advance(HOUR_MS);
+    for (const text of ['1', '2']) await say(host, text);
+    clock.advance(-HOUR_MS);
+    expect((await say(host, '3')).createdAt).toBe(clock.in(3));
+    expect(await textsFor(host)).toEqual(['3', '2', '1']);
+  });
+
   test('the inbox holds one entry for a thread, which quotes its latest message', async () => {
     const { activity, host, guests, say } = await threadScene(server);
     await say(guests[1], 'Is it on?');

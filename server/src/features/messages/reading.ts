@@ -18,8 +18,8 @@ import { rowJson } from '../../platform/db/rowJson';
 import { readCursor, toPage } from '../../platform/http/paging';
 import { membersOnly } from './threadAccess';
 
-interface MessageRow extends Pick<Message, 'author' | 'isByHost'> {
-  fields: Pick<Message, 'id' | 'text' | 'createdAt'>;
+interface MessageRow extends Pick<Message, 'author'> {
+  fields: Pick<Message, 'id' | 'text' | 'isByHost' | 'createdAt'>;
   key: string | null;
 }
 
@@ -30,17 +30,17 @@ interface ThreadRow extends Span {
   pinned: MessageRow | null;
 }
 
-const toMessage = ({ fields, key, ...source }: MessageRow): Message => ({
+const toMessage = ({ fields, author, key }: MessageRow): Message => ({
   ...fields,
-  ...source,
+  author,
   key: key ?? undefined,
 });
 
 function threadQuery({ activityId, userId }: Target, before: string, count: number) {
   const newestFirst = (condition: unknown) => sql`
     select json_build_object(
-      'fields', ${rowJson<MessageRow['fields']>('m', ['id', 'text', 'createdAt'])},
-      'author', ${namedPersonJson('author')}, 'isByHost', m.author_id = host.id,
+      'fields', ${rowJson<MessageRow['fields']>('m', ['id', 'text', 'isByHost', 'createdAt'])},
+      'author', ${namedPersonJson('author')},
       'key', case when m.author_id = ${userId} then m.idempotency_key end)
     from ${readableMessages(activityId, userId)} and ${condition} order by m.created_at desc`;
   return sql<ThreadRow>`
@@ -48,7 +48,7 @@ function threadQuery({ activityId, userId }: Target, before: string, count: numb
       to_json(array(${newestFirst(sql`m.created_at < ${before}::text::timestamptz`)}
         limit ${count})) as messages,
       case when ${personVisible('host', userId)}
-        then (${newestFirst(sql`m.author_id = host.id`)} limit 1) end as pinned
+        then (${newestFirst(sql`m.is_by_host`)} limit 1) end as pinned
     from activities a join users host on host.id = a.host_id
     where a.id = ${activityId} and ${activityVisible('a', userId)}`;
 }

@@ -8,6 +8,7 @@ import type { Context } from '../../model/context';
 import { readersOf } from '../../model/messages';
 import { assertRoomWithin } from '../../model/rollingLimit';
 import type { HeldActivity } from '../../model/roster/heldActivity';
+import { latestBelievable } from '../../platform/clock';
 import type { Db } from '../../platform/db/database';
 import { holdLock } from '../../platform/db/locks';
 import { HttpError } from '../../platform/http/errors';
@@ -19,7 +20,7 @@ async function sentBefore(db: Db, { activityId, userId }: Target, { text, key }:
   if (!key) return undefined;
   const earlier = await db
     .selectFrom('messages')
-    .select(['id', 'text', 'createdAt'])
+    .select(['id', 'text', 'isByHost', 'createdAt'])
     .where((message) => message.and({ activityId, authorId: userId, idempotencyKey: key }))
     .executeTakeFirst();
   if (!earlier || earlier.text === text) return earlier;
@@ -46,6 +47,21 @@ async function assertWithinRate({ tx, now }: HeldActivity, authorId: string) {
   });
 }
 
+/** What a fast clock dated would otherwise put every later message in the future, past the rate. */
+async function redateFuture({ context, tx, activity, now }: HeldActivity) {
+  const thread = sql`from messages where activity_id = ${activity.id}`;
+  const limit = latestBelievable(now);
+  const { rows } = await sql<{ readerIds: string[] }>`
+    update messages m set created_at = future.turn * interval '1 millisecond'
+      + greatest(${now}, (select max(created_at) ${thread} and created_at <= ${limit}))
+    from (select id, row_number() over (order by created_at) as turn
+      ${thread} and created_at > ${limit}) future
+    where m.id = future.id
+    returning ${readersOf(activity.id, sql`m.author_id`)} as reader_ids`.execute(tx.db);
+  const readerIds = [...new Set(rows.flatMap((row) => row.readerIds))];
+  if (rows.length > 0) tx.afterCommit(() => context.live.threadChanged(activity.id, readerIds));
+}
+
 /** It is dated after the one before, even by a server whose clock is behind. */
 const append = ({ tx, activity, now }: HeldActivity, authorId: string, { text, key }: Sent) =>
   tx.db
@@ -54,12 +70,13 @@ const append = ({ tx, activity, now }: HeldActivity, authorId: string, { text, k
       id: randomUUID(),
       activityId: activity.id,
       authorId,
+      isByHost: authorId === activity.hostId,
       text,
       idempotencyKey: key,
       createdAt: sql<Date>`greatest(${now}, (select max(created_at) + interval '1 millisecond'
         from messages where activity_id = ${activity.id}))`,
     })
-    .returning(['id', 'createdAt'])
+    .returning(['id', 'isByHost', 'createdAt'])
     .executeTakeFirstOrThrow();
 
 /** The new inbox entry replaces the thread's last, so that one left unread silences nothing. */
@@ -79,15 +96,15 @@ export const sendMessage = (context: Context, target: Target, sent: Sent) =>
     const earlier = await sentBefore(held.tx.db, target, sent);
     if (!earlier) {
       assertOpen(held);
+      await redateFuture(held);
       await assertWithinRate(held, userId);
     }
-    const { id, createdAt } = earlier ?? (await append(held, userId, sent));
+    const { id, isByHost, createdAt } = earlier ?? (await append(held, userId, sent));
     const { author, readerIds } = await held.tx.db
       .selectFrom('users as u')
       .select([namedPersonJson('u').as('author'), readersOf(activityId, userId).as('readerIds')])
       .where('u.id', '=', userId)
       .executeTakeFirstOrThrow();
-    const isByHost = userId === held.activity.hostId;
     const message = { ...sent, id, author, isByHost, createdAt: createdAt.toISOString() };
     if (!earlier) await tellReaders(held, message, readerIds);
     return message;

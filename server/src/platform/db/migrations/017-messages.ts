@@ -4,17 +4,18 @@ export default [
     id uuid primary key,
     activity_id uuid not null references activities,
     author_id uuid not null references users,
+    is_by_host boolean not null,
     text text,
     idempotency_key text,
     created_at timestamptz not null,
     constraint message_length check (char_length(text) between 1 and 500),
-    constraint thread_order unique (activity_id, created_at)
+    constraint thread_order unique (activity_id, created_at) deferrable
   )`,
   `create unique index one_message_per_send on messages (author_id, activity_id, idempotency_key)
     where idempotency_key is not null`,
   `create index messages_by_author on messages (author_id, created_at)`,
-  `create index standing_messages on messages (author_id, activity_id, created_at)
-    where text is not null`,
+  `create index host_messages on messages (activity_id, created_at)
+    where is_by_host and text is not null`,
 
   `alter table activities
     add cancelled_at timestamptz,
