@@ -46,9 +46,8 @@ test('two browsers on two servers keep one order across a dropped socket and a k
   serveShared,
   openApp,
 }) => {
-  const first = await serveShared(await freePort());
-  const port = await freePort();
-  const second = await serveShared(port);
+  const ports = await Promise.all([freePort(), freePort()]);
+  const [first, second] = await Promise.all(ports.map(serveShared));
   const [ana, tom] = await Promise.all([signUp(first), signUp(second, { displayName: 'Tom' })]);
   const path = `/activity/${(await join(tom, await publish(ana))).id}/messages`;
   const hers = await openApp({ server: first, as: ana, path });
@@ -79,7 +78,7 @@ test('two browsers on two servers keep one order across a dropped socket and a k
   await send(his, 'F');
   await expect(his.getByText('Not sent')).toBeVisible();
   await send(hers, 'E');
-  await serveShared(port);
+  await serveShared(ports[1]);
   await press(his, 'Send again');
   await expectThread([hers, his], [...opening, 'C', 'D', 'E', 'F']);
 });

@@ -3,6 +3,7 @@ import type { ReportedThread } from '@nearby/core';
 import { Time } from '../components/Time';
 
 export function Excerpt({ thread: { activityTitle, messages } }: { thread: ReportedThread }) {
+  const reported = messages.at(-1);
   return (
     <div className="excerpt">
       <p className="caption">
@@ -10,13 +11,14 @@ export function Excerpt({ thread: { activityTitle, messages } }: { thread: Repor
       </p>
       {messages.map((message) => {
         const { authorName, isByReported, text, createdAt } = message;
-        const isReported = message === messages.at(-1);
+        const isReported = message === reported;
+        const isNamesake = !isByReported && authorName === reported?.authorName;
         return (
           <div key={createdAt} className={isReported ? 'message reported' : 'message'}>
             <p className="muted">
               {isReported && <strong>Reported: </strong>}
               <bdi>{authorName}</bdi>
-              {!isByReported && ' (someone else)'} · <Time at={createdAt} />
+              {isNamesake && ' (another person of that name)'} · <Time at={createdAt} />
             </p>
             {text === null ? (
               <p className="muted">It was deleted before the report.</p>

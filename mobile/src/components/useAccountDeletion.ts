@@ -13,8 +13,8 @@ const QUESTIONS = {
     title: 'Delete your account?',
     cancelLabel: 'Keep my account',
     consequences: [
-      'Erased: your number, profile, photos, messages and the words of your activities. Upcoming ones that you host are cancelled, and your spots are freed.',
-      `Kept: the reviews and reports that you wrote, without your name, and what a report about you copied, until ${reportCopyDays} days after it is decided.`,
+      'Erased: your number, profile, trust score, photos, messages and the words of your activities. Upcoming ones that you host are cancelled, and your spots are freed.',
+      `Kept: the reviews and reports that you wrote, without your name. A report about you keeps its copy until ${reportCopyDays} days after it is decided.`,
     ],
   },
   signUp: {

@@ -58,6 +58,8 @@ function withMessage(thread: Thread, message: Message): Thread {
   const [first, ...older] = thread.pages;
   if (!first || itemsOf(thread).some(({ id }) => id === message.id)) return thread;
   const items = [message, ...first.items].sort(newestFirst);
+  // A late retry's answer belongs on an older page.
+  if (first.nextCursor && items.at(-1) === message) return thread;
   const pinned = items.find(({ isByHost }) => isByHost) ?? first.pinned;
   return { ...thread, pages: [{ ...first, items, pinned }, ...older] };
 }

@@ -25,7 +25,7 @@ export function Bubble({ message, onPress }: { message: Message; onPress: () => 
       {!isOwn && (
         <Text variant="label" color={isByHost ? 'brand' : 'muted'}>{`${name} · ${time}`}</Text>
       )}
-      <Text prose color={isOwn ? 'white' : 'ink'}>
+      <Text prose color={isOwn ? 'white' : 'ink'} style={styles.text}>
         {text}
       </Text>
       {isOwn && <Text variant="label" color="white" style={styles.state}>{`Sent · ${time}`}</Text>}
@@ -39,7 +39,7 @@ export function UnsentBubble({ message, sending }: { message: Unsent; sending: S
   return (
     <View>
       <View style={[styles.bubble, styles.own, !isSending && styles.failed]}>
-        <Text prose selectable color={isSending ? 'white' : 'ink'}>
+        <Text prose selectable color={isSending ? 'white' : 'ink'} style={styles.text}>
           {text}
         </Text>
         <Text variant="label" color={isSending ? 'white' : 'danger'} style={styles.state}>
@@ -82,6 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
   own: { alignSelf: 'flex-end', backgroundColor: colors.crimson, borderBottomEndRadius: TAIL },
   other: { alignSelf: 'flex-start', backgroundColor: colors.card, borderBottomStartRadius: TAIL },
   failed: { backgroundColor: colors.dangerSoft, borderColor: colors.danger },
+  text: { fontWeight: '500' },
   state: { alignSelf: 'flex-end', fontWeight: '600' },
   actions: {
     flexDirection: 'row',

@@ -22,7 +22,6 @@ function JoinedCard({ id }: { id: string }) {
       <Row
         icon="chatbubbles"
         title={isClosed ? 'Read the messages' : 'Message the group'}
-        subtitle="Only people who have joined see this."
         trailing={isUnread ? <Tag icon="ellipse" label="Unread" /> : undefined}
         onPress={() => navigation.navigate('Messages', { id })}
       />

@@ -2,7 +2,7 @@
 import { countOf, isolated, LIMITS, type Message } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Card,
   Chip,
@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
 } from '@/components';
+import { useKeyboardOpen } from '@/device/useKeyboardOpen';
 import { space } from '@/theme';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -32,6 +33,8 @@ const CLOSED = `Messages have closed. They are erased ${LIMITS.thread.keptDays} 
 
 function Conversation({ thread, parts, messages }: Props & { messages: Message[] }) {
   const { pinned, quickMessages, sending, query } = thread;
+  // Above the keyboard, a small phone has room only for the thread.
+  const hasRoom = !useKeyboardOpen();
   // The message outlasts its menu, for the report that the menu opens.
   const [menu, setMenu] = useState<{ message: Message; open: boolean }>();
   const choose = (message: Message) => setMenu({ message, open: true });
@@ -39,7 +42,7 @@ function Conversation({ thread, parts, messages }: Props & { messages: Message[]
   return (
     <>
       <View style={styles.top}>
-        <OfflineBanner message="Newer messages load when you are back online." />
+        <OfflineBanner message="There may be newer messages." />
         {thread.refreshFailed && (
           <Notice
             tone="warning"
@@ -47,7 +50,7 @@ function Conversation({ thread, parts, messages }: Props & { messages: Message[]
             action={{ label: 'Try again', onPress: () => void query.refetch() }}
           />
         )}
-        {pinned && (
+        {hasRoom && pinned && (
           <Touchable onPress={() => choose(pinned)}>
             <Card>
               <Pinned message={pinned} lines={2} />
@@ -56,12 +59,17 @@ function Conversation({ thread, parts, messages }: Props & { messages: Message[]
         )}
       </View>
       <MessageList thread={thread} messages={messages} onChoose={choose} />
-      {quickMessages.length > 0 && (
-        <View style={styles.chips}>
+      {hasRoom && quickMessages.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipRow}
+          contentContainerStyle={styles.chips}
+        >
           {quickMessages.map((text) => (
             <Chip key={text} label={text} onPress={() => sending.send(text)} />
           ))}
-        </View>
+        </ScrollView>
       )}
       {menu && (
         <parts.MessageReport key={menu.message.id} message={menu.message}>
@@ -84,7 +92,7 @@ export function ThreadScreen({ thread, parts }: Props) {
   const { activity, query, shutOut, isClosed, sending } = thread;
   const subtitle =
     activity &&
-    `${isolated(activity.title)} · ${countOf(activity.joinedCount, 'person', 'people')}`;
+    `${isolated(activity.title)} · ${countOf(activity.joinedCount, 'person', 'people').replace(' ', '\u00A0')}`;
   const footer = isClosed ? (
     <Text variant="caption" center>
       {CLOSED}
@@ -117,11 +125,6 @@ export function ThreadScreen({ thread, parts }: Props) {
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.gutter, paddingTop: space.lg, gap: space.sm },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.xs,
-  },
+  chipRow: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });
