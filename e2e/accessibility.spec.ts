@@ -99,8 +99,8 @@ test('hosting, the inbox and settings are accessible', async ({ server, openApp 
     await check(page, question);
     await press(page, button);
   };
+  await check(page, 'What kind of activity?');
   await press(page, 'Coffee', 'radio');
-  await step('What kind of activity?');
   await field(page, 'Title').fill(LONG.title);
   await field(page, 'Description').fill(LONG.description);
   await step('What is the plan?');
@@ -117,7 +117,10 @@ test('hosting, the inbox and settings are accessible', async ({ server, openApp 
   await check(page, /^Published/);
   await expect(page).toHaveURL(/\/activity\//);
   await join(guest, { id: page.url().split('/').at(-1)! });
-  await checkSheet(page, 'Remove participant', ARABIC_NAME);
+  await press(page, /^People/);
+  await check(page, 'Going');
+  await checkSheet(page, /^More for/, 'View profile');
+  await press(page, 'Back');
   await checkSheet(page, 'Cancel activity', /^Cancel .*\?/);
 
   await press(page, 'Back');

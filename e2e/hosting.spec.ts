@@ -181,9 +181,12 @@ test('a host removes a participant', async ({ server, openApp }) => {
   const [host, guest] = [await signUp(server), await signUp(server, { displayName: 'Tom' })];
   const { id } = await join(guest, await publish(host, DUBLIN));
   const page = await openApp({ as: host, path: `/activity/${id}` });
-  await press(page, 'Remove participant');
-  await press(page, 'Remove Tom');
+  await press(page, 'People, 1 guest');
+  await press(page, 'More for Tom');
+  await press(page, 'Remove');
   await press(page, 'Yes, remove');
+  await expect(shown(page, 'Nobody yet')).toBeVisible();
+  await press(page, 'Back');
 
   await expect(shown(page, '3 of 4 spots left')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -211,4 +214,35 @@ test('Host again copies an ended activity to a new date', async ({ server, openA
   const [copy] = await hostedBy(host);
   expect(copy).toMatchObject({ ...copied, placeName: ended.placeName, joinedCount: 1 });
   expect(toWallTime(copy!.startAt, 'Europe/Dublin')).toBe(`${date}T10:00`);
+});
+
+test('a weekly activity at a recent place takes at most 12 taps and a title', async ({
+  server,
+  openApp,
+}) => {
+  const host = await signUp(server);
+  await publishEnded(host, [], { ...DUBLIN, placeName: 'College pitch' });
+  const page = await openApp({ as: host });
+  let taps = 0;
+  await page.exposeFunction('countTap', () => (taps += 1));
+  await page.evaluate(`addEventListener('pointerdown', () => countTap(), true)`);
+
+  await press(page, 'Create', 'tab');
+  await press(page, 'Sports', 'radio');
+  await expect(field(page, 'Title')).toBeFocused();
+  await page.keyboard.type('Five-a-side');
+  await press(page, 'Next');
+  for (const chip of ['Tomorrow', '19:00', 'Weekly']) await press(page, chip, 'radio');
+  for (const button of ['Next', /^College pitch/, 'Next', 'Preview']) await press(page, button);
+  await pressPublish(page);
+  await expect(page.getByRole('button', { name: 'Share the link' })).toBeInViewport();
+
+  expect(taps).toBe(11);
+  const dates = (await hostedBy(host)).map(
+    ({ title, placeName, startAt, timezone }) =>
+      `${title}, ${placeName}, ${toWallTime(startAt, timezone)}`,
+  );
+  expect(dates).toEqual(
+    [0, 7].map((days) => `Five-a-side, College pitch, ${addDays(tomorrow(), days)}T19:00`),
+  );
 });

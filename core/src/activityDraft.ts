@@ -4,8 +4,9 @@ import { fieldMessages } from './contract/common';
 import { NO_PLACE, placeOf, strayedKm, type DraftPlace } from './draftPlace';
 import { resolveStart, type DraftStart } from './draftStart';
 import { changedFields, editRefusal, type EditableField } from './edits';
+import { datesDue, scheduleFrom } from './series';
 import type { Reader } from './timeWords';
-import { toWallTime } from './zonedTime';
+import { dateIn, toWallTime, type Instant } from './zonedTime';
 
 /** Fields that a draft holds in another form. */
 type Unfinished = 'category' | 'startAt' | 'durationMin' | 'lat' | 'lon' | 'spots';
@@ -49,12 +50,12 @@ export function draftOf(activity: Activity): ActivityDraft {
   };
 }
 
-/** Everything but the date. */
-export const draftToRepeat = (activity: Activity): ActivityDraft => ({
-  ...draftOf(activity),
-  date: '',
-  chosenStart: null,
-});
+/** The same weekday a week on, or in the first week after that which is not too late. */
+export function draftToRepeat(activity: Activity, now: Instant): ActivityDraft {
+  const [next] = datesDue(scheduleFrom(activity, 'weekly'), [], now);
+  const date = next ? dateIn(next.startAt, activity.timezone) : '';
+  return { ...draftOf(activity), date, chosenStart: null };
+}
 
 function pointProblem(draft: DraftPlace) {
   const { point, middleOf } = draft;

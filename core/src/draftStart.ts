@@ -2,7 +2,7 @@
 import { startProblem } from './lifecycle';
 import { HOUR_MS } from './limits';
 import { formatClock, zoneName, type Reader } from './timeWords';
-import { addDays, instantsAt, toMs, toWallTime, weekdayOf, type Instant } from './zonedTime';
+import { addDays, instantsAt, toMs, toWallTime, type Instant } from './zonedTime';
 
 export interface DraftStart {
   /** "YYYY-MM-DD" and "HH:mm", empty until picked. */
@@ -79,8 +79,6 @@ export const couldStartElsewhere = (draft: DraftStart, now: Instant) =>
 export const earliestDate = (now: Instant) =>
   new Date(toMs(now) - LATEST_ZONE_MS).toISOString().slice(0, 10);
 
-/** Today, the next two days and the coming weekend. */
+/** Today and the six days after it. */
 export const quickDates = (today: string) =>
-  [0, 1, 2, 3, 4, 5, 6]
-    .map((days) => addDays(today, days))
-    .filter((date, days) => days < 3 || weekdayOf(date) % 6 === 0);
+  Array.from({ length: 7 }, (_, days) => addDays(today, days));

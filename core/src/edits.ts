@@ -9,7 +9,7 @@ export type EditableField = keyof ActivityFields;
 const TOPIC_OF = {
   startAt: 'time',
   durationMin: 'time',
-  repeat: 'repeat',
+  repeat: 'repeats',
   placeName: 'place',
   address: 'place',
   lat: 'place',

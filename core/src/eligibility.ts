@@ -88,9 +88,9 @@ export function joinRefusal(activity: Joinable, person: Joiner, now: Instant): R
     : { code: 'full', message: 'This activity is full' };
 }
 
-/** It closes early so that nobody is signed up too late to notice. */
-export const isWaitlistOpen = (activity: Pick<Joinable, 'startAt'>, now: Instant) =>
-  toMs(now) < toMs(activity.startAt) - LIMITS.waitlistClosesHours * HOUR_MS;
+/** From then on nobody is signed up unasked, since they might not notice in time. */
+export const isLastCall = (activity: Pick<Joinable, 'startAt'>, now: Instant) =>
+  toMs(now) >= toMs(activity.startAt) - LIMITS.lastCallHours * HOUR_MS;
 
 /** The waitlist is for people whom only a full activity, or the host's answer, keeps out. */
 export function waitlistRefusal(activity: Joinable, person: Joiner, now: Instant): Refusal | null {

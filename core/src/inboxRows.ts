@@ -10,6 +10,10 @@ export interface InboxRow extends Notification {
   guests: NamedPerson[];
 }
 
+/** The dates of a series share a title, so news of one says which. */
+export const onDay = (day: string | undefined, message: string) =>
+  day ? `${day} · ${message}` : message;
+
 type Run = [Notification, ...Notification[]];
 
 const continues = ([first]: Run, entry: Notification) =>
@@ -27,7 +31,9 @@ function toRow(run: Run): InboxRow {
   const guests = onePerGuest.filter((guest) => guest !== undefined);
   const unreadIds = run.filter(({ read }) => !read).map(({ id }) => id);
   const message =
-    onePerGuest.length > 1 ? joinsInWords(guests, onePerGuest.length) : newest.message;
+    onePerGuest.length > 1
+      ? onDay(newest.day, joinsInWords(guests, onePerGuest.length))
+      : newest.message;
   return { ...newest, message, guests, unreadIds, read: unreadIds.length === 0 };
 }
 

@@ -26,6 +26,7 @@ export * from './thread';
 export * from './timeWords';
 export * from './trust';
 export * from './vocabulary';
+export * from './waitlistOutlook';
 export * from './zonedTime';
 export * from './contract/activities';
 export * from './contract/alerts';

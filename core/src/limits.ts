@@ -25,7 +25,7 @@ export const LIMITS = {
   startAheadYears: 2,
   upcomingHosted: 10,
   series: { datesAhead: 2, emptyDates: 3 },
-  waitlistClosesHours: 2,
+  lastCallHours: 2,
   reviewWindowDays: 7,
   tagsPerReview: 4,
   attendance: { marksToOverrule: 2, lateMoveHours: 24 },

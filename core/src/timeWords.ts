@@ -2,8 +2,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { endOf, type Span } from './lifecycle';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './limits';
 import { countOf } from './text';
-import { addDays, dateIn, offsetMinutes, toWallTime, type Instant } from './zonedTime';
+import type { Repeat } from './vocabulary';
+import { addDays, dateIn, offsetMinutes, toMs, toWallTime, type Instant } from './zonedTime';
 import { periodsOf } from './zoneRules';
 
 /** Who is reading: their present moment, their zone and their clock's style. */
@@ -27,6 +29,16 @@ export const formatLongDate = (date: string, today: string) =>
 export const formatShortDate = (date: string, today: string) =>
   formatDate(date, `EEE d MMM${yearUnlessCurrent(date, today)}`);
 
+/** "Today", "Tomorrow" or "Sat 9", for a day of the coming week. */
+export const formatNearDay = (date: string, today: string) =>
+  date <= addDays(today, 1) ? formatDay(date, today) : formatDate(date, 'EEE d');
+
+const A_SUNDAY = '2023-01-01';
+
+/** "Every Thursday", "Every other Wednesday". */
+export const formatRepeat = (repeat: Repeat, weekday: number) =>
+  `Every ${repeat === 'weekly' ? '' : 'other '}${formatDate(addDays(A_SUNDAY, weekday), 'EEEE')}`;
+
 /** "December", or "March 2026", from a date or a YYYY-MM. Without `today` it names the year. */
 export const formatMonth = (date: string, today = '') =>
   formatDate(`${date.slice(0, 7)}-01`, `MMMM${yearUnlessCurrent(date, today)}`);
@@ -36,6 +48,15 @@ export function formatDay(date: string, today: string) {
   if (date === today) return 'Today';
   if (date === addDays(today, 1)) return 'Tomorrow';
   return date === addDays(today, -1) ? 'Yesterday' : formatShortDate(date, today);
+}
+
+/** "Just now", "5 min ago", "3 h ago", or the day. */
+export function formatAgo(instant: Instant, { now, timeZone }: Reader) {
+  const elapsed = toMs(now) - toMs(instant);
+  if (elapsed < MINUTE_MS) return 'Just now';
+  if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)} min ago`;
+  if (elapsed < DAY_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
+  return formatDay(dateIn(instant, timeZone), dateIn(now, timeZone));
 }
 
 /** From "HH:mm". */

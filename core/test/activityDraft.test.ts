@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
+  addDays,
+  DAY_MS,
   checkDraft,
   draftOf,
   draftToRepeat,
@@ -81,7 +83,7 @@ it.each([
   [placeChosen({ ...PARK, kind: 'town' }), 'lat', 'only the middle'],
   [placeChosen({ ...PARK, kind: 'street' }), 'lat', 'only the middle'],
   [pinMoved(draftOf(saved), DOWNTOWN), 'lat', 'The pin has moved'],
-  [draftToRepeat(saved), 'startAt', 'Choose the date'],
+  [{ date: '' }, 'startAt', 'Choose the date'],
 ] as const)('refuses draft %# on the field that is wrong', (change, field, cause) => {
   const { problems, fields } = check(change);
   expect(problems[field]).toContain(cause);
@@ -91,4 +93,15 @@ it.each([
 it('lets the host go on while the pin is not looked up, but has nothing to publish yet', () => {
   const { problems, fields } = check(pinMoved(NO_PLACE, DOWNTOWN));
   expect([Object.values(problems).filter(Boolean), fields]).toEqual([[], undefined]);
+});
+
+it.each([
+  ['before it', -1, 7],
+  ['a day after it', 1, 7],
+  ['a week after it', 7, 14],
+  ['a month after it', 30, 35],
+])('hosting again %s proposes the next such weekday', (_when, daysSince, daysOn) => {
+  const { date, time } = draftOf(saved);
+  const again = draftToRepeat(saved, Date.parse(saved.startAt) + daysSince * DAY_MS);
+  expect(again).toMatchObject({ date: addDays(date, daysOn), time });
 });

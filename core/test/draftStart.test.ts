@@ -112,12 +112,10 @@ it('lets a time that has passed on the device wait for a place further west', ()
   expect(couldStartElsewhere(draftAt('2027-01-06T05:00', 'Europe/Lisbon'), reader.now)).toBe(false);
 });
 
-it('offers the next days and the weekend', () => {
-  expect(quickDates('2027-01-04').map((date) => date.slice(8))).toEqual([
-    '04',
-    '05',
-    '06',
-    '09',
-    '10',
-  ]);
+it('offers seven days from today', () => {
+  expect(
+    quickDates('2027-01-28')
+      .map((date) => date.slice(8))
+      .join(' '),
+  ).toBe('28 29 30 31 01 02 03');
 });

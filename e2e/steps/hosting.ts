@@ -31,7 +31,6 @@ export async function reachPlaceStep(page: Page, plan: Omit<Plan, 'at'> = {}) {
   const { category = 'Outdoors & hiking', title = 'Sunrise hike', date, time = '09:30' } = plan;
   await press(page, 'Create', 'tab');
   await press(page, category, 'radio');
-  await press(page, 'Next');
   await field(page, 'Title').fill(title);
   await press(page, 'Next');
   await (date ? field(page, 'Date').fill(date) : press(page, 'Tomorrow', 'radio'));

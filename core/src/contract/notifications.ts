@@ -16,6 +16,8 @@ export const notificationSchema = z.object({
   guest: namedPersonSchema.optional(),
   /** What happened, in a sentence. */
   message: z.string(),
+  /** Which date of a series it is about, as `message` begins: "Thu 14 Jan". */
+  day: z.string().optional(),
   /** On a `reviewPrompt`. The time left is not in `message`, where it would go stale. */
   reviewsCloseAt: z.string().optional(),
   read: z.boolean(),

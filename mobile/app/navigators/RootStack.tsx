@@ -8,6 +8,7 @@ import { EditActivityRoute } from '../screens/EditActivityRoute';
 import { MessagesRoute } from '../screens/MessagesRoute';
 import { NewActivityRoute } from '../screens/NewActivityRoute';
 import { NotFoundRoute } from '../screens/NotFoundRoute';
+import { PeopleRoute } from '../screens/PeopleRoute';
 import { ProfileEditRoute } from '../screens/ProfileEditRoute';
 import { ReviewRoute } from '../screens/ReviewRoute';
 import { SettingsRoute } from '../screens/SettingsRoute';
@@ -37,6 +38,7 @@ export function RootStack() {
       <Stack.Screen name="Review" component={ReviewRoute} />
       <Stack.Screen name="NewActivity" component={NewActivityRoute} />
       <Stack.Screen name="EditActivity" component={EditActivityRoute} />
+      <Stack.Screen name="People" component={PeopleRoute} />
       <Stack.Screen name="User" component={UserRoute} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditRoute} />
       <Stack.Screen name="Settings" component={SettingsRoute} />

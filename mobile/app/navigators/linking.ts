@@ -15,6 +15,7 @@ const screens: Required<PathConfigMap<StackScreens>> = {
   Activity: 'activity/:id',
   Messages: 'activity/:id/messages',
   Review: 'activity/:id/review',
+  People: 'activity/:id/people',
   NewActivity: 'host/new',
   EditActivity: 'host/:id',
   User: 'user/:id',

@@ -24,13 +24,15 @@ interface Props {
   /** Left out on the first step. Android's Back button calls it too. */
   onBack?: () => void;
   next: { label?: string; onPress: () => void; busy?: boolean; disabled?: boolean };
+  /** Leads past the steps that can be left out. */
+  shortcut?: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
 export function StepsLayout(props: Props) {
   const styles = useStyles();
   const { gradients } = useTheme();
-  const { title, step, stepCount, question, onClose, onBack, next, children } = props;
+  const { title, step, stepCount, question, onClose, onBack, next, shortcut, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const formScroll = useFormScroll();
   const held = useJustChanged(step);
@@ -71,9 +73,10 @@ export function StepsLayout(props: Props) {
                 variant="tinted"
                 held={held}
                 onPress={onBack}
-                style={styles.fill}
+                style={styles.minor}
               />
             )}
+            {shortcut && <Button {...shortcut} variant="tinted" held={held} style={styles.minor} />}
             <Button {...next} held={held} label={next.label ?? 'Next'} style={styles.next} />
           </View>
         </View>
@@ -101,6 +104,13 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   content: { flexGrow: 1, padding: space.gutter, gap: 14 },
-  buttons: { flexDirection: 'row', gap: space.md, padding: space.gutter, paddingTop: space.sm },
-  next: { flex: 2 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.md,
+    padding: space.gutter,
+    paddingTop: space.sm,
+  },
+  minor: { flexGrow: 1 },
+  next: { flexGrow: 3, maxWidth: '100%' },
 }));

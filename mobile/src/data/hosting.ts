@@ -6,37 +6,61 @@ import {
   type ActivityEdit,
   type ActivityFields,
   type PublicUser,
+  type Scope,
 } from '@nearby/core';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { read } from '@/api/client';
 import { hasCode, unlessGone } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { defineWrite } from '@/api/write';
-import { storeActivity } from './activities';
+import { readActivity, refreshActivity, storeActivity } from './activities';
 import { activityKeys } from './activityKeys';
 import { activityWrite } from './activityWrite';
 
 const holds = (activity: ActivityDetail, edit: ActivityEdit) =>
   changedFields(activity, edit).length === 0;
 
-export const editActivity = activityWrite<{ id: string; edit: ActivityEdit }>({
+export const editActivity = activityWrite<{ id: string; edit: ActivityEdit; scope?: Scope }>({
   name: 'editActivity',
-  send: ({ id, edit }, call) => call('PATCH /activities/:id', { params: { id }, body: edit }),
+  send: ({ id, edit, scope }, call) =>
+    call('PATCH /activities/:id', { params: { id }, query: { scope }, body: edit }),
   isDone: (activity, { edit }) => holds(activity, edit),
 });
 
-export const cancelActivity = activityWrite<{ id: string }>({
+export const cancelActivity = activityWrite<{ id: string; reason?: string; scope?: Scope }>({
   name: 'cancelActivity',
-  send: ({ id }, call) => call('POST /activities/:id/cancel', { params: { id }, body: {} }),
-  isDone: ({ status }) => status === 'cancelled',
+  send: ({ id, reason, scope }, call) =>
+    call('POST /activities/:id/cancel', { params: { id }, query: { scope }, body: { reason } }),
+  isDone: ({ status, repeat }, { scope }) => status === 'cancelled' && !(scope && repeat),
 });
 
-export const removeGuest = activityWrite<{ id: string; guest: PublicUser }>({
+type GuestOf = { id: string; guest: PublicUser };
+
+const guestOf = ({ id, guest }: GuestOf) => `${id}/${guest.id}`;
+
+export const letIn = activityWrite<GuestOf>({
+  name: 'letIn',
+  subject: guestOf,
+  send: ({ id, guest }, call) =>
+    call('POST /activities/:id/participants/:userId', { params: { id, userId: guest.id } }),
+  isDone: ({ participants }, { guest }) => participants.some(({ id }) => id === guest.id),
+});
+
+export const removeGuest = activityWrite<GuestOf>({
   name: 'removeGuest',
-  subject: ({ id, guest }) => `${id}/${guest.id}`,
+  subject: guestOf,
   send: ({ id, guest }, call) =>
     call('DELETE /activities/:id/participants/:userId', { params: { id, userId: guest.id } }),
-  isDone: ({ participants }, { guest }) => !participants.some(({ id }) => id === guest.id),
+  isDone: ({ participants, waiting = [] }, { guest }) =>
+    ![...participants, ...waiting].some(({ id }) => id === guest.id),
+});
+
+export const tellLastGroup = defineWrite<{ id: string; pastId: string }, ActivityDetail>({
+  name: 'tellLastGroup',
+  send: ({ id, pastId }, call) =>
+    call('POST /activities/:id/invitations', { params: { id }, body: { pastId } }),
+  findOut: async ({ id, pastId }) => (await readActivity(pastId)).guestsInvited && readActivity(id),
+  store: (_, { pastId }) => void refreshActivity(pastId),
 });
 
 const publishedUnder = (key: string) => read('GET /me/published', { query: { key } });
@@ -75,7 +99,8 @@ export const publishActivity = defineWrite<{ fields: ActivityFields; key: string
         if (!hasCode(error, 'already_published')) throw error;
         // An earlier Publish arrived though its answer was lost, and the draft has changed since.
         const first = await publishedUnder(key);
-        return editActivity.send({ id: first.id, edit: editBetween(first, fields) }, call);
+        const edit = editBetween(first, fields);
+        return editActivity.send({ id: first.id, edit, scope: 'following' }, call);
       }
     },
     async findOut({ fields, key }) {

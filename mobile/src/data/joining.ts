@@ -1,14 +1,20 @@
-// Joining, leaving and the waitlist.
-import type { ViewerState } from '@nearby/core';
+// Joining or asking to, leaving and the waitlist.
+import type { Activity } from '@nearby/core';
 import { activityWrite } from './activityWrite';
 
-const isIn = (state: ViewerState) => state === 'joined' || state === 'waiting';
+const isIn = ({ viewer }: Activity) => viewer.state === 'joined' || viewer.state === 'waiting';
+
+const hasJoinedOrAsked = (activity: Activity) =>
+  activity.approval ? isIn(activity) : activity.viewer.state === 'joined';
 
 const MOVES = {
-  join: ['POST /activities/:id/join', (state: ViewerState) => state === 'joined'],
-  leave: ['POST /activities/:id/leave', (state: ViewerState) => !isIn(state)],
+  join: ['POST /activities/:id/join', hasJoinedOrAsked],
+  leave: ['POST /activities/:id/leave', (activity: Activity) => !isIn(activity)],
   wait: ['POST /activities/:id/waitlist', isIn],
-  stopWaiting: ['DELETE /activities/:id/waitlist', (state: ViewerState) => state !== 'waiting'],
+  stopWaiting: [
+    'DELETE /activities/:id/waitlist',
+    ({ viewer }: Activity) => viewer.state !== 'waiting',
+  ],
 } as const;
 
 export type Move = keyof typeof MOVES;
@@ -17,5 +23,5 @@ export type Move = keyof typeof MOVES;
 export const makeMove = activityWrite<{ id: string; move: Move }>({
   name: 'makeMove',
   send: ({ id, move }, call) => call(MOVES[move][0], { params: { id } }),
-  isDone: ({ viewer }, { move }) => MOVES[move][1](viewer.state),
+  isDone: (activity, { move }) => MOVES[move][1](activity),
 });

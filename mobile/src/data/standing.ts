@@ -2,7 +2,7 @@
 import {
   hasEnded,
   hasStarted,
-  isWaitlistOpen,
+  isLastCall,
   joinRefusal,
   unmetRestriction,
   type Activity,
@@ -14,11 +14,11 @@ import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 
 export type Standing =
-  | { kind: 'cancelled' | 'ended' | 'open' }
+  | { kind: 'cancelled' | 'ended' | 'open' | 'full' | 'asked' }
   | { kind: 'underway'; attending: boolean }
   | { kind: 'hosting' | 'joined' }
   | { kind: 'refused'; brief: string; reason: string; unmet: RestrictionKind | null }
-  | { kind: 'full' | 'waiting'; waitlistOpen: boolean };
+  | { kind: 'waiting'; lastCall: boolean };
 
 function standingOf(activity: Activity, me: Traits & { id: string }, now: Instant): Standing {
   const { state } = activity.viewer;
@@ -28,14 +28,14 @@ function standingOf(activity: Activity, me: Traits & { id: string }, now: Instan
   if (hasEnded(activity, now)) return { kind: 'ended' };
   if (hasStarted(activity, now)) return { kind: 'underway', attending: state === 'joined' };
   if (state === 'joined') return { kind: activity.hostId === me.id ? 'hosting' : 'joined' };
-  if (!refusal) return { kind: 'open' };
+  if (!refusal) return { kind: activity.approval && state === 'waiting' ? 'asked' : 'open' };
   if (refusal.code === 'full') {
-    const waitlistOpen = isWaitlistOpen(activity, now);
-    return { kind: state === 'waiting' ? 'waiting' : 'full', waitlistOpen };
+    const lastCall = isLastCall(activity, now);
+    return state === 'waiting' ? { kind: 'waiting', lastCall } : { kind: 'full' };
   }
   const unmet = refusal.code === 'restricted' ? unmetRestriction(activity, me) : null;
   // A restriction is named by its own tag, which has room for it.
-  const brief = unmet ? 'Join' : 'Removed';
+  const brief = unmet ? 'Join' : activity.approval ? 'Not accepted' : 'Removed';
   return { kind: 'refused', brief, reason: refusal.message, unmet };
 }
 

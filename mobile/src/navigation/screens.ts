@@ -23,6 +23,7 @@ export type StackScreens = {
   Activity: { id: string };
   Messages: { id: string };
   Review: { id: string };
+  People: { id: string };
   NewActivity: undefined;
   EditActivity: { id: string };
   User: { id: string };

@@ -31,8 +31,8 @@ const fails = (answer: Promise<unknown>) =>
 const shows = (me: Person, path: string, question) => () =>
   me.call('GET', path).then<boolean>(question);
 
-async function withGuest(me: Person) {
-  const [guest, { id }] = await Promise.all([newPerson(), publish(me)]);
+async function withGuest(me: Person, fields = {}) {
+  const [guest, { id }] = await Promise.all([newPerson(), publish(me, fields)]);
   await join(guest, { id });
   return { id, guest: guest.user, path: `/activities/${id}` };
 }
@@ -90,6 +90,16 @@ export const WRITE_CASES: Record<string, (me: Person) => Promise<Scene>> = {
     const { id } = await publish(me);
     const happened = shows(me, `/activities/${id}`, ({ status }) => status === 'cancelled');
     return { call: 'POST /activities/:id/cancel', input: { id }, happened };
+  },
+  async letIn(me) {
+    const { path, ...input } = await withGuest(me, { approval: true });
+    const happened = shows(me, path, ({ joinedCount }) => joinedCount === 2);
+    return { call: 'POST /activities/:id/participants/:userId', input, happened };
+  },
+  async tellLastGroup(me) {
+    const [past, { id }] = await Promise.all([publishEnded(me, []), publish(me)]);
+    const happened = shows(me, `/activities/${past.id}`, ({ guestsInvited }) => guestsInvited);
+    return { call: 'POST /activities/:id/invitations', input: { id, pastId: past.id }, happened };
   },
   async removeGuest(me) {
     const { path, ...input } = await withGuest(me);

@@ -1,7 +1,7 @@
 import { NO_PLACE } from '@nearby/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 import { endSession } from '@/store/session';
 import { strayTap, tap, type } from '../support/actions';
 import { clipboard } from '../support/fakes/clipboard';
@@ -45,7 +45,6 @@ it('goes through the eight steps without a map, naming each mistake beside its f
   await tap('Next');
   expect(screen.getByText('Choose a category.')).toBeOnTheScreen();
   await tap('Coffee', 'radio');
-  await tap('Next');
 
   await type('Title', 'Hi');
   await tap('Next');
@@ -380,4 +379,31 @@ it('tells the limit of 10 before the first step', async () => {
   renderApp('/host/new', { as: host });
   expect(await screen.findByText('You are hosting 10 upcoming activities')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+});
+
+it('spells out a repeat’s next dates, and publishes it with approval straight from Spots', async () => {
+  const date = `${NEXT_YEAR}-06-01`;
+  const { host, app } = await openDraftAt('time', { date, placeVisibility: 'guests' });
+  await tap('19:00', 'radio');
+  await tap('Every 2 weeks', 'radio');
+  expect(screen.getByText(/^Then \w+ 15 Jun, \w+ 29 Jun, \w+ 13 Jul and so on/)).toBeOnTheScreen();
+  await tap('Next');
+  await tap('Next');
+  await screen.findByText('How many spots?');
+  fireEvent.press(screen.getByText(/^Suggested. Without it, anyone who taps Join/));
+  await tap('Preview');
+  await tap('Publish');
+
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await tap('Share the link');
+  const expected = { repeat: 'fortnightly', approval: true, placeVisibility: 'guests' };
+  const dates = await hostedBy(host);
+  expect(dates).toMatchObject([
+    { ...expected, startAt: `${date}T18:00:00.000Z` },
+    { ...expected, startAt: `${NEXT_YEAR}-06-15T18:00:00.000Z` },
+  ]);
+  expect(share.mock.lastCall?.[0].message).toContain(`/a/${dates[0]!.id}`);
+  expect(screen.getByText(/^Every other \w+day$/)).toBeOnTheScreen();
+  await tap(/^Also on: \w+ 15 Jun/, 'link');
+  expect(app.getPathname()).toBe(`/activity/${dates[1]!.id}`);
 });

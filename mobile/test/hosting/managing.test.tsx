@@ -1,5 +1,5 @@
-import type { NewActivity } from '@nearby/core';
-import { screen, waitFor } from '@testing-library/react-native';
+import { instantAt, toWallTime, type NewActivity } from '@nearby/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { tap, type } from '../support/actions';
 import { bodies, holdNext, loseAnswer, spoilOnce } from '../support/fakes/network';
 import { pick } from '../support/pickers';
@@ -10,9 +10,10 @@ import {
   join,
   newPerson,
   publish,
+  publishEnded,
   type Person,
 } from '../support/server';
-import { draftStore, inDays, openDraftAt } from './drafts';
+import { draftStore, hostedBy, inDays, openDraftAt } from './drafts';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -128,19 +129,23 @@ it('lets nobody but the host edit', async () => {
 it('removes a guest and cancels, each only after a question', async () => {
   const { host, id, read } = await withGuests(['Tom', 'Mei']);
   renderApp(`/activity/${id}`, { as: host });
-  await tap('Remove participant');
-  await tap('Remove Tom');
+  await tap('People, 2 guests');
+  await tap('More for Tom');
+  await tap('Remove');
   await tap('Yes, remove');
   await screen.findByText('Tom was removed.');
+  await tap('Back');
 
   await tap('Cancel activity');
   expect(screen.getByText('1 person will be told. This cannot be undone.')).toBeOnTheScreen();
   await tap('Keep it');
   expect(await read()).toMatchObject({ status: 'published', joinedCount: 2 });
   await tap('Cancel activity');
+  await type('Reason', 'Rain');
   await tap('Yes, cancel it');
+  await screen.findByText('Your activity is cancelled.');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen());
-  expect((await read()).status).toBe('cancelled');
+  expect(await read()).toMatchObject({ status: 'cancelled', cancelReason: 'Rain' });
 });
 
 it('asks before Host again replaces a draft', async () => {
@@ -160,4 +165,67 @@ it('asks before Host again replaces a draft', async () => {
   expect(
     screen.getByRole('button', { name: /^Title and description: Sunrise hike/ }),
   ).toBeOnTheScreen();
+});
+
+it('proposes the same time a week on, and tells last time’s group once', async () => {
+  const [host, guest] = [await newPerson(), await newPerson()];
+  const startAt = instantAt(`${inDays(-1)}T10:00`, 'Europe/Lisbon').toISOString();
+  const { id } = await publishEnded(host, [guest], { startAt });
+  renderApp(`/activity/${id}`, { as: host });
+  await tap('Host again');
+  await tap('Preview');
+  await tap('Publish');
+  await tap('Tell last time’s group');
+  await screen.findByText('Last time’s group has been told.');
+  expect(screen.queryByRole('button', { name: 'Tell last time’s group' })).toBeNull();
+
+  const [again] = await hostedBy(host);
+  expect(toWallTime(again!.startAt, 'Europe/Lisbon')).toBe(`${inDays(6)}T10:00`);
+  expect((await guest.call('GET', '/notifications')).items).toContainEqual(
+    expect.objectContaining({ type: 'invited', activityId: again!.id }),
+  );
+});
+
+it('asks which dates of a series to edit, and which to cancel', async () => {
+  const { host, id } = await withGuests([], { repeat: 'weekly' });
+  const dates = async () => (await hostedBy(host)).map((date) => `${date.spots} ${date.status}`);
+  renderApp(`/activity/${id}`, { as: host });
+  for (const [spots, scope] of [
+    ['6', 'This and later dates'],
+    ['10', /^This date, /],
+  ] as const) {
+    await tap('Edit');
+    await tap(/^Spots:/);
+    await tap(spots, 'radio');
+    await tap('Preview');
+    await tap(scope, 'radio');
+    await tap('Save changes');
+    await screen.findByText(new RegExp(`of ${spots} spots left`));
+  }
+  expect(await dates()).toEqual(['10 published', '6 published']);
+
+  await tap('Cancel activity');
+  await tap('This and later dates', 'radio');
+  await tap('Yes, cancel it');
+  await screen.findByText('This and later dates are cancelled.');
+  expect(await dates()).toEqual(['10 cancelled', '6 cancelled']);
+});
+
+it('lets one person in, says why another cannot be, and declines them', async () => {
+  const { host, guests, id } = await withGuests(['Tom', 'Mei'], { approval: true, spots: 2 });
+  renderApp('/inbox', { as: host });
+  fireEvent.press(await screen.findByText('Mei asked to join.'));
+  await tap('Let in Mei');
+  await screen.findByText('Sunrise hike · 2 of 2');
+  await tap('Let in Tom');
+  await screen.findByText('Tom cannot be let in. This activity is full.');
+  await tap('More for Tom');
+  await tap('Decline');
+  await tap('Yes, decline');
+  await screen.findByText('Tom was declined.');
+
+  const answers = guests.map(
+    async (guest) => (await guest.call('GET', `/activities/${id}`)).viewer,
+  );
+  expect(await Promise.all(answers)).toMatchObject([{ state: 'removed' }, { state: 'joined' }]);
 });

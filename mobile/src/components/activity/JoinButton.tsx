@@ -16,22 +16,21 @@ export function JoinButton({ activity }: { activity: Activity }) {
     'aria-label': `Join ${activity.title}`,
     ...join,
   };
+  const askProps = { label: 'Ask to join', 'aria-label': `Ask to join ${activity.title}` };
 
   switch (standing?.kind) {
     case 'open':
-      return <Button {...joinProps} />;
+      return <Button {...joinProps} {...(activity.approval && askProps)} />;
     case 'full':
       return (
         <View style={styles.pair}>
-          {standing.waitlistOpen && (
-            <Button
-              slim
-              variant="tinted"
-              label="Waitlist"
-              aria-label={`Waitlist for ${activity.title}`}
-              {...wait}
-            />
-          )}
+          <Button
+            slim
+            variant="tinted"
+            label="Waitlist"
+            aria-label={`Waitlist for ${activity.title}`}
+            {...wait}
+          />
           <Button variant="tinted" {...joinProps} />
         </View>
       );
@@ -45,15 +44,15 @@ export function JoinButton({ activity }: { activity: Activity }) {
           aria-label={`Join ${activity.title}. ${standing.reason}`}
         />
       );
+    case 'asked':
+      return <Tag tone="warning" icon="hourglass" label="Asked" />;
     case 'waiting':
-      return standing.waitlistOpen ? (
+      return (
         <Tag
           tone="warning"
           icon="hourglass"
           label={`Waitlist #${activity.viewer.waitlistPosition}`}
         />
-      ) : (
-        <Tag tone="neutral" label="Waitlist closed" />
       );
     case 'joined':
       return <Tag tone="success" icon="checkmark-circle" label="Joined" />;

@@ -6,6 +6,7 @@ import {
   formatRoughDistance,
   formatStart,
   formatStartUnder,
+  REPEAT_LABELS,
   type Activity,
   type DistanceUnit,
   type Reader,
@@ -20,7 +21,10 @@ import { HOST_IS_OUTSIDE, isCancelled, isOpen, type Occupancy } from './activity
 export type CardFacts = Pictured &
   Occupancy &
   Restrictions &
-  Pick<Activity, 'durationMin' | 'timezone' | 'placeName' | 'placeVisibility' | 'distanceKm'> & {
+  Pick<
+    Activity,
+    'durationMin' | 'repeat' | 'timezone' | 'placeName' | 'placeVisibility' | 'distanceKm'
+  > & {
     hostMeetsRestrictions?: boolean;
     host: ComponentProps<typeof Avatar>['person'] & ComponentProps<typeof TrustBadge>['person'];
   };
@@ -41,8 +45,9 @@ export function cardWords(
   const start = day
     ? formatStartUnder(day, startAt, timezone, reader)
     : formatStart(startAt, timezone, reader);
-  const when = (from: string) => [from, formatDuration(durationMin)].join(' · ');
   const distanceOf = activity.placeVisibility === 'guests' ? formatRoughDistance : formatDistance;
+  const repeats = activity.repeat ? [REPEAT_LABELS[activity.repeat]] : [];
+  const when = (from: string) => [from, formatDuration(durationMin), ...repeats].join(' · ');
   return {
     when: when(start),
     /** With its day, for someone who hears the card alone. */

@@ -1,7 +1,7 @@
 // Joining, leaving and the waitlist, for one activity.
 import {
   describeRestrictions,
-  isWaitlistOpen,
+  isLastCall,
   unmetRestriction,
   type Activity,
   type ActivityDetail,
@@ -24,9 +24,15 @@ function announce(activity: ActivityDetail, { move }: { move: Move }) {
     haptics.success();
     void announceJoin(activity);
   } else if (state === 'waiting') {
-    toast.success(`You are number ${waitlistPosition} on the waitlist.`);
+    toast.success(
+      activity.approval
+        ? 'Request sent. We will tell you the answer.'
+        : `You are number ${waitlistPosition} on the waitlist.`,
+    );
+  } else if (move === 'leave') {
+    toast.info(`You left “${activity.title}”.`);
   } else {
-    toast.info(move === 'leave' ? `You left “${activity.title}”.` : 'You left the waitlist.');
+    toast.info(activity.approval ? 'You withdrew your request.' : 'You left the waitlist.');
   }
 }
 
@@ -34,11 +40,25 @@ function leavingCosts(activity: Activity, me: Traits | null) {
   if (me && unmetRestriction(activity, me)) {
     return 'You no longer meet its restrictions, so you could not join again.';
   }
-  const mayBeTaken = activity.joinedCount >= activity.spots && isWaitlistOpen(activity, Date.now());
+  if (activity.approval) return 'To come after all, you would have to ask again.';
+  const mayBeTaken = activity.joinedCount >= activity.spots && !isLastCall(activity, Date.now());
   return mayBeTaken
     ? 'If someone is on the waitlist, your spot goes to them at once.'
     : 'You can join again for as long as there is a free spot.';
 }
+
+const STOP_WAITING = {
+  title: 'Leave the waitlist?',
+  message: 'You lose your place in line.',
+  confirmLabel: 'Give up my place',
+};
+
+const WITHDRAW = {
+  title: 'Withdraw your request?',
+  message: 'You can ask again until it starts.',
+  confirmLabel: 'Withdraw',
+  cancelLabel: 'Keep asking',
+};
 
 export function useJoining(activity: Activity, held = false) {
   const { id } = activity;
@@ -85,12 +105,7 @@ export function useJoining(activity: Activity, held = false) {
     ),
     stopWaiting: buttonFor(
       'stopWaiting',
-      () =>
-        void makeIfConfirmed('stopWaiting', {
-          title: 'Leave the waitlist?',
-          message: 'You lose your place in line.',
-          confirmLabel: 'Give up my place',
-        }),
+      () => void makeIfConfirmed('stopWaiting', activity.approval ? WITHDRAW : STOP_WAITING),
     ),
   };
 }

@@ -6,6 +6,7 @@ import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { HostingSteps } from './HostingSteps';
 import { HostingStop } from './HostingStop';
+import { ScopeChoice } from './ScopeChoice';
 import { useEditActivity } from './useEditActivity';
 
 const TITLE = 'Edit activity';
@@ -38,14 +39,19 @@ export function EditActivity({ id }: { id: string }) {
 }
 
 function EditSteps({ activity }: { activity: ActivityDetail }) {
-  const { form, started, close, submit } = useEditActivity(activity);
+  const { form, started, dates, close, submit } = useEditActivity(activity);
   return (
     <HostingSteps
       form={form}
       title={TITLE}
       onClose={close}
       submit={submit}
-      above={started && <Notice message="It has started, so only the description can change." />}
+      above={
+        <>
+          {started && <Notice message="It has started, so only the description can change." />}
+          {form.step === 'preview' && <ScopeChoice activity={activity} {...dates} />}
+        </>
+      }
     />
   );
 }

@@ -1,103 +1,87 @@
 // What a host can do with their activity, for its detail screen.
-import { editRefusal, frozenRefusal, type ActivityDetail } from '@nearby/core';
+import { countOf, editRefusal, frozenRefusal, LIMITS, type ActivityDetail } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useOnline } from '@/api/connection';
-import { Avatar, Button, Card, Row, Sheet, Text } from '@/components';
+import { Card, Notice, Row, Tag, Text, Touchable } from '@/components';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
-import { space } from '@/theme';
+import { makeStyles, sizes, space } from '@/theme';
+import { CancelSheet } from './CancelSheet';
 import { draftAgain } from './draftStore';
-import { useHostActions } from './useHostActions';
 
 export function HostTools({ activity }: { activity: ActivityDetail }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const me = useMe();
   const { now } = useReader();
-  const online = useOnline();
-  const [listing, setListing] = useState(false);
-  const { cancel, cancelling, remove, removingId } = useHostActions(activity, () =>
-    setListing(false),
-  );
+  const [cancelling, setCancelling] = useState(false);
+  const { id, series, approval, waitlistCount } = activity;
   if (activity.hostId !== me?.id) return null;
 
   const open = !frozenRefusal(activity, now);
-  const guests = activity.participants.filter((person) => person.id !== activity.hostId);
-  const removable = open && guests.length > 0;
-  const tool = { variant: 'tinted', compact: true, disabled: !online, style: styles.tool } as const;
+  const guests =
+    activity.joinedCount > 1 ? countOf(activity.joinedCount - 1, 'guest') : 'No guests';
+  const waiting =
+    open && waitlistCount > 0
+      ? approval
+        ? countOf(waitlistCount, 'request')
+        : `${waitlistCount} waiting`
+      : undefined;
+
+  async function hostAgain() {
+    if (await draftAgain(activity)) navigation.navigate('NewActivity');
+  }
 
   return (
     <Card title="Host tools">
-      <View style={styles.tools}>
-        {!editRefusal(activity, {}, now) && (
-          <Button
-            {...tool}
-            label="Edit"
-            icon="create-outline"
-            onPress={() => navigation.navigate('EditActivity', { id: activity.id })}
-          />
-        )}
-        <Button
-          {...tool}
-          label="Host again"
+      {series?.waitsForRoom && (
+        <Notice
+          tone="warning"
           icon="repeat"
-          onPress={() =>
-            void draftAgain(activity).then(
-              (drafted) => drafted && navigation.navigate('NewActivity'),
-            )
-          }
+          title="The next date is waiting"
+          message={`You are hosting ${LIMITS.upcomingHosted} upcoming activities, which is the most. It is added once one ends or is cancelled.`}
         />
-        {removable && (
-          <Button
-            {...tool}
-            label="Remove participant"
-            icon="person-remove-outline"
-            onPress={() => setListing(true)}
-          />
-        )}
-        {open && (
-          <Button
-            {...tool}
-            label="Cancel activity"
-            icon="close-circle-outline"
-            variant="danger"
-            busy={cancelling}
-            onPress={() => void cancel()}
-          />
-        )}
-      </View>
-      <Sheet
-        open={listing && removable}
-        onClose={() => setListing(false)}
-        title="Remove participant"
-      >
-        <Text color="muted">People can be removed until the activity starts.</Text>
-        {guests.map((guest) => (
-          <Row
-            key={guest.id}
-            leading={<Avatar person={guest} />}
-            title={guest.displayName}
-            subtitle={`Trust score ${guest.trustScore}`}
-            trailing={
-              <Button
-                label="Remove"
-                aria-label={`Remove ${guest.displayName}`}
-                variant="danger"
-                compact
-                disabled={!online}
-                busy={removingId === guest.id}
-                onPress={() => void remove(guest)}
-              />
-            }
-          />
-        ))}
-      </Sheet>
+      )}
+      <Row
+        icon="people"
+        title="People"
+        subtitle={guests}
+        aria-label={['People', guests, waiting].filter(Boolean).join(', ')}
+        trailing={waiting && <Tag tone="warning" icon="hourglass" label={waiting} />}
+        onPress={() => navigation.navigate('People', { id })}
+      />
+      {!editRefusal(activity, {}, now) && (
+        <Row
+          icon="create"
+          title="Edit"
+          onPress={() => navigation.navigate('EditActivity', { id })}
+        />
+      )}
+      {!(open && activity.repeat) && !series?.otherDates.length && (
+        <Row icon="repeat" title="Host again" onPress={() => void hostAgain()} />
+      )}
+      {open && (
+        <Touchable onPress={() => setCancelling(true)} style={styles.cancel}>
+          <Text variant="strong" color="danger" center>
+            Cancel activity
+          </Text>
+        </Touchable>
+      )}
+      <CancelSheet
+        activity={activity}
+        open={cancelling && open}
+        onClose={() => setCancelling(false)}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tool: { flexGrow: 1, minWidth: '45%' },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  cancel: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));

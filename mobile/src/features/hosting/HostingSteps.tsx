@@ -32,6 +32,10 @@ function nextLabel({ step, draft, returnsToPreview }: HostingForm) {
   return skips ? 'Skip' : 'Next';
 }
 
+/** All that follows Spots is optional. */
+const hasShortcut = ({ step, returnsToPreview }: HostingForm) =>
+  !returnsToPreview && (step === 'spots' || step === 'restrictions');
+
 interface Props extends StepProps {
   title: string;
   onClose: () => void;
@@ -75,6 +79,7 @@ export function HostingSteps({ form, title, onClose, submit, above, below }: Pro
       step={STEPS.indexOf(step) + 1}
       stepCount={STEPS.length}
       onBack={form.back}
+      shortcut={hasShortcut(form) ? { label: 'Preview', onPress: form.toPreview } : undefined}
     >
       <OfflineBanner
         message={`You can go on. “${submit.label}” works again when you are back online.`}

@@ -1,10 +1,17 @@
 // The new activity's draft. It stays on the device until it is published, or until sign-out.
-import { draftToRepeat, EMPTY_DRAFT, type Activity, type ActivityDraft } from '@nearby/core';
+import {
+  draftToRepeat,
+  EMPTY_DRAFT,
+  statusAt,
+  type ActivityDetail,
+  type ActivityDraft,
+} from '@nearby/core';
 import { AT_ONCE, queryClient } from '@/api/queryClient';
 import { underWay } from '@/api/useWrite';
 import { confirm, toast } from '@/components';
 import { publishActivity, publishedQuery } from '@/data/hosting';
 import { abandonUpload } from '@/data/photos';
+import { currentReader } from '@/device/clock';
 import { createAccountStore } from '@/store/accountStorage';
 import { currentSignIn } from '@/store/session';
 import type { Progress } from './stepOrder';
@@ -14,12 +21,15 @@ interface SavedDraft {
   progress: Progress;
   /** The Idempotency-Key, from the first Publish on. */
   publishKey: string | null;
+  /** The activity that it repeats, if that one has guests to tell. */
+  pastId: string | null;
 }
 
 const BLANK: SavedDraft = {
   draft: EMPTY_DRAFT,
   progress: { step: 'category', returnTo: null },
   publishKey: null,
+  pastId: null,
 };
 
 export const useDraftStore = createAccountStore<SavedDraft>('draft', () => BLANK);
@@ -58,8 +68,8 @@ export async function fateOfDraft() {
   return 'unknown';
 }
 
-/** Drafts a copy of the activity, which needs only a date. Resolves to whether to open the steps. */
-export async function draftAgain(activity: Activity) {
+/** Drafts a copy of the activity for the next week. Resolves to whether to open the steps. */
+export async function draftAgain(activity: ActivityDetail) {
   const { draft } = useDraftStore.getState();
   const fate = await fateOfDraft();
   // If it is live, the steps say so and offer to open it.
@@ -75,8 +85,11 @@ export async function draftAgain(activity: Activity) {
     }));
   if (!replace) return false;
   clearDraft();
+  const { now } = currentReader();
+  const hasGroup = statusAt(activity, now) === 'completed' && activity.joinedCount > 1;
   useDraftStore.setState({
-    draft: draftToRepeat(activity),
+    draft: draftToRepeat(activity, now),
+    pastId: hasGroup && !activity.guestsInvited ? activity.id : null,
     progress: { step: 'time', returnTo: 'preview' },
   });
   return true;

@@ -4,9 +4,9 @@ import type { DraftProblems, EditableField } from '@nearby/core';
 export const STEP_FIELDS = {
   category: ['category'],
   about: ['title', 'description'],
-  time: ['startAt', 'durationMin'],
+  time: ['startAt', 'durationMin', 'repeat'],
   place: ['lat', 'lon', 'placeName', 'address', 'placeVisibility'],
-  spots: ['spots'],
+  spots: ['spots', 'approval'],
   restrictions: ['ageGroups', 'genders', 'languages'],
   photo: ['photoUrl'],
   preview: [],

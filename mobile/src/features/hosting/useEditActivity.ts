@@ -5,6 +5,7 @@ import {
   hasStarted,
   type ActivityDetail,
   type ActivityDraft,
+  type Scope,
 } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -30,9 +31,16 @@ export function useEditActivity(saved: ActivityDetail) {
   const allowed = (edit: Partial<ActivityDraft>) =>
     started ? { description: edit.description ?? base.description } : edit;
 
+  const draft = { ...base, ...allowed(touched) };
+  const [chosenScope, setScope] = useState<Scope>();
+  const fixedBecause =
+    draft.repeat === saved.repeat ? undefined : 'You are changing how it repeats.';
+  const scope = fixedBecause ? 'following' : chosenScope;
+
   const form = useHostingForm({
     saved,
-    draft: { ...base, ...allowed(touched) },
+    scope,
+    draft,
     update: (change) => changeEdit(id, change({ ...base, ...editOf(id) })),
     progress: started && progress.step !== 'about' ? { step: 'preview', returnTo: null } : progress,
     setProgress,
@@ -47,7 +55,7 @@ export function useEditActivity(saved: ActivityDetail) {
 
   function readEdit() {
     const checked = form.next();
-    return checked && { id, edit: editBetween(saved, checked) };
+    return checked && { id, scope, edit: editBetween(saved, checked) };
   }
 
   const save = useFormWrite(editActivity, readEdit, {
@@ -86,6 +94,7 @@ export function useEditActivity(saved: ActivityDetail) {
   return {
     form,
     started,
+    dates: { scope, fixedBecause, onChange: setScope },
     close: () => void close(),
     submit: { ...save, label: 'Save changes', busy, disabled: !changed },
   };

@@ -4,6 +4,7 @@ import {
   type ActivityDetail,
   type ActivityDraft,
   type DraftProblems,
+  type Scope,
 } from '@nearby/core';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -25,6 +26,8 @@ interface Source {
   setProgress: (progress: Progress) => void;
   /** The activity being edited. */
   saved?: ActivityDetail;
+  /** Whether the edit is for its later dates too. */
+  scope?: Scope;
 }
 
 interface Refused {
@@ -35,7 +38,7 @@ interface Refused {
 
 const NOT_REFUSED: Refused = { fields: {} };
 
-export function useHostingForm({ draft, update, progress, setProgress, saved }: Source) {
+export function useHostingForm({ draft, update, progress, setProgress, saved, scope }: Source) {
   const { step, returnTo } = progress;
   const reader = useReader();
   const [showsProblems, setShowsProblems] = useState(false);
@@ -63,11 +66,11 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
   }
 
   /** Checks by the clock of this very moment. Answers the fields when all is well. */
-  function next() {
+  function advance(from: Progress, latest = draft) {
     const now = currentReader();
     useReader.setState(now);
-    const fresh = checkDraft(draft, now, saved);
-    const { progress: to, blocked } = afterNext(progress, { ...fresh.problems, ...photoProblem });
+    const fresh = checkDraft(latest, now, saved);
+    const { progress: to, blocked } = afterNext(from, { ...fresh.problems, ...photoProblem });
     setRefused(NOT_REFUSED);
     go(to, blocked);
     return photo.problem ? undefined : fresh.fields;
@@ -94,6 +97,7 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
   return {
     draft,
     saved,
+    scope,
     step,
     reader,
     check,
@@ -106,7 +110,13 @@ export function useHostingForm({ draft, update, progress, setProgress, saved }: 
     photo,
     lookUp: usePinLookUp(draft, update),
     change,
-    next,
+    next: () => advance(progress),
+    /** For a step that one tap settles. */
+    answer(patch: Partial<ActivityDraft>) {
+      change(patch);
+      advance(progress, { ...draft, ...patch });
+    },
+    toPreview: () => advance({ step, returnTo: 'preview' }),
     back: previous && !opensOnPreview ? () => go({ step: previous, returnTo: null }) : undefined,
     jumpTo: (to: StepName) => go({ step: to, returnTo: 'preview' }, true),
     skipTo: (to: StepName) => go({ step: to, returnTo }),

@@ -11,6 +11,7 @@ import type { StackNavigation } from '@/navigation/screens';
 import { useMe } from '@/store/session';
 import { keepUnsaved } from './activityEdits';
 import { clearDraft, fateOfDraft, isBegun, publishKey, useDraftStore } from './draftStore';
+import { useJustPublished } from './justPublished';
 import { useOwnUpcoming } from './ownActivities';
 import type { Progress } from './stepOrder';
 import { useHostingForm, type DraftUpdate } from './useHostingForm';
@@ -33,6 +34,7 @@ export function useNewActivity() {
     const last = useDraftStore.getState();
     const isBehind = keepUnsaved(activity, last.draft);
     setFinished(last);
+    useJustPublished.setState({ id: activity.id, pastId: last.pastId });
     clearDraft();
     haptics.success();
     if (isBehind) toast.info('Published, apart from what you changed meanwhile.');

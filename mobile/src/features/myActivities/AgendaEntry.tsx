@@ -5,6 +5,7 @@ import {
   formatDuration,
   hasEnded,
   hasStarted,
+  REPEAT_LABELS,
   toWallTime,
   type Activity,
   type Reader,
@@ -14,15 +15,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, SmallPhoto, Tag, Text, Touchable } from '@/components';
 import { ReviewBadge } from '@/components/activity/ReviewBadge';
+import { useStanding } from '@/data/standing';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { categoryLooks, radii, space } from '@/theme';
 import { MessagesButton } from './MessagesButton';
 
-function whenInWords({ startAt, timezone, durationMin }: Activity, reader: Reader) {
+function whenInWords({ startAt, timezone, durationMin, repeat }: Activity, reader: Reader) {
   const clock = formatClock(toWallTime(startAt, timezone).slice(11), reader.uses24Hours);
   const zone = foreignZoneName(startAt, timezone, reader);
-  return `${zone ? `${clock} ${zone}` : clock} · ${formatDuration(durationMin)}`;
+  const repeats = repeat ? [REPEAT_LABELS[repeat]] : [];
+  return [zone ? `${clock} ${zone}` : clock, formatDuration(durationMin), ...repeats].join(' · ');
 }
 
 function Thumbnail({ activity: { category, photoUrl, status } }: { activity: Activity }) {
@@ -36,6 +39,14 @@ function Thumbnail({ activity: { category, photoUrl, status } }: { activity: Act
       <SmallPhoto url={photoUrl} />
     </LinearGradient>
   );
+}
+
+function WaitingTag({ activity }: { activity: Activity }) {
+  const kind = useStanding(activity)?.kind;
+  if (kind === 'open') return <Tag tone="success" icon="flash" label="A spot is free" />;
+  const label =
+    kind === 'asked' ? 'Asked to join' : `Waitlist, no. ${activity.viewer.waitlistPosition}`;
+  return <Tag tone="warning" icon="hourglass" label={label} />;
 }
 
 export function AgendaEntry({ activity }: { activity: Activity }) {
@@ -78,13 +89,7 @@ export function AgendaEntry({ activity }: { activity: Activity }) {
                 <Text variant="caption">{`${joinedCount} of ${spots} spots taken`}</Text>
               )}
               {hosting && <Tag icon="megaphone" label="Host" />}
-              {!cancelled && viewer.state === 'waiting' && (
-                <Tag
-                  tone="warning"
-                  icon="hourglass"
-                  label={`Waitlist, no. ${viewer.waitlistPosition}`}
-                />
-              )}
+              {!cancelled && viewer.state === 'waiting' && <WaitingTag activity={activity} />}
               {!cancelled && underWay && <Tag tone="success" icon="radio" label="Happening now" />}
             </View>
           </View>

@@ -76,7 +76,7 @@ export function SettingsScreen({ parts }: Props) {
           kind="joins"
           icon="person-add"
           title="New guests"
-          subtitle="At activities that you host"
+          subtitle="Joins, requests and drop-outs when you host"
         />
         <NotifyRow kind="reviews" icon="star" title="Review prompts" subtitle="After an activity" />
         <Text variant="caption">Your inbox lists all of these either way.</Text>

@@ -1,5 +1,12 @@
 // Edits one activity, and sees to what follows for its guests and for those who wait.
-import { changedFields, editRefusal, isMove, topicsOf, type ActivityEdit } from '@nearby/core';
+import {
+  changedFields,
+  editRefusal,
+  isMove,
+  opensSpots,
+  topicsOf,
+  type ActivityEdit,
+} from '@nearby/core';
 import { refuseIf } from '../../model/activities/activityAccess';
 import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
 import { announceChange } from '../../model/roster/announcements';
@@ -32,7 +39,6 @@ export async function applyEdit(held: HeldActivity, sent: ActivityEdit) {
 
   const shutOut = topicsOf(changed).includes('restrictions') ? await dismissUnqualified(held) : [];
   await tellOfEdit(held, changed);
-  const opensSpots = held.activity.spots > activity.spots || changes.approval === false;
-  await (opensSpots ? passOnSpots : admitWaiting)(held);
+  await (opensSpots(activity, held.activity) ? passOnSpots : admitWaiting)(held);
   await announceChange(held, ...shutOut);
 }

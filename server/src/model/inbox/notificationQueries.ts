@@ -5,6 +5,7 @@ import {
   formatFixedDay,
   isolated,
   LIMITS,
+  onDay,
   reviewsCloseAt,
   type Category,
   type InboxPage,
@@ -139,9 +140,8 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
 
 const UNDATED: readonly NotificationType[] = ['invited', 'match', 'seriesStopped'];
 
-/** The dates of a series share a title, so news of one says which. */
 const whichDate = (row: NotificationRow) =>
-  row.isInSeries && !UNDATED.includes(row.type) ? `${dayOf(row)} · ` : '';
+  row.isInSeries && !UNDATED.includes(row.type) ? dayOf(row) : undefined;
 
 export const toNotification = (row: NotificationRow): Notification => ({
   id: row.id,
@@ -150,7 +150,8 @@ export const toNotification = (row: NotificationRow): Notification => ({
   activityId: row.activityId,
   activityTitle: row.isHidden ? CATEGORY_LABELS[row.category] : row.activityTitle,
   ...(row.guest && { guest: row.guest }),
-  message: whichDate(row) + MESSAGES[row.type](row),
+  message: onDay(whichDate(row), MESSAGES[row.type](row)),
+  day: whichDate(row),
   ...(row.type === 'reviewPrompt' && { reviewsCloseAt: reviewsCloseAt(row).toISOString() }),
   read: row.read,
   createdAt: row.createdAt.toISOString(),

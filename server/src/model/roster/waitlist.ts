@@ -1,10 +1,5 @@
 // Passes free spots to those who wait: first come, first served, among those who still qualify.
-import {
-  admissionRefusal,
-  isWaitlistOpen,
-  restrictionPhrase,
-  unmetRestriction,
-} from '@nearby/core';
+import { admissionRefusal, isLastCall, restrictionPhrase, unmetRestriction } from '@nearby/core';
 import { traitsOf, type PrivateTraits } from '../activities/activityView';
 import { personVisible } from '../visibility';
 import { tellHost, tellOfJoins, toldToday } from './announcements';
@@ -37,7 +32,7 @@ async function nextInLine(held: HeldActivity) {
 /** Answers who got in. Someone whose own profile now bars them keeps their place in line. */
 export async function admitWaiting(held: HeldActivity, actorId?: string): Promise<string[]> {
   const { context, tx, activity, now } = held;
-  if (!isWaitlistOpen(activity, now)) return [];
+  if (isLastCall(activity, now)) return [];
   const admitted = (await nextInLine(held)).slice(0, activity.spots - activity.joinedCount);
   if (admitted.length === 0) return [];
 
@@ -58,8 +53,8 @@ async function offerSpots(held: HeldActivity, actorId?: string) {
 
 /** Call it when a spot has become free. `formerGuestId` is whose it was, if anyone's. */
 export async function passOnSpots(held: HeldActivity, formerGuestId?: string) {
-  if (isWaitlistOpen(held.activity, held.now)) await admitWaiting(held);
-  else await offerSpots(held, formerGuestId);
+  if (isLastCall(held.activity, held.now)) await offerSpots(held, formerGuestId);
+  else await admitWaiting(held);
 }
 
 /** For someone who is joined. */

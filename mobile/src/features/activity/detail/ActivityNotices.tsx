@@ -1,5 +1,5 @@
 // What someone must know before they read the rest of an activity.
-import { isolated, type ActivityDetail } from '@nearby/core';
+import { isolated, REQUEST_LAPSED, type ActivityDetail } from '@nearby/core';
 import { useOnline } from '@/api/connection';
 import { Notice, OfflineBanner } from '@/components';
 import type { Standing } from '@/data/standing';
@@ -13,6 +13,7 @@ interface Props {
 export function ActivityNotices({ standing, detail, onRetry }: Props) {
   const online = useOnline();
   const isOver = standing?.kind === 'cancelled' || standing?.kind === 'ended';
+  const hasStarted = standing?.kind === 'underway' || standing?.kind === 'ended';
 
   return (
     <>
@@ -49,6 +50,9 @@ export function ActivityNotices({ standing, detail, onRetry }: Props) {
         />
       )}
       {standing?.kind === 'ended' && <Notice icon="flag" message="This activity has ended." />}
+      {hasStarted && detail?.approval && detail.viewer.state === 'waiting' && (
+        <Notice tone="warning" icon="hourglass" message={`${REQUEST_LAPSED}.`} />
+      )}
       {detail?.blockedPersonGoing && !isOver && (
         <Notice tone="warning" icon="ban" message="Someone you blocked is going" />
       )}

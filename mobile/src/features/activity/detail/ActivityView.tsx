@@ -12,6 +12,7 @@ import { space } from '@/theme';
 import { ActivityNotices } from './ActivityNotices';
 import { HostCard } from './HostCard';
 import { hasJoinBar, JoinBar } from './JoinBar';
+import { OtherDates } from './OtherDates';
 import { ParticipantsCard } from './ParticipantsCard';
 import type { DetailParts } from './parts';
 import { RestrictionsCard } from './RestrictionsCard';
@@ -57,9 +58,11 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
         />
         <View style={styles.cards}>
           <ActivityNotices standing={standing} detail={detail} onRetry={onRetry} />
+          <parts.SpreadTheWord activity={activity} />
           <parts.ReviewCallout activity={activity} />
           <parts.ThreadCard activity={activity} />
           <WhenWhereCard activity={activity} parts={parts} />
+          {detail && <OtherDates detail={detail} />}
           {detail && <parts.HostTools activity={detail} />}
           <HostCard host={activity.host} />
           {activity.description !== '' && (

@@ -7,9 +7,14 @@ import { useJustChanged } from '@/components/useJustChanged';
 import type { Standing } from '@/data/standing';
 import { space } from '@/theme';
 
-const WAITLIST_CLOSED = `The waitlist closed ${LIMITS.waitlistClosesHours} hours before the start. If a spot opens, the first to join gets it.`;
-
-const WITH_BAR: readonly Standing['kind'][] = ['open', 'full', 'refused', 'waiting', 'joined'];
+const WITH_BAR: readonly Standing['kind'][] = [
+  'open',
+  'full',
+  'refused',
+  'asked',
+  'waiting',
+  'joined',
+];
 
 export const hasJoinBar = (standing: Standing | null): standing is Standing =>
   standing !== null && WITH_BAR.includes(standing.kind);
@@ -17,6 +22,7 @@ export const hasJoinBar = (standing: Standing | null): standing is Standing =>
 export function JoinBar({ activity, standing }: { activity: Activity; standing: Standing }) {
   const { state, waitlistPosition } = activity.viewer;
   const { join, leave, wait, stopWaiting } = useJoining(activity, useJustChanged(state));
+  const stopLabel = activity.approval ? 'Withdraw request' : 'Leave waitlist';
 
   switch (standing.kind) {
     case 'joined':
@@ -27,44 +33,53 @@ export function JoinBar({ activity, standing }: { activity: Activity; standing: 
           trailing={<Button variant="tinted" label="Leave" {...leave} />}
         />
       );
+    case 'asked':
+      return (
+        <>
+          <Row
+            icon="hourglass"
+            title="You have asked to join"
+            subtitle="You hold no spot until the host lets you in. We will tell you the answer."
+          />
+          <Button compact variant="tinted" label={stopLabel} {...stopWaiting} />
+        </>
+      );
     case 'waiting':
       return (
         <>
           <Row
             icon="hourglass"
-            title={
-              standing.waitlistOpen
-                ? `You are number ${waitlistPosition} on the waitlist`
-                : 'No spot opened in time'
-            }
+            title={`You are number ${waitlistPosition} on the waitlist`}
             subtitle={
-              standing.waitlistOpen
-                ? `You are signed up as soon as it is your turn, until ${LIMITS.waitlistClosesHours} hours before the start.`
-                : WAITLIST_CLOSED
+              standing.lastCall
+                ? 'If a spot opens now, everyone waiting is told, and the first to tap Join gets it.'
+                : `You are signed up when it is your turn. In the last ${LIMITS.lastCallHours} hours, you are asked first.`
             }
           />
-          <Button compact variant="tinted" label="Leave waitlist" {...stopWaiting} />
+          <Button compact variant="tinted" label={stopLabel} {...stopWaiting} />
         </>
       );
     case 'full':
       return (
-        <>
-          {!standing.waitlistOpen && <Reason text={WAITLIST_CLOSED} />}
-          <View style={styles.pair}>
-            <Button variant="tinted" label="Join" style={styles.minor} {...join} />
-            {standing.waitlistOpen && (
-              <Button label="Join waitlist" style={styles.major} {...wait} />
-            )}
-          </View>
-        </>
+        <View style={styles.pair}>
+          <Button variant="tinted" label="Join" style={styles.minor} {...join} />
+          <Button label="Join waitlist" style={styles.major} {...wait} />
+        </View>
       );
     default:
       return (
         <>
           {standing.kind === 'refused' && <Reason text={standing.reason} />}
-          <Button label="Join" {...join} disabled={join.disabled || standing.kind === 'refused'} />
+          {standing.kind === 'open' && state === 'waiting' && (
+            <Row icon="flash" title="A spot is free" subtitle="The first to tap Join gets it." />
+          )}
+          <Button
+            label={activity.approval ? 'Ask to join' : 'Join'}
+            {...join}
+            disabled={join.disabled || standing.kind === 'refused'}
+          />
           {state === 'waiting' && (
-            <Button compact variant="plain" label="Leave waitlist" {...stopWaiting} />
+            <Button compact variant="plain" label={stopLabel} {...stopWaiting} />
           )}
         </>
       );

@@ -43,6 +43,9 @@ export function ParticipantsCard({ activity, detail }: Props) {
           {open ? spotsLeftInWords(activity) + waiting : countOf(spots, 'spot')}
         </Text>
       </View>
+      {activity.approval && activity.viewer.state !== 'joined' && (
+        <Text variant="caption">The host approves each guest. Guests see who else is coming.</Text>
+      )}
       <View style={styles.seats}>
         {people.map((person) => (
           <Participant key={person.id} person={person} />

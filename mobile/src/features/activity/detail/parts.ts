@@ -10,5 +10,6 @@ export interface DetailParts {
   ThreadCard: ComponentType<{ activity: Activity }>;
   SendPlanButton: ComponentType<{ activity: Activity }>;
   AddToCalendarButton: ComponentType<{ activity: Activity; style?: StyleProp<ViewStyle> }>;
+  SpreadTheWord: ComponentType<{ activity: Activity }>;
   HostTools: ComponentType<{ activity: ActivityDetail }>;
 }

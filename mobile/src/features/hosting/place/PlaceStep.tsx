@@ -6,6 +6,7 @@ import { isMapAvailable, mapHasStreets, MovablePinMap } from '@/components/map';
 import { PlaceCredits } from '@/components/PlaceCredits';
 import { PlaceRow } from '@/components/PlaceRow';
 import { space, useTheme } from '@/theme';
+import { ApprovalSwitch } from '../steps/ApprovalSwitch';
 import type { StepProps } from '../useHostingForm';
 import { GuestsOnlySwitch, PublicWordsNotice } from './GuestsOnly';
 import { LookUpFailure } from './PlacePreview';
@@ -86,6 +87,7 @@ export function PlaceStep({ form }: StepProps) {
       )}
       {pin && <PlaceWords form={form} />}
       <GuestsOnlySwitch form={form} />
+      {form.draft.placeVisibility === 'guests' && <ApprovalSwitch form={form} />}
       <PublicWordsNotice form={form} />
       {mapLeads && <WaysToPin place={place} />}
       <PlaceCredits />

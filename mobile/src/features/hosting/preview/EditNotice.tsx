@@ -2,11 +2,13 @@
 import {
   countOf,
   isAnnounced,
-  isWaitlistOpen,
   listInWords,
   topicsOf,
+  waitlistOutlook,
   type ActivityDetail,
+  type ActivityFields,
   type EditableField,
+  type Scope,
 } from '@nearby/core';
 import { Notice } from '@/components';
 import { useReader } from '@/device/clock';
@@ -27,10 +29,11 @@ function peopleInWords({ participants, hostId, joinedCount, waitlistCount }: Act
 interface Props {
   saved: ActivityDetail;
   changed: EditableField[];
-  after: Pick<ActivityDetail, 'spots' | 'startAt'>;
+  after: ActivityFields;
+  scope: Scope;
 }
 
-export function EditNotice({ saved, changed, after }: Props) {
+export function EditNotice({ saved, changed, after, scope }: Props) {
   const { now } = useReader();
   const topics = topicsOf(changed);
   if (topics.length === 0) return <Notice icon="create" message="Tap what you want to change." />;
@@ -41,20 +44,18 @@ export function EditNotice({ saved, changed, after }: Props) {
     told = 'Nobody will be told. Guests hear only of a new time, place or description.';
   if (saved.joinedCount + saved.waitlistCount === 1)
     told = 'Nobody has joined yet, so nobody will be told.';
-  const admitted = isWaitlistOpen(after, now)
-    ? Math.min(saved.waitlistCount, after.spots - saved.joinedCount)
-    : 0;
-  const waitlist =
-    admitted > 0
-      ? ` Up to ${countOf(admitted, 'person', 'people')} will join from the waitlist.`
-      : '';
+  if (scope && saved.series && announced.length > 0)
+    told = `Each date’s guests will be told about the new ${listInWords(announced, 'and')}.`;
+  const later =
+    scope && saved.series && 'Later dates change too, except where you changed one on its own.';
+  const message = [told, waitlistOutlook(saved, after, now), later].filter(Boolean).join(' ');
 
   return (
     <Notice
       tone="warning"
       icon="notifications"
       title={`You are changing the ${listInWords(topics, 'and')}`}
-      message={told + waitlist}
+      message={message}
     />
   );
 }

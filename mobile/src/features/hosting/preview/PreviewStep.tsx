@@ -47,7 +47,9 @@ export function PreviewStep({ form }: StepProps) {
               host: { ...me, displayName: me.displayName ?? '' },
             }}
           />
-          {saved && <EditNotice saved={saved} changed={changed} after={fields} />}
+          {saved && (
+            <EditNotice saved={saved} changed={changed} after={fields} scope={form.scope} />
+          )}
           <OwnLimitsNotice limits={fields} me={me} />
         </>
       )}

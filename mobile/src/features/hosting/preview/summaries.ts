@@ -4,6 +4,7 @@ import {
   describeRestrictions,
   formatDuration,
   formatStart,
+  REPEAT_LABELS,
   type ActivityDraft,
   type Reader,
   type ResolvedStart,
@@ -32,6 +33,7 @@ export function summarise(
     choices.length === 0
       ? ''
       : `, ${startAt === choices[0] ? 'before' : 'after'} the clocks go back`;
+  const repeats = draft.repeat ? [REPEAT_LABELS[draft.repeat]] : [];
   return [
     {
       step: 'category',
@@ -51,7 +53,7 @@ export function summarise(
       label: 'Time',
       icon: 'calendar',
       answer: startAt ? formatStart(startAt, timezone, reader) + occurrence : 'When is it?',
-      detail: `Lasts ${formatDuration(draft.durationMin ?? 0)}`,
+      detail: [`Lasts ${formatDuration(draft.durationMin ?? 0)}`, ...repeats].join(' · '),
     },
     {
       step: 'place',
@@ -65,7 +67,7 @@ export function summarise(
       label: 'Spots',
       icon: 'people',
       answer: `${spots} spots`,
-      detail: describeSpots(spots),
+      detail: describeSpots(spots) + (draft.approval ? ' · You approve each guest' : ''),
     },
     {
       step: 'restrictions',

@@ -9,7 +9,7 @@ import type { StepProps } from '../useHostingForm';
 /** Fits the longest word, "Photography". */
 const TILE_WIDTH = 96;
 
-export function CategoryStep({ form: { draft, errors, change } }: StepProps) {
+export function CategoryStep({ form: { draft, errors, answer } }: StepProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const flexBasis = TILE_WIDTH * Math.min(fontScale, 2);
@@ -27,7 +27,7 @@ export function CategoryStep({ form: { draft, errors, change } }: StepProps) {
               role="radio"
               aria-checked={selected}
               aria-label={CATEGORY_LABELS[category]}
-              onPress={() => change({ category })}
+              onPress={() => answer({ category })}
               style={[styles.tile, { flexBasis }, selected && styles.selected]}
             >
               <LinearGradient colors={gradient} style={styles.badge}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup, Field, FieldError, Icon, IconButton, Text, TextField } from '@/components';
 import { sizes, space, typography } from '@/theme';
 import type { StepProps } from '../useHostingForm';
+import { ApprovalSwitch } from './ApprovalSwitch';
 import { wholeNumber } from './wholeNumber';
 
 const PRESETS = [2, 4, 6, 10, 20, 50];
@@ -12,15 +13,9 @@ const FEW_SEATS = 12;
 
 export const describeSpots = (spots: number) => `You + ${countOf(spots - 1, 'other')}`;
 
-export function SpotsStep({
-  form: {
-    draft: { spots },
-    saved,
-    problems,
-    change,
-    next,
-  },
-}: StepProps) {
+export function SpotsStep({ form }: StepProps) {
+  const { draft, saved, problems, change, next } = form;
+  const { spots } = draft;
   const [typed, setTyped] = useState<string>();
   const joined = saved?.joinedCount ?? 1;
   const [min, max] = [Math.max(LIMITS.spots.min, joined), LIMITS.spots.max];
@@ -91,6 +86,7 @@ export function SpotsStep({
           onPress={choose}
         />
       </Field>
+      <ApprovalSwitch form={form} />
       {!problems.spots && (
         <View style={styles.seats}>
           {Array.from({ length: count }, (_, seat) => (

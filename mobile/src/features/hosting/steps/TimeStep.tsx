@@ -5,8 +5,7 @@ import {
   dateIn,
   earliestDate,
   formatClock,
-  formatDay,
-  formatLongDate,
+  formatNearDay,
   LIMITS,
   quickDates,
 } from '@nearby/core';
@@ -14,12 +13,10 @@ import { Button, ChipGroup } from '@/components';
 import { DateTimeField } from '@/components/DateTimeField';
 import type { StepProps } from '../useHostingForm';
 import { DurationField } from './DurationField';
+import { RepeatField } from './RepeatField';
 import { EndNotice, OverlapNotice } from './timeNotices';
 
-const dayName = (date: string, today: string) =>
-  date <= addDays(today, 1)
-    ? formatDay(date, today)
-    : formatLongDate(date, today).replace(/ .*/, '');
+const USUAL_STARTS = ['07:00', '09:00', '10:00', '12:00', '15:00', '18:00', '19:00', '20:00'];
 
 export function TimeStep({ form }: StepProps) {
   const { draft, check, reader, change } = form;
@@ -34,7 +31,7 @@ export function TimeStep({ form }: StepProps) {
     <>
       <ChipGroup
         label="Day"
-        options={quickDates(today).map((value) => ({ value, label: dayName(value, today) }))}
+        options={quickDates(today).map((value) => ({ value, label: formatNearDay(value, today) }))}
         selected={date}
         onPress={(day) => change({ date: day })}
       />
@@ -47,6 +44,15 @@ export function TimeStep({ form }: StepProps) {
         max={addDays(today, 366 * LIMITS.startAheadYears)}
         openAt={today}
         error={date ? undefined : error}
+      />
+      <ChipGroup
+        label="Usual times"
+        options={USUAL_STARTS.map((value) => ({
+          value,
+          label: formatClock(value, reader.uses24Hours),
+        }))}
+        selected={time}
+        onPress={(start) => change({ time: start })}
       />
       <DateTimeField
         mode="time"
@@ -79,6 +85,7 @@ export function TimeStep({ form }: StepProps) {
           onPress={() => form.skipTo('place')}
         />
       )}
+      <RepeatField form={form} />
       <DurationField form={form} />
       <EndNotice form={form} />
       <OverlapNotice form={form} />

@@ -1,13 +1,5 @@
 // One inbox entry: a stripe and an icon for its kind, what happened, and when.
-import {
-  dateIn,
-  formatDay,
-  HOUR_MS,
-  MINUTE_MS,
-  type InboxRow,
-  type NotificationType,
-  type Reader,
-} from '@nearby/core';
+import { formatAgo, type InboxRow, type NotificationType } from '@nearby/core';
 import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components';
 import { timeLeft } from '@/components/activity/reviewWindow';
@@ -37,21 +29,13 @@ const LOOKS: Record<NotificationType, { icon: IconName; color: ColorName }> = {
 
 const MOST_AVATARS = 5;
 
-function timeAgo(instant: string, { now, timeZone }: Reader & { now: number }) {
-  const elapsed = now - Date.parse(instant);
-  if (elapsed < MINUTE_MS) return 'Just now';
-  if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)} min ago`;
-  if (elapsed < 24 * HOUR_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
-  return formatDay(dateIn(instant, timeZone), dateIn(now, timeZone));
-}
-
 export function InboxEntry({ entry, onPress }: { entry: InboxRow; onPress: () => void }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { type, activityTitle, message, guests, read, createdAt, reviewsCloseAt } = entry;
   const { icon, color } = LOOKS[type];
   const when = useReader((reader) =>
-    [timeAgo(createdAt, reader), reviewsCloseAt && timeLeft(reviewsCloseAt, reader.now)]
+    [formatAgo(createdAt, reader), reviewsCloseAt && timeLeft(reviewsCloseAt, reader.now)]
       .filter(Boolean)
       .join(' · '),
   );

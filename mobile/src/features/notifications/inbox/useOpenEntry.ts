@@ -7,6 +7,8 @@ import type { StackScreens } from '@/navigation/screens';
 const SCREENS: Partial<Record<Subject['type'], keyof StackScreens>> = {
   reviewPrompt: 'Review',
   message: 'Messages',
+  requested: 'People',
+  left: 'People',
 };
 
 export function useOpenEntry() {
