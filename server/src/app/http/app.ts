@@ -1,11 +1,8 @@
 // Assembles the HTTP application: guards, parsing, errors, logging and every area's routes.
 import { LIMITS } from '@nearby/core';
 import Fastify, { errorCodes } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Context } from '../../model/context';
 import { addAccessControl } from '../../model/accounts/access';
 import { addBrowserPolicy } from './browserPolicy';
@@ -46,6 +43,12 @@ function addBodyParsing(app: App): void {
   });
 }
 
+/** Parsing an answer drops every field that the contract does not name. */
+function serializerFor({ schema }: { schema: z.ZodType }) {
+  let compiled: z.ZodType | undefined;
+  return (answer: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+}
+
 function addRequestLog(app: App, { log, settings }: Context): void {
   // Someone trying it out is watching the log for their code.
   const level = settings.local ? 'debug' : 'info';
@@ -61,7 +64,7 @@ export async function createApp(context: Context): Promise<App> {
   const { settings, log } = context;
   const app = createFastify(context);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializerFor);
   app.setErrorHandler((error, _request, reply) => sendError(reply, toHttpError(error, log)));
   app.setNotFoundHandler((_request, reply) => sendError(reply, notFound()));
   app.addHook('onRequest', (request, _reply, done) => done(localModeRefusal(request, settings)));

@@ -6,11 +6,10 @@ import { namedPersonJson } from '../../model/accounts/publicUser';
 import type { Target } from '../../model/activities/activityAccess';
 import type { Context } from '../../model/context';
 import { readersOf } from '../../model/messages';
-import { assertRoomWithin } from '../../model/rollingLimit';
+import { rollingLimit } from '../../model/rollingLimit';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 import { latestBelievable } from '../../platform/clock';
 import type { Db } from '../../platform/db/database';
-import { holdLock } from '../../platform/db/locks';
 import { HttpError } from '../../platform/http/errors';
 import { changeThread } from './threadAccess';
 
@@ -36,16 +35,15 @@ function assertOpen({ activity, now }: HeldActivity) {
   throw new HttpError(409, 'thread_closed', message);
 }
 
-async function assertWithinRate({ tx, now }: HeldActivity, authorId: string) {
-  const max = LIMITS.perAccount.messagesPerMinute;
-  await holdLock(tx.db, `messages ${authorId}`);
-  await assertRoomWithin(MINUTE_MS, tx.db, now, {
-    max,
-    code: 'too_many_messages',
-    rule: `You can send ${max} messages a minute.`,
-    times: sql`select created_at from messages where author_id = ${authorId}`,
-  });
-}
+const { messagesPerMinute } = LIMITS.perAccount;
+
+const assertWithinRate = rollingLimit<{ userId: string }>({
+  spanMs: MINUTE_MS,
+  max: messagesPerMinute,
+  code: 'too_many_messages',
+  rule: `You can send ${messagesPerMinute} messages a minute.`,
+  times: ({ userId }) => sql`select created_at from messages where author_id = ${userId}`,
+});
 
 /** What a fast clock dated would otherwise put every later message in the future, past the rate. */
 async function redateFuture({ context, tx, activity, now }: HeldActivity) {
@@ -97,7 +95,7 @@ export const sendMessage = (context: Context, target: Target, sent: Sent) =>
     if (!earlier) {
       assertOpen(held);
       await redateFuture(held);
-      await assertWithinRate(held, userId);
+      await assertWithinRate(held.tx.db, held.now, { userId });
     }
     const { id, isByHost, createdAt } = earlier ?? (await append(held, userId, sent));
     const { author, readerIds } = await held.tx.db

@@ -16,7 +16,7 @@ export async function readInbox(
   { limit, cursor }: PageQuery,
 ): Promise<InboxPage> {
   const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
-  const rows = await inboxRows(database, userId, before, limit + 1);
+  const rows = await inboxRows(database.db, { userId, before, count: limit + 1 });
   return {
     ...toPage(rows, { limit, keyOf: (row) => row.sequence, toItem: toNotification }),
     ...(await readUnread(database, userId)),

@@ -13,7 +13,7 @@ function toOwnUser(row: Selectable<UsersTable> | undefined, now: Date): OwnUser 
   if (!row?.phone) throw signInRequired();
   const { displayName, phone, birthDate, gender, status, isModerator, privateGuest } = row;
   return {
-    ...toPublicUser(row, now),
+    ...toPublicUser({ ...row, createdAt: row.createdAt.toISOString() }, now),
     displayName,
     phone,
     birthDate,

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
-import { authenticate, endedSessions } from '../../model/accounts/sessions';
+import { authenticator, endedSessions } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
 import { memberOf } from '../../model/accounts/access';
 import { toHttpError } from '../../platform/http/errorAnswers';
@@ -15,10 +15,11 @@ import { noPeers, peersThrough } from '../../platform/peers';
 import { allowWatching } from './watching';
 
 function admitMembers(io: SocketServer, context: Context): void {
+  const authenticate = authenticator(context);
   const countRequest = requestLimit(context, 'socket');
   io.use(async (socket, next) => {
     try {
-      socket.data = await authenticate(context, socket.handshake.auth.token);
+      socket.data = await authenticate(socket.handshake.auth.token);
       countRequest(memberOf(socket.data).id);
       next();
     } catch (error) {

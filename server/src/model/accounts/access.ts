@@ -1,6 +1,6 @@
 // Who may call a route. Checked before the body is read; a route that says nothing is for members.
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
-import { authenticate, type Session, signInRequired, type Viewer } from './sessions';
+import { authenticator, type Session, signInRequired, type Viewer } from './sessions';
 import type { Context } from '../context';
 import type { App } from '../../platform/http/appType';
 import { HttpError } from '../../platform/http/errors';
@@ -27,6 +27,7 @@ const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 export function addAccessControl(app: App, context: Context): void {
+  const authenticate = authenticator(context);
   const countRequest = requestLimit(context, 'http');
   app.decorateRequest('session');
   app.decorateRequest('viewer', {
@@ -39,7 +40,7 @@ export function addAccessControl(app: App, context: Context): void {
     const access = accessOf(request.routeOptions.config);
     if (access === 'public' || request.is404) return;
     reply.header('cache-control', 'no-store');
-    request.session = await authenticate(context, bearerToken(request));
+    request.session = await authenticate(bearerToken(request));
     countRequest(request.session.userId);
     if (access === 'account') return;
     const { isModerator } = memberOf(request.session);

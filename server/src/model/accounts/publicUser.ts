@@ -5,7 +5,6 @@ import {
   publicUserSchema,
   STAND_IN_NAMES,
   utcDate,
-  type Instant,
   type NamedPerson,
   type PublicUser,
 } from '@nearby/core';
@@ -19,7 +18,7 @@ const FIELDS = [...SHOWN, 'birthDate', 'createdAt'] as const;
 
 /** Holds the birth date, so it must pass through `toPublicUser` before it leaves the server. */
 export type PersonRow = Pick<
-  Omit<Selectable<UsersTable>, 'createdAt'> & { createdAt: Instant },
+  Omit<Selectable<UsersTable>, 'createdAt'> & { createdAt: string },
   (typeof FIELDS)[number]
 >;
 
@@ -51,5 +50,5 @@ export const toPublicUser = (row: PersonRow, now: Date): PublicUser => ({
   activitiesAttended: row.activitiesAttended,
   activitiesHosted: row.activitiesHosted,
   activitiesMissed: row.activitiesMissed,
-  memberSince: utcDate(new Date(row.createdAt)).slice(0, 7),
+  memberSince: row.createdAt.slice(0, 7),
 });

@@ -1,6 +1,8 @@
 // Sessions: a random token, stored as its hash, that ends after idle days or when it is revoked.
 import { randomBytes } from 'node:crypto';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { DAY_MS, type Gender, HOUR_MS, howToAppeal, LIMITS } from '@nearby/core';
+import { batched } from '../../platform/batched';
 import { after } from '../../platform/clock';
 import type { Context } from '../context';
 import { DatabaseUnavailableError, type Db, type Tx } from '../../platform/db/database';
@@ -26,16 +28,18 @@ export interface Session {
 interface SessionRow extends Omit<Viewer, 'birthDate' | 'gender'> {
   birthDate: string | null;
   gender: Gender | null;
+  tokenHash: string;
   status: string;
   revoked: boolean;
   lastUsedAt: Date;
 }
 
-const FIND_SESSION = `
+const FIND_SESSIONS = `
   select u.id, u.birth_date as "birthDate", u.gender, u.languages, u.is_moderator as "isModerator",
-    u.status, s.revoked_at is not null as revoked, s.last_used_at as "lastUsedAt"
-  from sessions s join users u on u.id = s.user_id
-  where s.token_hash = $1`;
+    s.token_hash as "tokenHash", u.status, s.revoked_at is not null as revoked,
+    s.last_used_at as "lastUsedAt"
+  from sessions s, lateral (select * from users where id = s.user_id offset 0) u
+  where s.token_hash = any ((select $1::text[])::text[])`;
 
 const idleLimit = (now: Date) => after(now, -LIMITS.sessionIdleDays * DAY_MS);
 
@@ -57,18 +61,32 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
   return token;
 }
 
-export async function authenticate(
+/** Returns the function that turns a token into its session. */
+export function authenticator(context: Context) {
+  // Requests that arrive together share one statement. Nothing is kept, so nothing can be stale.
+  const find = batched(endOfTurn, (hashes: string[]) =>
+    context.database.prepared<SessionRow>(FIND_SESSIONS, [hashes]),
+  );
+  return async (token: unknown) => {
+    if (typeof token !== 'string') throw signInRequired();
+    const tokenHash = hashToken(token);
+    return sessionOf(
+      context,
+      (await find(tokenHash)).find((row) => row.tokenHash === tokenHash),
+    );
+  };
+}
+
+async function sessionOf(
   { database, clock, settings }: Context,
-  token: unknown,
+  row?: SessionRow,
 ): Promise<Session> {
-  if (typeof token !== 'string') throw signInRequired();
-  const tokenHash = hashToken(token);
   const now = clock.now();
-  const [row] = await database.prepared<SessionRow>(FIND_SESSION, [tokenHash]);
   if (row?.status === 'suspended') throw suspended(401, settings.contactEmail);
   if (row?.status !== 'active' || row.revoked || row.lastUsedAt <= idleLimit(now)) {
     throw signInRequired();
   }
+  const { id, tokenHash, birthDate, gender, languages, isModerator } = row;
   // At most hourly, so that reading stays free of writes, and goes on where none can be made.
   if (row.lastUsedAt <= after(now, -HOUR_MS)) {
     await database.db
@@ -80,7 +98,6 @@ export async function authenticate(
         if (!(error instanceof DatabaseUnavailableError)) throw error;
       });
   }
-  const { id, birthDate, gender, languages, isModerator } = row;
   const viewer = birthDate && gender && { id, birthDate, gender, languages, isModerator };
   return { userId: id, tokenHash, viewer: viewer || undefined };
 }

@@ -4,8 +4,10 @@ import { sql } from 'kysely';
 import { signInRequired, suspended } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Tx } from '../../platform/db/database';
+import { statement } from '../../platform/db/statement';
 import { HttpError, notFound } from '../../platform/http/errors';
 import { holdAccounts, holdActivity, type HeldActivity } from '../roster/heldActivity';
+import { rosterEntries, type RosterEntries } from '../roster/participations';
 import { activityVisible } from '../visibility';
 import type { PrivateTraits } from './activityView';
 
@@ -38,15 +40,21 @@ export interface Target {
   userId: string;
 }
 
+const readStanding = statement<Target, { state: ViewerState; roster: RosterEntries }>(
+  ({ activityId, userId }) => sql`
+    select coalesce(mine.state, 'none') as state, ${rosterEntries(sql`a.id`)} as roster
+    from activities a
+    left join participations mine on mine.activity_id = a.id and mine.user_id = ${userId}
+    where a.id = ${activityId} and ${activityVisible('a', userId)}`,
+);
+
 async function holdVisible(context: Context, tx: Tx, { activityId, userId }: Target) {
   const held = await holdActivity(context, tx, activityId);
   // A statement of its own: the one that waited for the lock saw other tables as they were.
-  const { rows } = await sql<{ state: ViewerState }>`
-    select coalesce(mine.state, 'none') as state from activities a
-    left join participations mine on mine.activity_id = a.id and mine.user_id = ${userId}
-    where a.id = ${activityId} and ${activityVisible('a', userId)}`.execute(tx.db);
-  if (!held || !rows[0]) throw activityNotFound();
-  return { held, state: rows[0].state };
+  const [standing] = await readStanding(tx.db, { activityId, userId });
+  if (!held || !standing) throw activityNotFound();
+  held.roster = new Map(standing.roster);
+  return { held, state: standing.state };
 }
 
 /** The caller's account must be held. */
@@ -63,7 +71,7 @@ export const changeActivity = <Result>(
   change: (held: HeldActivity, caller: Caller) => Promise<Result>,
 ) =>
   context.database.transact(async (tx) => {
-    const traits = await holdCaller(tx, target.userId, 'shared');
+    const traits = await holdCaller(tx, target.userId, 'sole');
     const { held, state } = await holdVisible(context, tx, target);
     return change(held, { ...traits, id: target.userId, state });
   });

@@ -1,8 +1,8 @@
 // One activity in full, and a person's own activities: one statement each.
 import type { MyActivitiesQuery, Series } from '@nearby/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/db/database';
-import { readPrepared } from '../../platform/db/readPrepared';
+import { statement, type Slots } from '../../platform/db/statement';
 import type { TimeCursor } from '../../platform/http/timeCursor';
 import { seriesFor } from '../series';
 import { activityVisible } from '../visibility';
@@ -22,7 +22,12 @@ interface DetailRow extends CardRow {
 
 const viewer = sql`q.viewer`;
 
-const askedBy = (viewerId: string, now: Date) =>
+interface Asker {
+  viewerId: string;
+  now: Date;
+}
+
+const askedBy = ({ viewerId, now }: Slots<Asker>) =>
   sql`(select ${viewerId}::uuid as viewer, ${now}::timestamptz as now) q`;
 
 const columns = sql`${cardColumns}, ${reviewsPending(sql`q.now`)} as reviews_pending`;
@@ -35,44 +40,45 @@ const detailColumns = sql`
   ${seriesFor(viewer, sql`q.now`)} as series,
   a.host_id = ${viewer} and a.invited_to is not null as guests_invited`;
 
-export async function findDetail(database: Database, id: string, viewerId: string, now: Date) {
-  const query = sql<DetailRow>`
+export const findDetail = statement<Asker & { id: string }, DetailRow>(
+  (given) => sql`
     select ${detailColumns}
-    from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
-    where a.id = ${id}`;
-  return (await readPrepared(database, query)).at(0);
-}
+    from ${askedBy(given)} cross join activities a ${activityJoins(viewer)}
+    where a.id = ${given.id}`,
+);
 
-const LISTS = {
-  upcoming: {
-    holds: sql`(mine.state = 'joined' and a.end_at > q.now
-      or mine.state = 'waiting' and a.start_at > q.now)`,
-    beyond: sql`>`,
-    order: sql`a.start_at, a.id`,
-  },
-  past: {
-    holds: sql`mine.state = 'joined' and a.end_at <= q.now`,
-    beyond: sql`<`,
-    order: sql`a.start_at desc, a.id desc`,
-  },
-};
-
-interface OwnList extends Omit<MyActivitiesQuery, 'cursor'> {
-  viewerId: string;
-  now: Date;
+interface OwnList extends Asker, Omit<MyActivitiesQuery, 'cursor'> {
   after?: TimeCursor;
 }
 
+const ownList = (
+  holds: RawBuilder<unknown>,
+  beyond: RawBuilder<unknown>,
+  order: RawBuilder<unknown>,
+) =>
+  statement<OwnList & { lastStart?: TimeCursor[0]; lastId?: string }, CardRow>(
+    (given) => sql`
+      select ${columns}
+      from ${askedBy(given)} cross join activities a ${activityJoins(viewer)}
+      where (${holds}) and ${activityVisible('a', viewer)}
+        and (mine.role = 'host' or not ${given.hosting})
+        and ((a.start_at, a.id) ${beyond} (${given.lastStart}, ${given.lastId})) is not false
+      order by ${order} limit ${given.limit} + 1`,
+  );
+
+const LISTS = {
+  upcoming: ownList(
+    sql`mine.state = 'joined' and a.end_at > q.now or mine.state = 'waiting' and a.start_at > q.now`,
+    sql`>`,
+    sql`a.start_at, a.id`,
+  ),
+  past: ownList(
+    sql`mine.state = 'joined' and a.end_at <= q.now`,
+    sql`<`,
+    sql`a.start_at desc, a.id desc`,
+  ),
+};
+
 /** Up to one more than `limit`. */
-export function findOwnActivities(database: Database, list: OwnList) {
-  const { viewerId, now, after, hosting, limit } = list;
-  const { holds, beyond, order } = LISTS[list.when];
-  const query = sql<CardRow>`
-    select ${columns}
-    from ${askedBy(viewerId, now)} cross join activities a ${activityJoins(viewer)}
-    where ${holds} and ${activityVisible('a', viewer)}
-      ${hosting ? sql`and a.host_id = ${viewer}` : sql``}
-      ${after ? sql`and (a.start_at, a.id) ${beyond} (${after[0]}, ${after[1]})` : sql``}
-    order by ${order} limit ${limit + 1}`;
-  return readPrepared(database, query);
-}
+export const findOwnActivities = ({ db }: Database, list: OwnList) =>
+  LISTS[list.when](db, { ...list, lastStart: list.after?.[0], lastId: list.after?.[1] });

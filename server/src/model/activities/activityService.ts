@@ -11,7 +11,7 @@ import { guestListFor, waitlistFor } from './guestList';
 
 async function describe(context: Context, viewer: Viewer, id: string, position?: Point) {
   const now = context.clock.now();
-  const row = await findDetail(context.database, id, viewer.id, now);
+  const [row] = await findDetail(context.database.db, { id, viewerId: viewer.id, now });
   if (!row || row.fields.status === 'hidden') throw activityNotFound();
 
   const traits = traitsOf(viewer, now);

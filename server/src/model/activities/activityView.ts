@@ -73,13 +73,12 @@ function hostMeetsRestrictions({ fields, host, hostGender: gender }: CardRow, no
 export function toActivity(row: CardRow, { traits, now, position }: Viewpoint): Activity {
   const { fields, viewerState: state, waitlistPosition, reviewsPending = 0 } = row;
   const refusal = joinRefusal(fields, { ...traits, state }, now);
-  return {
-    ...fields,
-    ...row.guestPlace,
+  // In place, since copying so many fields for every card is slow.
+  return Object.assign(fields, row.guestPlace, {
     status: statusAt(fields, now),
     host: toPublicUser(row.host, now),
     hostMeetsRestrictions: hostMeetsRestrictions(row, now),
     distanceKm: position && Math.round(haversineKm(position, fields) * 1000) / 1000,
     viewer: { state, joinRefusal: refusal, waitlistPosition, reviewsPending },
-  };
+  });
 }

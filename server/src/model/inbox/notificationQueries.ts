@@ -16,11 +16,12 @@ import {
 } from '@nearby/core';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Db } from '../../platform/db/database';
-import { readPrepared } from '../../platform/db/readPrepared';
+import { statement } from '../../platform/db/statement';
 import type { Tables } from '../../platform/db/tables';
 import { namedPersonJson } from '../accounts/publicUser';
 import { readableMessages } from '../messages';
 import { hasJoined, personVisible } from '../visibility';
+import { trimInboxes } from './trimInboxes';
 
 type Stored = Selectable<Tables['notifications']>;
 
@@ -45,15 +46,20 @@ const lastMessage = sql`case when n.type = 'message' and ${hasJoined('a', reader
   from ${readableMessages(sql`a.id`, reader)} and m.author_id <> ${reader}
   order by m.created_at desc limit 1) end`;
 
-/** `source` yields rows of `notifications`. An actor whom the reader may not see has no name. */
+/**
+ * `source` yields rows of `notifications`. An actor whom the reader may not see has no name.
+ * `offset 0` has each row looked up, where the planner would read all users for one entry.
+ */
 const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
   select n.*, a.title as activity_title, a.category, a.status = 'hidden' as is_hidden,
     a.start_at, a.duration_min, actor.display_name as actor_name,
     a.timezone, a.series_id is not null as is_in_series,
     a.cancel_reason, ${lastMessage} as last_message,
     case when n.type = 'joined' and actor.id is not null then ${namedPersonJson('actor')} end as guest
-  from ${source} n join activities a on a.id = n.activity_id
-  left join users actor on actor.id = n.actor_id and ${personVisible('actor', sql`n.user_id`)}`;
+  from ${source} n
+  cross join lateral (select * from activities where id = n.activity_id offset 0) a
+  left join lateral (select * from users actor
+    where id = n.actor_id and ${personVisible('actor', reader)} offset 0) actor on true`;
 
 type NewNotification = Insertable<Tables['notifications']>;
 
@@ -61,37 +67,40 @@ type NewNotification = Insertable<Tables['notifications']>;
  * The rows travel as one value, so a long waitlist cannot run out of parameters. A deleted account
  * stays listed on an activity that has started, but is told nothing more.
  */
-export async function saveNotifications(db: Db, entries: readonly NewNotification[]) {
-  const { rows } = await sql<NotificationRow>`
+export const saveNotifications = (db: Db, entries: readonly NewNotification[]) =>
+  insertEntries(db, { json: JSON.stringify(entries) });
+
+const insertEntries = statement<{ json: string }, NotificationRow>(
+  ({ json }) => sql`
     with saved as (
       insert into notifications (id, user_id, type, activity_id, actor_id, detail, created_at)
-      select * from json_to_recordset(${JSON.stringify(entries)}) entry (id uuid, "userId" uuid,
+      select * from json_to_recordset(${json}) entry (id uuid, "userId" uuid,
         type text, "activityId" uuid, "actorId" uuid, detail text, "createdAt" timestamptz)
       where (select status from users where id = entry."userId") <> 'deleted'
-      returning *)
-    ${withNames(sql`saved`)} order by n.sequence`.execute(db);
-  return rows;
-}
+      returning *),
+    trimmed as (${trimInboxes(sql`saved`)})
+    ${withNames(sql`saved`)} order by n.sequence`,
+);
 
-export const inboxRows = (database: Database, userId: string, before: number, count: number) =>
-  readPrepared(
-    database,
-    sql<NotificationRow>`${withNames(sql`notifications`)}
-      where n.user_id = ${userId} and n.sequence < ${before}
-      order by n.sequence desc limit ${count}`,
-  );
+export const inboxRows = statement<
+  { userId: string; before: number; count: number },
+  NotificationRow
+>(
+  ({ userId, before, count }) => sql`${withNames(sql`notifications`)}
+    where n.user_id = ${userId} and n.sequence < ${before}
+    order by n.sequence desc limit ${count}`,
+);
 
-export async function readUnread(database: Database, userId: string) {
-  const [unread = { unreadCount: 0, unreadThreads: [] }] = await readPrepared(
-    database,
-    sql<Pick<InboxPage, 'unreadCount' | 'unreadThreads'>>`
-      select count(*) as unread_count,
-        coalesce(json_agg(json_build_object('id', id, 'activityId', activity_id))
-          filter (where type = 'message'), '[]') as unread_threads
-      from notifications where user_id = ${userId} and not read`,
-  );
-  return unread;
-}
+const countUnread = statement<{ userId: string }, Pick<InboxPage, 'unreadCount' | 'unreadThreads'>>(
+  ({ userId }) => sql`
+    select count(*) as unread_count,
+      coalesce(json_agg(json_build_object('id', id, 'activityId', activity_id))
+        filter (where type = 'message'), '[]') as unread_threads
+    from notifications where user_id = ${userId} and not read`,
+);
+
+export const readUnread = async ({ db }: Database, userId: string) =>
+  (await countUnread(db, { userId }))[0] ?? { unreadCount: 0, unreadThreads: [] };
 
 /** Without `ids`, the whole inbox. */
 export async function markRead(db: Db, userId: string, ids?: readonly string[]) {

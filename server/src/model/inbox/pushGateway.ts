@@ -6,7 +6,6 @@ import type { Clock } from '../../platform/clock';
 import type { Database, Tx } from '../../platform/db/database';
 import type { LiveEvents } from '../liveEvents';
 import { saveNotifications, toNotification } from './notificationQueries';
-import { trimInboxes } from './trimInboxes';
 
 export interface PushPayload {
   type: NotificationType;
@@ -65,7 +64,6 @@ export const localPushGateway = ({ database, clock, live }: Parts): PushGateway 
     if (rows.length === 0) return;
 
     const saved = await saveNotifications(tx.db, rows);
-    await trimInboxes(tx.db, saved);
     tx.afterCommit(() => live.notificationsCreated(saved.map((row) => toNotification(row))));
   },
 });

@@ -1,28 +1,26 @@
 // Keeps inboxes within their limits, so that nobody's flood pushes other news out.
 import { LIMITS } from '@nearby/core';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../platform/db/database';
-import type { Tables } from '../../platform/db/tables';
 
-type Written = Pick<Tables['notifications'], 'userId' | 'activityId' | 'type'>;
+const { entries, unreadEdits } = LIMITS.inbox;
 
-/** Rows that another transaction holds are left to the next entry, so two trims never deadlock. */
-async function keepNewest(db: Db, written: Written[], count: number, among: RawBuilder<unknown>) {
-  if (written.length === 0) return;
-  await sql`
-    delete from notifications where id = any(array(
-      select id from notifications where id = any(array(
-        select surplus.id
-        from unnest(${written.map((entry) => entry.userId)}::uuid[],
-          ${written.map((entry) => entry.activityId)}::uuid[]) written (user_id, activity_id),
-        lateral (select id from notifications where user_id = written.user_id and ${among}
-          order by sequence desc offset ${count}) surplus))
-      for update skip locked))`.execute(db);
-}
-
-export async function trimInboxes(db: Db, written: Written[]): Promise<void> {
-  const edits = written.filter(({ type }) => type === 'edited');
-  const unreadEdits = sql`activity_id = written.activity_id and type = 'edited' and not read`;
-  await keepNewest(db, edits, LIMITS.inbox.unreadEdits, unreadEdits);
-  await keepNewest(db, written, LIMITS.inbox.entries, sql`true`);
-}
+/**
+ * Makes room for the rows of `added`, which the same statement inserts and so cannot see. Rows that
+ * another transaction holds are left to the next entry, so two trims never deadlock.
+ */
+export const trimInboxes = (added: RawBuilder<unknown>) => sql`
+  delete from notifications where id = any(array(
+    with old_edits as (
+      select surplus.id from ${added} edit, lateral (select id from notifications
+        where user_id = edit.user_id and activity_id = edit.activity_id
+          and type = 'edited' and not read
+        order by sequence desc offset ${sql.lit(unreadEdits - 1)}) surplus
+      where edit.type = 'edited'
+    ), oldest as (
+      select surplus.id from (select user_id, count(*) from ${added} group by user_id) inbox,
+        lateral (select id from notifications
+          where user_id = inbox.user_id and id <> all(array(table old_edits))
+          order by sequence desc offset greatest(0, ${sql.lit(entries)} - inbox.count)) surplus
+    )
+    select id from notifications where id = any(array(table old_edits union all table oldest))
+    for update skip locked))`;

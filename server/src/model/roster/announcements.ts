@@ -1,6 +1,8 @@
 // Tells people that an activity or its list of participants changed.
 import { DAY_MS } from '@nearby/core';
 import { sql } from 'kysely';
+import { after } from '../../platform/clock';
+import { idList, statement } from '../../platform/db/statement';
 import { blockedFirst } from '../visibility';
 import type { HeldActivity } from './heldActivity';
 import { rosterOf } from './participations';
@@ -21,17 +23,31 @@ const AGAIN_ONCE_READ = { joined: false, left: false, requested: true, spotOpen:
 
 type RosterNews = keyof typeof AGAIN_ONCE_READ;
 
+const readTold = statement<
+  {
+    activityId: string;
+    type: RosterNews;
+    userIds: readonly string[];
+    since: Date;
+    unreadOnly: boolean;
+  },
+  { userId: string; actorId: string | null }
+>(
+  ({ activityId, type, userIds, since, unreadOnly }) => sql`
+    select user_id, actor_id from notifications
+    where user_id = any(${idList(userIds)}) and activity_id = ${activityId} and type = ${type}
+      and created_at > ${since} and not (read and ${unreadOnly})`,
+);
+
 /** What these people were told today that need not be said again. */
 export const toldToday = (held: HeldActivity, type: RosterNews, userIds: readonly string[]) =>
-  held.tx.db
-    .selectFrom('notifications')
-    .select(['userId', 'actorId'])
-    .where(sql<boolean>`user_id = any(${userIds}::uuid[])`)
-    .where('activityId', '=', held.activity.id)
-    .where('type', '=', type)
-    .where('createdAt', '>', new Date(held.now.getTime() - DAY_MS))
-    .$if(AGAIN_ONCE_READ[type], (entries) => entries.where('read', '=', false))
-    .execute();
+  readTold(held.tx.db, {
+    activityId: held.activity.id,
+    type,
+    userIds,
+    since: after(held.now, -DAY_MS),
+    unreadOnly: AGAIN_ONCE_READ[type],
+  });
 
 export async function tellHost(held: HeldActivity, type: RosterNews, guestIds: readonly string[]) {
   const { context, tx, activity } = held;
@@ -42,18 +58,25 @@ export async function tellHost(held: HeldActivity, type: RosterNews, guestIds: r
   await context.push.send(activity.hostId, news, tx);
 }
 
-/** The entry names nobody. While it is unread, leaving and joining again adds no other. */
-export async function warnBlockers(held: HeldActivity, guestIds: readonly string[]) {
-  const { context, tx, activity } = held;
-  const { rows } = await sql<{ actorId: string; blockerIds: string[] }>`
+const findBlockers = statement<
+  { activityId: string; guestIds: readonly string[] },
+  { actorId: string; blockerIds: string[] }
+>(
+  ({ activityId, guestIds }) => sql`
     select guest.id as actor_id, array_agg(p.user_id::text) as blocker_ids
-    from unnest(${guestIds}::uuid[]) guest (id), participations p
-    where p.activity_id = ${activity.id} and p.state = 'joined'
+    from unnest(${idList(guestIds)}) guest (id), participations p
+    where p.activity_id = ${activityId} and p.state = 'joined'
       and ${blockedFirst(sql`p.user_id`, sql`guest.id`)}
       and not exists (select from notifications
         where user_id = p.user_id and activity_id = p.activity_id and actor_id = guest.id
           and type = 'blockedJoined' and not read)
-    group by guest.id`.execute(tx.db);
+    group by guest.id`,
+);
+
+/** The entry names nobody. While it is unread, leaving and joining again adds no other. */
+export async function warnBlockers(held: HeldActivity, guestIds: readonly string[]) {
+  const { context, tx, activity } = held;
+  const rows = await findBlockers(tx.db, { activityId: activity.id, guestIds });
   for (const { actorId, blockerIds } of rows) {
     const news = { type: 'blockedJoined', activityId: activity.id, actorId } as const;
     await context.push.send(blockerIds, news, tx);

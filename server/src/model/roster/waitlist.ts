@@ -4,9 +4,11 @@ import { traitsOf, type PrivateTraits } from '../activities/activityView';
 import { personVisible } from '../visibility';
 import { tellHost, tellOfJoins, toldToday } from './announcements';
 import type { HeldActivity } from './heldActivity';
-import { giveUpSpot, stopWaiting, takeSpots } from './participations';
+import { giveUpSpot, rosterOf, stopWaiting, takeSpots } from './participations';
 
-export async function peopleWaiting({ tx, activity, now }: HeldActivity) {
+export async function peopleWaiting(held: HeldActivity) {
+  const { tx, activity, now } = held;
+  if ((await rosterOf(held)).every(({ state }) => state === 'joined')) return [];
   const people = await tx.db
     .selectFrom('participations as p')
     .innerJoin('users as u', 'u.id', 'p.userId')

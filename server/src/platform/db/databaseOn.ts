@@ -4,6 +4,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kys
 import type { Log } from '../log';
 import type { Database, Tx } from './database';
 import type { Engine, QueryResult } from './engine';
+import { prepare, preparedName } from './statement';
 import type { Tables } from './tables';
 
 const MAX_ATTEMPTS = 5;
@@ -28,13 +29,21 @@ function withCamelCaseKeys(rows: QueryResult['rows']): unknown[] {
   });
 }
 
+/** The query builder cannot name a statement, so those that are prepared are known by their text. */
+const naming = (engine: Engine): Engine => ({
+  ...engine,
+  async connect() {
+    const { query, release } = await engine.connect();
+    return { query: (text, values) => query(text, values, { name: preparedName(text) }), release };
+  },
+});
+
 export function databaseOn(engine: Engine, kind: Database['kind'], log: Log): Database {
   const db = new Kysely<Tables>({
     // Kysely's pool type also describes cursors, which nothing here uses.
-    dialect: new PostgresDialect({ pool: engine as unknown as PostgresPool }),
+    dialect: new PostgresDialect({ pool: naming(engine) as unknown as PostgresPool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  const statementNames = new Map<string, string>();
 
   async function transactOnce<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
     const effects: (() => void)[] = [];
@@ -66,11 +75,10 @@ export function databaseOn(engine: Engine, kind: Database['kind'], log: Log): Da
       }
     },
     async prepared<Row>(text: string, values: readonly unknown[]) {
-      const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-      statementNames.set(text, name);
+      const options = { name: prepare(text), isQuick: true };
       const connection = await engine.connect();
       try {
-        return withCamelCaseKeys((await connection.query(text, values, name)).rows) as Row[];
+        return withCamelCaseKeys((await connection.query(text, values, options)).rows) as Row[];
       } finally {
         connection.release();
       }

@@ -7,9 +7,15 @@ export interface QueryResult {
   rows: Record<string, unknown>[];
 }
 
+interface QueryOptions {
+  /** With one, the statement is prepared on first use and reused after that. */
+  name?: string;
+  /** It waits for no lock, so a long silence means a lost connection. */
+  isQuick?: boolean;
+}
+
 export interface Connection {
-  /** With a `name`, the statement is prepared on first use and reused after that. */
-  query(text: string, values: readonly unknown[], name?: string): Promise<QueryResult>;
+  query(text: string, values: readonly unknown[], options?: QueryOptions): Promise<QueryResult>;
   release(): void;
 }
 

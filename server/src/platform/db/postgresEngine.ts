@@ -23,9 +23,9 @@ function unavailable(cause: unknown): DatabaseUnavailableError {
 function connectionOn(client: pg.PoolClient, whileSlow: () => unknown): Connection {
   let lost: DatabaseUnavailableError | undefined;
   return {
-    async query(text, values, name) {
+    async query(text, values, { name, isQuick } = {}) {
       if (lost) throw lost;
-      const query = { text, name, values: [...values], query_timeout: name && QUICK_TIMEOUT_MS };
+      const query = { text, name, values: [...values], query_timeout: isQuick && QUICK_TIMEOUT_MS };
       const watchdog = setInterval(whileSlow, SLOW_MS);
       try {
         return await client.query(query);

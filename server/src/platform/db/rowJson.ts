@@ -10,6 +10,6 @@ function valueOf(alias: string, field: string) {
 
 /** A field whose name ends in "At" is an instant, and is written as `toISOString` would. */
 export function rowJson<Row>(alias: string, fields: readonly (keyof Row & string)[]) {
-  const pairs = fields.map((field) => `'${field}', ${valueOf(alias, field)}`);
-  return sql.raw<Row>(`json_build_object(${pairs.join(', ')})`);
+  const columns = fields.map((field) => `${valueOf(alias, field)} as "${field}"`);
+  return sql.raw<Row>(`(select row_to_json(picked) from (select ${columns.join(', ')}) picked)`);
 }
