@@ -1,7 +1,7 @@
 // "How it works": the formula as a sum, filled in with this person's totals, and the rules around it.
 import { countOf, LIMITS, TRUST, trustTerms, type PublicUser } from '@nearby/core';
 import { View } from 'react-native';
-import { Row, Sheet, Text } from '@/components';
+import { Button, Row, Sheet, Text } from '@/components';
 import { makeStyles, space, type ColorName, type IconName } from '@/theme';
 
 const { fromReviewers, negativeUnderOneIn } = TRUST.vouching;
@@ -100,6 +100,7 @@ export function TrustExplainer({ person, open, onClose }: Props) {
           <Row {...rule} />
         </View>
       ))}
+      <Button variant="tinted" label="Got it" onPress={onClose} />
     </Sheet>
   );
 }
