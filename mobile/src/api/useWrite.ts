@@ -99,5 +99,9 @@ export function useFormWrite<Input, Answer>(
     if (form.current) form.current.withdrawRetry = toast.retry(message, () => sendForm(runAgain));
     else toast.error(message);
   });
-  return { ...state, submit: () => sendForm(run) };
+  const reset = useLatestCallback(() => {
+    form.current?.withdrawRetry?.();
+    state.reset();
+  });
+  return { ...state, reset, submit: () => sendForm(run) };
 }

@@ -321,10 +321,13 @@ describe('Publish', () => {
     await screen.findByText(/This may have gone through all the same/);
     await tap('Start over');
     await screen.findByText(/may have been published/);
+    spoilOnce('POST /activities', timeOut);
+    await tap('Publish');
+    await screen.findByText('Retry');
     mend();
     await tap('Start over');
     await screen.findByText('Your last draft was published');
-    expect(screen.queryByText('Delete draft')).toBeNull();
+    expect(screen.queryByText(/^(Delete draft|Retry)$/)).toBeNull();
   });
 
   it('makes one activity, with the latest changes, when its first answer was lost', async () => {

@@ -49,5 +49,10 @@ export const expectReminders = (times: string[]) =>
 
 export const shownBodies = () => notificationCentre.shown.map(({ content }) => content.body);
 
+// A query by name would also match the tab's text, which reads "Inbox" whatever its badge.
 export const inboxTab = (unread: number) =>
-  screen.findByRole('tab', { name: unread ? `Inbox, ${unread} unread` : 'Inbox' });
+  waitFor(() => {
+    const tab = screen.getByRole('tab', { name: 'Inbox' });
+    expect(tab).toHaveAccessibleName(unread ? `Inbox, ${unread} unread` : 'Inbox');
+    return tab;
+  });

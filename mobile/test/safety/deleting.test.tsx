@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { socket } from '@/api/socket';
 import { accountKey } from '@/store/accountStorage';
 import { beginSession } from '@/store/session';
 import { tap } from '../support/actions';
@@ -45,6 +46,9 @@ test('deleting asks first, stays signed in on a failure, and then empties the de
 test('a deletion whose answer was lost is reported as done', async () => {
   spoilOnce('DELETE /me', loseAnswer);
   renderApp('/settings', { as: await newPerson() });
+  // The socket would bring the news too.
+  await waitFor(() => expect(socket.connected).toBe(true));
+  socket.disconnect();
   await tap('Delete account');
   await tap('Delete for good');
   await screen.findByText('Your account has been deleted.');

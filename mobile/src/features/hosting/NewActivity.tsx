@@ -1,6 +1,7 @@
 // Creating an activity: the steps on the saved draft, or the reason why they cannot start.
 import { LIMITS } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Button, Notice } from '@/components';
 import { clearDraft } from './draftStore';
 import { HostingStop } from './HostingStop';
@@ -13,6 +14,11 @@ export function NewActivity() {
   const navigation = useNavigation();
   const { form, submit, close, startOver, resumed, hosted, atLimit, published, openPublished } =
     useNewActivity();
+  // What looked like a failure was none.
+  const { reset } = submit;
+  useEffect(() => {
+    if (published) reset();
+  }, [published, reset]);
 
   if (published) {
     return (
