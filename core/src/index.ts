@@ -54,3 +54,4 @@ export * from './searchFilters';
 export * from './searchWords';
 export * from './webLinks';
 export * from './alertKey';
+export * from './notificationTopics';

@@ -123,6 +123,8 @@ export const metaSchema = z.object({
   contactEmail: z.string().nullable(),
   /** Where share links point. */
   publicUrl: z.string(),
+  /** Whether a device that registers a push token is reached through it. */
+  sendsPushes: z.boolean().optional(),
   /** Only on a demo server: where its samples are, for devices that are somewhere else. */
   homeTown: z
     .object({ name: z.string(), lat: z.number(), lon: z.number(), timezone: z.string() })

@@ -1,6 +1,7 @@
 // The inbox, devices, and the socket's events.
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { TOPICS } from '../notificationTopics';
 import { NOTIFICATION_TYPES } from '../vocabulary';
 import { idSchema, oneOf, pageOf } from './common';
 import type { Message } from './messages';
@@ -42,11 +43,18 @@ export const markReadSchema = z.object({
     .optional(),
 });
 
-const TOKEN_MESSAGE = 'The device token must be 1 to 200 printable ASCII characters.';
+const TOKEN_MESSAGE = 'The device token must be 1 to 4096 printable ASCII characters.';
+const deviceToken = z.string(TOKEN_MESSAGE).regex(/^[\x21-\x7E]{1,4096}$/, TOKEN_MESSAGE);
 
 export const deviceSchema = z.object({
-  token: z.string(TOKEN_MESSAGE).regex(/^[\x21-\x7E]{1,200}$/, TOKEN_MESSAGE),
+  token: deviceToken,
   platform: oneOf('platform', ['ios', 'android', 'web']),
+  topics: z
+    .array(oneOf('topic', TOPICS))
+    .max(TOPICS.length)
+    .default([...TOPICS]),
+  /** The token that the system has just withdrawn. */
+  replaces: deviceToken.optional(),
 });
 export type Device = z.output<typeof deviceSchema>;
 

@@ -27,7 +27,11 @@ export const registerDevice = defineWrite<Device, null>({
 export const deviceQuery = queryOptions({
   queryKey: ['device'],
   async queryFn() {
-    const device = deviceSchema.parse({ token: await installationId(), platform: Platform.OS });
+    const device = deviceSchema.parse({
+      token: await installationId(),
+      platform: Platform.OS,
+      topics: [],
+    });
     await perform(registerDevice, device);
     return device;
   },

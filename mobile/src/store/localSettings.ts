@@ -1,5 +1,5 @@
 // The settings that stay on this device. The notification choices outlast a sign-out.
-import type { ReminderLeadMin } from '@nearby/core';
+import type { ReminderLeadMin, Topic } from '@nearby/core';
 import { accountKey, onSignOut } from './accountStorage';
 import { createSavedStore, hydrated } from './savedStore';
 
@@ -8,14 +8,7 @@ export interface LocalSettings {
   /** The calendar entry of each activity that has one, by activity id. */
   calendarEventIds: Record<string, string>;
   /** Which notifications this device shows. The inbox lists everything regardless. */
-  notify: {
-    reminders: boolean;
-    changes: boolean;
-    messages: boolean;
-    joins: boolean;
-    reviews: boolean;
-    alerts: boolean;
-  };
+  notify: Record<Topic, boolean>;
 }
 
 export const useLocalSettings = createSavedStore<LocalSettings>(

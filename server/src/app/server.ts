@@ -14,6 +14,8 @@ import { createApp } from './http/app';
 import { createLog } from '../platform/log';
 import { folderMediaStore, mediaFolder } from '../model/media/mediaStore';
 import { removeUnusedPhotos } from '../model/media/photos';
+import { deliverPushes, webhookPushGateway } from '../features/notifications/pushWebhook';
+import { inboxWriter } from '../model/inbox/inboxWriter';
 import { localPushGateway } from '../model/inbox/pushGateway';
 import { forgetDecidedCopies } from '../model/reportedContent';
 import { matchAlerts } from '../features/alerts/matching';
@@ -27,9 +29,10 @@ import type { Settings } from '../platform/settings';
 
 const SWEEP_EVERY_MS = 10_000;
 const ALERTS_EVERY_MS = 3000;
+const PUSHES_EVERY_MS = 1000;
 const SHUTDOWN_GRACE_MS = 5000;
 
-export interface Overrides extends Partial<Omit<Context, 'settings' | 'live' | 'peers'>> {
+export interface Overrides extends Partial<Omit<Context, 'settings' | 'live' | 'peers' | 'inbox'>> {
   /** False leaves background work to `runChores`. */
   timers?: boolean;
 }
@@ -92,6 +95,7 @@ export async function startServer(
     undoSteps.push(sockets.close);
 
     const { live, peers } = sockets;
+    const local = localPushGateway(live);
     const context: Context = {
       settings,
       database,
@@ -101,7 +105,7 @@ export async function startServer(
       peers,
       sms: overrides.sms ?? smsSenderFor(settings, log),
       media: overrides.media ?? folderMediaStore(mediaFolder(settings)),
-      push: overrides.push ?? localPushGateway({ database, clock, live }),
+      inbox: inboxWriter(clock, settings.pushWebhookUrl ? webhookPushGateway(local) : local),
     };
     if (!overrides.database) database.lock?.onConnection((socket) => answerTask(context, socket));
 
@@ -116,6 +120,7 @@ export async function startServer(
       repeat('Lapsing requests', SWEEP_EVERY_MS, log, () => lapseRequests(context)),
       repeat('Closing ended sessions', SWEEP_EVERY_MS, log, () => sockets.closeEnded(context)),
       repeat('Matching alerts', ALERTS_EVERY_MS, log, () => matchAlerts(context)),
+      repeat('Delivering pushes', PUSHES_EVERY_MS, log, () => deliverPushes(context)),
       repeat('Tidying up', HOUR_MS, log, () => tidyUp(context)),
     ];
     const stopChores = () => Promise.all(chores.map((chore) => chore.stop()));

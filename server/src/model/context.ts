@@ -5,7 +5,7 @@ import type { Database } from '../platform/db/database';
 import type { App } from '../platform/http/appType';
 import type { Log } from '../platform/log';
 import type { MediaStore } from './media/mediaStore';
-import type { PushGateway } from './inbox/pushGateway';
+import type { InboxWriter } from './inbox/inboxWriter';
 import type { LiveEvents } from './liveEvents';
 import type { Peers } from '../platform/peers';
 import type { Settings } from '../platform/settings';
@@ -19,7 +19,7 @@ export interface Context {
   log: Log;
   sms: SmsSender;
   media: MediaStore;
-  push: PushGateway;
+  inbox: InboxWriter;
   live: LiveEvents;
   peers: Peers;
 }

@@ -73,6 +73,6 @@ export async function stopSeries(
       remaining.forEach((date) => context.live.activityUpdated(date.id, [hostId])),
     );
     const detail = `${why}, so no more dates will be added.`;
-    if (why) await context.push.send(hostId, { type: 'seriesStopped', activityId, detail }, tx);
+    if (why) await context.inbox.send(hostId, { type: 'seriesStopped', activityId, detail }, tx);
   }
 }

@@ -37,6 +37,7 @@ const environment = z.object({
   SMS_DAILY_LIMIT: wholeNumber(1e9, 'must be a whole number')
     .refine(Boolean, 'must be at least 1')
     .optional(),
+  PUSH_WEBHOOK_URL: webAddress.optional(),
   WEB_DIR: folder(path.join(PACKAGE_ROOT, 'mobile/dist/web')),
   CONSOLE_DIR: folder(path.join(PACKAGE_ROOT, 'console/dist')),
   TRUSTED_PROXIES: z
@@ -74,6 +75,7 @@ export function readSettings(env: NodeJS.ProcessEnv, { local = false, lan = fals
     publicUrl: data.PUBLIC_URL,
     smsWebhookUrl: data.SMS_WEBHOOK_URL,
     smsDailyLimit: data.SMS_DAILY_LIMIT ?? (local ? Infinity : DEFAULT_SMS_DAILY_LIMIT),
+    pushWebhookUrl: data.PUSH_WEBHOOK_URL,
     webDir: data.WEB_DIR,
     consoleDir: data.CONSOLE_DIR,
     trustedProxies: local ? [] : data.TRUSTED_PROXIES,

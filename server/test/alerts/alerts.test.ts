@@ -121,9 +121,9 @@ test('matching that dies halfway goes on from the database, and tells everyone o
   const told = () =>
     server.db.selectFrom('notifications').select('userId').where('activityId', '=', id).execute();
 
-  const { push } = server.context;
-  const { send } = push;
-  const dying = vi.spyOn(push, 'send').mockImplementation(async (people, ...rest) => {
+  const { inbox } = server.context;
+  const { send } = inbox;
+  const dying = vi.spyOn(inbox, 'send').mockImplementation(async (people, ...rest) => {
     await send(people, ...rest);
     if (people.length === 20) throw new Error('Killed');
   });

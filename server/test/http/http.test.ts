@@ -94,7 +94,7 @@ test('every call of the contract is served', async () => {
 
 test('health and public settings need no token', async () => {
   expect((await nobody.get('/health')).status).toBe(200);
-  const meta = { contactEmail: 'help@example.com', publicUrl: url };
+  const meta = { contactEmail: 'help@example.com', publicUrl: url, sendsPushes: false };
   expect((await nobody.get('/meta')).body).toEqual(meta);
 });
 

@@ -131,9 +131,12 @@ test('a settling that fails leaves all its work for the next', async () => {
   await server.runChores();
   await say(guest, activity, { went: false });
   server.clock.set(reviewsCloseAt(activity));
-  const push = { ...server.context.push, send: () => Promise.reject(new Error('Push is down')) };
+  const inbox = {
+    ...server.context.inbox,
+    send: () => Promise.reject(new Error('The inbox is down')),
+  };
 
-  await expect(sweep({ ...server.context, push })).rejects.toThrow('Push is down');
+  await expect(sweep({ ...server.context, inbox })).rejects.toThrow('The inbox is down');
   await Promise.all([sweep(server.context), sweep(server.context)]);
 
   expect(await recordOf(guest)).toEqual(['0 of 1', ABSENT]);

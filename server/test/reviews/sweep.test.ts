@@ -111,9 +111,12 @@ test('several servers that sweep a backlog together prompt and count exactly onc
 test('a sweep that fails leaves its work for the next one', async () => {
   const [host, guest] = await three();
   const activity = await meet(server, host, [guest]);
-  const push = { ...server.context.push, send: () => Promise.reject(new Error('Push is down')) };
+  const inbox = {
+    ...server.context.inbox,
+    send: () => Promise.reject(new Error('The inbox is down')),
+  };
 
-  await expect(sweep({ ...server.context, push })).rejects.toThrow('Push is down');
+  await expect(sweep({ ...server.context, inbox })).rejects.toThrow('The inbox is down');
   await server.runChores();
 
   expect(await promptsOf(guest)).toEqual([activity.id]);

@@ -1,34 +1,13 @@
 // Shows each inbox entry as a notification once, whichever way and however often it arrives.
-import type { Notification, NotificationType } from '@nearby/core';
+import { TOPIC_OF, type Notification } from '@nearby/core';
 import { INBOX_PAGE_SIZE } from '@/data/inbox';
 import { dismissBanners, showBanner, withdrawBanner } from '@/device/notifications';
 import { createAccountStore, onSignOut } from '@/store/accountStorage';
-import { readLocalSettings, type LocalSettings } from '@/store/localSettings';
+import { readLocalSettings } from '@/store/localSettings';
 import { hydrated } from '@/store/savedStore';
 import { useSession } from '@/store/session';
 import { useThreadInSight } from '@/store/threadInSight';
 import { inTurn } from './inTurn';
-
-const TOGGLE_OF: Record<NotificationType, keyof LocalSettings['notify']> = {
-  edited: 'changes',
-  cancelled: 'changes',
-  removed: 'changes',
-  match: 'alerts',
-  message: 'messages',
-  promoted: 'changes',
-  restored: 'changes',
-  blockedJoined: 'changes',
-  declined: 'changes',
-  spotOpen: 'changes',
-  joined: 'joins',
-  left: 'joins',
-  invited: 'alerts',
-  seriesStopped: 'changes',
-  requested: 'joins',
-  reminder: 'reminders',
-  reviewPrompt: 'reviews',
-  reviewSummary: 'reviews',
-};
 
 /** Well over a page, the most that is ever presented. */
 const REMEMBERED = 4 * INBOX_PAGE_SIZE;
@@ -59,7 +38,7 @@ async function present(entry: Notification) {
   const [{ ids }, { notify }] = await Promise.all([hydrated(useSeen), readLocalSettings()]);
   if (ids.includes(id) || entry.userId !== useSession.getState().me?.id) return;
   const isInSight = type === 'message' && useThreadInSight.getState().activityId === activityId;
-  if (!entry.read && !isInSight && notify[TOGGLE_OF[type]]) {
+  if (!entry.read && !isInSight && notify[TOPIC_OF[type]]) {
     if (type === 'message') await makeRoomFor(entry);
     await showBanner({ id, type, activityId, title, body });
   }

@@ -14,6 +14,7 @@ export const serviceRoutes: Routes = (app, { database, settings }) => {
   serve(app, 'GET /meta', (request) => ({
     contactEmail: settings.contactEmail ?? null,
     publicUrl: publicUrlOf(request, settings),
+    sendsPushes: settings.pushWebhookUrl !== undefined,
     homeTown: settings.homeTown,
   }));
 

@@ -53,7 +53,7 @@ async function nextInterested(
 }
 
 /** False once nothing is left to match. */
-async function step({ clock, push }: Context, tx: Tx) {
+async function step({ clock, inbox }: Context, tx: Tx) {
   // One server at a time, which also keeps each person's daily count exact.
   await holdLock(tx.db, 'alerts');
   const activity = await tx.db
@@ -72,8 +72,8 @@ async function step({ clock, push }: Context, tx: Tx) {
     (person) => !joinRefusal(activity, { ...traitsOf(person, now), state: 'none' }, now),
   );
   const idsOf = (follows: boolean) => able.filter((p) => p.isFollower === follows).map((p) => p.id);
-  await push.send(idsOf(true), { type: 'match', activityId, actorId: hostId }, tx);
-  await push.send(idsOf(false), { type: 'match', activityId }, tx);
+  await inbox.send(idsOf(true), { type: 'match', activityId, actorId: hostId }, tx);
+  await inbox.send(idsOf(false), { type: 'match', activityId }, tx);
 
   const lastUserId = people[PEOPLE_PER_STEP - 1]?.id;
   const progress = lastUserId

@@ -14,7 +14,7 @@ async function tell(held: HeldActivity, userIds: string[], changed: readonly Edi
   const { context, tx, activity } = held;
   const detail = summariseEdit(activity, changed);
   const news = { type: 'edited', activityId: activity.id, actorId: activity.hostId } as const;
-  if (detail) await context.push.send(userIds, { ...news, detail }, tx);
+  if (detail) await context.inbox.send(userIds, { ...news, detail }, tx);
 }
 
 /** Someone who has blocked the host hears only of what changes when or where to turn up. */

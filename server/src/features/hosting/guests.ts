@@ -16,7 +16,7 @@ export const letIn = (context: Context, target: Target, personId: string) =>
 
     await takeSpots(held, [personId]);
     const detail = 'The host let you in. You are going.';
-    await context.push.send(personId, { type: 'promoted', activityId: activity.id, detail }, tx);
+    await context.inbox.send(personId, { type: 'promoted', activityId: activity.id, detail }, tx);
     await warnBlockers(held, [personId]);
     await announceChange(held);
   });
@@ -34,7 +34,7 @@ export const removeParticipant = (context: Context, target: Target, guestId: str
     await (state === 'joined' ? giveUpSpot : markGone)(held, guestId, 'removed');
     if (state !== 'left') {
       const type = state === 'waiting' && activity.approval ? 'declined' : 'removed';
-      await context.push.send(guestId, { type, activityId: activity.id }, tx);
+      await context.inbox.send(guestId, { type, activityId: activity.id }, tx);
     }
     if (state === 'joined') await passOnSpots(held, guestId);
     await announceChange(held, guestId);

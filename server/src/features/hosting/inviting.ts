@@ -28,7 +28,7 @@ export async function inviteGuestsOf(pastId: string, { context, tx, activity, no
       and not exists (select from notifications
         where user_id = u.id and activity_id = ${activity.id} and type = 'invited')`.execute(tx.db);
   const able = rows.filter((guest) => !unmetRestriction(activity, traitsOf(guest, now)));
-  await context.push.send(
+  await context.inbox.send(
     able.map(({ id }) => id),
     { type: 'invited', activityId: activity.id, actorId: activity.hostId },
     tx,

@@ -7,7 +7,7 @@ import type { Context } from '../../model/context';
 const BATCH_SIZE = 25;
 
 /** Resolves to how many activities had started. */
-const lapseBatch = ({ database, clock, push }: Context) =>
+const lapseBatch = ({ database, clock, inbox }: Context) =>
   database.transact(async (tx) => {
     const { rows } = await sql<{ activityId: string; userIds: string[] }>`
       update activities a set requests_lapsed = true
@@ -18,7 +18,7 @@ const lapseBatch = ({ database, clock, push }: Context) =>
         where activity_id = a.id and state = 'waiting'
           and a.status in ('published', 'completed')) as user_ids`.execute(tx.db);
     for (const { activityId, userIds } of rows) {
-      await push.send(userIds, { type: 'declined', activityId, detail: `${REQUEST_LAPSED}.` }, tx);
+      await inbox.send(userIds, { type: 'declined', activityId, detail: `${REQUEST_LAPSED}.` }, tx);
     }
     return rows.length;
   });

@@ -85,7 +85,7 @@ async function tellReaders(held: HeldActivity, message: Message, readerIds: stri
   tx.afterCommit(() => context.live.messageCreated(activity.id, message, others));
   await sql`delete from notifications where activity_id = ${activity.id} and type = 'message'
     and user_id = any(${others}::uuid[])`.execute(tx.db);
-  await context.push.send(others, { type: 'message', activityId: activity.id, actorId }, tx);
+  await context.inbox.send(others, { type: 'message', activityId: activity.id, actorId }, tx);
 }
 
 export const sendMessage = (context: Context, target: Target, sent: Sent) =>

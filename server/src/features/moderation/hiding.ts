@@ -40,10 +40,10 @@ export async function hideActivity(held: HeldActivity, moderatorId: string) {
   const start = formatFixedStart(activity.startAt, activity.timezone);
   const what = `activity of ${start} after a report${isStillOn ? ', so it is cancelled' : ''}.`;
   const toHost = `A moderator hid your ${what} ${howToAppeal(context.settings.contactEmail)}`;
-  await context.push.send(activity.hostId, { ...news, detail: toHost }, tx);
+  await context.inbox.send(activity.hostId, { ...news, detail: toHost }, tx);
   if (isStillOn) {
     const detail = `A moderator hid this ${what}`;
-    await context.push.send(await guestsOf(held), { ...news, detail }, tx);
+    await context.inbox.send(await guestsOf(held), { ...news, detail }, tx);
   }
   const { seriesId: id } = activity;
   if (id) await stopSeries(held, { id }, 'A moderator hid one of its dates');
@@ -77,9 +77,9 @@ export async function restoreActivity(held: HeldActivity, restoring: Restoring) 
   const outcome =
     status === 'cancelled' ? ' It stays cancelled.' : isBackOn ? ' It is back on.' : '';
   const detail = `A moderator made your activity visible again.${outcome}`;
-  await context.push.send(activity.hostId, { ...news, detail }, tx);
+  await context.inbox.send(activity.hostId, { ...news, detail }, tx);
   if (isBackOn) {
-    await context.push.send(await guestsOf(held), news, tx);
+    await context.inbox.send(await guestsOf(held), news, tx);
     await passOnSpots(held);
   }
   await announceChange(held);

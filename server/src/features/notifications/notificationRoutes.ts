@@ -1,6 +1,7 @@
 // Routes for the inbox and devices.
 import type { Routes } from '../../model/context';
 import { serve } from '../../platform/http/serve';
+import { registerDevice } from './devices';
 import { markInboxRead, readInbox } from './inboxService';
 
 export const notificationRoutes: Routes = (app, context) => {
@@ -10,7 +11,5 @@ export const notificationRoutes: Routes = (app, context) => {
     markInboxRead(context, viewer.id, body.ids),
   );
 
-  serve(app, 'POST /devices', ({ viewer, body }) =>
-    context.push.registerDevice(body.token, body.platform, viewer.id),
-  );
+  serve(app, 'POST /devices', ({ session, body }) => registerDevice(context, session, body));
 };

@@ -51,7 +51,7 @@ async function selectPeople(db: Db, activityIds: string[], now: Date) {
 
 const idsOf = (people: { userId: string }[]) => people.map(({ userId }) => userId);
 
-export async function complete({ push, live }: Context, tx: Tx, endedIds: string[], now: Date) {
+export async function complete({ inbox, live }: Context, tx: Tx, endedIds: string[], now: Date) {
   const activityIds = await markCompleted(tx.db, endedIds, now);
   await creditAttendance(tx.db, activityIds);
   const people = await selectPeople(tx.db, activityIds, now);
@@ -60,6 +60,6 @@ export async function complete({ push, live }: Context, tx: Tx, endedIds: string
     const group = people.filter((person) => person.activityId === activityId);
     tx.afterCommit(() => live.activityUpdated(activityId, idsOf(group)));
     const reviewers = group.filter(({ canReview }) => canReview);
-    await push.send(idsOf(reviewers), { type: 'reviewPrompt', activityId }, tx);
+    await inbox.send(idsOf(reviewers), { type: 'reviewPrompt', activityId }, tx);
   }
 }

@@ -59,7 +59,7 @@ const recordMisses = (db: Db, absentees: Attendee[]) =>
       from missed group by user_id) debit
     where users.id = debit.user_id`.execute(db);
 
-export async function settle({ push }: Context, tx: Tx, activityIds: string[]) {
+export async function settle({ inbox }: Context, tx: Tx, activityIds: string[]) {
   const attendees = await claimAttendees(tx.db, activityIds);
   const absentees = attendees.filter((person) => hasMissed(person, person));
   await recordMisses(tx.db, absentees);
@@ -73,6 +73,6 @@ export async function settle({ push }: Context, tx: Tx, activityIds: string[]) {
     if (detail) letters.set(activityId + detail, { activityId, detail, to });
   }
   for (const { to, ...news } of letters.values()) {
-    await push.send(to, { type: 'reviewSummary', ...news }, tx);
+    await inbox.send(to, { type: 'reviewSummary', ...news }, tx);
   }
 }

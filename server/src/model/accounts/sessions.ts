@@ -41,7 +41,7 @@ const FIND_SESSIONS = `
   from sessions s, lateral (select * from users where id = s.user_id offset 0) u
   where s.token_hash = any ((select $1::text[])::text[])`;
 
-const idleLimit = (now: Date) => after(now, -LIMITS.sessionIdleDays * DAY_MS);
+export const idleLimit = (now: Date) => after(now, -LIMITS.sessionIdleDays * DAY_MS);
 
 export const signInRequired = () => new HttpError(401, 'unauthorized', 'Sign in to continue.');
 

@@ -91,6 +91,12 @@ export const inboxRows = statement<
     order by n.sequence desc limit ${count}`,
 );
 
+export async function readNotifications(db: Db, ids: readonly string[]) {
+  const entries = sql<NotificationRow>`${withNames(sql`notifications`)}
+    where n.id = any(${ids}::uuid[]) order by n.sequence`;
+  return (await entries.execute(db)).rows.map(toNotification);
+}
+
 const countUnread = statement<{ userId: string }, Pick<InboxPage, 'unreadCount' | 'unreadThreads'>>(
   ({ userId }) => sql`
     select count(*) as unread_count,

@@ -55,7 +55,7 @@ export async function tellHost(held: HeldActivity, type: RosterNews, guestIds: r
   const news = guestIds
     .filter((guestId) => !told.some((entry) => entry.actorId === guestId))
     .map((actorId) => ({ type, activityId: activity.id, actorId }));
-  await context.push.send(activity.hostId, news, tx);
+  await context.inbox.send(activity.hostId, news, tx);
 }
 
 const findBlockers = statement<
@@ -79,7 +79,7 @@ export async function warnBlockers(held: HeldActivity, guestIds: readonly string
   const rows = await findBlockers(tx.db, { activityId: activity.id, guestIds });
   for (const { actorId, blockerIds } of rows) {
     const news = { type: 'blockedJoined', activityId: activity.id, actorId } as const;
-    await context.push.send(blockerIds, news, tx);
+    await context.inbox.send(blockerIds, news, tx);
   }
 }
 

@@ -13,6 +13,6 @@ export async function cancelActivity(held: HeldActivity, actorId?: string, cance
   Object.assign(activity, change);
 
   const people = (await rosterOf(held)).map((entry) => entry.userId);
-  await context.push.send(people, { type: 'cancelled', activityId: activity.id, actorId }, tx);
+  await context.inbox.send(people, { type: 'cancelled', activityId: activity.id, actorId }, tx);
   await announceChange(held);
 }

@@ -39,7 +39,7 @@ export async function admitWaiting(held: HeldActivity, actorId?: string): Promis
   if (admitted.length === 0) return [];
 
   await takeSpots(held, admitted);
-  await context.push.send(admitted, { type: 'promoted', activityId: activity.id, actorId }, tx);
+  await context.inbox.send(admitted, { type: 'promoted', activityId: activity.id, actorId }, tx);
   await tellOfJoins(held, admitted);
   return admitted;
 }
@@ -50,7 +50,7 @@ async function offerSpots(held: HeldActivity, actorId?: string) {
   if (waiting.length === 0) return;
   const told = (await toldToday(held, 'spotOpen', waiting)).filter((n) => n.actorId === actorId);
   const untold = waiting.filter((id) => !told.some((entry) => entry.userId === id));
-  await context.push.send(untold, { type: 'spotOpen', activityId: activity.id, actorId }, tx);
+  await context.inbox.send(untold, { type: 'spotOpen', activityId: activity.id, actorId }, tx);
 }
 
 /** Call it when a spot has become free. `formerGuestId` is whose it was, if anyone's. */
@@ -76,7 +76,7 @@ export async function dismissUnqualified(held: HeldActivity) {
     const ids = waiting.filter((p) => unmetRestriction(activity, p) === unmet).map((p) => p.id);
     const detail = `This activity is now only for ${restrictionPhrase(activity, unmet)}, so you are no longer waiting for a spot.`;
     await stopWaiting(held, ids);
-    await context.push.send(ids, { type: 'removed', activityId: activity.id, detail }, tx);
+    await context.inbox.send(ids, { type: 'removed', activityId: activity.id, detail }, tx);
     dismissed.push(...ids);
   }
   return dismissed;

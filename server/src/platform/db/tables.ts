@@ -167,5 +167,9 @@ export interface Tables {
     read: Generated<boolean>;
     createdAt: Date;
   };
-  devices: Device & { userId: string; registeredAt: Date };
+  devices: Omit<Device, 'replaces'> & {
+    userId: string;
+    sessionHash: string | null;
+    registeredAt: Date;
+  };
 }

@@ -18,6 +18,7 @@ import approval from './015-approval';
 import trust from './016-trust';
 import messages from './017-messages';
 import placeTerms from './018-place-terms';
+import push from './019-push';
 
 /** A statement, or a function for what SQL alone cannot do. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -41,4 +42,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '016-trust': trust,
   '017-messages': messages,
   '018-place-terms': placeTerms,
+  '019-push': push,
 };
