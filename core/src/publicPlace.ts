@@ -18,6 +18,9 @@ export const publicPoint = ({ placeVisibility, lat, lon }: Placed): Point =>
 export const isPlaceHidden = (activity: Pick<Activity, 'placeVisibility' | 'viewer'>) =>
   activity.placeVisibility === 'guests' && activity.viewer.state !== 'joined';
 
+export const becomesPrivate = (before: Placed, after: Placed) =>
+  before.placeVisibility === 'public' && after.placeVisibility === 'guests';
+
 const ALERT_GRID_DEGREES = 0.02;
 
 const snapped = (degrees: number, step: number) =>

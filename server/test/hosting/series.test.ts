@@ -142,6 +142,16 @@ describe('one date', () => {
     expect((await dates()).map(({ title }) => title)).toEqual([first.title, first.title]);
   });
 
+  test('whose address becomes private hides it on every date there', async () => {
+    const { host, second, dates, pass } = await weekly();
+    const visibilities = async () => (await dates()).map((date) => date.placeVisibility);
+    await host.patch(pathOf(second), { placeVisibility: 'guests' });
+    expect(await visibilities()).toEqual(['guests', 'guests']);
+    await pass(2 * DAY_MS);
+    await host.patch(pathOf(second), { placeVisibility: 'public' });
+    expect(await visibilities()).toEqual(['public', 'guests']);
+  });
+
   test('keeps its own changes through an edit of later dates, and its own place whole', async () => {
     const { host, first, second, dates, pass } = await weekly({ placeVisibility: 'guests' });
     await host.patch(pathOf(second), { title: 'Birthday', address: 'Flat 2' });

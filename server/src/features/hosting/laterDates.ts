@@ -151,3 +151,16 @@ export async function editSeries({ held, later, before, shared }: Edited) {
   if (newRepeat) for (const each of later) await applyEdit(each, { repeat: newRepeat });
   else if (hasNewRepeat) await stopSeries(held, { id });
 }
+
+/** An address is no secret while another date shows it, whichever dates the edit was for. */
+export async function hideDoorOnAllDates({ tx, activity }: HeldActivity, dates: HeldActivity[]) {
+  const { lat, lon, placeVisibility } = fieldsOf(activity);
+  for (const date of dates) {
+    const other = date.activity;
+    const showsDoor = other.id !== activity.id && other.lat === lat && other.lon === lon;
+    if (showsDoor && !frozenRefusal(other, date.now)) await applyEdit(date, { placeVisibility });
+  }
+  await sql`update series set template = template || ${JSON.stringify({ placeVisibility })}::jsonb
+    where id = ${activity.seriesId} and template @> ${JSON.stringify({ lat, lon })}::jsonb
+  `.execute(tx.db);
+}

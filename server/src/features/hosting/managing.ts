@@ -1,5 +1,11 @@
 // A host's side of a published activity: editing or cancelling it, alone or with its later dates.
-import { frozenRefusal, type ActivityEdit, type EditableField, type Scope } from '@nearby/core';
+import {
+  becomesPrivate,
+  frozenRefusal,
+  type ActivityEdit,
+  type EditableField,
+  type Scope,
+} from '@nearby/core';
 import {
   holdAsHost,
   holdCaller,
@@ -12,36 +18,37 @@ import { cancelActivity } from '../../model/roster/cancelling';
 import type { HeldActivity } from '../../model/roster/heldActivity';
 import { stopSeries } from '../../model/series';
 import { applyEdit } from './applyEdit';
-import { datesAfter, editSeries, holdDates } from './laterDates';
+import { datesAfter, editSeries, hideDoorOnAllDates, holdDates } from './laterDates';
 import { renewSeriesOf } from './renewing';
 
 /** The change may leave a series short of a date, or make room for one that waits. */
 const manage = (
   context: Context,
   target: Target,
-  change: (held: HeldActivity, later: HeldActivity[]) => Promise<void>,
+  change: (held: HeldActivity, dates: HeldActivity[]) => Promise<void>,
 ) =>
   context.database.transact(async (tx) => {
     await holdCaller(tx, target.userId, 'sole');
     const dates = await holdDates(context, tx, target);
     const held = await holdAsHost(context, tx, target);
-    await change(held, datesAfter(held, dates));
+    await change(held, dates);
     await renewSeriesOf(held, target.userId);
   });
 
 export const edit = (context: Context, target: Target, sent: ActivityEdit, scope?: Scope) =>
-  manage(context, target, async (held, later) => {
+  manage(context, target, async (held, dates) => {
     const before = fieldsOf(held.activity);
     await applyEdit(held, sent);
     const shared = scope ? (Object.keys(sent) as EditableField[]) : [];
-    await editSeries({ held, later, before, shared });
+    await editSeries({ held, later: datesAfter(held, dates), before, shared });
+    if (becomesPrivate(before, held.activity)) await hideDoorOnAllDates(held, dates);
   });
 
 export const cancel = (context: Context, target: Target, reason: string, scope?: Scope) =>
-  manage(context, target, async (held, later) => {
+  manage(context, target, async (held, dates) => {
     const { status, seriesId } = held.activity;
     if (status !== 'cancelled') refuseIf(frozenRefusal(held.activity, held.now));
-    for (const date of scope ? [held, ...later] : [held]) {
+    for (const date of scope ? [held, ...datesAfter(held, dates)] : [held]) {
       await cancelActivity(date, target.userId, reason);
     }
     if (scope && seriesId) await stopSeries(held, { id: seriesId });

@@ -1,5 +1,6 @@
 // What saving an edit will do: what changes, who is told, and who comes off the waitlist.
 import {
+  becomesPrivate,
   countOf,
   isAnnounced,
   listInWords,
@@ -8,6 +9,7 @@ import {
   type ActivityDetail,
   type ActivityFields,
   type EditableField,
+  type EditTopic,
   type Scope,
 } from '@nearby/core';
 import { Notice } from '@/components';
@@ -26,6 +28,15 @@ function peopleInWords({ participants, hostId, joinedCount, waitlistCount }: Act
   return listInWords([...joined, ...waiting], 'and');
 }
 
+function whoIsTold(saved: ActivityDetail, announced: EditTopic[], hasLater: boolean) {
+  if (!hasLater && saved.joinedCount + saved.waitlistCount === 1) {
+    return 'Nobody has joined yet, so nobody will be told.';
+  }
+  if (announced.length === 0) return 'Guests hear only of a new time, place or description.';
+  const people = hasLater ? 'Each date’s guests' : peopleInWords(saved);
+  return `${people} will be told about the new ${listInWords(announced, 'and')}.`;
+}
+
 interface Props {
   saved: ActivityDetail;
   changed: EditableField[];
@@ -38,17 +49,15 @@ export function EditNotice({ saved, changed, after, scope }: Props) {
   const topics = topicsOf(changed);
   if (topics.length === 0) return <Notice icon="create" message="Tap what you want to change." />;
 
-  const announced = topics.filter(isAnnounced);
-  let told = `${peopleInWords(saved)} will be told about the new ${listInWords(announced, 'and')}.`;
-  if (announced.length === 0)
-    told = 'Nobody will be told. Guests hear only of a new time, place or description.';
-  if (saved.joinedCount + saved.waitlistCount === 1)
-    told = 'Nobody has joined yet, so nobody will be told.';
-  if (scope && saved.series && announced.length > 0)
-    told = `Each date’s guests will be told about the new ${listInWords(announced, 'and')}.`;
-  const later =
-    scope && saved.series && 'Later dates change too, except where you changed one on its own.';
-  const message = [told, waitlistOutlook(saved, after, now), later].filter(Boolean).join(' ');
+  const hasLater = scope !== undefined && saved.series !== null;
+  const message = [
+    whoIsTold(saved, topics.filter(isAnnounced), hasLater),
+    waitlistOutlook(saved, after, now),
+    hasLater && 'Later dates change too, except where you changed one on its own.',
+    saved.series && becomesPrivate(saved, after) && 'The address is hidden on all dates there.',
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Notice
