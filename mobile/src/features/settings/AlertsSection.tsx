@@ -84,7 +84,7 @@ export function AlertsSection() {
         kind="alerts"
         icon="notifications"
         title="New matches"
-        subtitle="For your saved searches and hosts"
+        subtitle="For your alerts, and when a past host invites you"
       />
       <Alerts />
     </Section>

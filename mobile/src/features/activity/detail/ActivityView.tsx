@@ -12,7 +12,6 @@ import { space } from '@/theme';
 import { ActivityNotices } from './ActivityNotices';
 import { HostCard } from './HostCard';
 import { hasJoinBar, JoinBar } from './JoinBar';
-import { OtherDates } from './OtherDates';
 import { ParticipantsCard } from './ParticipantsCard';
 import type { DetailParts } from './parts';
 import { RestrictionsCard } from './RestrictionsCard';
@@ -60,10 +59,9 @@ export function ActivityView({ activity, detail, parts, onRetry }: Props) {
           <ActivityNotices standing={standing} detail={detail} onRetry={onRetry} />
           <parts.SpreadTheWord activity={activity} />
           <parts.ReviewCallout activity={activity} />
+          {detail && <parts.HostTools activity={detail} />}
           <parts.ThreadCard activity={activity} />
           <WhenWhereCard activity={activity} parts={parts} />
-          {detail && <OtherDates detail={detail} />}
-          {detail && <parts.HostTools activity={detail} />}
           <HostCard host={activity.host} />
           {activity.description !== '' && (
             <Card title="About">

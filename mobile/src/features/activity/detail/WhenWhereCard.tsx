@@ -1,26 +1,35 @@
 // The time and the place, with a still map and the way there.
 import {
   formatDistance,
+  formatRepeat,
   formatRoughDistance,
   formatSpan,
   haversineKm,
   isPlaceHidden,
   publicPoint,
-  type Activity,
 } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, toast } from '@/components';
 import { isMapAvailable, MapPreview } from '@/components/map';
+import type { KnownActivity } from '@/data/activities';
 import { useOrigin } from '@/data/useOrigin';
 import { useReader } from '@/device/clock';
 import { openDirections } from '@/device/directions';
 import { space } from '@/theme';
+import { OtherDates } from './OtherDates';
 import type { DetailParts } from './parts';
 
-export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: DetailParts }) {
-  const { placeName, address, timezone, category, lat, lon } = activity;
+export function WhenWhereCard({
+  activity,
+  parts,
+}: {
+  activity: KnownActivity;
+  parts: DetailParts;
+}) {
+  const { placeName, address, timezone, category, lat, lon, repeat, series } = activity;
   const reader = useReader();
   const { headline, detail } = formatSpan(activity, timezone, reader);
+  const repeats = repeat && series && formatRepeat(repeat, series.weekday);
   const origin = useOrigin();
   const [isPrivate, isHidden] = [activity.placeVisibility === 'guests', isPlaceHidden(activity)];
   const distanceOf = isPrivate ? formatRoughDistance : formatDistance;
@@ -35,7 +44,12 @@ export function WhenWhereCard({ activity, parts }: { activity: Activity; parts: 
 
   return (
     <Card>
-      <Row icon="calendar" title={headline} subtitle={detail} />
+      <Row
+        icon="calendar"
+        title={headline}
+        subtitle={[detail, repeats].filter(Boolean).join(' · ')}
+      />
+      {series && <OtherDates series={series} />}
       <Row
         icon={isHidden ? 'lock-closed' : 'location'}
         title={placeName}

@@ -86,7 +86,6 @@ export function SpotsStep({ form }: StepProps) {
           onPress={choose}
         />
       </Field>
-      <ApprovalSwitch form={form} />
       {!problems.spots && (
         <View style={styles.seats}>
           {Array.from({ length: count }, (_, seat) => (
@@ -99,6 +98,7 @@ export function SpotsStep({ form }: StepProps) {
           ))}
         </View>
       )}
+      <ApprovalSwitch form={form} />
     </>
   );
 }

@@ -9,8 +9,10 @@ import {
   LIMITS,
   quickDates,
 } from '@nearby/core';
+import { StyleSheet, View } from 'react-native';
 import { Button, ChipGroup } from '@/components';
 import { DateTimeField } from '@/components/DateTimeField';
+import { space } from '@/theme';
 import type { StepProps } from '../useHostingForm';
 import { DurationField } from './DurationField';
 import { RepeatField } from './RepeatField';
@@ -29,40 +31,47 @@ export function TimeStep({ form }: StepProps) {
 
   return (
     <>
-      <ChipGroup
-        label="Day"
-        options={quickDates(today).map((value) => ({ value, label: formatNearDay(value, today) }))}
-        selected={date}
-        onPress={(day) => change({ date: day })}
-      />
-      <DateTimeField
-        mode="date"
-        label="Date"
-        value={date}
-        onChange={(day) => change({ date: day })}
-        min={draft.timezone ? today : earliestDate(reader.now)}
-        max={addDays(today, 366 * LIMITS.startAheadYears)}
-        openAt={today}
-        error={date ? undefined : error}
-      />
-      <ChipGroup
-        label="Usual times"
-        options={USUAL_STARTS.map((value) => ({
-          value,
-          label: formatClock(value, reader.uses24Hours),
-        }))}
-        selected={time}
-        onPress={(start) => change({ time: start })}
-      />
-      <DateTimeField
-        mode="time"
-        label="Starts"
-        value={time}
-        onChange={(start) => change({ time: start })}
-        openAt="18:00"
-        hint={`At least ${LIMITS.startLeadMin} minutes from now, so that people can join.`}
-        error={date ? error : undefined}
-      />
+      <View style={styles.withChips}>
+        <DateTimeField
+          mode="date"
+          label="Date"
+          value={date}
+          onChange={(day) => change({ date: day })}
+          min={draft.timezone ? today : earliestDate(reader.now)}
+          max={addDays(today, 366 * LIMITS.startAheadYears)}
+          openAt={today}
+          error={date ? undefined : error}
+        />
+        <ChipGroup
+          label="Day"
+          options={quickDates(today).map((value) => ({
+            value,
+            label: formatNearDay(value, today),
+          }))}
+          selected={date}
+          onPress={(day) => change({ date: day })}
+        />
+      </View>
+      <View style={styles.withChips}>
+        <DateTimeField
+          mode="time"
+          label="Starts"
+          value={time}
+          onChange={(start) => change({ time: start })}
+          openAt="18:00"
+          hint={`At least ${LIMITS.startLeadMin} minutes from now, so that people can join.`}
+          error={date ? error : undefined}
+        />
+        <ChipGroup
+          label="Usual times"
+          options={USUAL_STARTS.map((value) => ({
+            value,
+            label: formatClock(value, reader.uses24Hours),
+          }))}
+          selected={time}
+          onPress={(start) => change({ time: start })}
+        />
+      </View>
       {choices.length > 0 && (
         <ChipGroup
           label={`Which ${clock}`}
@@ -92,3 +101,5 @@ export function TimeStep({ form }: StepProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ withChips: { gap: space.xs } });
