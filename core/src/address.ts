@@ -23,3 +23,7 @@ export function joinAddress(...texts: (string | null | undefined)[]) {
   }
   return parts.join(', ');
 }
+
+/** What an address adds to the name that is shown above it. */
+export const afterName = (placeName: string, address: string) =>
+  addressParts(joinAddress(placeName, address)).slice(addressParts(placeName).length).join(', ');

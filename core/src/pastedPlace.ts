@@ -5,6 +5,7 @@ import type { Point } from './distance';
 import { readMapLink } from './mapLinks';
 import { PLUS_CODE, pointOfPlusCode, SHORT_PLUS_CODE } from './plusCodes';
 import { typedWords } from './placeWords';
+import { cleanText } from './text';
 
 export interface PastedPin {
   point: Point;
@@ -25,6 +26,7 @@ const LINKS =
   /(?:https?:\/\/|\bgeo:|\b(?:www\.|maps\.|goo\.gl\/|osm\.org\/|(?:google|openstreetmap|yandex|waze|bing)\.[a-z.]{2,6}\/))(?:\([^()\n]*\)|[^\s<>()])+(?<![.,;!?])/gi;
 const SHORT_LINK =
   /goo\.gl\/|\bg\.co\/|share\.google\/|maps\.apple(?:\.com)?\/p\/|\.org\/go\/|\/maps\/-\/|\/ul\/h/i;
+const WRAPPED = /^["“<]([^]*)["”>]$/;
 const LONGEST = 4000;
 
 /** What people and apps write before a place, and is no part of its name. */
@@ -32,7 +34,7 @@ const LEAD_IN =
   /^(?:(?:let['’]?s |we )?meet(?: me| us)?(?: here| at|(?= ?:))|(?:i['’]?m |i am )?here|it['’]?s at|check out|(?:my|current|marked) location|dropped pin)\b/i;
 
 const tidied = (text: string) =>
-  joinAddress(text.trim().replace(LEAD_IN, '')).replace(/^[\s:.,!?)–—-]+|[\s:,(–—-]+$/g, '');
+  joinAddress(text.trim().replace(LEAD_IN, '')).replace(/^[\s:.,!?)>–—-]+|[\s:,(<–—-]+$/g, '');
 
 function withWords(reading: PointReading, words = ''): PastedPoint {
   if (!words || 'problem' in reading) return reading;
@@ -71,7 +73,9 @@ function withoutPoint(text: string): PastedPoint {
 
 /** Null for plain words, which are searched as they are. */
 export function readPastedPoint(pasted: string): PastedPoint | null {
-  const text = pasted.slice(0, LONGEST);
+  const text = cleanText(pasted.slice(0, LONGEST))
+    .replace(WRAPPED, '$1')
+    .replace(/[^\S\n]/g, ' ');
   const links = text.match(LINKS) ?? [];
   if (links.length === 0) return readWords(text);
 

@@ -102,6 +102,7 @@ it.each([
   ['geo:0,0?q=38.7223,-9.1393(The%20park)', 'The park'],
   ['North gate: 38.7223, -9.1393', 'North gate'],
   ['Meet here: 38.7223, -9.1393', undefined],
+  ['\u202A"Meet\u00A0here: <geo:38.7223,-9.1393>"', undefined],
   [`${GOOGLE}/place/38.7223,-9.1393`, undefined],
 ])('takes the name from %j', (text, name) => {
   expect(readPastedPoint(text)).toEqual({ point: LISBON, name });

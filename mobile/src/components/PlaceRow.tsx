@@ -1,5 +1,5 @@
 // A place to choose, with what tells it from its namesakes.
-import { formatDistance, type Place } from '@nearby/core';
+import { afterName, formatDistance, type Place } from '@nearby/core';
 import { useReader } from '@/device/clock';
 import type { IconName } from '@/theme';
 import { Row } from './Row';
@@ -23,9 +23,10 @@ export function PlaceRow({
   onPress,
 }: Props) {
   const { unit } = useReader();
-  const details = [address, distanceKm !== undefined && formatDistance(distanceKm, unit)].filter(
-    Boolean,
-  );
+  const details = [
+    afterName(placeName, address),
+    distanceKm !== undefined && formatDistance(distanceKm, unit),
+  ].filter(Boolean);
   return (
     <Row
       haptic

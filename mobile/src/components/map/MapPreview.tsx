@@ -6,10 +6,11 @@ import { cameraOver } from './geometry';
 import { MapFrame } from './MapFrame';
 import { MapSurface } from './MapSurface';
 import { Pin } from './Pin';
-import { ZOOM } from './surface';
+import { mapHasStreets, ZOOM } from './surface';
 import { useCamera } from './useCamera';
 
-const AREA_WIDTH = 88;
+/** Without streets, the map must reach the nearest names. */
+const AREA_WIDTH = mapHasStreets ? 88 : 48;
 
 interface Props {
   point: Point;

@@ -27,7 +27,6 @@ export function PlaceStep({ form }: StepProps) {
   const { text, suggestions } = place;
   const pin = pinOf(draft);
   const searching = text.trim() !== '';
-  const where = draft.middleOf ? `in ${draft.middleOf}` : `is “${draft.placeName}”`;
   const awaitsPin = !pin && Boolean(draft.middleOf ?? draft.placeName) && !searching;
   const hasOwnNotice = awaitsPin || strayedKm(draft) !== null;
   const mapLeads = pin ? !searching : mapHasStreets && !searching;
@@ -63,8 +62,8 @@ export function PlaceStep({ form }: StepProps) {
         <Notice
           tone={errors.lat ? 'danger' : 'warning'}
           icon="pin"
-          title={`Where exactly ${where}?`}
-          message={HOW_TO_PIN}
+          title={draft.middleOf ? `Where exactly in ${draft.middleOf}?` : 'Where exactly?'}
+          message={`${draft.placeName && `“${draft.placeName}” needs its pin. `}${HOW_TO_PIN}`}
         />
       )}
       {!pin && !awaitsPin && !searching && <RecentPlaces place={place} />}

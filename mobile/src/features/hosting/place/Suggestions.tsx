@@ -1,5 +1,12 @@
 // The rows under the search field.
-import { foundWords, joinAddress, typedWords, type PastedPin, type Place } from '@nearby/core';
+import {
+  afterName,
+  foundWords,
+  joinAddress,
+  typedWords,
+  type PastedPin,
+  type Place,
+} from '@nearby/core';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/api/connection';
 import { Notice, Row, Text } from '@/components';
@@ -59,13 +66,13 @@ function TypedRow({ place: { suggestions, near, chooseTyped } }: PlaceProps) {
   const { placeName, address } = inNamedTown
     ? foundWords(inNamedTown, words)
     : typedWords(words, ownTown);
-  const afterName = joinAddress(placeName, address).slice(`${placeName}, `.length);
+  const rest = afterName(placeName, address);
   return (
     <Row
       haptic
       icon="pin"
       title={`Use “${placeName}”`}
-      subtitle={`${afterName && `${afterName}. `}Next, set its pin.`}
+      subtitle={`${rest && `${rest}. `}Next, set its pin.`}
       onPress={chooseTyped}
     />
   );

@@ -47,6 +47,8 @@ function shortlist(index: TownIndex, query: Query, near?: Point) {
     const end = at(namesOfWord.starts, to);
     for (let entry = at(namesOfWord.starts, from); entry < end && budget > 0; entry++) {
       const name = namesOfWord.items[entry] ?? 0;
+      // A lone word has no rarer one to lead to its town, so all of its names are looked at.
+      if (query.words.length > 1) budget -= 1;
       if (name >= mainNameCount && otherName === Infinity) continue;
       const id = townOfName[name] ?? 0;
       let score = (prominence[id] ?? 0) - (name < mainNameCount ? 0 : otherName);
