@@ -10,14 +10,17 @@ import {
 } from 'expo/config-plugins';
 
 const VARIANTS = [
-  { key: 'development', name: 'Nearby Dev', id: 'app.nearby.meetup.dev' },
-  { key: 'preview', name: 'Nearby Preview', id: 'app.nearby.meetup.preview' },
-  { key: 'production', name: 'Nearby', id: 'app.nearby.meetup' },
+  { key: 'development', name: 'Nearby Dev', idSuffix: '.dev' },
+  { key: 'preview', name: 'Nearby Preview', idSuffix: '.preview' },
+  { key: 'production', name: 'Nearby', idSuffix: '' },
 ];
 
 // Expo reads this file without a bundler, so it cannot import the palette.
 const BRAND = '#b1123c';
 const DARK_BRAND = '#7d0d2b';
+
+/** Google Play's limit. */
+const MAX_BUILD_NUMBER = 2_100_000_000;
 
 const setting = (name: string) => process.env[name]?.trim() || undefined;
 
@@ -28,10 +31,32 @@ if (!variant) {
 }
 const isDevelopment = variant.key === 'development';
 
+const baseId = setting('APP_ID') ?? 'app.nearby.meetup';
+// Apple takes no underscore, and Google no hyphen.
+if (!/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i.test(baseId)) {
+  throw new Error(
+    `APP_ID must be letters, digits and dots, as com.example.nearby is, not "${baseId}".`,
+  );
+}
+const appId = baseId + variant.idSuffix;
+
+const buildNumber = setting('BUILD_NUMBER') ?? '1';
+if (!/^[1-9]\d*$/.test(buildNumber) || Number(buildNumber) > MAX_BUILD_NUMBER) {
+  throw new Error(`BUILD_NUMBER must be from 1 to ${MAX_BUILD_NUMBER}, not "${buildNumber}".`);
+}
+
+const version = setting('APP_VERSION') ?? '0.1.0';
+if (!/^\d+(\.\d+){0,2}$/.test(version)) {
+  throw new Error(`APP_VERSION must look like 1.2.0, unlike "${version}".`);
+}
+
 const serverUrl = setting('SERVER_URL');
 if (serverUrl && !/^https?:\/\/[^\s/]\S*$/i.test(serverUrl)) {
   throw new Error(`SERVER_URL must start with https:// or http://, unlike "${serverUrl}".`);
 }
+
+// Phones verify links over https only, and Apple's entitlement for them needs a paid account.
+const linkHost = serverUrl && /^https:/i.test(serverUrl) ? new URL(serverUrl).hostname : undefined;
 
 const mapboxToken = setting('MAPBOX_TOKEN');
 if (mapboxToken && !mapboxToken.startsWith('pk.')) {
@@ -86,21 +111,37 @@ const withoutRemotePush: ConfigPlugin = (app) =>
     return mod;
   });
 
+/** Apple refuses an upload whose libraries name a protected API without a text, called or not. */
+const neverAsked = (what: string) => `Nearby does not use ${what}, and works without it.`;
+
+const sharedLinksOn = (host: string) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: { scheme: 'https', host, pathPrefix: '/a/' },
+});
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'nearby',
   scheme: 'nearby',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   // Android follows this only with expo-system-ui installed.
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: variant.id,
+    bundleIdentifier: appId,
+    buildNumber,
+    appleTeamId: setting('APPLE_TEAM_ID'),
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
     infoPlist: { NSLocalNetworkUsageDescription: 'Reach the Nearby server on your computer.' },
   },
   android: {
-    package: variant.id,
+    package: appId,
+    versionCode: Number(buildNumber),
+    intentFilters: linkHost ? [sharedLinksOn(linkHost)] : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/android-foreground.png',
       monochromeImage: './assets/android-foreground.png',
@@ -109,6 +150,7 @@ const config: ExpoConfig = {
     // Libraries and Expo's template ask for these. The system's photo picker needs none.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.CAMERA',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -119,6 +161,8 @@ const config: ExpoConfig = {
   plugins: [
     // Without the scene life cycle, a build from Xcode 27 does not launch on iOS 27.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withPrivacyManifest.ts',
+    './plugins/withReleaseSigning.ts',
     'expo-localization',
     'expo-background-task',
     '@rnmapbox/maps',
@@ -138,24 +182,25 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Find activities near you. Your position is never stored.',
+        locationWhenInUsePermission:
+          'Find activities near you, or set a meeting point where you stand.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: neverAsked('your motion activity'),
       },
     ],
     [
       'expo-calendar',
       {
         calendarPermission: 'Add activities to your calendar, and update them when plans change.',
-        remindersPermission: false,
+        remindersPermission: neverAsked('the Reminders app'),
       },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: 'Choose a photo for your profile or for an activity that you host.',
-        cameraPermission: false,
+        cameraPermission: neverAsked('the camera'),
         microphonePermission: false,
       },
     ],

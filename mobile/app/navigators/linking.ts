@@ -12,7 +12,8 @@ const screens: Required<PathConfigMap<StackScreens>> = {
       Profile: 'profile',
     },
   },
-  Activity: 'activity/:id',
+  // The alias is a shared link, which a phone hands to the app.
+  Activity: { path: 'activity/:id', alias: ['a/:id'] },
   Messages: 'activity/:id/messages',
   Review: 'activity/:id/review',
   People: 'activity/:id/people',
@@ -27,7 +28,8 @@ const screens: Required<PathConfigMap<StackScreens>> = {
 };
 
 export const linking = {
-  prefixes: ['nearby://'],
+  // A phone hands over only the links of the server that the build names.
+  prefixes: ['nearby://', 'https://*'],
   // A development build is launched by a link of its own, which names no screen.
   filter: (url) => !url.includes('://expo-development-client'),
   getInitialURL: openedLink,
