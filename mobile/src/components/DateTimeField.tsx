@@ -1,8 +1,6 @@
 // A date ("YYYY-MM-DD") or a time ("HH:mm") from the system's picker. Never an instant.
 import { formatClock, formatLongDate } from '@nearby/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { useReader, useToday } from '@/device/clock';
@@ -24,14 +22,18 @@ export interface DateTimeFieldProps extends FieldProps {
   yearFirst?: boolean;
 }
 
-// The picker works in the device's zone: noon exists on every date, and every time on this one.
+// The picker runs in UTC. In the phone's zone it would use a date's own offset, and Hermes today's.
 const MODES = {
   date: {
     icon: 'calendar-outline',
-    pattern: 'yyyy-MM-dd',
-    local: (date: string) => `${date}T12:00`,
+    toPicker: (date: string) => new Date(`${date}T12:00Z`),
+    fromPicker: (picked: Date) => picked.toISOString().slice(0, 10),
   },
-  time: { icon: 'time-outline', pattern: 'HH:mm', local: (time: string) => `2019-01-16T${time}` },
+  time: {
+    icon: 'time-outline',
+    toPicker: (time: string) => new Date(`2000-01-01T${time}Z`),
+    fromPicker: (picked: Date) => picked.toISOString().slice(11, 16),
+  },
 } as const;
 
 export function DateTimeField(props: DateTimeFieldProps) {
@@ -39,15 +41,16 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const { uses24Hours } = useReader();
   const today = useToday();
   const [expanded, setExpanded] = useState(false);
-  const { icon, pattern, local } = MODES[mode];
+  const { icon, toPicker, fromPicker } = MODES[mode];
   const shown = value || openAt || (mode === 'date' ? today : '12:00');
 
   const picker = {
     mode,
-    value: parseISO(local(shown)),
-    minimumDate: min ? parseISO(`${min}T00:00`) : undefined,
-    maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
-    onValueChange: (_event: unknown, picked: Date) => onChange(format(picked, pattern)),
+    timeZoneName: 'UTC',
+    value: toPicker(shown),
+    minimumDate: min ? new Date(`${min}T00:00Z`) : undefined,
+    maximumDate: max ? new Date(`${max}T23:59Z`) : undefined,
+    onValueChange: (_event: unknown, picked: Date) => onChange(fromPicker(picked)),
   };
 
   function open() {

@@ -16,6 +16,7 @@ export type SavedEntry = Calendar.Event;
 /** Android's code, then iOS's. */
 const NOT_FOUND = ['E_EVENT_NOT_FOUND', 'ERR_EVENT_NOT_FOUND'];
 const NO_DEFAULT_CALENDAR = ['ERR_DEFAULT_CALENDAR_NOT_FOUND'];
+const UNKNOWN_ZONE = ['ERR_INVALID_TIME_ZONE'];
 
 const nullOn = (codes: string[]) => (error: { code?: string }) => {
   if (codes.includes(error.code ?? '')) return null;
@@ -50,18 +51,24 @@ export async function entriesBetween(from: Date, to: Date) {
   return calendarIds.length > 0 ? Calendar.getEventsAsync(calendarIds, from, to) : [];
 }
 
-/** Without `endTimeZone`, Android ends the entry in the device's zone. */
-const detailsOf = (entry: CalendarEntry) => ({
-  ...entry,
-  endTimeZone: entry.timeZone,
-  allDay: false,
-});
+/**
+ * Without `endTimeZone`, Android ends the entry in the device's zone. iOS refuses a zone that is
+ * newer than its own list, and then gets the same instants in the device's.
+ */
+async function save(
+  entry: CalendarEntry,
+  write: (details: Partial<SavedEntry>) => Promise<string>,
+) {
+  const inZone = (timeZone?: string) =>
+    write({ ...entry, timeZone, endTimeZone: timeZone, allDay: false });
+  return (await inZone(entry.timeZone).catch(nullOn(UNKNOWN_ZONE))) ?? inZone();
+}
 
 export const createEntry = (calendarId: string, entry: CalendarEntry) =>
-  Calendar.createEventAsync(calendarId, detailsOf(entry));
+  save(entry, (details) => Calendar.createEventAsync(calendarId, details));
 
 /** Both systems drop the alerts that the person has set, unless an update repeats them. */
 export const updateEntry = ({ id, alarms = [] }: SavedEntry, entry: CalendarEntry) =>
-  Calendar.updateEventAsync(id, { ...detailsOf(entry), alarms });
+  save(entry, (details) => Calendar.updateEventAsync(id, { ...details, alarms }));
 
 export const deleteEntry = ({ id }: SavedEntry) => Calendar.deleteEventAsync(id);

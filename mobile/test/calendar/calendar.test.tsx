@@ -64,6 +64,18 @@ it('Acceptance check 12: Add to calendar puts the event there at the correct loc
   expect(keptIds()).toEqual({ [activity.id]: entry.id });
 });
 
+it('shows, adds and moves an activity in a zone that is newer than the phone', async () => {
+  const day = hoursFromNow(72).slice(0, 10);
+  const at = (time: string) => new Date(`${day}T${time}-03:00`).toISOString();
+  const { activity, path } = await openAndAdd({ lat: -45.57, lon: -72.07, startAt: at('19:00') });
+  expect(activity.timezone).toBe(phoneCalendar.unknownZone);
+  expect(screen.getByText(/19:00 to 21:00/)).toBeOnTheScreen();
+  expect(entries()).toMatchObject([{ startDate: at('19:00') }]);
+
+  await sync([await host.call('PATCH', path, { startAt: at('20:00') })]);
+  expect(entries()).toMatchObject([{ startDate: at('20:00') }]);
+});
+
 it('keeps exactly one entry through two taps, a new time and a deletion in the calendar', async () => {
   const { path } = await open();
   await Promise.all([tap(ADD), tap(ADD)]);

@@ -1,7 +1,7 @@
 // Uses a date or time field as a person would, on either platform.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { dialogs } from './fakes/dateTimePicker';
+import { dialogs, reportedFor } from './fakes/dateTimePicker';
 
 /** `value` is "YYYY-MM-DD" or "HH:mm"; null backs out. Resolves to the picker's props. */
 export async function pick(label: string, value: string | null) {
@@ -14,7 +14,7 @@ export async function pick(label: string, value: string | null) {
     else fireEvent.press(field);
     return picker;
   }
-  const picked = new Date(picker.mode === 'date' ? `${value}T12:00` : `2019-01-16T${value}`);
+  const picked = reportedFor(picker, value);
   if (picked < picker.minimumDate || picked > picker.maximumDate) {
     throw new Error(`The picker does not offer ${value}.`);
   }

@@ -22,6 +22,8 @@ const mockDefaults = () => ({
   lastId: 0,
   /** The name of a native call that fails. */
   failing: '',
+  /** A zone that is newer than the phone's list. */
+  unknownZone: 'America/Coyhaique',
 });
 
 const mockCalendar = mockDefaults();
@@ -55,6 +57,7 @@ function mockNativeCalendar() {
       return { ...find(id) };
     },
     saveEventAsync(details: Partial<FakeEvent>) {
+      if (ios && details.timeZone === phone.unknownZone) throw failure('ERR_INVALID_TIME_ZONE');
       const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
       const unsaid = { alarms: [], timeZone, ...(!ios && { endTimeZone: timeZone }) };
       const fields = { ...unsaid, ...details, ...(ios && { endTimeZone: undefined }) };
