@@ -15,6 +15,13 @@ const PUBLISHED_AS_MODULES = [
   'react-error-boundary',
 ];
 
+// Written in Flow, or with worklets that a test runs. Babel also compiles our own code.
+const NEED_BABEL = [
+  'react-native/(?!.*/Renderer/implementations/)',
+  '@react-native/',
+  'react-native-keyboard-controller/',
+];
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -24,6 +31,12 @@ const project = (platform) => ({
   testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   setupFiles: ['<rootDir>/test/support/loadFakes.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/lifecycle.ts'],
+  transform: {
+    [`/node_modules/(?!${NEED_BABEL.join('|')}).+\\.[jt]sx?$`]: [
+      '<rootDir>/test/support/compileLibrary.js',
+      { platform },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_AS_MODULES.join('|')})`],
   moduleNameMapper: {
     // There is no XMLHttpRequest or WebSocket here, so these two use their builds for Node.

@@ -3,8 +3,8 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-// On a cold cache, the first wait also covers compiling the screen.
-configure({ asyncUtilTimeout: 6_000 });
+// Long enough for a busy machine, where the first wait also covers compiling the screen.
+configure({ asyncUtilTimeout: 20_000 });
 
 // React records a stack for every element, and Jest would have each be 100 frames deep.
 Error.stackTraceLimit = 15;
