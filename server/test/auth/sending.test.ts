@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS } from '@nearby/core';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { webhookSms } from '../../src/platform/smsSender';
 import { createLog } from '../../src/platform/log';
-import { httpClient, newPhone, startTestServer, testServer } from '../support';
+import { httpClient, newPhone, signUpAt, startTestServer, testServer } from '../support';
 import { TYPED_NUMBERS } from './typedNumbers';
 
 let webhookStatus: number | 'silent' | 'hangs up';
@@ -106,7 +106,7 @@ test('without a webhook, asking for a code names the setting', async () => {
 test('under --local the code goes to the log, and the log holds nothing private', async () => {
   let written = '';
   const other = await serverWith({ log: createLog('debug', { write: (l) => (written += l) }) });
-  const { token, phone, get } = await other.signUp();
+  const { token, phone, get } = await signUpAt(other.url);
   await get('/activities?lat=52.51234&lon=13.41234');
   other.context.log.error({
     err: await context.database.prepared('select $1::uuid', [phone]).catch((error) => error),

@@ -9,14 +9,20 @@ import { snapshotsFolder } from '../../src/platform/db/snapshot';
 import { withSource } from '../../src/app/backup/storage';
 import { mediaFolder } from '../../src/model/media/mediaStore';
 import { standInWebhook } from '../notifications/standInWebhook';
-import { freshStorage, onPostgres, succeeded, testServer, untouchedStorage } from '../support';
+import {
+  freshStorage,
+  onPostgres,
+  succeeded,
+  serverWithOwnStorage,
+  untouchedStorage,
+} from '../support';
 import { actOutStory } from './story';
 import { everythingIn, jobOn, newFile } from './support';
 
 // It refuses them, so pushes wait in the database.
 const webhook = await standInWebhook();
 webhook.answer = (response) => response.writeHead(503).end();
-const server = await testServer({ env: { PUSH_WEBHOOK_URL: webhook.url } });
+const server = await serverWithOwnStorage({ env: { PUSH_WEBHOOK_URL: webhook.url } });
 const { env, db, context } = server;
 const story = await actOutStory(server);
 const besides = (file: string) => readdir(path.dirname(file));

@@ -1,9 +1,9 @@
 // `nearby moderator`, as a process of its own beside a running server.
 import { expect, test } from 'vitest';
-import { runCommand, testServer } from '../support';
+import { runCommand, serverWithOwnStorage } from '../support';
 import { outcome } from '../support/scene';
 
-const { signUp, env } = await testServer();
+const { signUp, env } = await serverWithOwnStorage();
 
 test('the role is granted and taken at once, with the number as people type it', async () => {
   const person = await signUp({ phone: '+12015550124', displayName: 'Robin' });

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { migrate } from '../../src/platform/db/migrate';
-import { testServer } from '../support';
+import { serverWithOwnStorage } from '../support';
 
-const { context, db } = await testServer();
+const { context, db } = await serverWithOwnStorage();
 const { database } = context;
 await sql`create table notes (id integer primary key, body text)`.execute(db);
 

@@ -6,9 +6,9 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { FolderInUseError, lockFolder } from '../../src/platform/db/folderLock';
 import { maintainEmbedded, openDatabase } from '../../src/platform/db/openDatabase';
 import { readSettings } from '../../src/platform/settings';
-import { freshStorage, scratchFolder, testServer } from '../support';
+import { freshStorage, scratchFolder, serverWithOwnStorage } from '../support';
 
-const { db, context } = await testServer();
+const { db, context } = await serverWithOwnStorage();
 const { database } = context;
 await sql`create table notes (id integer, body text)`.execute(db);
 

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import { HOUR_MS } from '@nearby/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { freshStorage, startNode, testServer } from '../support';
+import { freshStorage, startNode, serverWithOwnStorage } from '../support';
 
-const { signUp, publish, nobody, clock } = await testServer();
+const { signUp, publish, nobody, clock } = await serverWithOwnStorage();
 
 test('with little room it refuses writes, says so, keeps reading, and recovers unaided', async () => {
   const host = await signUp();

@@ -3,11 +3,11 @@ import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { addPlaces } from '../../src/model/places/imported/addPlaces';
 import { readExtract } from '../../src/model/places/osm/readExtract';
-import { runCommand, scratchFolder, testServer } from '../support';
+import { runCommand, scratchFolder, serverWithOwnStorage } from '../support';
 import { byType, dataFrames, extractOf, headerFrame, mapBuilder } from './extract';
 import { placesFor } from './support';
 
-const server = await testServer();
+const server = await serverWithOwnStorage();
 const { search, reverse } = placesFor(await server.signUp());
 const folder = await scratchFolder();
 

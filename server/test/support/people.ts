@@ -1,5 +1,8 @@
 // Makes people and activities the way the app does: through the API.
 import { DAY_MS, type NewActivity, type Profile } from '@nearby/core';
+import type { RunningServer } from '../../src/app/server';
+import { accountFor } from '../../src/features/auth/accounts';
+import { openSession } from '../../src/model/accounts/sessions';
 import { httpClient, succeeded } from './client';
 
 export const BERLIN = { lat: 52.52, lon: 13.405 };
@@ -27,13 +30,29 @@ export async function signInAt(url: string, phone = newPhone()) {
 
 export type Person = Awaited<ReturnType<typeof signInAt>>;
 
-export async function signUpAt(
-  url: string,
-  { phone, ...profile }: Partial<Profile> & { phone?: string } = {},
+type Newcomer = Partial<Profile> & { phone?: string };
+
+async function withProfile(
+  person: Omit<Person, 'isNew'>,
+  profile: Partial<Profile>,
 ): Promise<Person> {
-  const person = await signInAt(url, phone);
   await succeeded(person.put('/me', { ...PROFILE, ...profile }));
   return { ...person, isNew: false };
+}
+
+export const signUpAt = async (url: string, { phone, ...profile }: Newcomer = {}) =>
+  withProfile(await signInAt(url, phone), profile);
+
+/** Sending and checking codes would be most of the work of most tests. */
+export async function signUpWithoutCode(
+  { url, context }: RunningServer,
+  { phone = newPhone(), ...profile }: Newcomer = {},
+) {
+  const session = await context.database.transact(async (tx) => {
+    const { id } = await accountFor(context, tx, phone);
+    return { id, token: await openSession(tx.db, id, context.clock.now()) };
+  });
+  return withProfile({ ...httpClient(url, session.token), ...session, phone }, profile);
 }
 
 /** A valid body for POST /activities: in Berlin, a day from `now`, two hours long, four spots. */

@@ -6,9 +6,10 @@ import { type Overrides, startServer } from '../../src/app/server';
 import { readSettings } from '../../src/platform/settings';
 import { type Client, httpClient, succeeded } from './client';
 import { fakeClock } from './clock';
-import { activityBodyAt, signInAt, signUpAt } from './people';
+import { activityBodyAt, signInAt, signUpWithoutCode } from './people';
 import { connectSocket } from './socket';
-import { freshStorage } from './storage';
+import { freshStorage, onPostgres, untouchedStorage } from './storage';
+import { emptiedWorkerDatabase } from './workerDatabase';
 
 interface Options extends Omit<Overrides, 'clock'> {
   /** Settings by their variable names. With DATA_DIR, the server opens that storage. */
@@ -37,7 +38,7 @@ export async function startTestServer(options: Options = {}) {
     db: context.database.db,
     nobody: httpClient(url),
     signIn: signInAt.bind(null, url),
-    signUp: signUpAt.bind(null, url),
+    signUp: signUpWithoutCode.bind(null, server),
     activityBody,
     publish: (host: Client, fields?: Partial<NewActivity>): Promise<Activity> =>
       succeeded(host.post('/activities', activityBody(fields))),
@@ -47,9 +48,16 @@ export async function startTestServer(options: Options = {}) {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Await it at the top of a test file. It closes after the file's tests. */
-export async function testServer(options?: Options): Promise<TestServer> {
+/** As `testServer`, for tests that change the schema or the engine, or lead a command to `env`. */
+export async function serverWithOwnStorage(options?: Options): Promise<TestServer> {
   const server = await startTestServer(options);
   afterAll(server.close);
   return server;
+}
+
+/** Await it once, at the top of a test file. It closes after the file's tests. */
+export async function testServer(options: Omit<Options, 'database'> = {}): Promise<TestServer> {
+  if (onPostgres) return serverWithOwnStorage(options);
+  const env = { ...(await untouchedStorage()), ...options.env };
+  return serverWithOwnStorage({ ...options, env, database: await emptiedWorkerDatabase() });
 }

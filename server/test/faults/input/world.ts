@@ -5,7 +5,7 @@ import { DAY_MS } from '@nearby/core';
 import sharp from 'sharp';
 import { createLog } from '../../../src/platform/log';
 import { folderMediaStore } from '../../../src/model/media/mediaStore';
-import { BERLIN, newPhone, scratchFolder, succeeded, testServer } from '../../support';
+import { BERLIN, newPhone, scratchFolder, succeeded, serverWithOwnStorage } from '../../support';
 import type { Person, TestServer } from '../../support';
 import { idsOf, signUpMany } from '../../support/scene';
 import { snapshot } from './snapshot';
@@ -107,8 +107,8 @@ export async function world() {
     media: { ...folderMediaStore(await scratchFolder()), remove: async () => undefined },
     sms: { send: async () => undefined },
   };
-  const local = await testServer({ ...shared, env: { WEB_DIR, CONSOLE_DIR: WEB_DIR } });
-  const behindProxy = await testServer({
+  const local = await serverWithOwnStorage({ ...shared, env: { WEB_DIR, CONSOLE_DIR: WEB_DIR } });
+  const behindProxy = await serverWithOwnStorage({
     ...shared,
     local: false,
     env: { ...local.env, TRUSTED_PROXIES: '127.0.0.1' },
