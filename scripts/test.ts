@@ -1,74 +1,44 @@
-// Runs every test suite, and ends with one line of totals. In CI a skipped test is a failure.
+// Runs the test suites two at a time, so that one works while another waits, and ends with one
+// line of totals. In CI a skipped test is a failure.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { succeeds } from './run';
+import { parseArgs } from 'node:util';
+import { Semaphore } from 'async-mutex';
+import { run, succeeds } from './run';
+import { leftOut, suites } from './testPlan';
+import type { Totals } from './testReports';
 
-interface Totals {
-  passed: number;
-  failed: number;
-  skipped: number;
+const { full = false } = parseArgs({ options: { full: { type: 'boolean' } } }).values;
+
+const REPORTS = path.resolve('test-results/reports');
+const reportOf = (suite: string) => path.join(REPORTS, `${suite}.json`);
+
+type Suite = ReturnType<typeof suites>[number];
+
+async function runSuite({ name, command, read, ...options }: Suite) {
+  const succeeded = await succeeds(command, { ...options, label: name });
+  const report = reportOf(name);
+  const totals = existsSync(report) ? read(readFileSync(report, 'utf8')) : undefined;
+  return { name, totals, ok: succeeded && totals, seconds: Math.round(process.uptime()) };
 }
 
-interface JestReport {
-  numPassedTests: number;
-  numFailedTests: number;
-  numTotalTests: number;
+rmSync(REPORTS, { recursive: true, force: true });
+mkdirSync(REPORTS, { recursive: true });
+await run('node --liftoff-only --import tsx server/test/support/warmUp.ts');
+const lanes = new Semaphore(2);
+const results = await Promise.all(
+  suites(full, reportOf).map((suite) => lanes.runExclusive(() => runSuite(suite))),
+);
+const count = (outcome: keyof Totals) =>
+  results.reduce((sum, { totals }) => sum + (totals?.[outcome] ?? 0), 0);
+
+console.log();
+for (const { name, ok, seconds } of results) {
+  console.log(`${name}: ${ok ? 'ended' : 'FAILED'} after ${seconds} s`);
 }
-
-interface PlaywrightReport {
-  stats: { expected: number; unexpected: number; flaky: number; skipped: number };
-}
-
-function readJest(json: string): Totals {
-  const report: JestReport = JSON.parse(json);
-  const [passed, failed] = [report.numPassedTests, report.numFailedTests];
-  return { passed, failed, skipped: report.numTotalTests - passed - failed };
-}
-
-function readPlaywright(json: string): Totals {
-  const { stats }: PlaywrightReport = JSON.parse(json);
-  return { passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped };
-}
-
-const REPORT = path.resolve('test-results/report.json');
-
-const SUITES = [
-  {
-    name: 'Rules and server',
-    command: `npx vitest run --reporter=default --reporter=json --outputFile="${REPORT}"`,
-    read: readJest,
-  },
-  {
-    name: 'Screens, under the iOS and Android presets',
-    command: `npx jest --json --outputFile="${REPORT}"`,
-    cwd: 'mobile',
-    read: readJest,
-  },
-  {
-    name: 'The web build in a browser',
-    command: 'npm run -s build && npx playwright test --reporter=list,json',
-    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
-    read: readPlaywright,
-  },
-];
-
-const totals: Totals = { passed: 0, failed: 0, skipped: 0 };
-const failedSuites: string[] = [];
-mkdirSync(path.dirname(REPORT), { recursive: true });
-
-for (const { name, command, read, ...options } of SUITES) {
-  console.log(`\n== ${name}`);
-  rmSync(REPORT, { force: true });
-  if (!(await succeeds(command, options))) failedSuites.push(name);
-  if (!existsSync(REPORT)) continue;
-  const { passed, failed, skipped } = read(readFileSync(REPORT, 'utf8'));
-  totals.passed += passed;
-  totals.failed += failed;
-  totals.skipped += skipped;
-}
-
-const skippedInCi = Boolean(process.env.CI) && totals.skipped > 0;
+const notRun = leftOut(full);
+if (notRun.length > 0) console.log(['\nNot run, and left to .ci/run:', ...notRun].join('\n- '));
+const skippedInCi = Boolean(process.env.CI) && count('skipped') > 0;
 if (skippedInCi) console.error('\nNo test may be skipped in CI.');
-for (const name of failedSuites) console.error(`\nFailed: ${name}`);
-console.log(`\n${totals.passed} passed, ${totals.failed} failed, ${totals.skipped} skipped`);
-process.exitCode = failedSuites.length > 0 || skippedInCi ? 1 : 0;
+console.log(`\n${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`);
+process.exitCode = results.every(({ ok }) => ok) && !skippedInCi ? 0 : 1;

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { loadKeyedHash } from '../../src/model/accounts/hashes';
 import { mediaFolder } from '../../src/model/media/mediaStore';
-import { PROFILE, succeeded, testServer, type Person } from '../support';
+import { PROFILE, signUpAt, succeeded, testServer, type Person } from '../support';
 import { allPages, idsOf, inboxOf, inboxTypes, outcome, scene, signUpMany } from '../support/scene';
 import { appoint, newModerator, report, trySignIn, uploadPhoto } from './support';
 
@@ -49,7 +49,10 @@ const isRemembered = async ({ id }: Person) =>
 
 test('only reports keep their phone, name or photos, and the scores they gave stand', async () => {
   const profile = { ...PROFILE, displayName: 'Zoë Quill', birthDate: '1979-11-23' };
-  const zoe = await appoint(server, await server.signUp({ ...profile, phone: '+12025550177' }));
+  const zoe = await appoint(
+    server,
+    await signUpAt(server.url, { ...profile, phone: '+12025550177' }),
+  );
   const [friend, critic] = await signUpMany(server, 2);
   const photos = [await uploadPhoto(zoe), await uploadPhoto(zoe), await uploadPhoto(zoe)];
   await succeeded(zoe.put('/me', { ...profile, photoUrl: photos[0] }));

@@ -1,0 +1,43 @@
+// What `npm test` runs, and what it leaves to `npm test -- --full`, which CI runs.
+import { readJest, readPlaywright } from './testReports';
+
+/** These spend their time on processes, disks or thousands of requests. */
+export const SLOW_SERVER_TESTS = [
+  'server/test/{backup,cli,faults}/**',
+  'server/test/places/indexFile.embedded.test.ts',
+];
+
+const LEFT_TO_FULL = [
+  ...SLOW_SERVER_TESTS,
+  'the screens under the Android preset',
+  'the browser tests that are not acceptance checks',
+];
+
+export const leftOut = (full: boolean) => [
+  ...(process.env.TEST_DATABASE_URL ? [] : ['the server on PostgreSQL']),
+  ...(full ? [] : LEFT_TO_FULL),
+];
+
+/** In the order in which they start. */
+export function suites(full: boolean, reportOf: (suite: string) => string) {
+  const unlessFull = (options: string) => (full ? '' : options);
+  return [
+    {
+      name: 'browser',
+      command: `npm run -s build && npx playwright test --reporter=list,json ${unlessFull('--grep "Acceptance check"')}`,
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('browser') },
+      read: readPlaywright,
+    },
+    {
+      name: 'server',
+      command: `npx vitest run --reporter=default --reporter=json --outputFile="${reportOf('server')}" ${unlessFull('--mode quick')}`,
+      read: readJest,
+    },
+    {
+      name: 'screens',
+      command: `npx jest --json --outputFile="${reportOf('screens')}" ${unlessFull('--selectProjects ios')}`,
+      cwd: 'mobile',
+      read: readJest,
+    },
+  ];
+}
