@@ -1,13 +1,18 @@
 // The server's tests run on the embedded database, and again on PostgreSQL with TEST_DATABASE_URL.
 import { defineConfig } from 'vitest/config';
-import { SLOW_SERVER_TESTS } from './scripts/testPlan';
+
+/** `--mode quick` leaves these out. They wait on processes, disks or thousands of requests. */
+const SLOW = [
+  'server/test/{backup,cli,faults}/**',
+  'server/test/places/indexFile.embedded.test.ts',
+];
 
 /** A file named `*.embedded.test.ts` or `*.postgres.test.ts` is about that engine alone. */
 const serverProject = (name: string, otherEngine: string, mode: string) => ({
   test: {
     name,
     include: ['server/test/**/*.test.ts'],
-    exclude: [`**/*.${otherEngine}.test.ts`, ...(mode === 'quick' ? SLOW_SERVER_TESTS : [])],
+    exclude: [`**/*.${otherEngine}.test.ts`, ...(mode === 'quick' ? SLOW : [])],
     globalSetup: ['server/test/support/globalSetup.ts'],
     // Files share a worker's modules, since loading the server takes longer than most of them.
     isolate: false,

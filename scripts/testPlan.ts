@@ -1,14 +1,8 @@
 // What `npm test` runs, and what it leaves to `npm test -- --full`, which CI runs.
 import { readJest, readPlaywright } from './testReports';
 
-/** These spend their time on processes, disks or thousands of requests. */
-export const SLOW_SERVER_TESTS = [
-  'server/test/{backup,cli,faults}/**',
-  'server/test/places/indexFile.embedded.test.ts',
-];
-
 const LEFT_TO_FULL = [
-  ...SLOW_SERVER_TESTS,
+  'backups, commands, soaks and bad input (SLOW in vitest.config.ts)',
   'the screens under the Android preset',
   'the browser tests that are not acceptance checks',
 ];
