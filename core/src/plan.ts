@@ -1,4 +1,5 @@
 // What someone sends a friend before they meet strangers.
+import { joinAddress } from './address';
 import type { Activity } from './contract/activities';
 import { endOf } from './lifecycle';
 import { isolated } from './text';
@@ -7,7 +8,7 @@ import { formatFixedStart } from './timeWords';
 /** Times name their zone, since the friend may be anywhere. The point finds a place without a street. */
 export function planInWords(activity: Activity) {
   const { title, host, placeName, address, lat, lon, startAt, timezone } = activity;
-  const place = [...new Set([placeName, address])].filter(Boolean).join(', ');
+  const place = joinAddress(placeName, address);
   return [
     `My plan: ${isolated(title)}`,
     `Host: ${isolated(host.displayName)}`,

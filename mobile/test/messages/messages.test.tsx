@@ -5,13 +5,13 @@ import { Share } from 'react-native';
 import { socket } from '@/api/socket';
 import { reloadThread } from '@/data/messages';
 import { queriesSaved } from '@/data/savedQueries';
-import { closeApp, inboxTab, openApp, shownBodies } from '../notifications/scene';
+import { inboxTab, openApp, shownBodies } from '../notifications/scene';
 import { answer } from '../safety/answer';
 import { tap, type } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
 import { bodies, holdNext, refuse, requests, spoilOnce } from '../support/fakes/network';
 import { notificationCentre } from '../support/fakes/notifications';
-import { navigation, renderApp } from '../support/renderApp';
+import { closeApp, navigation, renderApp, restartApp } from '../support/renderApp';
 import { hoursFromNow, join, newPerson, publish, type Person } from '../support/server';
 
 const SEND = 'POST /activities/:id/messages';
@@ -56,8 +56,7 @@ test('a message is sending, then failed, outlasts a closed app, and is sent once
   await screen.findByText('Not sent');
   await type('Message', 'And also');
 
-  closeApp();
-  await openApp(thread, tom);
+  await restartApp(thread);
   await tap('Send again');
   await bubble(/^You, .*: <b>Hello<\/b>$/);
   expect(screen.getAllByText('<b>Hello</b>')).toHaveLength(1);
@@ -158,7 +157,7 @@ test('a thread can be read offline, but no longer by someone who was removed', a
   expect(screen.queryByText('The code is 4711')).not.toBeOnTheScreen();
 });
 
-test('a host reports a guest’s message and deletes it; a guest cannot delete the host’s', async () => {
+test('a host reports a guest’s message and deletes it', async () => {
   const { ana, tom, thread, say, stored } = await scene();
   await say(ana, 'Welcome');
   const rude = await say(tom, 'Rude words');
@@ -174,8 +173,11 @@ test('a host reports a guest’s message and deletes it; a guest cannot delete t
   await answer('Delete this message?', 'Delete');
   await waitFor(() => expect(screen.queryByLabelText(/: Rude words$/)).not.toBeOnTheScreen());
   expect(await stored()).toEqual(['Welcome']);
+});
 
-  closeApp();
+test('a guest is not offered to delete the host’s message', async () => {
+  const { ana, tom, thread, say } = await scene();
+  await say(ana, 'Welcome');
   await openApp(thread, tom);
   fireEvent.press(await bubble(/^Ana, host, .*: Welcome$/));
   await screen.findByText('Report message');
@@ -207,6 +209,7 @@ test('the inbox folds a run of joins, and one tap reads them all', async () => {
   await openApp('/inbox', ana);
   await inboxTab(3);
   await tap(/^Unread\. Sunrise hike: Rui and 2 others joined\./, 'link');
-  act(() => navigation().goBack());
-  await inboxTab(0);
+  await waitFor(async () =>
+    expect(await ana.call('GET', '/notifications')).toHaveProperty('unreadCount', 0),
+  );
 });
