@@ -2,6 +2,7 @@
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
 import { readFile } from 'node:fs/promises';
+import { expectAccessible } from './steps/accessible';
 import { setUpProfileThroughScreens, signInThroughScreens } from './steps/accounts';
 import { shown } from './steps/shown';
 import { hoursFromNow, newPhone, publish, signUp } from './support/api';
@@ -81,4 +82,22 @@ test('Share uses the browser’s own sheet where there is one', async ({ server,
   await expect
     .poll(() => shared)
     .toMatchObject([{ title: 'Sunrise hike', url: `${server.url}/a/${id}` }]);
+});
+
+test('sign-in leads to the rules, and every page without an account is accessible', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp();
+  const [page] = await Promise.all([
+    app.context().waitForEvent('page'),
+    app.getByRole('link', { name: 'Community rules' }).click(),
+  ]);
+  await expect(page.getByRole('heading', { name: 'Child safety' })).toBeVisible();
+
+  const { id } = await publish(await signUp(server), TOKYO);
+  for (const path of ['/rules', '/privacy', '/delete-account', `/a/${id}`]) {
+    await page.goto(server.url + path);
+    await expectAccessible(page, path);
+  }
 });

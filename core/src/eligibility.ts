@@ -43,6 +43,10 @@ export interface Joiner extends Traits {
   state: ViewerState;
 }
 
+export function spotsLeftInWords({ spots, joinedCount }: Pick<Joinable, 'spots' | 'joinedCount'>) {
+  return joinedCount < spots ? `${spots - joinedCount} of ${spots} spots left` : 'Full';
+}
+
 export const HOST_STAYS: Refusal = {
   code: 'hosting',
   message: 'The host cannot leave. Cancel the activity instead',

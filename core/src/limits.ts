@@ -45,8 +45,10 @@ export const LIMITS = {
     decodedBytes: { inRows: 200_000_000, whole: 50_000_000, avif: 20_000_000 },
     longestSide: 1600,
     serverUploadsAtOnce: 100,
+    /** Longer than a draft on a phone would sensibly wait for Publish. */
+    unusedDays: 30,
   },
-  code: { length: 6, validMin: 10, resendSec: 60, wrongTries: 5, lockMin: 15 },
+  code: { length: 6, validMin: 10, resendSec: 60, wrongTries: 5, lockMin: 15, reviewerDays: 30 },
   codesSent: { perNumberHour: 5, perNumberDay: 10, perAddressHour: 30 },
   sessionIdleDays: 30,
   perAccount: {

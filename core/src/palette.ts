@@ -1,4 +1,5 @@
 // The colours that the app and the web pages share, in light and in dark.
+import type { Category } from './vocabulary';
 
 export const PALETTE = {
   /** Fills under white text. They are the same in the dark, where they are too dim for text. */
@@ -55,6 +56,25 @@ export const DARK_PALETTE: typeof PALETTE = {
   warningSoft: '#3a2a0a',
   glass: 'rgba(0, 0, 0, 0.28)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
+};
+
+/** What stands in for a missing photo. */
+export const CATEGORY_GRADIENTS: Record<Category, [string, string]> = {
+  sports: ['#0c4a6e', '#0284c7'],
+  fitness: ['#9f1239', '#ea580c'],
+  outdoors: ['#047857', '#65a30d'],
+  wellness: ['#115e59', '#14b8a6'],
+  food: ['#991b1b', '#f97316'],
+  coffee: ['#92400e', '#e08a0b'],
+  arts: ['#86198f', '#ec4899'],
+  photography: ['#1f2937', '#64748b'],
+  music: ['#5b21b6', '#db2777'],
+  gaming: ['#1e3a8a', '#7c3aed'],
+  tech: ['#0f172a', '#0891b2'],
+  learning: ['#3730a3', '#3b82f6'],
+  nightlife: ['#1e1b4b', '#a21caf'],
+  travel: ['#0369a1', '#10b981'],
+  other: ['#b1123c', '#b5179e'],
 };
 
 const variables = (palette: typeof PALETTE) =>

@@ -6,11 +6,14 @@ import { Excerpt } from './Excerpt';
 const STATE_LABELS = { open: 'Open', dismissed: 'Dismissed', actioned: 'Acted on' };
 
 export function Complaint({ report, showState }: { report: Report; showState?: boolean }) {
-  const { reason, state, note, thread, reporterName, createdAt } = report;
+  const { reason, state, note, thread, isAutomatic, reporterName, createdAt } = report;
+  const from = isAutomatic ? 'the word filter' : (reporterName ?? 'a deleted account');
   return (
     <div className="complaint">
       <p className="tags">
-        <span className="tag tinted">{REPORT_REASON_LABELS[reason]}</span>
+        <span className="tag tinted">
+          {isAutomatic ? 'Flagged words' : REPORT_REASON_LABELS[reason]}
+        </span>
         {showState && <span className="tag">{STATE_LABELS[state]}</span>}
       </p>
       {note && (
@@ -19,7 +22,7 @@ export function Complaint({ report, showState }: { report: Report; showState?: b
         </blockquote>
       )}
       <p className="muted">
-        From <bdi>{reporterName ?? 'a deleted account'}</bdi> · <Time at={createdAt} />
+        From <bdi>{from}</bdi> · <Time at={createdAt} />
       </p>
       {thread && <Excerpt thread={thread} />}
     </div>

@@ -33,7 +33,9 @@ export type ReportedThread = z.output<typeof reportedThreadSchema>;
 
 const reportSchema = z.object({
   id: z.string(),
-  /** Both are null once the reporter's account is deleted. */
+  /** Filed by the word filter. */
+  isAutomatic: z.boolean(),
+  /** Both are null for an automatic one, and once the reporter's account is deleted. */
   reporterId: z.string().nullable(),
   reporterName: z.string().nullable(),
   reason: z.enum(REPORT_REASONS),

@@ -1,6 +1,6 @@
 // A web address within a paragraph, which opens in the browser.
-import { Linking, Text } from 'react-native';
-import { toast } from '@/device/toast';
+import { Text } from 'react-native';
+import { openAddress } from '@/device/openAddress';
 import { useTheme } from '@/theme';
 
 export function WebLink({ url, text }: { url: string; text: string }) {
@@ -9,7 +9,7 @@ export function WebLink({ url, text }: { url: string; text: string }) {
     <Text
       role="link"
       style={{ color: colors.brand, textDecorationLine: 'underline' }}
-      onPress={() => void Linking.openURL(url).catch(() => toast.error('This link does not open.'))}
+      onPress={() => openAddress(url)}
     >
       {text}
     </Text>

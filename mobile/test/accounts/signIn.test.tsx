@@ -1,4 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { config } from '@/config';
 import { signOut } from '@/data/account';
 import * as inbox from '@/features/notifications/inbox/useInbox';
 import * as review from '@/features/review/useReview';
@@ -109,6 +111,25 @@ test('a link that arrives during sign-in is followed, with Discover beneath it',
   await screen.findByRole('heading', { name: 'Blocked people' });
   await tap('Back');
   expect(getPathname()).toBe('/');
+});
+
+test('a shared https link opens its activity, after sign-in has offered the rules', async () => {
+  const host = await newPerson();
+  const [first, second] = [await publish(host), await publish(host)];
+  renderApp();
+  act(() => openLink(`https://nearby.example/a/${first.id}/`));
+  await screen.findByText('Sign in to join Sunrise hike');
+
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
+  await tap('Privacy policy', 'link');
+  expect(openURL).toHaveBeenLastCalledWith(`${config.serverUrl}/privacy`);
+  expect(screen.getByText(/18 or older, and accept these rules/)).toBeOnTheScreen();
+
+  await requestCode(host.phone);
+  await type('6-digit code', '123456');
+  await waitFor(() => expect(getPathname()).toBe(`/activity/${first.id}`));
+  act(() => openLink(`https://nearby.example/a/${second.id}?from=chat`));
+  await waitFor(() => expect(getPathname()).toContain(`/activity/${second.id}`));
 });
 
 test('a link to a tab returns to it, and an unknown link leads on to Discover', async () => {

@@ -51,7 +51,7 @@ describe('location', () => {
     open();
     await screen.findByText(/Nobody else sees it/);
     expect(gps.timesAsked).toBe(0);
-    await tap('Allow location');
+    await tap('Continue');
     await isOn('Nearby');
     expect(await screen.findByRole('link', { name: /^Swim.* 3 km,/ })).toBeOnTheScreen();
   });

@@ -8,6 +8,6 @@ import { LISBON, newPerson } from '../support/server';
 it('offers the question again after "Only this time" has run out', async () => {
   Object.assign(gps, { permission: 'denied', lapsed: true, position: LISBON });
   renderApp('/', { as: await newPerson() });
-  await tap('Allow location');
+  await tap('Continue');
   expect(await screen.findByRole('tab', { name: 'Nearby', selected: true })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@
 import type { AddressInfo, Socket } from 'node:net';
 import { HOUR_MS } from '@nearby/core';
 import { forgetOldCodes } from '../features/auth/codeLimits';
+import { removeExpiredReviewers } from '../features/auth/reviewerAccess';
 import { forgetSettledNumbers } from '../model/accounts/formerNumbers';
 import { forgetIdleSessions } from '../model/accounts/sessions';
 import { smsSenderFor } from '../platform/smsSender';
@@ -49,6 +50,7 @@ export interface RunningServer {
 async function tidyUp(context: Context): Promise<void> {
   await forgetOldCodes(context.database.db, context.clock.now());
   await forgetIdleSessions(context.database.db, context.clock.now());
+  await removeExpiredReviewers(context);
   await forgetSettledNumbers(context);
   await forgetDecidedCopies(context.database.db, context.clock.now());
   await eraseOldThreads(context);

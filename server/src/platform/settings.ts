@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { PACKAGE_ROOT } from '../packageRoot';
 
 const DEFAULT_SMS_DAILY_LIMIT = 1000;
+const DEFAULT_APP_ID = 'app.nearby.meetup';
 const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug'] as const;
 
 const wholeNumber = (max: number, error: string) =>
@@ -16,6 +17,15 @@ const folder = (fallback: string) =>
     .string()
     .default(fallback)
     .transform((value) => path.resolve(value));
+
+const list = z.string().transform((entries) => entries.split(/[\s,]+/).filter(Boolean));
+
+/** Tools print it in either case, with or without colons. Android reads only one form. */
+const fingerprint = z
+  .string()
+  .transform((typed) => typed.replaceAll(':', '').toUpperCase())
+  .refine((hex) => /^[\dA-F]{64}$/.test(hex), 'must list SHA-256 fingerprints, like 14:6D:…:E5')
+  .transform((hex) => hex.replace(/..(?!$)/g, '$&:'));
 
 // A range of everything would let any caller name its own address.
 const isProxy = (entry: string) =>
@@ -40,12 +50,26 @@ const environment = z.object({
   PUSH_WEBHOOK_URL: webAddress.optional(),
   WEB_DIR: folder(path.join(PACKAGE_ROOT, 'mobile/dist/web')),
   CONSOLE_DIR: folder(path.join(PACKAGE_ROOT, 'console/dist')),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .refine((list) => list.every(isProxy), 'must list addresses or ranges, like 10.0.0.0/8')
+  TRUSTED_PROXIES: list
+    .refine((entries) => entries.every(isProxy), 'must list addresses or ranges, like 10.0.0.0/8')
     .default([]),
   CONTACT_EMAIL: z.email('must be an email address').optional(),
+  RULES_URL: webAddress.optional(),
+  PRIVACY_URL: webAddress.optional(),
+  APP_STORE_URL: webAddress.optional(),
+  PLAY_STORE_URL: webAddress.optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}(\.[\w-]+)+$/,
+      'must be the team id and the bundle id, like ABCDE12345.com.example.nearby',
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must look like com.example.nearby')
+    .optional(),
+  ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)).optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
@@ -61,7 +85,7 @@ export function readSettings(env: NodeJS.ProcessEnv, { local = false, lan = fals
   const { data, error } = environment.safeParse(Object.fromEntries(given));
   if (error) {
     throw new Error(
-      error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`).join(' '),
+      error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`).join(' '),
     );
   }
   return {
@@ -80,6 +104,13 @@ export function readSettings(env: NodeJS.ProcessEnv, { local = false, lan = fals
     consoleDir: data.CONSOLE_DIR,
     trustedProxies: local ? [] : data.TRUSTED_PROXIES,
     contactEmail: data.CONTACT_EMAIL,
+    rulesUrl: data.RULES_URL,
+    privacyUrl: data.PRIVACY_URL,
+    appStoreUrl: data.APP_STORE_URL,
+    playStoreUrl: data.PLAY_STORE_URL,
+    iosAppId: data.IOS_APP_ID,
+    androidAppId: data.ANDROID_APP_ID ?? data.IOS_APP_ID?.replace(/^\w+\./, '') ?? DEFAULT_APP_ID,
+    androidCerts: data.ANDROID_CERT_SHA256,
     logLevel: data.LOG_LEVEL,
   };
 }

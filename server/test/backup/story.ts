@@ -1,6 +1,7 @@
 // Puts some of everything on a server, the way people would.
 import { DAY_MS, HOUR_MS, type NewActivity } from '@nearby/core';
 import sharp from 'sharp';
+import { addReviewer } from '../../src/features/auth/reviewerAccess';
 import { addPlaces } from '../../src/model/places/imported/addPlaces';
 import type { RunningServer } from '../../src/app/server';
 import { httpClient, succeeded } from '../support/client';
@@ -57,6 +58,7 @@ export async function actOutStory({ url, context, clock, runChores }: Stage) {
   const [nobody, phone] = [httpClient(url), '+12015550199'];
   await succeeded(nobody.post('/auth/phone', { phone }));
   await nobody.post('/auth/verify', { phone, code: '000000' });
+  await addReviewer(context, '+12015550198');
 
   const street = { lines: [[BERLIN, { lat: 52.521, lon: 13.406 }]], isArea: false };
   await addPlaces(context, [

@@ -11,7 +11,9 @@ test('the folder refuses a second server, and outlives both a kill and a clean s
   expect(second.stderr).toMatch(/^error: Another process is using .*DATA_DIR\.\n$/);
 
   await first.stop('SIGKILL');
-  const third = await serveCommand(env);
+  const third = await serveCommand(env, []);
+  expect(first.output.stdout).not.toContain('CONTACT_EMAIL');
+  expect(third.output.stdout).toContain('Set CONTACT_EMAIL');
   const { body } = await httpClient(third.url, token).get('/me');
   expect(body.displayName).toBe('Before the kill');
   expect(await third.stop('SIGINT')).toMatchObject({ exitCode: 0, stderr: '' });

@@ -25,6 +25,9 @@ test.each([
   ['TRUSTED_PROXIES', '1'],
   ['TRUSTED_PROXIES', '10.0.0.1, 0.0.0.0/0'],
   ['CONTACT_EMAIL', 'help'],
+  ['PLAY_STORE_URL', 'javascript:alert(1)'],
+  ['IOS_APP_ID', 'com.example.nearby'],
+  ['ANDROID_CERT_SHA256', 'AB:CD'],
   ['LOG_LEVEL', 'loud'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));

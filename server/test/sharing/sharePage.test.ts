@@ -1,11 +1,21 @@
-// The page behind a shared link.
+// What needs no account: the page behind a shared link, the app-link files and the policies.
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@nearby/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { succeeded, testServer } from '../support';
 import { inboxOf, scene } from '../support/scene';
 
-const server = await testServer({ env: { PUBLIC_URL: 'https://nearby.example' } });
+const server = await testServer({
+  env: {
+    PUBLIC_URL: 'https://nearby.example',
+    CONTACT_EMAIL: 'help@nearby.example',
+    RULES_URL: 'https://meet.example/règles',
+    APP_STORE_URL: 'https://apps.example/id1',
+    IOS_APP_ID: 'ABCDE12345.com.example.meet',
+    ANDROID_CERT_SHA256: `${'ab'.repeat(32)}, ${'0C:'.repeat(31)}0C`,
+  },
+});
 const pageOf = ({ id }: { id: string }) => server.nobody.get(`/a/${id}`);
 
 test('shows title, category, photo, time and town, but no place and no people', async () => {
@@ -76,4 +86,72 @@ test('hidden, unknown and a suspended host’s activities get the same 404 page'
   for (const activity of [hidden.activity, ofSuspended.activity, { id: 'cut-off' }]) {
     expect(await pageOf(activity)).toMatchObject({ status: 404, body: unknown.body });
   }
+});
+
+test('a trailing slash gets the same page, and any other ending a page too', async () => {
+  const { activity } = await scene(server);
+  const { body } = await pageOf(activity);
+  for (const ending of ['/', '/?from=chat', '//']) {
+    expect(await pageOf({ id: activity.id + ending })).toMatchObject({ status: 200, body });
+  }
+  for (const id of ['', 'cut/off', 'x'.repeat(200)]) {
+    expect((await pageOf({ id })).body, id).toContain('<h1>This activity is not available</h1>');
+  }
+});
+
+test('the main button needs no app, and only a store that is set is linked', async () => {
+  const { activity } = await scene(server);
+  const { body } = await pageOf(activity);
+  expect(body).toContain(`class="button main" href="/app/activity/${activity.id}"`);
+  expect(body).toContain('href="https://apps.example/id1">Get it for iPhone');
+  expect(body).not.toContain('for Android');
+});
+
+test('says who may come and how many more, then Full, Started and Ended', async () => {
+  const fields = { spots: 2, durationMin: 60, languages: ['en'] };
+  const { path, activity } = await scene(server, fields);
+  const chips = async () => (await pageOf(activity)).body.match(/(?<=class="chip[ a-z]*">)[^<]+/g);
+  const saying = (state: string) => ['Outdoors &amp; hiking', state, 'English speakers only'];
+
+  expect(await chips()).toEqual(saying('1 of 2 spots left'));
+  await succeeded((await server.signUp()).post(`${path}/join`));
+  expect(await chips()).toEqual(saying('Full'));
+  server.clock.advance(Date.parse(activity.startAt) - server.clock.now().getTime());
+  expect(await chips()).toEqual(saying('Started'));
+  server.clock.advance(HOUR_MS);
+  expect(await chips()).toEqual(saying('Ended'));
+});
+
+test('both systems are told that the app opens shared links', async () => {
+  const apple = await server.nobody.get('/.well-known/apple-app-site-association');
+  expect(apple.headers.get('content-type')).toMatch(/^application\/json/);
+  expect(apple.body.applinks.details).toEqual([
+    { appIDs: ['ABCDE12345.com.example.meet'], components: [{ '/': '/a/*' }] },
+  ]);
+  const printed = (byte: string) => Array(32).fill(byte).join(':');
+  expect(await succeeded(server.nobody.get('/.well-known/assetlinks.json'))).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: 'com.example.meet',
+        sha256_cert_fingerprints: [printed('AB'), printed('0C')],
+      },
+    },
+  ]);
+});
+
+test.each([
+  ['/privacy', 'Until 31 days after the activity ends'],
+  ['/delete-account/', 'href="/app/settings"'],
+])('%s needs no account, and says whom to write to', async (path, words) => {
+  const page = await succeeded(server.nobody.get(path));
+  expect(page).toContain(words);
+  expect(page).toContain('write to <a href="mailto:help@nearby.example">');
+  expect(page).not.toMatch(/undefined|NaN|push service/);
+});
+
+test('the operator’s own address replaces a page', async () => {
+  const { status, headers } = await fetch(`${server.url}/rules`, { redirect: 'manual' });
+  expect([status, headers.get('location')]).toEqual([302, 'https://meet.example/r%C3%A8gles']);
 });

@@ -8,8 +8,4 @@ export type Occupancy = Pick<Activity, 'spots' | 'joinedCount' | 'status' | 'sta
 /** Whether free spots can still be taken. */
 export const isOpen = (activity: Occupancy, now: Instant) => !frozenRefusal(activity, now);
 
-export function spotsLeftInWords({ spots, joinedCount }: Occupancy) {
-  return joinedCount < spots ? `${spots - joinedCount} of ${spots} spots left` : 'Full';
-}
-
 export const HOST_IS_OUTSIDE = 'The host does not meet these restrictions.';

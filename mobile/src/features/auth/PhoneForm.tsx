@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useMaskedInputProps } from 'react-native-mask-input';
 import { Button, Notice, SearchSheet, SelectField, Text, TextField } from '@/components';
 import { useSession } from '@/store/session';
+import { Consent } from './Consent';
 import { COUNTRIES, describeCountry } from './countries';
 import { dialled, phoneMask } from './phoneMask';
 import type { SignIn } from './useSignIn';
@@ -53,6 +54,7 @@ export function PhoneForm({ signIn, invitedTo }: { signIn: SignIn; invitedTo?: s
         onSubmitEditing={signIn.submitPhone}
       />
       <Button label="Send code" busy={signIn.sending} onPress={signIn.submitPhone} />
+      <Consent />
       <SearchSheet
         open={choosing}
         onClose={() => setChoosing(false)}

@@ -22,7 +22,8 @@ export function LocationCard({ search: { problem, device }, onChooseTown, style 
   const hint =
     problem === 'denied' && !settings ? ' Allow it in your browser’s site settings.' : '';
   const ask = {
-    label: unasked ? 'Allow location' : 'Try again',
+    // Apple refuses a button that answers the system's question ahead of it.
+    label: unasked ? 'Continue' : 'Try again',
     onPress: () => void device.ask(),
     busy: device.locating,
   };

@@ -1,9 +1,10 @@
-// The version, whom to contact, and the credits that the data's licences ask for.
+// The version, whom to contact, the policies, and the credits that the data's licences ask for.
 import { useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
-import { Header, Icon, QueryState, Row, Screen, Skeleton, Text, toast } from '@/components';
+import { Header, Icon, QueryState, Row, Screen, Skeleton, Text } from '@/components';
 import { config } from '@/config';
 import { metaQuery } from '@/data/meta';
+import { PRIVACY, RULES } from '@/data/policies';
+import { openAddress } from '@/device/openAddress';
 import { sizes, type IconName } from '@/theme';
 import { Section } from './Section';
 
@@ -42,15 +43,12 @@ const MAPBOX: Link = {
   url: 'https://www.mapbox.com/about/maps/',
 };
 
-const open = (url: string) =>
-  Linking.openURL(url).catch(() => toast.error(`No app on this device opens ${url}`));
-
 const LinkRow = ({ url, ...row }: Link) => (
   <Row
     {...row}
     role="link"
     trailing={<Icon name="open-outline" size={18} color="muted" />}
-    onPress={() => void open(url)}
+    onPress={() => openAddress(url)}
   />
 );
 
@@ -81,6 +79,10 @@ export function AboutScreen() {
     <Screen header={<Header back title="About" subtitle={`Nearby, version ${config.version}`} />}>
       <Section title="Contact">
         <Contact />
+      </Section>
+      <Section title="Rules and privacy">
+        <LinkRow {...RULES} icon="people" subtitle="What we expect of each other" />
+        <LinkRow {...PRIVACY} icon="lock-closed" subtitle="What is stored, and for how long" />
       </Section>
       <Section title="Data credits">
         {CREDITS.map((credit) => (

@@ -4,11 +4,13 @@ import { Command } from 'commander';
 import { addBackupCommand } from './backupCommand';
 import { addModeratorCommand } from './moderatorCommand';
 import { addPlacesCommand } from './placesCommand';
+import { addReviewerCommand } from './reviewerCommand';
 import { addServeCommand } from './serveCommand';
 
 const program = new Command('nearby').description('Runs and looks after a Nearby server.');
 addServeCommand(program);
 addModeratorCommand(program);
+addReviewerCommand(program);
 addPlacesCommand(program);
 addBackupCommand(program);
 

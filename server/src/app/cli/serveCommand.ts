@@ -21,6 +21,11 @@ function welcome(url: string, settings: Settings): string {
   }
   if (settings.local) lines.push('Sign in with any mobile number and the code 123456.');
   else if (!settings.smsWebhookUrl) lines.push('Nobody can sign in until SMS_WEBHOOK_URL is set.');
+  if (!settings.local && !settings.contactEmail) {
+    lines.push(
+      'Set CONTACT_EMAIL: people cannot reach you without it, and the app stores ask for it.',
+    );
+  }
   return lines.join('\n');
 }
 

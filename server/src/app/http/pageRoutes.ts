@@ -5,14 +5,14 @@ import fastifyStatic from '@fastify/static';
 import type { Routes } from '../../model/context';
 import type { App } from '../../platform/http/appType';
 import { notFound } from '../../platform/http/errors';
+import { PAGE_ROUTE } from '../../platform/http/htmlPage';
 
 // Expo and Vite put a hash of the content in every file name in these folders.
 const HASHED_FILE = /^(_expo\/static|assets)\//;
-const page = { config: { access: 'public' }, schema: { hide: true } } as const;
 
 function serveSinglePageApp(app: App, base: string, root: string): void {
-  app.get(base, page, (_request, reply) => reply.redirect(`${base}/`));
-  app.get<{ Params: { '*': string } }>(`${base}/*`, page, (request, reply) => {
+  app.get(base, PAGE_ROUTE, (_request, reply) => reply.redirect(`${base}/`));
+  app.get<{ Params: { '*': string } }>(`${base}/*`, PAGE_ROUTE, (request, reply) => {
     const wanted = request.params['*'];
     if (HASHED_FILE.test(wanted)) {
       return reply.sendFile(wanted, root, { maxAge: '1y', immutable: true });
@@ -27,7 +27,7 @@ function serveSinglePageApp(app: App, base: string, root: string): void {
 
 export const pageRoutes: Routes = async (app, { settings }) => {
   await app.register(fastifyStatic, { serve: false, preCompressed: true });
-  app.get('/', page, (_request, reply) => reply.redirect('/app/'));
+  app.get('/', PAGE_ROUTE, (_request, reply) => reply.redirect('/app/'));
   serveSinglePageApp(app, '/app', settings.webDir);
   serveSinglePageApp(app, '/console', settings.consoleDir);
 };

@@ -12,8 +12,10 @@ import { notificationRoutes } from '../../features/notifications/notificationRou
 import { meRoutes } from '../../features/people/meRoutes';
 import { profileRoutes } from '../../features/people/profileRoutes';
 import { placeRoutes } from '../../features/places/placeRoutes';
+import { policyRoutes } from '../../features/policies/policyRoutes';
 import { reviewRoutes } from '../../features/reviews/reviewRoutes';
 import { safetyRoutes } from '../../features/safety/safetyRoutes';
+import { appLinkRoutes } from '../../features/sharing/appLinkRoutes';
 import { shareRoutes } from '../../features/sharing/shareRoutes';
 import type { Routes } from '../../model/context';
 import { pageRoutes } from './pageRoutes';
@@ -36,6 +38,8 @@ export const routes: Routes[] = [
   safetyRoutes,
   moderationRoutes,
   shareRoutes,
+  appLinkRoutes,
+  policyRoutes,
   serviceRoutes,
   pageRoutes,
 ];

@@ -3,6 +3,8 @@ import type { Task, TaskContext } from '../../platform/task';
 
 const tasks = {
   moderator: async () => (await import('../../features/people/moderatorRole')).setModerator,
+  addReviewer: async () => (await import('../../features/auth/reviewerAccess')).addReviewer,
+  removeReviewer: async () => (await import('../../features/auth/reviewerAccess')).removeReviewer,
   places: async () => (await import('../../features/places/importTask')).importExtract,
   backup: async () => (await import('../../platform/db/snapshot')).takeSnapshot,
 };

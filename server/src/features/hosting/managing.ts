@@ -16,6 +16,7 @@ import { fieldsOf } from '../../model/activities/activityColumns';
 import type { Context } from '../../model/context';
 import { cancelActivity } from '../../model/roster/cancelling';
 import type { HeldActivity } from '../../model/roster/heldActivity';
+import { screenActivity } from '../../model/screening';
 import { stopSeries } from '../../model/series';
 import { applyEdit } from './applyEdit';
 import { datesAfter, editSeries, hideDoorOnAllDates, holdDates } from './laterDates';
@@ -32,6 +33,7 @@ const manage = (
     const dates = await holdDates(context, tx, target);
     const held = await holdAsHost(context, tx, target);
     await change(held, dates);
+    await screenActivity(held);
     await renewSeriesOf(held, target.userId);
   });
 

@@ -5,6 +5,7 @@ import { assertRoomToHost } from '../../model/activities/hostingLimit';
 import { fieldsOf } from '../../model/activities/activityColumns';
 import { queueForAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
+import { screenActivity } from '../../model/screening';
 import type { Db } from '../../platform/db/database';
 import { HttpError } from '../../platform/http/errors';
 import { checkFields } from './activityFields';
@@ -49,6 +50,7 @@ export const publish = (context: Context, { hostId, fields, key }: Publication) 
 
     const held = await addActivity({ context, tx, now }, fields, { hostId, idempotencyKey: key });
     await queueForAlerts(tx.db, held.activity.id);
+    await screenActivity(held);
     if (fields.repeat) {
       await beginSeries(held);
       await renewSeriesOf(held, hostId);

@@ -34,6 +34,7 @@ function reportJson(alias: string) {
   return sql<StoredReport>`json_build_object('id', ${report}.id, 'reason', ${report}.reason,
     'note', ${report}.note, 'state', ${report}.state, 'createdAt', ${report}.created_at,
     'reporterId', ${report}.reporter_id, 'thread', ${report}.seen_thread,
+    'isAutomatic', ${report}.is_automatic,
     'reporterName', (select display_name from users where id = ${report}.reporter_id),
     'servedPhotoUrl', ${whileServed(`${alias}.seenPhotoUrl`)},
     'reported', case when ${report}.seen_name is not null then json_build_object(

@@ -6,6 +6,7 @@ import type { Context } from '../../model/context';
 import type { UsersTable } from '../../platform/db/tables';
 import { invalidField } from '../../platform/http/errors';
 import { claimPhoto } from '../../model/media/photos';
+import { screenProfile } from '../../model/screening';
 import { toPublicUser } from '../../model/accounts/publicUser';
 
 function toOwnUser(row: Selectable<UsersTable> | undefined, now: Date): OwnUser {
@@ -54,6 +55,7 @@ export async function saveProfile(
       .executeTakeFirst();
     const saved = toOwnUser(row, now);
     await claimPhoto(db, userId, profile.photoUrl);
+    if (profile.displayName) await screenProfile(db, saved, now);
     return saved;
   });
 }

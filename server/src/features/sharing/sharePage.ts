@@ -1,51 +1,48 @@
-// The page behind a shared link. Mustache escapes every value, so people's text stays text.
-import { DARK_PALETTE, PALETTE, paletteCss } from '@nearby/core';
-import Mustache from 'mustache';
+// The page behind a shared link. Its main button needs no app.
+import type { HtmlPage } from '../../platform/http/htmlPage';
 
 export interface SharedActivity {
   id: string;
   title: string;
   category: string;
+  gradient: string;
   when: string;
   town: string | null;
   photoUrl: string | null;
-  /** "Cancelled" or "Ended". */
+  /** "Cancelled", "Ended", "Started" or "Full". */
   notice: string | null;
+  spotsLeft: string | null;
+  restrictions: string[];
   isCancelled: boolean;
   /** For link previews. */
   summary: string;
 }
 
-const STYLE = `${paletteCss()}
-  * { box-sizing: border-box; margin: 0 }
-  body { min-height: 100vh; padding: 0 16px 32px; color: var(--ink); font: 600 16px/1.4 system-ui, sans-serif;
-    background: linear-gradient(var(--headerTop), var(--headerBottom)) top / 100% 200px no-repeat, var(--page) }
-  header, main { max-width: 440px; margin: auto }
-  header { padding: 24px 4px 16px; color: var(--white); font-size: 22px; font-weight: 900 }
-  main { overflow: hidden; border-radius: 24px; background: var(--card); box-shadow: 0 8px 28px var(--shadow) }
-  img { display: block; width: 100%; aspect-ratio: 3 / 2; object-fit: cover }
-  section { display: grid; gap: 10px; padding: 20px; overflow-wrap: anywhere }
-  h1 { font-size: 24px; font-weight: 900; line-height: 1.2 }
-  p { color: var(--muted) }
-  .chip { display: inline-block; padding: 5px 12px; border-radius: 99px; color: var(--brand);
-    background: var(--tint); font-size: 13px; font-weight: 800 }
+const HEAD = `<meta name="robots" content="noindex">
+<style>
+  body { --width: 440px }
+  .art { position: relative; display: grid; min-height: 190px; color: var(--white) }
+  .photo { min-height: 260px }
+  .art img { position: absolute; width: 100%; height: 100%; object-fit: cover }
+  .art section { position: relative; align-content: space-between; gap: 40px;
+    background: linear-gradient(transparent, rgba(0, 0, 0, 0.3)) }
+  .photo section { background: linear-gradient(rgba(0, 0, 0, 0.15), rgba(0, 0, 0, 0.8)) }
+  .chips { display: flex; flex-wrap: wrap; gap: 8px }
+  .chips:empty { display: none }
+  .chip { padding: 5px 12px; border-radius: 15px; color: var(--brand); background: var(--tint);
+    font-size: 13px; font-weight: 800 }
+  .glass { color: var(--white); background: var(--backdrop) }
   .notice { color: var(--danger); background: var(--dangerSoft) }
+  .free { color: var(--success); background: var(--successSoft) }
   .cancelled { text-decoration: line-through }
-  a { display: grid; place-items: center; min-height: 52px; padding: 8px 16px; border-radius: 16px;
-    color: var(--brand); background: var(--tint); font-weight: 800; text-align: center; text-decoration: none }
-  a:active { transform: scale(0.98) }
-  .main { margin-top: 8px; color: var(--white); background: linear-gradient(135deg, var(--rose), var(--magenta)) }`;
+  .muted { color: var(--muted) }
+  .chips .button { flex: 1 1 140px; min-height: 44px; border: 1px solid var(--outline); color: var(--ink);
+    background: none; font-size: 14px }
+</style>`;
 
-const TEMPLATE = `<!doctype html>
-<html lang="en">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex">
-<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${DARK_PALETTE.headerTop}">
-<meta name="theme-color" content="${PALETTE.headerTop}">
-{{#activity}}
-<title>{{title}} · Nearby</title>
+export const SHARE_PAGE: HtmlPage = {
+  title: '{{title}}',
+  head: `${HEAD}
 <meta name="description" content="{{summary}}">
 <meta property="og:site_name" content="Nearby">
 <meta property="og:type" content="website">
@@ -55,41 +52,29 @@ const TEMPLATE = `<!doctype html>
 {{#photoUrl}}
 <meta property="og:image" content="{{baseUrl}}{{photoUrl}}">
 <meta name="twitter:card" content="summary_large_image">
-{{/photoUrl}}
-{{/activity}}
-{{^activity}}
-<title>Not available · Nearby</title>
-{{/activity}}
-<style>${STYLE}</style>
-</head>
-<body>
-<header>Nearby</header>
-<main>
-{{#activity}}
+{{/photoUrl}}`,
+  main: `<div class="art{{#photoUrl}} photo{{/photoUrl}}" style="background: linear-gradient(135deg, {{gradient}})">
 {{#photoUrl}}<img src="{{photoUrl}}" alt="">{{/photoUrl}}
 <section>
-<div><span class="chip">{{category}}</span> {{#notice}}<span class="chip notice">{{notice}}</span>{{/notice}}</div>
+<p class="chips"><span class="chip glass">{{category}}</span>{{#notice}}<span class="chip notice">{{.}}</span>{{/notice}}</p>
 <h1 dir="auto"{{#isCancelled}} class="cancelled"{{/isCancelled}}>{{title}}</h1>
-<p>{{when}}</p>
-{{#town}}<p>In {{town}}</p>{{/town}}
-<a class="main" href="nearby://activity/{{id}}">Open in the app</a>
-<a href="/app/activity/{{id}}">Continue in the browser</a>
 </section>
-{{/activity}}
-{{^activity}}
+</div>
 <section>
+<p><strong>{{when}}</strong>{{#town}}<br><span class="muted">In {{.}}</span>{{/town}}</p>
+<p class="chips">{{#spotsLeft}}<span class="chip free">{{.}}</span>{{/spotsLeft}}{{#restrictions}}<span class="chip">{{.}}</span>{{/restrictions}}</p>
+<a class="button main" href="/app/activity/{{id}}">Continue in the browser</a>
+<a class="button" href="nearby://activity/{{id}}">Open in the app</a>
+<p class="chips">{{#stores}}<a class="button" href="{{url}}">{{label}}</a>{{/stores}}</p>
+</section>`,
+};
+
+export const UNAVAILABLE_PAGE: HtmlPage = {
+  title: 'Not available',
+  head: HEAD,
+  main: `<section>
 <h1>This activity is not available</h1>
-<p>It may have been removed, or the link is incomplete.</p>
-<a class="main" href="/app/">Find something else to do</a>
-</section>
-{{/activity}}
-</main>
-</body>
-</html>
-`;
-
-// Mustache's own escaping also turns "/" into an entity, which some link previewers leave as it is.
-const escape = (value: unknown) => Mustache.escape(value).replaceAll('&#x2F;', '/');
-
-export const renderSharePage = (activity: SharedActivity | undefined, baseUrl: string) =>
-  Mustache.render(TEMPLATE, { activity, baseUrl }, {}, { escape });
+<p class="muted">It may have been removed, or the link is incomplete.</p>
+<a class="button main" href="/app/">Find something else to do</a>
+</section>`,
+};

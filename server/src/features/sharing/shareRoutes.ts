@@ -1,17 +1,32 @@
-// The route behind a shared link, which needs no account.
+// The routes behind a shared link, which need no account.
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { activityNotFound } from '../../model/activities/activityAccess';
 import type { Routes } from '../../model/context';
+import { PAGE_ROUTE, sendPage } from '../../platform/http/htmlPage';
 import { publicUrlOf } from '../../platform/http/publicUrl';
 import { serve } from '../../platform/http/serve';
-import { renderSharePage } from './sharePage';
-import { findPreview, findShared } from './shareService';
+import { SHARE_PAGE, UNAVAILABLE_PAGE } from './sharePage';
+import { findPublic, toShared } from './shareService';
 
 export const shareRoutes: Routes = (app, context) => {
+  const { settings, clock } = context;
+  const stores = [
+    { label: 'Get it for iPhone', url: settings.appStoreUrl },
+    { label: 'Get it for Android', url: settings.playStoreUrl },
+  ].filter(({ url }) => url);
+
+  async function sendSharePage(reply: FastifyReply, id: string) {
+    const activity = await findPublic(context, id);
+    if (!activity) return sendPage(reply.status(404), UNAVAILABLE_PAGE);
+    const baseUrl = publicUrlOf(reply.request, settings);
+    return sendPage(reply, SHARE_PAGE, { ...toShared(activity, clock.now()), baseUrl, stores });
+  }
+
   serve(app, 'GET /activities/:id/preview', async ({ params }) => {
-    const preview = await findPreview(context, params.id);
-    if (!preview) throw activityNotFound();
-    return preview;
+    const activity = await findPublic(context, params.id);
+    if (!activity) throw activityNotFound();
+    return activity;
   });
 
   app.get(
@@ -21,13 +36,10 @@ export const shareRoutes: Routes = (app, context) => {
       // Any id is taken, so that a cut-off link gets the page and not a JSON error.
       schema: { summary: 'The share page of an activity', params: z.object({ id: z.string() }) },
     },
-    async (request, reply) => {
-      const activity = await findShared(context, request.params.id);
-      return reply
-        .status(activity ? 200 : 404)
-        .header('cache-control', 'no-cache')
-        .type('text/html; charset=utf-8')
-        .send(renderSharePage(activity, publicUrlOf(request, context.settings)));
-    },
+    ({ params }, reply) => sendSharePage(reply, params.id),
+  );
+
+  app.get<{ Params: { '*': string } }>('/a/*', PAGE_ROUTE, ({ params }, reply) =>
+    sendSharePage(reply, params['*'].replace(/\/.*/s, '')),
   );
 };

@@ -1,6 +1,6 @@
 // Who owns which photo: uploading, checking ownership, and erasing.
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, smallPhotoUrl } from '@nearby/core';
+import { DAY_MS, LIMITS, smallPhotoUrl } from '@nearby/core';
 import { sql } from 'kysely';
 import { signInRequired } from '../accounts/sessions';
 import { after } from '../../platform/clock';
@@ -11,8 +11,6 @@ import type { Db } from '../../platform/db/database';
 import { invalidField } from '../../platform/http/errors';
 import type { MediaStore } from './mediaStore';
 
-// Longer than a draft on a phone would sensibly wait for Publish.
-const KEEP_UNUSED_DAYS = 30;
 const CLEAN_UP_BATCH = 500;
 
 /** For `media m`. */
@@ -92,7 +90,7 @@ export async function removeUnusedPhotos({ database, clock, media }: Context): P
     delete from media where url in (
       select url from media m
       where created_at < ${after(clock.now(), -DAY_MS)}
-        and (was_used or created_at < ${after(clock.now(), -KEEP_UNUSED_DAYS * DAY_MS)})
+        and (was_used or created_at < ${after(clock.now(), -LIMITS.photo.unusedDays * DAY_MS)})
         and not exists (select from users where id = m.owner_id and photo_url = m.url)
         and not exists (select from activities where host_id = m.owner_id and photo_url = m.url)
         and not exists (select from series

@@ -140,6 +140,8 @@ export interface Tables {
     id: string;
     sequence: Generated<number>;
     reporterId: string | null;
+    /** Filed by the word filter. */
+    isAutomatic: Generated<boolean>;
     /** Who answers for it: the reported person, or the activity's host. */
     subjectId: string;
     /** The same reporter's earlier report, with which this one is queued and decided. */

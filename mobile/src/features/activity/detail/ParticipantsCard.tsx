@@ -1,9 +1,15 @@
 // Who is going, and a dashed ring for each spot that is still free.
-import { countOf, type Activity, type ActivityDetail, type PublicUser } from '@nearby/core';
+import {
+  countOf,
+  spotsLeftInWords,
+  type Activity,
+  type ActivityDetail,
+  type PublicUser,
+} from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, Text, Touchable, TrustBadge } from '@/components';
-import { isOpen, spotsLeftInWords } from '@/components/activity/activityWords';
+import { isOpen } from '@/components/activity/activityWords';
 import { useReader } from '@/device/clock';
 import { useMe } from '@/store/session';
 import { makeStyles, radii, sizes, space } from '@/theme';

@@ -19,6 +19,7 @@ import trust from './016-trust';
 import messages from './017-messages';
 import placeTerms from './018-place-terms';
 import push from './019-push';
+import stores from './020-stores';
 
 /** A statement, or a function for what SQL alone cannot do. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -43,4 +44,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '017-messages': messages,
   '018-place-terms': placeTerms,
   '019-push': push,
+  '020-stores': stores,
 };

@@ -1,0 +1,19 @@
+// A subcommand that takes a phone number as people type it.
+import { readPhone } from '@nearby/core';
+import { Command } from 'commander';
+
+export const phoneCommand = (
+  name: string,
+  description: string,
+  act: (phone: string) => Promise<void>,
+) =>
+  new Command(name)
+    .description(description)
+    // The shell splits a number that is typed with spaces.
+    .argument('<phone...>', 'its number, such as +1 201 555 0124')
+    .option('--region <country>', 'the two-letter country of a number without +')
+    .action((typed: string[], { region }: { region?: string }) => {
+      const reading = readPhone(typed.join(' '), region);
+      if (!reading.ok) throw new Error(reading.message);
+      return act(reading.e164);
+    });
