@@ -32,7 +32,9 @@ export const linking = {
   prefixes: ['nearby://', 'https://*'],
   // A development build is launched by a link of its own, which names no screen.
   filter: (url) => !url.includes('://expo-development-client'),
-  getInitialURL: openedLink,
+  // A promise, so that the screens mount after the container. Android's Back asks the newest
+  // listener first, and the container's would leave a form instead of going one step back.
+  getInitialURL: () => Promise.resolve(openedLink()),
   // A screen that a link opens has the tabs beneath it.
   config: { path: LINK_ROOT, initialRouteName: 'Tabs', screens },
 } satisfies LinkingOptions<StackScreens>;
