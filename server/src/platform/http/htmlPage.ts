@@ -15,7 +15,8 @@ export const PAGE_ROUTE = { config: { access: 'public' }, schema: { hide: true }
 
 const STYLE = `${paletteCss()}
   * { box-sizing: border-box; margin: 0 }
-  body { padding-bottom: 16px; color: var(--ink); background: var(--page); font: 16px/1.5 system-ui, sans-serif }
+  body { padding-bottom: 16px; color: var(--ink); background: var(--page);
+    font: 16px/1.5 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif }
   header { padding: 12px 0 76px; border-radius: 0 0 26px 26px;
     background: linear-gradient(var(--headerTop), var(--headerBottom)) }
   header a, main, footer { width: min(100% - 32px, var(--width, 680px)); margin-inline: auto }
