@@ -27,3 +27,9 @@ export function joinAddress(...texts: (string | null | undefined)[]) {
 /** What an address adds to the name that is shown above it. */
 export const afterName = (placeName: string, address: string) =>
   addressParts(joinAddress(placeName, address)).slice(addressParts(placeName).length).join(', ');
+
+/** A published place as its host wrote it, less a name that only begins the address. */
+export function placeLine({ placeName, address }: { placeName: string; address: string }) {
+  const repeats = `${address},`.startsWith(`${placeName},`);
+  return [!repeats && placeName, address].filter(Boolean).join(', ');
+}

@@ -1,5 +1,5 @@
 // What a calendar says about an activity.
-import { endOf, joinAddress, type Activity } from '@nearby/core';
+import { endOf, placeLine, type Activity } from '@nearby/core';
 import { activityLink } from '@/data/activityLink';
 import type { CalendarEntry } from '@/device/calendar';
 
@@ -10,7 +10,7 @@ export function entryOf(activity: Activity): CalendarEntry {
   return {
     title,
     notes: `${description}\n\n${LINK_LABEL} ${activityLink(id)}`.trim(),
-    location: joinAddress(placeName, address),
+    location: placeLine({ placeName, address }),
     startDate: new Date(startAt),
     endDate: endOf(activity),
     timeZone: timezone,

@@ -209,7 +209,9 @@ describe('the place', () => {
     expect(first).toHaveTextContent(/Use “Hyde Park”/);
     expect(second).toHaveTextContent(/Chicago/);
 
-    await tap(/^Use “Hyde Park”/);
+    clipboard.text = 'https://maps.app.goo.gl/AbC123';
+    await tap('Paste from a maps app');
+    await screen.findByText(/^A short link holds no coordinates/);
     clipboard.text = 'GR4M+WP London';
     await tap('Paste from a maps app');
     await tap(/^Put the pin here/);

@@ -1,7 +1,7 @@
 // Editing, cancelling and removing, and who hears of each.
 import { HOUR_MS, MINUTE_MS } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
-import { testServer } from '../support';
+import { succeeded, testServer } from '../support';
 import { inboxOf, inboxTypes, outcome, scene } from '../support/scene';
 
 const server = await testServer();
@@ -126,4 +126,10 @@ describe('removing', () => {
     const stranger = await server.signUp();
     expect(await outcome(host.delete(`${path}/participants/${stranger.id}`))).toBe('404 not_found');
   });
+});
+
+test('a notice of a new place says no part of it twice', async () => {
+  const { host, path, guests } = await scene(server, { guests: 1 });
+  await succeeded(host.patch(path, { placeName: 'Madrid', address: 'Madrid, Spain' }));
+  expect(JSON.stringify(await inboxOf(guests[0]))).toContain('changed to Madrid, Spain.');
 });

@@ -4,7 +4,7 @@ import {
   formatDuration,
   formatFixedStart,
   isolated,
-  joinAddress,
+  placeLine,
   LIMITS,
   topicsOf,
   type EditableField,
@@ -21,7 +21,7 @@ function placeNews({ placeName, address, placeVisibility }: Edited, isRenamed: b
     return `${PLACE_CHANGED} (${placeName}). Guests find the address in the activity.`;
   }
   return isRenamed
-    ? `${PLACE_CHANGED} to ${joinAddress(placeName, address)}.`
+    ? `${PLACE_CHANGED} to ${placeLine({ placeName, address })}.`
     : `${PLACE_CHANGED}: the pin for ${placeName} has moved.`;
 }
 

@@ -76,6 +76,9 @@ export function usePlaceStep({ draft, change }: HostingForm) {
     const copied = await getStringAsync().catch(() => '');
     const pasted = readPastedPoint(copied);
     if (pasted && 'point' in pasted) return pinPasted(pasted);
+    // Neither of these may cost the words that stand in the field.
+    if (pasted && 'problem' in pasted) return setCaution(pasted.problem);
+    if (pasted && 'shortCode' in pasted) change(withTyped);
     const line =
       pasted && 'search' in pasted
         ? pasted.search
