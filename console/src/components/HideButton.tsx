@@ -12,7 +12,7 @@ export const HideButton = ({ acting, reportId, what }: Props) => (
   <ConfirmButton
     label="Hide activity"
     question={`Hide ${what}?`}
-    consequence="It leaves every list, link and share page. Its host is told that a moderator hid it, and so are its guests if it was still on. You can undo this."
+    consequence="It leaves every list, link and share page. If it repeats, so do coming dates with the same words and photo. Its host is told that a moderator hid it, and so are its guests if it was still on. You can undo this."
     disabled={acting.isPending}
     onConfirm={() => acting.mutate({ reportId, action: 'hide' })}
   />

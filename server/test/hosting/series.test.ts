@@ -250,6 +250,19 @@ describe('a series ends', () => {
     expect(await pass(2 * WEEK_MS)).toEqual([]);
   });
 
+  test('when it is hidden, with the dates that show the same, which one undo brings back', async () => {
+    const { host, first, second, dates } = await weekly();
+    const moderator = await appoint(server, await server.signUp());
+    const hiding = await moderator.hide(second);
+    expect(await dates()).toEqual([]);
+    await succeeded(moderator.undo(hiding));
+    expect(await dates()).toMatchObject([{ status: 'published' }, { status: 'published' }]);
+
+    await host.patch(pathOf(second), { title: 'Something else' });
+    await moderator.hide(second);
+    expect(await dates()).toMatchObject([{ id: first.id }]);
+  });
+
   test('with its host’s account, and keeps none of their words', async () => {
     const { host } = await weekly();
     await succeeded(host.delete('/me'));

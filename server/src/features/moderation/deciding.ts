@@ -5,13 +5,14 @@ import { isNumberRemembered, suspensionInForce } from '../../model/accounts/form
 import { revokeSessions } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
 import { announceAuthor } from '../../model/messages';
+import type { HeldActivity } from '../../model/roster/heldActivity';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
 import { stopSeries } from '../../model/series';
 import type { Tables } from '../../platform/db/tables';
 import { HttpError, invalidField } from '../../platform/http/errors';
 import { logAction } from './actionLog';
-import { holdCase, holdReportedActivity, withAdditions, type Case } from './cases';
-import { hideActivity } from './hiding';
+import { holdCase, withAdditions, type Case } from './cases';
+import { hideActivity, holdWithRepeats } from './hiding';
 
 type Report = Selectable<Tables['reports']> & { isSuspended: boolean };
 
@@ -36,16 +37,26 @@ async function dismiss(held: Case, report: Report) {
   return { activityId: report.targetType === 'activity' ? report.targetId : null };
 }
 
+async function hideDate(held: Case, date: HeldActivity) {
+  const { id: activityId, status: statusBefore } = date.activity;
+  await hideActivity(date, held.moderatorId);
+  await close(held, about(activityId), 'actioned');
+  return { activityId, statusBefore };
+}
+
 async function hide(held: Case, report: Report) {
   if (report.targetType !== 'activity') {
     throw invalidField('action', 'Only an activity can be hidden. A person can be suspended.');
   }
-  const reported = await holdReportedActivity(held, report.targetId);
-  const statusBefore = reported.activity.status;
-  if (statusBefore === 'hidden') throw alreadyDecided();
-  await hideActivity(reported, held.moderatorId);
-  await close(held, about(report.targetId), 'actioned');
-  return { activityId: report.targetId, statusBefore };
+  const dates = await holdWithRepeats(held, report.targetId);
+  const reported = dates.find(({ activity }) => activity.id === report.targetId);
+  if (!reported || reported.activity.status === 'hidden') throw alreadyDecided();
+  const outcome = await hideDate(held, reported);
+  for (const repeat of dates.filter((date) => date !== reported)) {
+    const hidden = await hideDate(held, repeat);
+    await logAction(held, { ...hidden, action: 'hide', reportId: report.id, inForce: true });
+  }
+  return outcome;
 }
 
 /** Of a deleted account only the number is left to suspend: the log's entry bars it. */

@@ -8,12 +8,24 @@ import {
   statusAt,
   type ActivityStatus,
 } from '@nearby/core';
+import { sql } from 'kysely';
 import { assertRoomToHost } from '../../model/activities/hostingLimit';
 import { announceChange } from '../../model/roster/announcements';
-import type { HeldActivity } from '../../model/roster/heldActivity';
+import { holdActivities, type HeldActivity } from '../../model/roster/heldActivity';
 import { rosterOf } from '../../model/roster/participations';
 import { passOnSpots } from '../../model/roster/waitlist';
 import { stopSeries } from '../../model/series';
+import type { Case } from './cases';
+
+/** The activity, and the coming dates of its series that show the same words and photo. */
+export async function holdWithRepeats({ context, tx, now }: Case, id: string) {
+  const { rows } = await sql<{ id: string }>`
+    select other.id from activities a join activities other on other.series_id = a.series_id
+    where a.id = ${id} and other.status <> 'hidden' and other.end_at > ${now}
+      and (other.title, other.description, other.photo_url)
+        is not distinct from (a.title, a.description, a.photo_url)`.execute(tx.db);
+  return holdActivities(context, tx, [id, ...rows.map((row) => row.id)]);
+}
 
 async function setStatus(
   { tx, activity, now }: HeldActivity,

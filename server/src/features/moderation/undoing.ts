@@ -1,13 +1,14 @@
 // Undoing a decision gives back the report, visibility or access, but nothing that was cancelled.
 import type { ModerationAction } from '@nearby/core';
-import type { Selectable } from 'kysely';
+import type { NotNull, Selectable } from 'kysely';
 import { answeredBy } from '../../model/accounts/successors';
 import type { Context } from '../../model/context';
 import { announceAuthor } from '../../model/messages';
+import { holdActivities } from '../../model/roster/heldActivity';
 import type { Tables } from '../../platform/db/tables';
 import { HttpError } from '../../platform/http/errors';
 import { logAction } from './actionLog';
-import { holdCase, holdReportedActivity, withAdditions, type Case } from './cases';
+import { holdCase, withAdditions, type Case } from './cases';
 import { restoreActivity } from './hiding';
 
 /** What its reporter has sent on the same target since the dismissal is added to it. */
@@ -44,17 +45,30 @@ async function reinstate({ context, tx, subject }: Case) {
     .execute();
 }
 
-async function reverse(held: Case, decision: Selectable<Tables['moderationActions']>) {
-  const { action, reportId, activityId, statusBefore, createdAt: hiddenAt } = decision;
-  const { moderatorId, subject } = held;
+/** A report may have led to the hiding of several dates of a series, and one undo restores them all. */
+async function restore({ context, tx, moderatorId, subject }: Case, reportId: string) {
+  const hidings = await tx.db
+    .updateTable('moderationActions')
+    .set({ inForce: false })
+    .where((entry) => entry.and({ reportId, action: 'hide', inForce: true }))
+    .returning(['activityId', 'statusBefore', 'createdAt as hiddenAt'])
+    .$narrowType<{ activityId: NotNull; statusBefore: NotNull }>()
+    .execute();
+  const byId = new Map(hidings.map((hiding) => [hiding.activityId, hiding]));
+  for (const hidden of await holdActivities(context, tx, [...byId.keys()])) {
+    const hiding = byId.get(hidden.activity.id);
+    const isHostActive = subject.id === hidden.activity.hostId && subject.status === 'active';
+    if (hiding) await restoreActivity(hidden, { ...hiding, moderatorId, isHostActive });
+  }
+}
+
+async function reverse(held: Case, { action, reportId }: Selectable<Tables['moderationActions']>) {
   if (action === 'dismiss') {
     await reopen(held, reportId);
     return 'reopen';
   }
-  if (activityId && statusBefore) {
-    const hidden = await holdReportedActivity(held, activityId);
-    const isHostActive = subject.id === hidden.activity.hostId && subject.status === 'active';
-    await restoreActivity(hidden, { moderatorId, statusBefore, hiddenAt, isHostActive });
+  if (action === 'hide') {
+    await restore(held, reportId);
     return 'restore';
   }
   await reinstate(held);
