@@ -5,10 +5,11 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { ActivityCard } from '@/components/activity/ActivityCard';
 import { ConfirmHost } from '@/components/confirm';
+import { useToast } from '@/device/toast';
 import { useSession } from '@/store/session';
 import { tap } from '../support/actions';
 import { requests } from '../support/fakes/network';
-import { hoursFromNow, newPerson, publish } from '../support/server';
+import { hoursFromNow, join, newPerson, publish } from '../support/server';
 
 const card = (activity: Activity) => (
   <QueryClientProvider client={queryClient}>
@@ -25,15 +26,15 @@ async function scene() {
   ]);
   const { id } = await publish(host);
   useSession.setState({ token: guest.token, me: guest.user });
-  return { host, activity: await guest.call('GET', `/activities/${id}`) };
+  return { host, guest, activity: await guest.call('GET', `/activities/${id}`) };
 }
 
 it('reads as one link, with Join beside it', async () => {
   const { activity } = await scene();
   render(card({ ...activity, distanceKm: 3.14 }));
   const name = /^Sunrise hike, Outdoors & hiking, .* 2 h, The viewpoint, 3.1 km, 3 spots left$/;
-  const join = screen.getByRole('button', { name: 'Join Sunrise hike' });
-  expect(screen.getByRole('link', { name })).not.toContainElement(join);
+  const button = screen.getByRole('button', { name: 'Join Sunrise hike' });
+  expect(screen.getByRole('link', { name })).not.toContainElement(button);
 });
 
 it.each<[string, Partial<Activity>, string[]]>([
@@ -101,4 +102,13 @@ it('says each restriction in full, met or not, apart from the host’s name', as
     expect(screen.getByText(words)).not.toHaveProp('numberOfLines');
   }
   expect(link).not.toContainElement(screen.getByText('Ana'));
+});
+
+it('warns, after one-tap Join, that someone whom you blocked is going', async () => {
+  const [{ guest, activity }, blocked] = await Promise.all([scene(), newPerson()]);
+  await join(blocked, activity);
+  await guest.call('POST', '/blocks', { userId: blocked.id });
+  render(card(activity));
+  await tap('Join Sunrise hike');
+  await waitFor(() => expect(useToast.getState().message).toMatch('someone you blocked is going'));
 });

@@ -138,8 +138,16 @@ test('elsewhere each is left out of the other’s list, and only the blocker is 
 test('no answer tells someone who blocked you from someone who deleted their account', async () => {
   const [viewer, blocker, leaver] = await signUpMany(server, 3);
   const hosted = [await server.publish(blocker), await server.publish(leaver)];
+  for (const [at, host] of [blocker, leaver].entries()) {
+    const path = `/activities/${hosted[at].id}`;
+    await viewer.post(`${path}/join`);
+    await host.patch(path, { description: 'Bring a torch' });
+    await viewer.post(`${path}/leave`);
+  }
   await block(blocker, viewer);
   await leaver.delete('/me');
+  const inbox = (await inboxOf(viewer)).map((entry) => [entry.activityTitle, entry.message]);
+  expect(inbox).toEqual([inbox[0], inbox[0]]);
   const answers = [];
   for (const activity of hosted) {
     const id = activity.hostId;

@@ -20,7 +20,7 @@ import { statement } from '../../platform/db/statement';
 import type { Tables } from '../../platform/db/tables';
 import { namedPersonJson } from '../accounts/publicUser';
 import { readableMessages } from '../messages';
-import { hasJoined, personVisible } from '../visibility';
+import { activityVisible, hasJoined, personVisible } from '../visibility';
 import { trimInboxes } from './trimInboxes';
 
 type Stored = Selectable<Tables['notifications']>;
@@ -30,7 +30,7 @@ interface NotificationRow extends Stored, Span {
   category: Category;
   timezone: string;
   isInSeries: boolean;
-  /** Nothing that the host wrote is shown of an activity that a moderator has hidden. */
+  /** Nothing that the host wrote is shown of an activity that the reader may not see. */
   isHidden: boolean;
   actorName: string | null;
   guest: NamedPerson | null;
@@ -51,7 +51,7 @@ const lastMessage = sql`case when n.type = 'message' and ${hasJoined('a', reader
  * `offset 0` has each row looked up, where the planner would read all users for one entry.
  */
 const withNames = (source: RawBuilder<unknown>) => sql<NotificationRow>`
-  select n.*, a.title as activity_title, a.category, a.status = 'hidden' as is_hidden,
+  select n.*, a.title as activity_title, a.category, not ${activityVisible('a', reader)} as is_hidden,
     a.start_at, a.duration_min, actor.display_name as actor_name,
     a.timezone, a.series_id is not null as is_in_series,
     a.cancel_reason, ${lastMessage} as last_message,
