@@ -1,6 +1,10 @@
 // Dismissing, hiding and suspending, undoing them, and the log.
 import { DAY_MS, HOUR_MS, smallPhotoUrl } from '@nearby/core';
 import { describe, expect, test } from 'vitest';
+import { saveProfile } from '../../src/features/people/ownProfile';
+import { block } from '../../src/features/safety/blockService';
+import { deleteAccount } from '../../src/features/safety/deleteAccount';
+import { uploadPhoto as keepPhoto } from '../../src/model/media/photos';
 import { PROFILE, succeeded, testServer, type Person } from '../support';
 import {
   allPages,
@@ -12,11 +16,24 @@ import {
   signUpMany,
   tally,
 } from '../support/scene';
-import { newModerator, report, trySignIn, uploadPhoto } from './support';
+import { newModerator, report, TINY_JPEG, trySignIn, uploadPhoto } from './support';
 
 const server = await testServer({ env: { CONTACT_EMAIL: 'help@example.org' } });
 const { clock, nobody } = server;
 const moderator = await newModerator(server);
+
+test('a request that a suspension overtakes says whom to write to', async () => {
+  const [{ id }, { context }] = [await server.signUp(), server];
+  await moderator.suspend({ id });
+  for (const alreadyAuthenticated of [
+    () => block(context, id, moderator.id),
+    () => saveProfile(context, id, { displayName: 'Sam' }),
+    () => keepPhoto(context, id, async () => ({ full: TINY_JPEG, small: TINY_JPEG })),
+    () => deleteAccount(context, id),
+  ]) {
+    await expect(alreadyAuthenticated()).rejects.toThrow(/suspended.*help@example\.org/);
+  }
+});
 
 test('dismissing closes that one report, once, however many moderators try', async () => {
   const [target, ...reporters] = await signUpMany(server, 3);

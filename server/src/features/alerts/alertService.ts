@@ -68,7 +68,7 @@ export async function addAlert(context: Context, userId: string, sent: NewAlert)
   return context.database.transact(async (tx) => {
     // The host too, so that they are not blocked or deleted halfway.
     await holdAccounts(tx.db, [userId, sent.hostId ?? userId], 'sole');
-    await holdCaller(tx, userId, 'sole');
+    await holdCaller(context, tx, userId, 'sole');
     const now = context.clock.now();
     const own = ownAlerts(tx.db, userId);
     const earlier = await own.execute();

@@ -8,9 +8,10 @@ import { carryOver } from '../../model/accounts/successors';
 
 const ACCOUNT = ['id', 'status', 'displayName'] as const;
 
-async function createAccount({ clock, settings }: Context, { db }: Tx, phone: string) {
+async function createAccount(context: Context, { db }: Tx, phone: string) {
+  const { clock } = context;
   const former = await holdFormerAccount(db, phone);
-  if (former?.isSuspended) throw suspended(403, settings.contactEmail);
+  if (former?.isSuspended) throw suspended(context, 403);
   const account = await db
     .insertInto('users')
     .values({ id: randomUUID(), phone, createdAt: clock.now() })
@@ -25,13 +26,12 @@ async function createAccount({ clock, settings }: Context, { db }: Tx, phone: st
  * session about to be opened.
  */
 export async function accountFor(context: Context, tx: Tx, phone: string) {
-  const { settings } = context;
   const existing = await tx.db
     .selectFrom('users')
     .select(ACCOUNT)
     .where('phone', '=', phone)
     .forShare()
     .executeTakeFirst();
-  if (existing?.status === 'suspended') throw suspended(403, settings.contactEmail);
+  if (existing?.status === 'suspended') throw suspended(context, 403);
   return existing ?? createAccount(context, tx, phone);
 }

@@ -29,7 +29,7 @@ const manage = (
   change: (held: HeldActivity, dates: HeldActivity[]) => Promise<void>,
 ) =>
   context.database.transact(async (tx) => {
-    await holdCaller(tx, target.userId, 'sole');
+    await holdCaller(context, tx, target.userId, 'sole');
     const dates = await holdDates(context, tx, target);
     const held = await holdAsHost(context, tx, target);
     await change(held, dates);

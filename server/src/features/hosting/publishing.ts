@@ -33,7 +33,7 @@ interface Publication {
 export const publish = (context: Context, { hostId, fields, key }: Publication) =>
   context.database.transact(async (tx) => {
     // One publish at a time for each host, so that parallel ones see each other.
-    await holdCaller(tx, hostId, 'sole');
+    await holdCaller(context, tx, hostId, 'sole');
     const now = context.clock.now();
 
     const earlier = key && (await publishedUnder(tx.db, hostId, key));

@@ -1,9 +1,8 @@
 // What deciding and undoing share. Holding the reported person's row orders all of it.
 import { sql } from 'kysely';
 import { holdAnswering } from '../../model/accounts/successors';
-import { activityNotFound, holdCaller } from '../../model/activities/activityAccess';
+import { holdCaller } from '../../model/activities/activityAccess';
 import type { Context } from '../../model/context';
-import { holdActivity } from '../../model/roster/heldActivity';
 import type { Tx } from '../../platform/db/database';
 import { notFound } from '../../platform/http/errors';
 
@@ -25,14 +24,8 @@ export async function holdCase<Row extends { subjectId: string }>(
   const subject = found && (await holdAnswering(tx.db, moderatorId, found.subjectId));
   const row = await stored.executeTakeFirst();
   if (!row || !subject || subject.id === moderatorId) throw notFound();
-  await holdCaller(tx, moderatorId, 'sole');
+  await holdCaller(context, tx, moderatorId, 'sole');
   return [{ context, tx, moderatorId, subject, now: context.clock.now() }, row];
-}
-
-export async function holdReportedActivity({ context, tx }: Case, id: string) {
-  const held = await holdActivity(context, tx, id);
-  if (!held) throw activityNotFound();
-  return held;
 }
 
 /** For `reports`: one report, and what its reporter has added to it. */

@@ -18,19 +18,19 @@ const CHANGES_PLANS: NotificationType[] = [
 ];
 
 export const registerDevice = (
-  { database, clock }: Context,
+  context: Context,
   { userId, tokenHash }: Session,
   { replaces, ...device }: Device,
 ) =>
-  database.transact(async (tx) => {
+  context.database.transact(async (tx) => {
     const { db } = tx;
-    await holdCaller(tx, userId, 'sole');
+    await holdCaller(context, tx, userId, 'sole');
     const session = db.selectFrom('sessions').select('userId').where('tokenHash', '=', tokenHash);
     if (!(await session.forKeyShare().executeTakeFirst())) throw signInRequired();
 
     const own = db.deleteFrom('devices').where('userId', '=', userId);
     if (replaces) await own.where('token', '=', replaces).execute();
-    const row = { ...device, userId, sessionHash: tokenHash, registeredAt: clock.now() };
+    const row = { ...device, userId, sessionHash: tokenHash, registeredAt: context.clock.now() };
     await db
       .insertInto('devices')
       .values(row)

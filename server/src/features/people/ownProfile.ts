@@ -1,12 +1,13 @@
 // A person's own account: reading it, and saving the profile.
 import { birthDateProblem, type OwnUser, type ProfileEdit, utcDate } from '@nearby/core';
 import type { Selectable } from 'kysely';
-import { signInRequired } from '../../model/accounts/sessions';
+import { lockedOut, signInRequired } from '../../model/accounts/sessions';
 import type { Context } from '../../model/context';
 import type { UsersTable } from '../../platform/db/tables';
 import { invalidField } from '../../platform/http/errors';
 import { claimPhoto } from '../../model/media/photos';
 import { screenProfile } from '../../model/screening';
+import { holdAccounts } from '../../model/roster/heldActivity';
 import { toPublicUser } from '../../model/accounts/publicUser';
 
 function toOwnUser(row: Selectable<UsersTable> | undefined, now: Date): OwnUser {
@@ -36,21 +37,18 @@ export async function readOwnUser({ database, clock }: Context, userId: string) 
   return toOwnUser(row, clock.now());
 }
 
-export async function saveProfile(
-  { database, clock }: Context,
-  userId: string,
-  profile: ProfileEdit,
-) {
-  const now = clock.now();
+export async function saveProfile(context: Context, userId: string, profile: ProfileEdit) {
+  const now = context.clock.now();
   const problem = profile.birthDate && birthDateProblem(profile.birthDate, utcDate(now));
   if (problem) throw invalidField('birthDate', problem);
-  return database.transact(async ({ db }) => {
+  return context.database.transact(async ({ db }) => {
+    const [account] = await holdAccounts(db, [userId], 'sole');
+    if (account?.status !== 'active') throw lockedOut(context, account?.status);
     const row = await db
       .updateTable('users')
       // An edit may be empty, and SQL needs something to set.
       .set({ ...profile, status: 'active' })
       .where('id', '=', userId)
-      .where('status', '=', 'active')
       .returningAll()
       .executeTakeFirst();
     const saved = toOwnUser(row, now);

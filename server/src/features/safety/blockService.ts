@@ -14,7 +14,7 @@ import { holdSubject } from './subjects';
 export const block = (context: Context, blockerId: string, userId: string) =>
   context.database.transact(async (tx) => {
     // With both held, neither can join or wait for the other's activity until the block stands.
-    const blockedId = await holdSubject(tx, blockerId, userId);
+    const blockedId = await holdSubject(context, tx, blockerId, userId);
     if (blockedId === blockerId) throw invalidField('userId', 'You cannot block yourself.');
 
     // A guest who is missing from one person's lists alone could be followed by that gap.

@@ -1,6 +1,6 @@
 // Deletes an account in one transaction. An empty row stays, for past activities and scores.
 import { forgetSignIns } from '../../model/accounts/signInRecords';
-import { signInRequired, suspended } from '../../model/accounts/sessions';
+import { lockedOut, signInRequired } from '../../model/accounts/sessions';
 import { eraseAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
 import type { Db } from '../../platform/db/database';
@@ -12,14 +12,14 @@ import { eraseTexts } from './eraseTexts';
 import { rememberNumber } from '../../model/accounts/formerNumbers';
 
 /** Answers its number, whose lock comes before the account's, as it does when signing in. */
-async function holdOwnAccount(db: Db, id: string) {
+async function holdOwnAccount(context: Context, db: Db, id: string) {
   const account = db.selectFrom('users').select(['phone', 'status']).where('id', '=', id);
   const { phone } = await account.executeTakeFirstOrThrow();
   if (!phone) throw signInRequired();
   await forgetSignIns(db, phone);
 
   const { status } = await account.forNoKeyUpdate().executeTakeFirstOrThrow();
-  if (status !== 'active') throw status === 'suspended' ? suspended(401) : signInRequired();
+  if (status !== 'active') throw lockedOut(context, status);
   return phone;
 }
 
@@ -59,7 +59,7 @@ async function anonymise(db: Db, id: string) {
 
 export const deleteAccount = (context: Context, userId: string) =>
   context.database.transact(async (tx) => {
-    const phone = await holdOwnAccount(tx.db, userId);
+    const phone = await holdOwnAccount(context, tx.db, userId);
     await releaseFutureSpots(context, tx, userId);
     await stopSeries({ context, tx }, { hostId: userId });
     await eraseTexts(context, tx.db, userId);

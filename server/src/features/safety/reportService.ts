@@ -23,16 +23,17 @@ async function readActivity(db: Db, id: string) {
 
 /** The subject is held before the copy is made, so that no deletion or decision misses the report. */
 async function holdTarget(
+  context: Context,
   tx: Tx,
   reporterId: string,
   { targetType, targetId }: Pick<NewReport, 'targetType' | 'targetId'>,
 ) {
   if (targetType === 'activity') {
     const { hostId } = await readActivity(tx.db, targetId);
-    const subjectId = await holdSubject(tx, reporterId, hostId);
+    const subjectId = await holdSubject(context, tx, reporterId, hostId);
     return { subjectId, targetId, ...copyOf(activityContent(await readActivity(tx.db, targetId))) };
   }
-  const subjectId = await holdSubject(tx, reporterId, targetId);
+  const subjectId = await holdSubject(context, tx, reporterId, targetId);
   const person = await tx.db
     .selectFrom('users')
     .select(['displayName', 'photoUrl', 'status'])
@@ -43,10 +44,10 @@ async function holdTarget(
 }
 
 /** A further report is added to the open one. Only an exact repeat, as a retry is, adds nothing. */
-export const fileReport = ({ database, clock }: Context, reporterId: string, sent: NewReport) =>
-  database.transact(async (tx) => {
+export const fileReport = (context: Context, reporterId: string, sent: NewReport) =>
+  context.database.transact(async (tx) => {
     const { seenThread, ...said } = await withMessages(tx.db, reporterId, sent);
-    const report = { ...said, ...(await holdTarget(tx, reporterId, said)) };
+    const report = { ...said, ...(await holdTarget(context, tx, reporterId, said)) };
     if (report.subjectId === reporterId) {
       throw invalidField('targetId', 'You cannot report yourself or your own activity.');
     }
@@ -60,7 +61,7 @@ export const fileReport = ({ database, clock }: Context, reporterId: string, sen
     const fields = Object.keys(report) as (keyof typeof report)[];
     if (open.some((earlier) => fields.every((field) => earlier[field] === report[field]))) return;
 
-    const createdAt = clock.now();
+    const createdAt = context.clock.now();
     await assertUnderDailyLimit(tx.db, 'reports', reporterId, createdAt);
     const addsTo = open.find((earlier) => !earlier.addsTo)?.id;
     await tx.db

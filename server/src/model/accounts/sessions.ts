@@ -45,12 +45,16 @@ export const idleLimit = (now: Date) => after(now, -LIMITS.sessionIdleDays * DAY
 
 export const signInRequired = () => new HttpError(401, 'unauthorized', 'Sign in to continue.');
 
-export const suspended = (status: 401 | 403, contactEmail?: string) =>
+export const suspended = ({ settings }: Context, status: 401 | 403) =>
   new HttpError(
     status,
     'suspended',
-    `This account has been suspended by a moderator. ${howToAppeal(contactEmail)}`,
+    `This account has been suspended by a moderator. ${howToAppeal(settings.contactEmail)}`,
   );
+
+/** The refusal of a token that no longer works, given its account's status. */
+export const lockedOut = (context: Context, status: string | undefined) =>
+  status === 'suspended' ? suspended(context, 401) : signInRequired();
 
 export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -77,14 +81,11 @@ export function authenticator(context: Context) {
   };
 }
 
-async function sessionOf(
-  { database, clock, settings }: Context,
-  row?: SessionRow,
-): Promise<Session> {
+async function sessionOf(context: Context, row?: SessionRow): Promise<Session> {
+  const { database, clock } = context;
   const now = clock.now();
-  if (row?.status === 'suspended') throw suspended(401, settings.contactEmail);
   if (row?.status !== 'active' || row.revoked || row.lastUsedAt <= idleLimit(now)) {
-    throw signInRequired();
+    throw lockedOut(context, row?.status);
   }
   const { id, tokenHash, birthDate, gender, languages, isModerator } = row;
   // At most hourly, so that reading stays free of writes, and goes on where none can be made.

@@ -1,7 +1,7 @@
 // The checks that come before every change of an activity, and the refusals they answer with.
 import { REFUSAL_STATUS, type Refusal, type ViewerState } from '@nearby/core';
 import { sql } from 'kysely';
-import { signInRequired, suspended } from '../accounts/sessions';
+import { lockedOut } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
@@ -19,13 +19,14 @@ export function refuseIf(refusal: Refusal | null) {
 
 /** Holds the caller's account, so that no change slips past its suspension or deletion. */
 export async function holdCaller(
+  context: Context,
   tx: Tx,
   userId: string,
   mode: 'shared' | 'sole',
 ): Promise<PrivateTraits> {
   const [account] = await holdAccounts(tx.db, [userId], mode);
   if (account?.status !== 'active' || !account.birthDate || !account.gender) {
-    throw account?.status === 'suspended' ? suspended(401) : signInRequired();
+    throw lockedOut(context, account?.status);
   }
   return { birthDate: account.birthDate, gender: account.gender, languages: account.languages };
 }
@@ -71,7 +72,7 @@ export const changeActivity = <Result>(
   change: (held: HeldActivity, caller: Caller) => Promise<Result>,
 ) =>
   context.database.transact(async (tx) => {
-    const traits = await holdCaller(tx, target.userId, 'sole');
+    const traits = await holdCaller(context, tx, target.userId, 'sole');
     const { held, state } = await holdVisible(context, tx, target);
     return change(held, { ...traits, id: target.userId, state });
   });
@@ -82,6 +83,6 @@ export const changeAsHost = (
   change: (held: HeldActivity) => Promise<void>,
 ) =>
   context.database.transact(async (tx) => {
-    await holdCaller(tx, target.userId, 'shared');
+    await holdCaller(context, tx, target.userId, 'shared');
     await change(await holdAsHost(context, tx, target));
   });

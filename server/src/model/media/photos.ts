@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, LIMITS, smallPhotoUrl } from '@nearby/core';
 import { sql } from 'kysely';
-import { signInRequired } from '../accounts/sessions';
+import { lockedOut, signInRequired } from '../accounts/sessions';
 import { after } from '../../platform/clock';
 import type { Context } from '../context';
 import { assertUnderDailyLimit } from '../dailyLimit';
@@ -28,10 +28,11 @@ async function removeFiles(media: MediaStore, photos: { url: string }[]): Promis
 
 /** Calls `receive` only if the photo would be kept. */
 export async function uploadPhoto(
-  { database, clock, media, settings }: Context,
+  context: Context,
   ownerId: string,
   receive: () => Promise<{ full: Buffer; small: Buffer }>,
 ) {
+  const { database, clock, media, settings } = context;
   assertRoom(settings.dataDir);
   const createdAt = clock.now();
   await assertUnderDailyLimit(database.db, 'photos', ownerId, createdAt);
@@ -42,7 +43,7 @@ export async function uploadPhoto(
   await database.transact(async ({ db }) => {
     const owner = db.selectFrom('users').select('status').where('id', '=', ownerId);
     const { status } = await owner.forNoKeyUpdate().executeTakeFirstOrThrow();
-    if (status !== 'active') throw signInRequired();
+    if (status !== 'active') throw lockedOut(context, status);
     await assertUnderDailyLimit(db, 'photos', ownerId, createdAt);
     await db.insertInto('media').values({ url, ownerId, createdAt }).execute();
   });
