@@ -194,22 +194,26 @@ test('only moderators get in, and the queue pages, fails and recovers', async ({
   await expect(desk.getByRole('alert')).toContainText('This account is not a moderator');
 });
 
-test('a sign-out made offline ends the token once the network is back', async ({
-  server,
-  openApp,
-}) => {
-  const desk = await openApp({ site: 'console' });
-  await moderateOn(desk, server);
-  const signOut = desk.getByRole('button', { name: 'Sign out' });
-  await signOut.waitFor();
-  const token = await desk.evaluate(() => sessionStorage.getItem('nearby.console.token'));
-  const status = async () =>
-    (await fetch(`${server.url}/me`, { headers: { authorization: `Bearer ${token}` } })).status;
+for (const where of ['that tab', 'another tab']) {
+  test(`a sign-out made offline ends the token once ${where} is online`, async ({
+    server,
+    openApp,
+  }) => {
+    const desk = await openApp({ site: 'console' });
+    await moderateOn(desk, server);
+    const signOut = desk.getByRole('button', { name: 'Sign out' });
+    await signOut.waitFor();
+    const token = await desk.evaluate(() => sessionStorage.getItem('nearby.console.token'));
+    const status = async () =>
+      (await fetch(`${server.url}/me`, { headers: { authorization: `Bearer ${token}` } })).status;
 
-  await desk.context().setOffline(true);
-  await signOut.click();
-  await expect(signOut).toBeHidden();
-  expect(await status()).toBe(200);
-  await desk.context().setOffline(false);
-  await expect.poll(status).toBe(401);
-});
+    await desk.context().setOffline(true);
+    await signOut.click();
+    await expect(signOut).toBeHidden();
+    expect(await status()).toBe(200);
+    if (where === 'another tab') await desk.close();
+    await desk.context().setOffline(false);
+    if (desk.isClosed()) await (await desk.context().newPage()).goto('/console/');
+    await expect.poll(status).toBe(401);
+  });
+}

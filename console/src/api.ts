@@ -64,11 +64,11 @@ export async function call<Name extends CallName>(
 
 const SIGNED_OUT = 'nearby.console.signedOut.';
 
-/** A token that was signed out offline is kept until the server has ended it. */
+/** A token that was signed out offline is kept, beyond its tab, until the server has ended it. */
 function endSignedOutTokens() {
-  for (const key of Object.keys(sessionStorage).filter((name) => name.startsWith(SIGNED_OUT))) {
+  for (const key of Object.keys(localStorage).filter((name) => name.startsWith(SIGNED_OUT))) {
     exchange(key.slice(SIGNED_OUT.length), 'POST /auth/sign-out').then(
-      ({ ok, status }) => (ok || status === 401) && sessionStorage.removeItem(key),
+      ({ ok, status }) => (ok || status === 401) && localStorage.removeItem(key),
       () => undefined,
     );
   }
@@ -78,7 +78,7 @@ endSignedOutTokens();
 addEventListener('online', endSignedOutTokens);
 
 export function signOut(endedBecause?: string) {
-  sessionStorage.setItem(SIGNED_OUT + currentSession().token, '');
+  localStorage.setItem(SIGNED_OUT + currentSession().token, '');
   endSignedOutTokens();
   setSession({ token: null, endedBecause });
 }
