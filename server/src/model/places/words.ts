@@ -49,8 +49,9 @@ const APOSTROPHES = /['’‘`ʻʼ]/g;
 export function nameForms(names: Iterable<string>): string[] {
   const forms = new Set<string>();
   for (const name of names) {
-    forms.add(PLAIN_WORDS.test(name) ? name.toLowerCase() : foldForSearch(name));
-    const respelled = name.replace(APOSTROPHES, '').replace(/[äöü]/gi, '$&e');
+    const isPlain = PLAIN_WORDS.test(name);
+    forms.add(isPlain ? name.toLowerCase() : foldForSearch(name));
+    const respelled = isPlain ? name : name.replace(APOSTROPHES, '').replace(/[äöü]/gi, '$&e');
     if (respelled !== name) forms.add(foldForSearch(respelled));
   }
   forms.delete('');
