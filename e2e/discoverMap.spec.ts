@@ -21,7 +21,7 @@ test('the map holds more than the list has loaded, joins from a pin, and searche
     { ...kmNorthOf(at, 20), title: 'Dunes', startAt: hoursFromNow(600) },
     { ...kmNorthOf(at, 35), title: 'Oasis' },
   ]);
-  const page = await openApp({ as: await signUp(server), at });
+  const page = await openApp({ coasts: true, as: await signUp(server), at });
   const pin = (title: string) => page.getByRole('button', { name: `${title}, Outdoors & hiking` });
   await press(page, 'Show map');
   await expect(shown(page, '23 activities')).toBeVisible();

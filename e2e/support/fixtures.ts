@@ -11,6 +11,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   at?: Point;
   /** A route of the app, such as /activity/ID. */
   path?: string;
+  /** Draws the map's coasts, which takes longer than the rest of most tests. */
+  coasts?: boolean;
   site?: 'app' | 'console';
   server?: Pick<TestServer, 'url'>;
 }
@@ -53,7 +55,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     const pages: Page[] = [];
     const faults: string[] = [];
     await provide(
-      async ({ as, at, path = '/', site = 'app', server = shared, ...options } = {}) => {
+      async ({ as, at, coasts, path = '/', site = 'app', server = shared, ...options } = {}) => {
         const localStorage = as ? [{ name: 'nearby.token', value: as.token }] : [];
         const context = await browser.newContext({
           ...PHONE,
@@ -66,6 +68,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
           ...options,
         });
         await context.addInitScript(NOTIFICATIONS);
+        if (!coasts) await context.route('**/land-*.js', (route) => route.abort());
         const page = await context.newPage();
         pages.push(page);
         page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
