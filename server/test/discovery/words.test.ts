@@ -36,6 +36,8 @@ const TYPED: [string, string[][]][] = [
   ['ゲーム everyone', [['ボードゲーム会'], ['Everyone']]],
   ['ーム会ボ', [[]]],
   ['origami', [['Origami']]],
+  ['origami every begin', [['Origami'], ['Everyone'], ['beginner’s']]],
+  ['paddling every', [['paddling'], ['Everyone']]],
   ['adel', [[]]],
 ];
 

@@ -48,9 +48,10 @@ export const LATEST_MS = Date.UTC(9999, 0);
 const LONGER_THAN_ANY_CHORD = 3;
 
 /** A `tsquery` for words that begin like these, once a shelf is put in place of each "@". */
-const shelvedWords = (phrases: readonly string[]) =>
-  phrases
-    .flatMap((phrase) => phrase.trim().split(' '))
+const asTerm = (phrase: string) =>
+  phrase
+    .trim()
+    .split(' ')
     .map((word) => `'@:${word}':*`)
     .join(' & ');
 
@@ -63,7 +64,7 @@ const parameters = namedParameters<Search & Area>({
   dates: ['date[]', (s) => s.dates],
   times_of_day: ['text[]', (s) => (s.timesOfDay?.length ? s.timesOfDay : null)],
   patterns: ['text[]', (s) => likePatterns(s.phrases)],
-  shelved_words: ['text', (s) => shelvedWords(s.phrases)],
+  terms: ['text[]', (s) => s.phrases.map(asTerm)],
   host: ['uuid', (s) => s.hostId],
   after_start: ['timestamptz', (s) => new Date(s.after.startMs).toISOString()],
   after_id: ['uuid', (s) => s.after.id],

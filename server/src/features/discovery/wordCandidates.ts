@@ -9,10 +9,19 @@ const SAMPLE = 48;
 const ENOUGH = 2;
 export const LONGEST_WALK = 500;
 
+/** Beside a rare word, a common one is quicker to check on the few rows than to look up. */
+const worthLookingUp = sql`
+  select string_agg(term, ' & ') as terms from (
+    select term, hits, min(hits) over () as fewest
+    from unnest(q.terms, q.patterns) typed (term, pattern),
+      lateral (select count(*) as hits from sample where words like pattern) counted) sampled
+  where hits <= ${sql.lit(SAMPLE / 4)} or fewest >= ${sql.lit(ENOUGH)}`;
+
 /** A shelf is a cell of precision 3 or a day's number. `offset 0` rules out every other index. */
 const onShelf = (shelf: RawBuilder<unknown>) => sql`(
-  select ${TESTED_COLUMNS} from activities where status = 'published'
-    and shelved_words(words, geohash3, start_at) @@ replace(q.shelved_words, '@', ${shelf})::tsquery
+  select ${TESTED_COLUMNS} from activities where status = 'published' and ${hasWords}
+    and shelved_words(words, geohash3, start_at)
+      @@ replace((select terms from sought), '@', ${shelf})::tsquery
   offset 0) shelved`;
 
 const inCells = sql`unnest(q.shelves) cell, lateral ${onShelf(sql`cell`)}`;
@@ -48,13 +57,15 @@ export function withWords(plain: Candidates, shelves?: readonly string[]): Candi
     // A materialized query is computed only as far as it is read.
     rows: () => sql`
       with walk as materialized (
-        select c.*, (select ${hasWords} from activities where id = c.id) as is_match
+        select c.*, (select words from activities where id = c.id)
         from (${plain.rows()}) c limit ${longest} + 1
+      ), sample as (select words from walk limit ${sample}
       ), walked as materialized (
         select * from walk limit (
           select case when count(*) >= ${enough} then ${longest} else ${sample} end
-          from (select is_match from walk limit ${sample}) sample where is_match))
-      select id, ${sortKey(byDistance)} from walked where is_match
+          from sample where ${hasWords})
+      ), sought as materialized (${worthLookingUp})
+      select id, ${sortKey(byDistance)} from walked where ${hasWords}
       union all
       select * from (${fromIndex(byDistance, shelves !== undefined)} offset 0) indexed
       where exists (select from walk offset (select count(*) from walked))
