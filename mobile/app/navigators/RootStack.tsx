@@ -1,5 +1,6 @@
 // The tabs, and the screens that open over them. Their addresses are in linking.ts.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CoverableScreen } from '@/components/WhileShown';
 import type { StackScreens } from '@/navigation/screens';
 import { AboutRoute } from '../screens/AboutRoute';
 import { ActivityRoute } from '../screens/ActivityRoute';
@@ -28,7 +29,7 @@ export function RootStack() {
           key={route.params && 'id' in route.params ? route.params.id : undefined}
           onBack={route.name === 'Tabs' ? undefined : navigation.goBack}
         >
-          {children}
+          <CoverableScreen>{children}</CoverableScreen>
         </CrashBoundary>
       )}
     >

@@ -1,2 +1,2 @@
 // On a phone a covered screen keeps its layout, so there is nothing to do.
-export { Fragment as WhileShown } from 'react';
+export { Fragment as CoverableScreen, Fragment as WhileShown } from 'react';

@@ -3,6 +3,8 @@ import { addDays, dateIn, instantsAt, type Activity, type Page } from '@nearby/c
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform, RefreshControl } from 'react-native';
+import { queryClient } from '@/api/queryClient';
+import { List } from '@/components';
 import { currentReader, useReader } from '@/device/clock';
 import { askForLocation } from '@/device/location';
 import { changeFilters, lookAround, searchArea } from '@/store/searchChoices';
@@ -106,6 +108,23 @@ describe('location', () => {
     act(() => screen.UNSAFE_getByProps({ refreshing: false }).props.onRefresh());
     await lists('Sail');
   });
+
+  it('is held over a short walk, until the list is back at its top', async () => {
+    const scrollTo = (y: number) =>
+      fireEvent.scroll(screen.UNSAFE_getByType(List), { nativeEvent: { contentOffset: { y } } });
+    at.allowLocation();
+    open();
+    await lists('Swim');
+    scrollTo(900);
+
+    const there = kmNorthOf(at.here, 0.33);
+    gps.position = there;
+    await act(() => queryClient.refetchQueries({ queryKey: ['devicePosition'] }));
+    await screen.findByText('That is all within 25 km.');
+    expect(requests('GET /activities').at(-1)?.url).not.toContain(`lat=${there.lat}`);
+    scrollTo(0);
+    await screen.findByRole('link', { name: /^Swim.* 2.7 km,/ });
+  });
 });
 
 it('keeps filters a draft until applied, with reduced motion too', async () => {
@@ -156,9 +175,7 @@ it('keeps Nearby with neither network nor position, but not what has started', a
   act(() => setConnected(false));
   gps.position = Promise.reject(new Error('Current location is unavailable.'));
   gps.position.catch(() => undefined);
-  await act(() =>
-    require('@/api/queryClient').queryClient.resetQueries({ queryKey: ['devicePosition'] }),
-  );
+  await act(() => queryClient.resetQueries({ queryKey: ['devicePosition'] }));
   await screen.findByText('Showing what was last loaded.');
   await isOn('Nearby');
   await lists('Swim', 'Sail');

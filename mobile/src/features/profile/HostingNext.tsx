@@ -46,7 +46,7 @@ export function HostingNext({ host }: { host: PublicUser }) {
         />
       ))}
       {coming?.length === 0 && (
-        <Text variant="caption">Nothing for now. Nobody sees whom you ask to hear of.</Text>
+        <Text variant="caption">Nothing for now. Nobody sees who asks to be told.</Text>
       )}
       {isError && !coming && (
         <Notice
