@@ -229,7 +229,7 @@ test('a good review offers to follow the host, whose profile lists what they hos
   expect(await me.call('GET', '/alerts')).toMatchObject({ items: [{ hostId: others[0]!.id }] });
 
   await tap(/Reviewed/, 'link');
-  await screen.findByRole('link', { name: /^Chess.* · 3 spots left/ });
+  expect(await screen.findByRole('link', { name: 'Chess' })).toHaveTextContent(/ · 3 spots left/);
   await tap(/when Tom hosts something. Turn off/);
   await screen.findByText('Tell me');
   expect(await me.call('GET', '/alerts')).toMatchObject({ items: [] });
