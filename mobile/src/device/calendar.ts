@@ -17,11 +17,18 @@ export type SavedEntry = Calendar.Event;
 const NOT_FOUND = ['E_EVENT_NOT_FOUND', 'ERR_EVENT_NOT_FOUND'];
 const NO_DEFAULT_CALENDAR = ['ERR_DEFAULT_CALENDAR_NOT_FOUND'];
 const UNKNOWN_ZONE = ['ERR_INVALID_TIME_ZONE'];
+const UNLISTABLE = ['E_CALENDARS_NOT_FOUND', 'E_EVENTS_NOT_FOUND'];
 
 const nullOn = (codes: string[]) => (error: { code?: string }) => {
   if (codes.includes(error.code ?? '')) return null;
   throw error;
 };
+
+/**
+ * Null where Android's library can list nothing, because of one row of another app: a calendar
+ * with a null column, or an event with an empty rule.
+ */
+export const unlessUnlistable = <Result>(work: Promise<Result>) => work.catch(nullOn(UNLISTABLE));
 
 export const mayUseCalendar = async () => (await Calendar.getCalendarPermissionsAsync()).granted;
 
@@ -72,3 +79,8 @@ export const updateEntry = ({ id, alarms = [] }: SavedEntry, entry: CalendarEntr
   save(entry, (details) => Calendar.updateEventAsync(id, { ...details, alarms }));
 
 export const deleteEntry = ({ id }: SavedEntry) => Calendar.deleteEventAsync(id);
+
+/** The system's own form. Android tells neither whether it was saved, nor under which id. */
+export const proposeEntry = (entry: CalendarEntry) =>
+  // As a task of its own, it would resolve at once instead of when the person is back.
+  Calendar.createEventInCalendarAsync(entry, { startNewActivityTask: false });

@@ -260,3 +260,24 @@ describe('an address for guests only', () => {
     expect(entries()).toMatchObject([{ location: expect.stringMatching(/^Near /) }]);
   });
 });
+
+if (Platform.OS === 'android') {
+  it.each(['calendar', 'event'] as const)(
+    'falls back on the system’s form when another app’s %s cannot be read',
+    async (oddRow) => {
+      const { activity } = await openAndAdd();
+      phoneCalendar.oddRow = oddRow;
+      await tap(ADD);
+      await screen.findByText(/already in your calendar/);
+
+      phoneCalendar.events = [];
+      expect(await sync()).toBeUndefined();
+      expect(keptIds()).toEqual({});
+      await tap(ADD);
+      await screen.findByText(/does not follow changes/);
+      expect(phoneCalendar.proposed).toMatchObject([
+        { title: 'Sunrise hike', startDate: activity.startAt, timeZone: zone },
+      ]);
+    },
+  );
+}

@@ -7,8 +7,8 @@ import { entryOf } from '@/data/activityEntry';
 import { findEntry, inTurn, keepEntry } from './keptEntries';
 
 async function saveEntry(activity: Activity) {
-  const calendarId = await calendar.writableCalendarId();
   const saved = await findEntry(activity.id, activity.startAt);
+  const calendarId = !saved && (await calendar.writableCalendarId());
 
   if (saved) {
     keepEntry(activity, await calendar.updateEntry(saved, entryOf(activity)));
@@ -32,6 +32,8 @@ async function offerSettings() {
 }
 
 export async function addToCalendar(activity: Activity) {
-  if (await calendar.askForCalendar()) await inTurn(() => saveEntry(activity));
-  else await offerSettings();
+  if (!(await calendar.askForCalendar())) return offerSettings();
+  if ((await calendar.unlessUnlistable(inTurn(() => saveEntry(activity)))) !== null) return;
+  await calendar.proposeEntry(entryOf(activity));
+  toast.info('An entry saved in your calendar app does not follow changes.');
 }

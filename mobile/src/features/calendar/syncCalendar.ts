@@ -2,7 +2,13 @@
 import { hasEnded, hasStarted, isPlaceHidden, toMs, type Activity } from '@nearby/core';
 import { ApiError, unlessGone } from '@/api/errors';
 import { readActivity } from '@/data/activities';
-import { deleteEntry, mayUseCalendar, updateEntry, type SavedEntry } from '@/device/calendar';
+import {
+  deleteEntry,
+  mayUseCalendar,
+  unlessUnlistable,
+  updateEntry,
+  type SavedEntry,
+} from '@/device/calendar';
 import { readLocalSettings } from '@/store/localSettings';
 import { entryOf, entryVersion } from '@/data/activityEntry';
 import { findEntry, forgetEntry, inTurn, keepEntry, lastWritten } from './keptEntries';
@@ -28,7 +34,7 @@ async function removeUnlessPast(activityId: string, entry: SavedEntry, activity?
 
 async function follow(activityId: string, known: Activity | undefined) {
   const written = await lastWritten(activityId);
-  const entry = written && (await findEntry(activityId, written.startAt));
+  const entry = written && (await unlessUnlistable(findEntry(activityId, written.startAt)));
   if (!entry) return forgetEntry(activityId);
   // A copy on the device may be old, so it only tells whether to ask.
   if (known && !(await neededChange(known))) return;

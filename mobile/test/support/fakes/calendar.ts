@@ -22,6 +22,10 @@ const mockDefaults = () => ({
   lastId: 0,
   /** The name of a native call that fails. */
   failing: '',
+  /** A row of another app that Android's side cannot parse. */
+  oddRow: null as 'calendar' | 'event' | null,
+  /** What the system's own form was opened with. */
+  proposed: [] as Partial<FakeEvent>[],
   /** A zone that is newer than the phone's list. */
   unknownZone: 'America/Coyhaique',
 });
@@ -39,6 +43,7 @@ function mockNativeCalendar() {
   const guarded = {
     getCalendarsAsync(type: string | null) {
       if (ios && type !== 'event') throw failure('ERR_MISSION_PERMISSIONS');
+      if (!ios && phone.oddRow === 'calendar') throw failure('E_CALENDARS_NOT_FOUND');
       return phone.calendars.map((one) => (ios ? { ...one, isVisible: undefined } : one));
     },
     ...(ios && {
@@ -48,10 +53,12 @@ function mockNativeCalendar() {
         return found;
       },
     }),
-    getEventsAsync: (from: string, to: string, calendarIds: string[]) =>
-      phone.events.filter(
+    getEventsAsync(from: string, to: string, calendarIds: string[]) {
+      if (!ios && phone.oddRow === 'event') throw failure('E_EVENTS_NOT_FOUND');
+      return phone.events.filter(
         (one) => calendarIds.includes(one.calendarId) && one.startDate >= from && one.endDate <= to,
-      ),
+      );
+    },
     getEventByIdAsync(id: string) {
       if (!find(id)) throw notFound();
       return { ...find(id) };
@@ -88,6 +95,7 @@ function mockNativeCalendar() {
 
   return {
     ...Object.fromEntries(Object.entries(guarded).map(guard)),
+    createEventInCalendarAsync: async (details: FakeEvent) => void phone.proposed.push(details),
     getCalendarPermissionsAsync: permission,
     requestCalendarPermissionsAsync() {
       phone.timesAsked += 1;
