@@ -21,7 +21,8 @@ import { openSavedQueries } from './savedQueries';
 /** Reads the saved session, once, and with it the lists that its screens paint from. */
 export async function restoreSession() {
   if (useSession.getState().restored) return;
-  const saved = await readSavedSession();
+  const { leftBehind, ...saved } = await readSavedSession();
+  if (leftBehind) await endToken(leftBehind);
   if (saved.me) await openSavedQueries(saved.me.id);
   useSession.setState({ ...saved, restored: true });
 }

@@ -2,7 +2,7 @@
 import { SAVED_ANSWERS, type OwnUser } from '@nearby/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { secret } from '@/device/secret';
+import { secret, secretsOutlastUninstall } from '@/device/secret';
 import { toast } from '@/device/toast';
 import { accountKey, eraseAccountData, onSignOut } from './accountStorage';
 
@@ -46,10 +46,14 @@ export async function saveMe(me: OwnUser) {
   await AsyncStorage.setItem(ME_KEY, JSON.stringify(me)).catch(ignore);
 }
 
-/** Storage that cannot be read leads to sign-in. */
+/** Storage that cannot be read leads to sign-in. So does a token that a removed app left behind. */
 export async function readSavedSession() {
   try {
     const [token, saved] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(ME_KEY)]);
+    if (token && saved === null && secretsOutlastUninstall) {
+      await tokenStore.clear();
+      return { token: null, me: null, leftBehind: token };
+    }
     const me = token && saved ? SAVED_ANSWERS.me.safeParse(JSON.parse(saved)).data : null;
     return { token, me: me ?? null };
   } catch {
@@ -62,6 +66,8 @@ onSignOut(toast.hide);
 export async function beginSession(token: string) {
   // The last session may have been lost without a sign-out.
   await eraseAccountData().catch(ignore);
+  // Until the person is known, this shows that the token is this installation's.
+  await AsyncStorage.setItem(ME_KEY, 'null').catch(ignore);
   await tokenStore.write(token).catch(ignore);
   useSession.setState({ token, me: null, endedBecause: undefined, expectedEnd: undefined });
 }

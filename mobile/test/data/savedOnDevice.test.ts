@@ -27,9 +27,10 @@ test('the account, lists, drafts, filters and settings are all there', async () 
   const reports = require('@/features/safety/reportDrafts');
   await require('@/data/account').restoreSession();
 
-  expect(require('@/store/session').useSession.getState().me).toMatchObject(
-    fixture['nearby.account.me'],
-  );
+  expect(require('@/store/session').useSession.getState()).toMatchObject({
+    token: 'a token',
+    me: fixture['nearby.account.me'],
+  });
   const { queryClient } = require('@/api/queryClient');
   for (const { queryKey, state } of queries) {
     // Discover's list now serves every search, so the name of the one that it answered is not kept.

@@ -1,4 +1,5 @@
 // Opens the whole app, with its real navigators and providers, as a link to a path would.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getPathFromState } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { closeSavedQueries } from '@/data/savedQueries';
@@ -17,8 +18,14 @@ export const navigation = (): StackNavigation => screen.UNSAFE_getByType(MainTab
 
 export const getPathname = () => getPathFromState(navigation().getState(), linking.config);
 
+/** As sign-in leaves the phone, unless it knows the person already. */
+function leaveSignedIn(token: string) {
+  keychain.items.set('nearby.token', token);
+  AsyncStorage.__INTERNAL_MOCK_STORAGE__['nearby.account.me'] ??= 'null';
+}
+
 export function renderApp(path = '/', { as }: { as?: { token: string } } = {}) {
-  if (as) keychain.items.set('nearby.token', as.token);
+  if (as) leaveSignedIn(as.token);
   if (path === '/') forgetLink();
   else openLink(`nearby:/${path}`);
   return { ...render(<AppShell />), getPathname };
