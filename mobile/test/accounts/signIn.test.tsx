@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { config } from '@/config';
 import { signOut } from '@/data/account';
@@ -6,6 +6,7 @@ import * as inbox from '@/features/notifications/inbox/useInbox';
 import * as review from '@/features/review/useReview';
 import { useSession } from '@/store/session';
 import { tap, type } from '../support/actions';
+import { inputLiftingSheet } from '../support/fakes/bottomSheet';
 import { openLink } from '../support/fakes/links';
 import { locale } from '../support/fakes/localization';
 import { keychain } from '../support/fakes/secureStore';
@@ -28,6 +29,16 @@ test('the country follows the device, and a pasted number is never cut', async (
 
   await type('Phone number', '+1 (201) 555-0123');
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+1 201 555 0123');
+});
+
+test('a field lifts its sheet above the keyboard while it has the focus', async () => {
+  renderApp();
+  await tap(/^Country/);
+  const field = await screen.findByLabelText('Search countries');
+  fireEvent(field, 'focus', { nativeEvent: { target: 7 } });
+  expect(inputLiftingSheet()).toBe(7);
+  fireEvent(field, 'blur', { nativeEvent: { target: 7 } });
+  expect(inputLiftingSheet()).toBeUndefined();
 });
 
 test('a landline is refused beside the field, which keeps what was typed', async () => {
