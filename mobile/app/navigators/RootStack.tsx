@@ -19,6 +19,9 @@ import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<StackScreens>();
 
+/** From iOS 26 a swipe anywhere goes back, which would close a form of several steps whole. */
+const STEPS = { fullScreenGestureEnabled: false };
+
 export function RootStack() {
   return (
     <Stack.Navigator
@@ -37,8 +40,8 @@ export function RootStack() {
       <Stack.Screen name="Activity" component={ActivityRoute} />
       <Stack.Screen name="Messages" component={MessagesRoute} />
       <Stack.Screen name="Review" component={ReviewRoute} />
-      <Stack.Screen name="NewActivity" component={NewActivityRoute} />
-      <Stack.Screen name="EditActivity" component={EditActivityRoute} />
+      <Stack.Screen name="NewActivity" component={NewActivityRoute} options={STEPS} />
+      <Stack.Screen name="EditActivity" component={EditActivityRoute} options={STEPS} />
       <Stack.Screen name="People" component={PeopleRoute} />
       <Stack.Screen name="User" component={UserRoute} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditRoute} />

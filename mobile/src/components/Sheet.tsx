@@ -18,6 +18,7 @@ import { useCoversApp } from './BehindSheets';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useFormScroll } from './useFormScroll';
+import { useIsInFront } from './useIsInFront';
 
 interface Props {
   open: boolean;
@@ -133,7 +134,9 @@ function Panel(props: Props) {
 
 /** The library's own modal can miss a dismissal while it moves, so `open` alone removes this one. */
 export function Sheet(props: Props) {
-  const { open, onClose } = props;
+  const { onClose } = props;
+  // Sheets lie over the whole stack, so one steps aside while a link or notification covers its screen.
+  const open = useIsInFront() && props.open;
   const id = useId();
   const [last, setLast] = useState({ open, turn: 0, leaving: false });
   if (open !== last.open) setLast({ open, turn: last.turn + Number(open), leaving: !open });
@@ -150,7 +153,7 @@ export function Sheet(props: Props) {
   if (!open && !last.leaving) return null;
   return (
     <Portal>
-      <Panel key={`${id}${last.turn}`} {...props} />
+      <Panel key={`${id}${last.turn}`} {...props} open={open} />
     </Portal>
   );
 }

@@ -23,10 +23,12 @@ function answerConfirm(agreed: boolean) {
   useAsked.setState({ asked: undefined });
 }
 
-onSignOut(() => answerConfirm(false));
+export const declineConfirm = () => answerConfirm(false);
+
+onSignOut(declineConfirm);
 
 export function confirm(question: Question): Promise<boolean> {
-  answerConfirm(false);
+  declineConfirm();
   return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
 }
 
@@ -35,7 +37,6 @@ export function ConfirmHost() {
   const { asked } = useAsked();
   const held = useJustChanged(asked);
   if (!asked) return null;
-  const decline = () => answerConfirm(false);
 
   return (
     <Modal
@@ -43,7 +44,7 @@ export function ConfirmHost() {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={asked.title}
-      onRequestClose={decline}
+      onRequestClose={declineConfirm}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
         <Card style={styles.dialog}>
@@ -62,7 +63,7 @@ export function ConfirmHost() {
             label={asked.cancelLabel ?? 'Cancel'}
             variant="plain"
             held={held}
-            onPress={decline}
+            onPress={declineConfirm}
           />
         </Card>
       </ScrollView>
