@@ -63,6 +63,13 @@ if (mapboxToken && !mapboxToken.startsWith('pk.')) {
   throw new Error('MAPBOX_TOKEN must be a public token (pk.…): anyone can read it in the app.');
 }
 
+const REMOTE_PUSH = setting('REMOTE_PUSH') ?? 'off';
+if (!/^(on|off)$/i.test(REMOTE_PUSH)) {
+  throw new Error(`REMOTE_PUSH must be on or off, not "${REMOTE_PUSH}".`);
+}
+const remotePush = REMOTE_PUSH.toLowerCase() === 'on';
+const googleServicesFile = remotePush ? setting('GOOGLE_SERVICES_FILE') : undefined;
+
 /** Checked for phones only, since the web build talks to the server that serves it. */
 function checkServerUrl(platform: 'ios' | 'android') {
   if (isDevelopment) return;
@@ -104,7 +111,15 @@ const withoutMirroring: ConfigPlugin = (app) =>
     return mod;
   });
 
-/** Our notifications are all local, and Apple's push entitlement needs a paid account. */
+const withRemotePush: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    if (!googleServicesFile) {
+      WarningAggregator.addWarningAndroid('GOOGLE_SERVICES_FILE', 'Unset: no push arrives.');
+    }
+    return mod;
+  });
+
+/** expo-notifications always adds Apple's push entitlement, which needs a paid account. */
 const withoutRemotePush: ConfigPlugin = (app) =>
   withEntitlementsPlist(app, (mod) => {
     delete mod.modResults['aps-environment'];
@@ -142,6 +157,8 @@ const config: ExpoConfig = {
     package: appId,
     versionCode: Number(buildNumber),
     intentFilters: linkHost ? [sharedLinksOn(linkHost)] : undefined,
+    googleServicesFile,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/android-foreground.png',
       monochromeImage: './assets/android-foreground.png',
@@ -177,7 +194,14 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash.png', backgroundColor: DARK_BRAND },
       },
     ],
-    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification.png',
+        color: BRAND,
+        enableBackgroundRemoteNotifications: remotePush,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
@@ -209,11 +233,14 @@ const config: ExpoConfig = {
     variant: variant.key,
     serverUrl,
     mapboxToken,
+    remotePush,
     sentryDsn: setting('SENTRY_DSN'),
   },
 };
 
+const withPushSetting = remotePush ? withRemotePush : withoutRemotePush;
+
 // Plugins that are added first have the last word.
-export default withoutRemotePush(
+export default withPushSetting(
   withPlainHttpOnIos(withPlainHttpOnAndroid(withoutMirroring(config))),
 );

@@ -8,10 +8,12 @@ import { startServer } from '../../server/src/app/server';
 import { readSettings } from '../../server/src/platform/settings';
 import { CACHE_DIR, migratedTemplate } from '../../server/test/support/templates';
 import { PAST_SERVER_LAG_MS } from './api';
+import { startPushRelay } from './pushRelay';
 
 const dataDir = await mkdtemp(path.join(tmpdir(), 'nearby-e2e-'));
 const { WEB_DIR, CONSOLE_DIR } = process.env;
-const env = { WEB_DIR, CONSOLE_DIR, CACHE_DIR };
+const pushRelayUrl = await startPushRelay();
+const env = { WEB_DIR, CONSOLE_DIR, CACHE_DIR, PUSH_WEBHOOK_URL: pushRelayUrl };
 const settings = readSettings(
   { ...env, PORT: '0', DATA_DIR: dataDir, CONTACT_EMAIL: 'help@nearby.example' },
   { local: true },
@@ -26,7 +28,7 @@ const past = await startServer(settings, {
   clock: { now: () => new Date(Date.now() - PAST_SERVER_LAG_MS) },
   timers: false,
 });
-console.log(JSON.stringify({ url: present.url, pastUrl: past.url, dataDir }));
+console.log(JSON.stringify({ url: present.url, pastUrl: past.url, pushRelayUrl, dataDir }));
 
 // The pipe on standard input closes when the runner dies, so no server outlives it.
 await new Promise((resolve) => {

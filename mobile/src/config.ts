@@ -7,6 +7,7 @@ interface Extra {
   serverUrl?: string;
   mapboxToken?: string;
   sentryDsn?: string;
+  remotePush?: boolean;
 }
 
 const extra: Extra = Constants.expoConfig?.extra ?? {};

@@ -1,6 +1,8 @@
 // What a closed app does when the system wakes it: news, reminders and calendar entries.
 import { AT_ONCE, queryClient } from '@/api/queryClient';
+import { config } from '@/config';
 import { restoreSession } from '@/data/account';
+import { deviceQuery } from '@/data/devices';
 import { inboxQuery } from '@/data/inbox';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { queriesSaved } from '@/data/savedQueries';
@@ -10,6 +12,13 @@ import { presentMissed } from '@/features/notifications/presentNews';
 import { syncReminders } from '@/features/notifications/reminders/syncReminders';
 import { onSignOut } from '@/store/accountStorage';
 import { useSession } from '@/store/session';
+
+/** The system may have changed the token, or the server may have stopped pushing. */
+async function checkPushes() {
+  if (!config.remotePush) return;
+  await queryClient.cancelQueries(deviceQuery);
+  await queryClient.prefetchQuery({ ...deviceQuery, ...AT_ONCE });
+}
 
 async function syncNews() {
   await queryClient.cancelQueries(inboxQuery);
@@ -24,11 +33,11 @@ async function syncPlans() {
   await syncReminders().finally(() => syncCalendar(upcoming));
 }
 
-defineBackgroundSync(async () => {
+defineBackgroundSync(async (cause) => {
   await restoreSession();
   const { me } = useSession.getState();
   if (!me || me.isNew) return;
-  const jobs = [syncNews(), syncPlans()];
+  const jobs = [cause === 'push' ? syncNews() : checkPushes().then(syncNews), syncPlans()];
   await Promise.allSettled(jobs);
   // Otherwise an offline start would put the reminders back to the older saved list.
   await queriesSaved();

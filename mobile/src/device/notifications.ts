@@ -1,23 +1,50 @@
-// The phone's own notifications. They are all local: no push service is ever contacted.
+// The phone's notifications: those that the app shows or schedules, and those that are pushed.
 import { NOTIFICATION_TYPES } from '@nearby/core';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { Banner, NotificationPermission, Subject } from './notificationShapes';
 
+/** A push carries its entry's id in its data, since all of a thread's share one identifier. */
+function subjectOf({ request }: Notifications.Notification): Subject | undefined {
+  const { id = request.identifier, type: named, activityId } = request.content.data ?? {};
+  const type = NOTIFICATION_TYPES.find((known) => known === named);
+  const isOurs = type && typeof id === 'string' && typeof activityId === 'string';
+  return isOurs ? { id, type, activityId } : undefined;
+}
+
+let admitPush: ((subject: Subject) => Promise<boolean>) | undefined;
+
+/** Decides on the pushes that come while the app is in front. The system shows all others. */
+export function screenPushes(admit: typeof admitPush) {
+  admitPush = admit;
+  return () => void (admitPush = undefined);
+}
+
+async function showsInFront(notification: Notifications.Notification) {
+  const { trigger, content } = notification.request;
+  if (!trigger || !('type' in trigger) || trigger.type !== 'push') return true;
+  const subject = subjectOf(notification);
+  // Android asks about a silent push too, and would show it as an empty notification.
+  return Boolean(content.title && subject && (await admitPush?.(subject)));
+}
+
 // Without a handler, nothing is shown while the app is in front.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification(notification) {
+    const shows = await showsInFront(notification);
+    return {
+      shouldShowBanner: shows,
+      shouldShowList: shows,
+      shouldPlaySound: shows,
+      shouldSetBadge: false,
+    };
+  },
 });
 
 const CHANNELS = { news: 'Activity news', reminders: 'Reminders' };
 
 /** Android only. Opening a channel again keeps what the person has chosen for it. */
-async function openChannel(id: keyof typeof CHANNELS) {
+export async function openChannel(id: keyof typeof CHANNELS) {
   if (Platform.OS === 'android') {
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(id, { name: CHANNELS[id], importance });
@@ -86,10 +113,8 @@ export function watchBannerTaps(onTap: (subject: Subject) => void) {
   function report(response: Notifications.NotificationResponse | null) {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
-    const { identifier: id, content } = response.notification.request;
-    const type = NOTIFICATION_TYPES.find((known) => known === content.data?.type);
-    const activityId = content.data?.activityId;
-    if (type && typeof activityId === 'string') onTap({ id, type, activityId });
+    const subject = subjectOf(response.notification);
+    if (subject) onTap(subject);
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(report);
   report(Notifications.getLastNotificationResponse());

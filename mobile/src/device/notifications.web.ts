@@ -74,6 +74,8 @@ export const scheduledBanners = async () => [...scheduled.values()];
 
 export const dismissBanners = async () => shown.forEach((notification) => notification.close());
 
+export const screenPushes = () => () => undefined;
+
 export function watchBannerTaps(onTap: (subject: Subject) => void) {
   reportTap = onTap;
   return () => void (reportTap = undefined);

@@ -166,7 +166,8 @@ test('a review prompt opens the review screen, and the installation is registere
   const { id } = await publishEnded(host, [guest]);
   const app = await openApp('/inbox', guest);
   const device = { token: expect.stringMatching(/^[\da-f]{32}$/), platform: Platform.OS };
-  expect(bodies('POST /devices')).toEqual([device]);
+  expect(bodies('POST /devices')).toEqual([{ ...device, topics: [] }]);
+  expect(notificationCentre).toMatchObject({ pushToken: undefined, pushTask: undefined });
 
   const prompt = screen.findByRole('link', { name: /^Unread.*How was it/ }, { timeout: 30_000 });
   fireEvent.press(await prompt);

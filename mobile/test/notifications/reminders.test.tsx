@@ -1,6 +1,7 @@
 // The phone's scheduled reminders follow the person's plans and settings.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { mustAllowExactAlarms } from '@/device/exactAlarms';
 import { syncReminders } from '@/features/notifications/reminders/syncReminders';
 import { useLocalSettings } from '@/store/localSettings';
 import { answer } from '../safety/answer';
@@ -134,4 +135,29 @@ test('a reminder that the phone refuses is reported, and can be tried again', as
   notificationCentre.broken = false;
   await tap('Retry');
   await expectReminders(['17:00']);
+});
+
+test('Android 14 alone offers exact alarms, and a reminder that was set becomes exact', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  expect(mustAllowExactAlarms()).toBe(false);
+  version.mockReturnValue(34);
+  expect(mustAllowExactAlarms()).toBe(Platform.OS === 'android');
+  if (Platform.OS !== 'android') return version.mockRestore();
+
+  notificationCentre.allowsExactAlarms = false;
+  const opened = jest.mocked(Linking.sendIntent).mockResolvedValue();
+  await openApp('/settings', (await hike()).guest);
+  await expectReminders(['17:00']);
+  await tap('Allow alarms');
+  expect(opened).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  act(() => setAppState('background'));
+  expect(notificationCentre.exact.size).toBe(0);
+  notificationCentre.allowsExactAlarms = true;
+  act(() => setAppState('active'));
+  await waitFor(() => expect(notificationCentre.exact.size).toBe(1));
+
+  expect(screen.queryByText('Allow alarms')).toBeNull();
+  await tap(/^Reminders on time/);
+  expect(opened).toHaveBeenCalledTimes(2);
+  version.mockRestore();
 });

@@ -67,6 +67,7 @@ beforeAll(() => {
     APP_VERSION: '1.2.0',
     BUILD_NUMBER: '42',
     ANDROID_KEYSTORE_PASSWORD: 'hunter2',
+    GOOGLE_SERVICES_FILE: 'google-services.json',
   });
 });
 
@@ -140,6 +141,7 @@ it('a production build has only the permissions that we use, and no plain HTTP',
     'POST_NOTIFICATIONS',
     'READ_CALENDAR',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_CALENDAR',
   ]);
@@ -175,6 +177,18 @@ it('a development build has its own id, its settings, and plain HTTP to the netw
   expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
 });
 
+it('only a build with REMOTE_PUSH may be pushed to, and woken by it', () => {
+  const pushOf = ({ extra, entitlements, infoPlist, android }: Build) => [
+    extra.remotePush,
+    'aps-environment' in entitlements,
+    infoPlist.UIBackgroundModes.includes('remote-notification'),
+    android.googleServicesFile,
+  ];
+  const pushed = introspect({ REMOTE_PUSH: 'On', GOOGLE_SERVICES_FILE: 'google-services.json' });
+  expect(pushOf(pushed)).toEqual([true, true, true, 'google-services.json']);
+  expect(pushOf(production)).toEqual([false, false, false, undefined]);
+});
+
 it('a preview build for a plain HTTP server is refused', () => {
   const settings = { APP_VARIANT: 'preview', SERVER_URL: 'http://192.168.1.20:3000' };
   expect(() => expoConfig(settings)).toThrow('must use https');
@@ -197,6 +211,7 @@ it.each([
   ['APP_ID', 'nearby', 'must be letters, digits and dots'],
   ['BUILD_NUMBER', '1.2', 'must be from 1'],
   ['BUILD_NUMBER', '202701070036', 'must be from 1'],
+  ['REMOTE_PUSH', 'yes', 'must be on or off'],
   ['APP_VERSION', 'v1', 'must look like'],
 ])('%s=%s is refused', (name, value, reason) => {
   const env = jest.replaceProperty(process, 'env', { NODE_ENV: 'test', [name]: value });

@@ -4,7 +4,7 @@ import { publish as publishOnServer, signUp, type ServerUrls } from '../../../e2
 
 export * from '../../../e2e/support/api';
 
-export const server: ServerUrls = JSON.parse(process.env.TEST_SERVER!);
+export const server: ServerUrls & { pushRelayUrl: string } = JSON.parse(process.env.TEST_SERVER!);
 
 export const newPerson = (profile?: Partial<Profile>) => signUp(server, profile);
 

@@ -2,12 +2,14 @@
 import { Notice, type NoticeProps } from '@/components/Notice';
 import { whenDenied } from '@/device/notifications';
 import { askPermission, usePermission } from './permission';
+import { OnTimeNotice } from './reminders/OnTime';
 
 export function PermissionNotice({ style }: Pick<NoticeProps, 'style'>) {
   const { permission } = usePermission();
   if (permission === 'denied') {
     return <Notice tone="warning" icon="notifications-off" style={style} {...whenDenied} />;
   }
+  if (permission === 'granted') return <OnTimeNotice style={style} />;
   if (permission !== 'undetermined') return null;
   return (
     <Notice

@@ -1,7 +1,9 @@
 // Shows each inbox entry as a notification once, whichever way and however often it arrives.
 import { TOPIC_OF, type Notification } from '@nearby/core';
+import { getsPushes } from '@/data/devices';
 import { INBOX_PAGE_SIZE } from '@/data/inbox';
 import { dismissBanners, showBanner, withdrawBanner } from '@/device/notifications';
+import type { Subject } from '@/device/notificationShapes';
 import { createAccountStore, onSignOut } from '@/store/accountStorage';
 import { readLocalSettings } from '@/store/localSettings';
 import { hydrated } from '@/store/savedStore';
@@ -15,7 +17,10 @@ const REMEMBERED = 4 * INBOX_PAGE_SIZE;
 const useSeen = createAccountStore('seenNews', () => ({
   /** False until this device has read the inbox, whose old entries are not news. */
   caughtUp: false,
+  /** Entries that came through the socket or the inbox. */
   ids: [] as string[],
+  /** Entries that need no push any more, or no second one. */
+  settledIds: [] as string[],
   /** The message that is in the tray, by activity id. */
   shownMessages: {} as Record<string, string | undefined>,
 }));
@@ -33,16 +38,37 @@ async function makeRoomFor({ id, activityId }: Notification) {
   await useSeen.setState({ shownMessages: { ...shownMessages, [activityId]: id } });
 }
 
+async function isWanted({ id, type, activityId }: Subject) {
+  const [{ settledIds }, { notify }] = await Promise.all([hydrated(useSeen), readLocalSettings()]);
+  const isInSight = type === 'message' && useThreadInSight.getState().activityId === activityId;
+  return !settledIds.includes(id) && !isInSight && notify[TOPIC_OF[type]];
+}
+
+const settle = (id: string) =>
+  useSeen.setState(({ settledIds }) => ({ settledIds: [...settledIds, id].slice(-REMEMBERED) }));
+
 async function present(entry: Notification) {
   const { id, type, activityId, activityTitle: title, message: body } = entry;
-  const [{ ids }, { notify }] = await Promise.all([hydrated(useSeen), readLocalSettings()]);
+  const [{ ids }, wanted, pushed] = await Promise.all([
+    hydrated(useSeen),
+    isWanted(entry),
+    getsPushes(),
+  ]);
   if (ids.includes(id) || entry.userId !== useSession.getState().me?.id) return;
-  const isInSight = type === 'message' && useThreadInSight.getState().activityId === activityId;
-  if (!entry.read && !isInSight && notify[TOPIC_OF[type]]) {
+  // The system shows pushes without telling the app, so a device that gets them shows nothing else.
+  if (!entry.read && wanted && !pushed) {
     if (type === 'message') await makeRoomFor(entry);
     await showBanner({ id, type, activityId, title, body });
+    settle(id);
   }
   await remember([id]);
+}
+
+/** Not in turn: the system drops a push that is not decided on within 3 seconds. */
+export async function admitPush(subject: Subject) {
+  const wanted = await isWanted(subject);
+  settle(subject.id);
+  return wanted;
 }
 
 /** For an entry that came through the socket. */

@@ -1,5 +1,5 @@
 // Keeps the inbox current and presents its news, for as long as someone is signed in.
-import { focusManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { focusManager, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { forgetOlderPages } from '@/api/paging';
 import { queryClient, readAgain } from '@/api/queryClient';
@@ -7,13 +7,14 @@ import { useSocketEvent } from '@/api/socket';
 import { useUnderWay } from '@/api/useWrite';
 import { activityKeys } from '@/data/activityKeys';
 import { saveAlert } from '@/data/alerts';
-import { deviceQuery } from '@/data/devices';
+import { useDeviceRegistration } from '@/data/devices';
 import { inboxQuery, useReadReceipts } from '@/data/inbox';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
 import { startBackgroundSync } from '@/device/backgroundSync';
+import { screenPushes } from '@/device/notifications';
 import { toast } from '@/device/toast';
 import { checkPermission, offerNotifications } from './permission';
-import { presentEntry, presentMissed } from './presentNews';
+import { admitPush, presentEntry, presentMissed } from './presentNews';
 import { useBannerTaps } from './useBannerTaps';
 
 const reportUnshown = () => toast.error('A notification could not be shown. See your inbox.');
@@ -42,7 +43,8 @@ export function useNotifications() {
     startBackgroundSync().catch(reportNoBackground);
     return focusManager.subscribe(catchUpOnReturn);
   }, []);
-  useQuery(deviceQuery);
+  useEffect(() => screenPushes(admitPush), []);
+  useDeviceRegistration();
   useReadReceipts();
   useBannerTaps();
 

@@ -42,7 +42,7 @@ function LeadTime() {
 
 interface Props {
   /** What other features add. */
-  parts: { PermissionNotice: ComponentType };
+  parts: { OnTimeRow: ComponentType; PermissionNotice: ComponentType };
 }
 
 export function SettingsScreen({ parts }: Props) {
@@ -58,6 +58,7 @@ export function SettingsScreen({ parts }: Props) {
           subtitle="Before an activity starts"
         />
         <LeadTime />
+        <parts.OnTimeRow />
       </Section>
       <Section title="Notifications">
         <NotifyRow

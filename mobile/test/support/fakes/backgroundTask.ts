@@ -17,11 +17,13 @@ jest.mock('expo-background-task', () => ({
   unregisterTaskAsync: async (name: string) => void mockTasks.registered.delete(name),
 }));
 
+export const runTask = (name: string) => mockTasks.defined.get(name)!();
+
 /** Resolves to the outcome of each registered task. */
 export const runBackgroundTasks = () =>
   Promise.all(
     [...mockTasks.registered].map(async (name) =>
-      (await mockTasks.defined.get(name)!()) === 1 ? 'success' : 'failed',
+      (await runTask(name)) === 1 ? 'success' : 'failed',
     ),
   );
 

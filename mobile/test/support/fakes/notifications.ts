@@ -1,10 +1,12 @@
 // expo-notifications, with the habits of its Swift and Kotlin sides.
 import type { NotificationHandler } from 'expo-notifications';
+import { randomUUID as mockRandomId } from 'node:crypto';
+import { runTask } from './backgroundTask';
 
 interface Request {
   identifier: string;
-  content: { title: string; body: string; data: object };
-  trigger: { date?: number; channelId?: string };
+  content: { title?: string; body?: string; data?: object };
+  trigger: { type?: string; date?: number; channelId?: string };
 }
 type Response = { notification: { request: Request } };
 
@@ -21,15 +23,37 @@ const mockDefaults = () => ({
   shown: [] as Request[],
   tray: [] as Request[],
   lastTap: null as Response | null,
+  /** What Android lets the app set now, and which pending alarms were set as exact. */
+  allowsExactAlarms: true,
+  exact: new Set<string>(),
+  hasPushService: true,
+  pushToken: undefined as string | undefined,
+  pushTask: undefined as string | undefined,
 });
 
 const mockCentre = mockDefaults();
 const mockTapListeners = new Set<(response: Response) => void>();
+const mockTokenListeners = new Set<(token: { data: string }) => void>();
+const mockApp: { handler?: NotificationHandler } = {};
+
+async function mockShow(request: Request) {
+  const shows =
+    require('react-native').AppState.currentState === 'active'
+      ? (await mockApp.handler?.handleNotification({ request } as never))?.shouldShowBanner
+      : request.content.title;
+  if (!shows) return;
+  mockCentre.shown.push(request);
+  mockCentre.tray.push(request);
+}
+
+function mockAnnounceToken(data: string) {
+  mockCentre.pushToken = data;
+  mockTokenListeners.forEach((listener) => listener({ data }));
+}
 
 jest.mock('expo-notifications', () => {
-  const { AppState, Platform } = require('react-native');
+  const { Platform } = require('react-native');
   const android = Platform.OS === 'android';
-  let handler: NotificationHandler | undefined;
 
   async function getPermissionsAsync() {
     const { permission } = mockCentre;
@@ -37,17 +61,11 @@ jest.mock('expo-notifications', () => {
     return { status, granted: permission === 'granted', canAskAgain: permission !== 'denied' };
   }
 
-  async function show(request: Request) {
-    const inFront = AppState.currentState === 'active';
-    if (inFront && !(await handler?.handleNotification({} as never))?.shouldShowBanner) return;
-    mockCentre.shown.push(request);
-    mockCentre.tray.push(request);
-  }
-
   return {
     AndroidImportance: { HIGH: 6 },
+    BackgroundNotificationTaskResult: { NewData: 0, NoData: 1, Failed: 2 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationHandler: (given: NotificationHandler) => (handler = given),
+    setNotificationHandler: (given: NotificationHandler) => (mockApp.handler = given),
     setNotificationChannelAsync: async (id: string) => void mockCentre.channels.add(id),
     getPermissionsAsync,
     requestPermissionsAsync() {
@@ -62,11 +80,12 @@ jest.mock('expo-notifications', () => {
       if (mockCentre.broken) throw new Error('Failed to schedule notification.');
       if (android && !mockCentre.channels.has(channelId)) throw new Error('No such channel.');
       if (mockCentre.permission !== 'granted') throw new Error('Source is not authorized.');
-      if (date === undefined) return show(request);
+      if (date === undefined) return mockShow(request);
       if (date <= Date.now()) {
         if (!android) throw new Error('time interval must be greater than 0');
       } else if (android || mockCentre.pending.size < 64) {
         mockCentre.pending.set(request.identifier, request);
+        mockCentre.exact[mockCentre.allowsExactAlarms ? 'add' : 'delete'](request.identifier);
       }
     },
     getAllScheduledNotificationsAsync: async () => [...mockCentre.pending.values()],
@@ -80,6 +99,18 @@ jest.mock('expo-notifications', () => {
       mockTapListeners.add(listener);
       return { remove: () => mockTapListeners.delete(listener) };
     },
+    async getDevicePushTokenAsync() {
+      if (!mockCentre.hasPushService) throw new Error('Fetching the token failed.');
+      mockAnnounceToken(mockCentre.pushToken ?? mockRandomId());
+      return { data: mockCentre.pushToken };
+    },
+    addPushTokenListener(listener: (token: { data: string }) => void) {
+      mockTokenListeners.add(listener);
+      return { remove: () => mockTokenListeners.delete(listener) };
+    },
+    unregisterForNotificationsAsync: async () => void (mockCentre.pushToken = undefined),
+    registerTaskAsync: async (name: string) => void (mockCentre.pushTask = name),
+    unregisterTaskAsync: async () => void (mockCentre.pushTask = undefined),
   };
 });
 
@@ -90,6 +121,26 @@ export function tapNotification(request: Request) {
   const response = { notification: { request } };
   mockCentre.lastTap = response;
   mockTapListeners.forEach((listener) => listener(response));
+}
+
+export const changePushToken = mockAnnounceToken;
+
+type Push =
+  | { data: Record<string, string | undefined> }
+  | { collapseId?: string; aps: { alert?: { title: string; body: string } }; body?: object };
+
+function readPush(push: Push) {
+  if ('aps' in push) return { tag: push.collapseId, ...push.aps.alert, data: push.body };
+  const { tag, title, message, channelId } = push.data;
+  if (channelId && !mockCentre.channels.has(channelId)) throw new Error('No such channel.');
+  return { tag, title, body: message, data: push.data };
+}
+
+/** An FCM data message or an APNs payload. Resolves once the task that it wakes has run. */
+export async function receivePush(push: Push) {
+  const { tag: identifier = mockRandomId(), ...content } = readPush(push);
+  await mockShow({ identifier, content, trigger: { type: 'push' } });
+  if (mockCentre.pushTask) await runTask(mockCentre.pushTask);
 }
 
 export const reset = () => Object.assign(mockCentre, mockDefaults());

@@ -30,8 +30,12 @@ type Worded = Awaited<ReturnType<typeof scheduledBanners>>[number];
 const holds = (list: readonly Worded[], { id, title, body }: Worded) =>
   list.some((other) => other.id === id && other.title === title && other.body === body);
 
-/** Makes the device's reminders match the upcoming activities in the query cache. */
-export const syncReminders = () =>
+/**
+ * Makes the device's reminders match the upcoming activities in the query cache. `afresh` also sets
+ * those that it lists as set: Android keeps an alarm inexact once exact ones are allowed, and
+ * silently drops it when they are forbidden.
+ */
+export const syncReminders = ({ afresh = false } = {}) =>
   inTurn(async () => {
     const now = Date.now() + MARGIN_MS;
     const { reminders: earlier } = await hydrated(usePlan);
@@ -46,7 +50,7 @@ export const syncReminders = () =>
     const reminders: Reminder[] = [];
     for (const reminder of wanted) {
       // One that is due is left alone: it has been shown, or Android is late with it.
-      const isSet = reminder.at <= now || holds(pending, reminder);
+      const isSet = reminder.at <= now || (!afresh && holds(pending, reminder));
       if (isSet || (await scheduleBanner(reminder, reminder.at))) reminders.push(reminder);
     }
     await usePlan.setState({ reminders });

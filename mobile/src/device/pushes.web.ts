@@ -1,0 +1,6 @@
+// A browser gets no pushes.
+export const pushToken = async () => undefined;
+
+export const watchPushToken = () => () => undefined;
+
+export const giveUpPushToken = async () => undefined;
