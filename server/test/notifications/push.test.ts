@@ -77,6 +77,19 @@ test('each device gets what it chose, for as long as its session and its token l
   expect(await delivered()).toMatchObject([{ devices: [woken] }]);
 });
 
+test('what has been read meanwhile only wakes a device, and a deleted message is not sent', async () => {
+  const { host, guest, activity, edit } = await scene();
+  await register(guest, 'late');
+  await edit();
+  await succeeded(guest.post('/notifications/read'));
+  const thread = `/activities/${activity.id}/messages`;
+  const { id } = await succeeded(host.post(thread, { text: 'Wrong group' }));
+  await succeeded(host.delete(`${thread}/${id}`));
+  expect(await delivered()).toMatchObject([{ type: 'edited', devices: [{ silent: true }] }]);
+  await succeeded(host.post(thread, { text: 'Gate 2' }));
+  expect(await delivered()).toMatchObject([{ body: 'Alex: Gate 2', devices: [{ silent: false }] }]);
+});
+
 test('a failure is tried again after growing pauses, for a day', async () => {
   const { guest, edit } = await scene();
   await register(guest, 'patient');

@@ -1,9 +1,10 @@
 // The devices on which a person is signed in, and which of them an entry is for.
-import { TOPIC_OF, type Device, type Notification, type NotificationType } from '@nearby/core';
+import { TOPIC_OF, type Device, type NotificationType } from '@nearby/core';
 import { sql } from 'kysely';
 import { idleLimit, signInRequired, type Session } from '../../model/accounts/sessions';
 import { holdCaller } from '../../model/activities/activityAccess';
 import type { Context } from '../../model/context';
+import type { PendingEntry } from '../../model/inbox/notificationQueries';
 
 /** Past this, an account's longest-unused installation is forgotten. */
 const DEVICES_PER_ACCOUNT = 10;
@@ -47,7 +48,10 @@ export const registerDevice = (
   });
 
 /** A `silent` one is to be woken, so that it mends its reminders, and shown nothing. */
-export async function devicesFor({ database, clock }: Context, { userId, type }: Notification) {
+export async function devicesFor(
+  { database, clock }: Context,
+  { userId, type, isNews }: PendingEntry,
+) {
   const devices = await database.db
     .selectFrom('devices as d')
     .innerJoin('sessions as s', 's.tokenHash', 'd.sessionHash')
@@ -58,7 +62,7 @@ export async function devicesFor({ database, clock }: Context, { userId, type }:
     .orderBy('d.token')
     .execute();
   return devices.flatMap(({ topics, ...device }) => {
-    const silent = !topics.includes(TOPIC_OF[type]);
+    const silent = !isNews || !topics.includes(TOPIC_OF[type]);
     const mustWake = topics.includes('reminders') && CHANGES_PLANS.includes(type);
     return !silent || mustWake ? [{ ...device, silent }] : [];
   });

@@ -1,9 +1,9 @@
 // Reaches closed apps: queues each entry with its cause, and posts it to PUSH_WEBHOOK_URL.
-import { DAY_MS, MINUTE_MS, type Notification } from '@nearby/core';
+import { DAY_MS, MINUTE_MS } from '@nearby/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../model/context';
-import { readNotifications } from '../../model/inbox/notificationQueries';
+import { readNotifications, type PendingEntry } from '../../model/inbox/notificationQueries';
 import type { PushGateway } from '../../model/inbox/pushGateway';
 import { after, latestBelievable } from '../../platform/clock';
 import { statement } from '../../platform/db/statement';
@@ -48,7 +48,7 @@ const claim = statement<{ now: Date; until: Date; latest: Date }, { id: string; 
     returning notification_id as id, attempts`,
 );
 
-async function post(context: Context, address: string, entry: Notification) {
+async function post(context: Context, address: string, entry: PendingEntry) {
   const { id, type, activityId, activityTitle: title, message: body, createdAt } = entry;
   if (Date.parse(createdAt) + DAY_MS < context.clock.now().getTime()) return;
   const devices = await devicesFor(context, entry);
@@ -61,7 +61,7 @@ async function post(context: Context, address: string, entry: Notification) {
   if (!response.ok) throw new Error(`The push webhook answered ${response.status}`);
 }
 
-async function deliver(context: Context, address: string, entry: Notification, attempts = 1) {
+async function deliver(context: Context, address: string, entry: PendingEntry, attempts = 1) {
   const { database, clock, log } = context;
   try {
     await post(context, address, entry);

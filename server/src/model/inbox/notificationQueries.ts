@@ -41,7 +41,8 @@ interface NotificationRow extends Stored, Span {
 const reader = sql`n.user_id`;
 
 /** Looked up at each reading, so that an entry quotes nothing that its reader may no longer read. */
-const lastMessage = sql`case when n.type = 'message' and ${hasJoined('a', reader)} then (
+const lastMessage = sql`case when n.type = 'message' and ${hasJoined('a', reader)}
+  and ${activityVisible('a', reader)} then (
   select json_build_object('authorName', author.display_name, 'text', m.text)
   from ${readableMessages(sql`a.id`, reader)} and m.author_id <> ${reader}
   order by m.created_at desc limit 1) end`;
@@ -91,10 +92,16 @@ export const inboxRows = statement<
     order by n.sequence desc limit ${count}`,
 );
 
-export async function readNotifications(db: Db, ids: readonly string[]) {
+/** It stops being news once it is read, or has no message left to quote. */
+export type PendingEntry = Notification & { isNews: boolean };
+
+export async function readNotifications(db: Db, ids: readonly string[]): Promise<PendingEntry[]> {
   const entries = sql<NotificationRow>`${withNames(sql`notifications`)}
     where n.id = any(${ids}::uuid[]) order by n.sequence`;
-  return (await entries.execute(db)).rows.map(toNotification);
+  return (await entries.execute(db)).rows.map((row) => ({
+    ...toNotification(row),
+    isNews: !row.read && (row.type !== 'message' || row.lastMessage !== null),
+  }));
 }
 
 const countUnread = statement<{ userId: string }, Pick<InboxPage, 'unreadCount' | 'unreadThreads'>>(
@@ -143,8 +150,8 @@ const MESSAGES: Record<NotificationType, (row: NotificationRow) => string> = {
       ? `${isolated(row.actorName)} is hosting something new.`
       : 'This is new, and matches one of your alerts.',
   promoted: (row) => row.detail || 'A spot opened up, and you are in.',
-  message: ({ lastMessage: last, isHidden }) =>
-    last && !isHidden
+  message: ({ lastMessage: last }) =>
+    last
       ? `${isolated(last.authorName)}: ${isolated(beginningOf(last.text, LIMITS.quoted))}`
       : 'This message is no longer available.',
   restored: (row) => row.detail || 'This activity is back on.',
