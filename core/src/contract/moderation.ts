@@ -19,7 +19,7 @@ export type ReportedContent = z.output<typeof reportedContentSchema>;
 
 const reportedThreadSchema = z.object({
   activityTitle: z.string(),
-  /** Oldest first. The last is the reported one, whose text is null if it was already deleted. */
+  /** Oldest first. The last is the reported one, whose text is null if it was already erased. */
   messages: z.array(
     z.object({
       authorName: z.string(),

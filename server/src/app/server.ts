@@ -22,7 +22,7 @@ import { forgetDecidedCopies } from '../model/reportedContent';
 import { matchAlerts } from '../features/alerts/matching';
 import { renewSeries } from '../features/hosting/renewing';
 import { lapseRequests } from '../features/joining/lapsing';
-import { eraseOldThreads } from '../features/messages/erasing';
+import { eraseDeletedTexts, eraseOldThreads } from '../features/messages/erasing';
 import { createSockets } from '../features/realtime/sockets';
 import { repeat } from '../platform/repeat';
 import { sweep } from '../features/reviews/sweep';
@@ -53,6 +53,7 @@ async function tidyUp(context: Context): Promise<void> {
   await removeExpiredReviewers(context);
   await forgetSettledNumbers(context);
   await forgetDecidedCopies(context.database.db, context.clock.now());
+  await eraseDeletedTexts(context);
   await eraseOldThreads(context);
   await removeUnusedPhotos(context);
 }

@@ -12,10 +12,12 @@ declare module '../platform/db/tables' {
       authorId: string;
       /** Stored, so that an index finds the pinned one however far back it is. */
       isByHost: boolean;
-      /** Null once deleted. The row stays, so that no retry revives it and it counts to the rate. */
+      /** Outlasts a deletion for a while, so that its author cannot take it from a report. */
       text: string | null;
       idempotencyKey: string | null;
       createdAt: Date;
+      /** The row stays, so that no retry revives it and it counts to the rate. */
+      deletedAt: Date | null;
     };
   }
 }
@@ -25,7 +27,7 @@ type ActivityRef = string | Expression<unknown>;
 /** `messages m` with its `author`, as far as a member of the thread may read. Conditions can follow. */
 export const readableMessages = (activity: ActivityRef, reader: UserRef) => sql`
   messages m join users author on author.id = m.author_id
-  where m.activity_id = ${activity} and m.text is not null and ${personVisible('author', reader)}`;
+  where m.activity_id = ${activity} and m.deleted_at is null and ${personVisible('author', reader)}`;
 
 /** The ids of those who read what this person writes there, their own included. */
 export const readersOf = (activity: ActivityRef, author: UserRef) => sql<string[]>`array(
@@ -38,7 +40,7 @@ export async function announceAuthor({ live }: Context, tx: Tx, authorId: string
   const { rows } = await sql<{ activityId: string; readerIds: string[] }>`
     select thread.activity_id, ${readersOf(sql`thread.activity_id`, authorId)} as reader_ids
     from (select distinct activity_id from messages
-      where author_id = ${authorId} and text is not null) thread`.execute(tx.db);
+      where author_id = ${authorId} and deleted_at is null) thread`.execute(tx.db);
   for (const { activityId, readerIds } of rows) {
     tx.afterCommit(() => live.threadChanged(activityId, readerIds));
   }
@@ -48,7 +50,7 @@ export async function eraseMessages(context: Context, tx: Tx, authorId: string) 
   await announceAuthor(context, tx, authorId);
   await tx.db
     .updateTable('messages')
-    .set({ text: null, idempotencyKey: null })
+    .set({ text: null, idempotencyKey: null, deletedAt: context.clock.now() })
     .where('authorId', '=', authorId)
     .execute();
 }

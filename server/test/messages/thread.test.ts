@@ -186,13 +186,31 @@ describe('moderation', () => {
       ...['2', '3', '4', '5'].map((text) => ({ text, authorName: 'Alex', isByReported: false })),
       { text: 'A threat', authorName: 'Hana', isByReported: true },
     ]);
-    expect(late.thread?.messages.at(-1)).toMatchObject({ text: null, isByReported: true });
+    expect(late.thread?.messages.at(-1)).toMatchObject({ text: 'A threat', isByReported: true });
 
     await succeeded(moderator.decide(first, 'dismiss'));
     clock.advance(30 * DAY_MS);
     await server.runChores();
     const kept = db.selectFrom('reports').select('id').where('seenThread', 'is not', null);
     expect(idsOf(await kept.execute())).toEqual([late.id]);
+  });
+
+  test('for a day, a report also keeps what its author deleted, and nobody else’s', async () => {
+    const moderator = await newModerator(server);
+    const { host, guests, thread, say } = await threadScene(server);
+    const said = [
+      await say(host, 'A slur'),
+      await say(guests[0], 'Oops'),
+      await say(host, 'Worse'),
+    ];
+    for (const { id } of said) await succeeded(host.delete(`${thread}/${id}`));
+    for (const [index, pauseMs] of [DAY_MS - 1, 1].entries()) {
+      clock.advance(pauseMs);
+      await server.runChores();
+      await succeeded(report(guests[index], host, { messageId: said[2].id }));
+    }
+    const copies = (await moderator.reportsOn(host)).map((one) => one.thread?.messages);
+    expect(copies).toMatchObject([[{ text: 'A slur' }, { text: 'Worse' }], [{ text: null }]]);
   });
 
   test('hiding and suspending take messages from sight until they are undone', async () => {

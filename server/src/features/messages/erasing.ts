@@ -1,4 +1,4 @@
-// Deleting one message, and erasing the threads whose time is up.
+// Deleting one message, and erasing the texts and threads whose time is up.
 import { DAY_MS, HOUR_MS, LIMITS } from '@nearby/core';
 import { sql } from 'kysely';
 import type { Target } from '../../model/activities/activityAccess';
@@ -9,10 +9,14 @@ import { HttpError, notFound } from '../../platform/http/errors';
 import { changeThread } from './threadAccess';
 
 export const deleteMessage = (context: Context, target: Target, messageId: string) =>
-  changeThread(context, target, async ({ tx, activity }) => {
+  changeThread(context, target, async ({ tx, activity, now }) => {
     const message = await tx.db
       .selectFrom('messages as m')
-      .select(['m.authorId', 'm.text', readersOf(activity.id, sql`m.author_id`).as('readerIds')])
+      .select([
+        'm.authorId',
+        'm.deletedAt',
+        readersOf(activity.id, sql`m.author_id`).as('readerIds'),
+      ])
       .where('m.id', '=', messageId)
       .where('m.activityId', '=', activity.id)
       .executeTakeFirst();
@@ -20,10 +24,23 @@ export const deleteMessage = (context: Context, target: Target, messageId: strin
     if (![message.authorId, activity.hostId].includes(target.userId)) {
       throw new HttpError(403, 'not_author', 'Only its author or the host can delete a message.');
     }
-    if (message.text === null) return;
-    await tx.db.updateTable('messages').set({ text: null }).where('id', '=', messageId).execute();
+    if (message.deletedAt) return;
+    await tx.db
+      .updateTable('messages')
+      .set({ deletedAt: now })
+      .where('id', '=', messageId)
+      .execute();
     tx.afterCommit(() => context.live.threadChanged(activity.id, message.readerIds));
   });
+
+export async function eraseDeletedTexts({ database: { db }, clock }: Context) {
+  await db
+    .updateTable('messages')
+    .set({ text: null })
+    .where('deletedAt', '<=', after(clock.now(), -LIMITS.thread.deletedKeptHours * HOUR_MS))
+    .where('text', 'is not', null)
+    .execute();
+}
 
 const KEPT_MS = LIMITS.thread.openHours * HOUR_MS + LIMITS.thread.keptDays * DAY_MS;
 

@@ -19,13 +19,18 @@ async function sentBefore(db: Db, { activityId, userId }: Target, { text, key }:
   if (!key) return undefined;
   const earlier = await db
     .selectFrom('messages')
-    .select(['id', 'text', 'isByHost', 'createdAt'])
+    .select(['id', 'text', 'isByHost', 'createdAt', 'deletedAt'])
     .where((message) => message.and({ activityId, authorId: userId, idempotencyKey: key }))
     .executeTakeFirst();
+  if (earlier?.deletedAt) {
+    throw new HttpError(
+      409,
+      'message_deleted',
+      'This message was sent, and has since been deleted.',
+    );
+  }
   if (!earlier || earlier.text === text) return earlier;
-  throw earlier.text === null
-    ? new HttpError(409, 'message_deleted', 'This message was sent, and has since been deleted.')
-    : new HttpError(409, 'already_sent', 'Another message was already sent under that key.');
+  throw new HttpError(409, 'already_sent', 'Another message was already sent under that key.');
 }
 
 function assertOpen({ activity, now }: HeldActivity) {

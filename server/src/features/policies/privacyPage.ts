@@ -25,7 +25,8 @@ you came. With no time limit.</dd>
 <dt>Reviews</dt>
 <dd>The stars, tags and marks of absence that you give and get, and your trust score. With no time limit.</dd>
 <dt>Messages</dt>
-<dd>Until ${thread.keptDays + thread.openHours / 24} days after the activity ends or is cancelled. They are not end-to-end encrypted.</dd>
+<dd>Until ${thread.keptDays + thread.openHours / 24} days after the activity ends or is cancelled. A deleted one is kept
+for about ${thread.deletedKeptHours} hours, in case it is reported. They are not end-to-end encrypted.</dd>
 <dt>Your position and searches</dt>
 <dd>Used to answer you, and neither stored nor logged, unless you make one a meeting point or an alert.</dd>
 <dt>Alerts</dt>

@@ -35,7 +35,10 @@ export async function withMessages(db: Db, reporterId: string, sent: NewReport) 
     .where('m.activityId', '=', reported.activityId)
     .where('m.createdAt', '<=', reported.createdAt)
     .where(sql<boolean>`(m.text is not null or m.id = ${messageId})`)
-    .where(sql<boolean>`(u.id = ${reported.authorId} or ${personVisible('u', reporterId)})`)
+    .where(
+      sql<boolean>`(u.id = ${reported.authorId}
+      or (m.deleted_at is null and ${personVisible('u', reporterId)}))`,
+    )
     .orderBy('m.createdAt', 'desc')
     .limit(LIMITS.thread.reportedBefore + 1)
     .execute();

@@ -8,6 +8,8 @@ export default [
     text text,
     idempotency_key text,
     created_at timestamptz not null,
+    deleted_at timestamptz,
+    constraint erased_once_deleted check (text is not null or deleted_at is not null),
     constraint message_length check (char_length(text) between 1 and 500),
     constraint thread_order unique (activity_id, created_at) deferrable
   )`,
@@ -15,7 +17,9 @@ export default [
     where idempotency_key is not null`,
   `create index messages_by_author on messages (author_id, created_at)`,
   `create index host_messages on messages (activity_id, created_at)
-    where is_by_host and text is not null`,
+    where is_by_host and deleted_at is null`,
+  `create index texts_to_erase on messages (deleted_at)
+    where deleted_at is not null and text is not null`,
 
   `alter table activities
     add cancelled_at timestamptz,
