@@ -1,4 +1,4 @@
-import { CATEGORIES, DAY_MS } from '@nearby/core';
+import { CATEGORIES, DAY_MS, REPEATS } from '@nearby/core';
 import { expect, test } from 'vitest';
 import { renewDemo } from '../../src/app/demo/renewDemo';
 import { everyPage } from '../discovery/support';
@@ -19,6 +19,8 @@ test('the demo fills its fortnight once, and again weeks later without a suspend
   expect(first.length).toBeGreaterThan(140);
   expect(new Set(first.map(({ category }) => category))).toEqual(new Set(CATEGORIES));
   expect(first.filter((card) => !card.hostMeetsRestrictions).map(({ title }) => title)).toEqual([]);
+  expect(new Set(first.map(({ repeat }) => repeat))).toEqual(new Set([null, ...REPEATS]));
+  expect(first.some(({ approval, joinedCount }) => approval && joinedCount > 1)).toBe(true);
   expect(await renewed()).toEqual(first);
 
   await server.db
@@ -27,5 +29,7 @@ test('the demo fills its fortnight once, and again weeks later without a suspend
     .where('displayName', '=', 'Max')
     .execute();
   server.clock.advance(20 * DAY_MS);
-  expect((await renewed()).length).toBeGreaterThan(135);
+  const later = (await renewed()).map(({ title, startAt }) => title + startAt);
+  expect(later.length).toBeGreaterThan(135);
+  expect(new Set(later).size).toBe(later.length);
 });
