@@ -83,7 +83,9 @@ export function datesDue(schedule: Schedule, made: readonly MadeDate[], now: Ins
     const sooner = made.filter((date) => date.isOn && toMs(date.startAt) <= toMs(startAt));
     if (sooner.length + due.length >= LIMITS.series.datesAhead) return due;
     const isTooSoon = toMs(startAt) < toMs(now) + LIMITS.startLeadMin * MINUTE_MS;
-    if (isTooSoon || made.some((date) => date.week === week)) continue;
+    // A date that was moved onto this start stands for it.
+    const isMade = made.some((date) => date.week === week || toMs(date.startAt) === toMs(startAt));
+    if (isTooSoon || isMade) continue;
     if (startProblem(startAt, now)) return due;
     due.push({ week, startAt });
   }

@@ -152,6 +152,30 @@ describe('one date', () => {
     expect(await visibilities()).toEqual(['public', 'guests']);
   });
 
+  test('whose address becomes private hides it on past and cancelled dates, though the pin moves', async () => {
+    const { host, guests, first, second, dates, pass } = await weekly({ guests: 1 });
+    await host.post(`${pathOf(second)}/cancel`);
+    await pass(2 * DAY_MS);
+    const [third] = await dates();
+    await succeeded(
+      host.patch(pathOf(third), { placeVisibility: 'guests', lat: 52.5201, lon: 13.4051 }),
+    );
+    await pass(2 * WEEK_MS);
+
+    const outsider = await server.signUp();
+    for (const date of [first, second, ...(await dates())]) {
+      const shown = await succeeded(outsider.get(pathOf(date)));
+      expect(JSON.stringify(shown)).not.toMatch(/Rathaus|Neptune|13\.405\b/);
+    }
+    expect(await succeeded(guests[0].get(pathOf(first)))).toMatchObject({ address: first.address });
+  });
+
+  test('that is put off by a week gets no twin at the same time', async () => {
+    const { host, second, pass } = await weekly();
+    await host.patch(pathOf(second), { startAt: '2027-01-21T18:00:00Z' });
+    expect(await pass(2 * DAY_MS)).toEqual(['01-21T19:00', '01-28T19:00']);
+  });
+
   test('keeps its own changes through an edit of later dates, and its own place whole', async () => {
     const { host, first, second, dates, pass } = await weekly({ placeVisibility: 'guests' });
     await host.patch(pathOf(second), { title: 'Birthday', address: 'Flat 2' });

@@ -6,6 +6,7 @@ import {
   opensSpots,
   topicsOf,
   type ActivityEdit,
+  type EditableField,
 } from '@nearby/core';
 import { refuseIf } from '../../model/activities/activityAccess';
 import { activityColumns, fieldsOf } from '../../model/activities/activityColumns';
@@ -17,12 +18,19 @@ import { tellOfEdit } from './editNotices';
 import { unquotePlace } from './editSummary';
 
 export async function applyEdit(held: HeldActivity, sent: ActivityEdit) {
-  const { context, tx, activity, now } = held;
+  const { tx, activity, now } = held;
   const changed = changedFields(fieldsOf(activity), sent);
   const changes: ActivityEdit = Object.fromEntries(changed.map((field) => [field, sent[field]]));
   refuseIf(editRefusal(activity, changes, now));
   if (changed.length === 0) return;
   await checkFields(tx.db, activity.hostId, changes, now);
+  await saveChanges(held, changes);
+}
+
+/** Refuses nothing. `changes` holds only fields that really change. */
+export async function saveChanges(held: HeldActivity, changes: ActivityEdit) {
+  const { context, tx, activity, now } = held;
+  const changed = Object.keys(changes) as EditableField[];
   if (changes.placeVisibility === 'guests') await unquotePlace(held);
 
   const columns = {

@@ -24,7 +24,7 @@ import { holdActivities, type HeldActivity } from '../../model/roster/heldActivi
 import { stopSeries } from '../../model/series';
 import type { Tx } from '../../platform/db/database';
 import { HttpError } from '../../platform/http/errors';
-import { applyEdit } from './applyEdit';
+import { applyEdit, saveChanges } from './applyEdit';
 
 /** Makes an activity the first date of a series, if it repeats. Renewing adds the next. */
 export async function beginSeries({ tx, activity, now }: HeldActivity) {
@@ -44,17 +44,15 @@ export async function beginSeries({ tx, activity, now }: HeldActivity) {
     .execute();
 }
 
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
 /** All that have not ended of the target's series, which keeps the locks in id order. */
 export async function holdDates(context: Context, tx: Tx, { activityId, userId }: Target) {
   const { rows } = await sql<{ id: string }>`
     select id from activities where end_at > ${context.clock.now()} and series_id = (
       select series_id from activities where id = ${activityId} and host_id = ${userId})
   `.execute(tx.db);
-  return holdActivities(
-    context,
-    tx,
-    rows.map(({ id }) => id),
-  );
+  return holdActivities(context, tx, idsOf(rows));
 }
 
 const weekOf = ({ activity }: HeldActivity) => activity.seriesWeek ?? 0;
@@ -152,15 +150,25 @@ export async function editSeries({ held, later, before, shared }: Edited) {
   else if (hasNewRepeat) await stopSeries(held, { id });
 }
 
-/** An address is no secret while another date shows it, whichever dates the edit was for. */
-export async function hideDoorOnAllDates({ tx, activity }: HeldActivity, dates: HeldActivity[]) {
-  const { lat, lon, placeVisibility } = fieldsOf(activity);
-  for (const date of dates) {
-    const other = date.activity;
-    const showsDoor = other.id !== activity.id && other.lat === lat && other.lon === lon;
-    if (showsDoor && !frozenRefusal(other, date.now)) await applyEdit(date, { placeVisibility });
+/**
+ * An address is no secret while another date shows its pin or its words, whichever dates the edit
+ * was for. Those that are over or cancelled still answer to their links, so they change too.
+ */
+export async function hideDoorOnAllDates({ context, tx, activity }: HeldActivity) {
+  const { lat, lon, placeName, address, placeVisibility } = fieldsOf(activity);
+  const door = [
+    { lat, lon },
+    { placeName, address },
+  ];
+  const { rows } = await sql<{ id: string }>`
+    select id from activities where series_id = ${activity.seriesId} and place_visibility = 'public'
+      and ((lat, lon) = (${lat}, ${lon}) or (place_name, address) = (${placeName}, ${address}))
+  `.execute(tx.db);
+  for (const date of await holdActivities(context, tx, idsOf(rows))) {
+    await saveChanges(date, { placeVisibility });
   }
   await sql`update series set template = template || ${JSON.stringify({ placeVisibility })}::jsonb
-    where id = ${activity.seriesId} and template @> ${JSON.stringify({ lat, lon })}::jsonb
+    where id = ${activity.seriesId}
+      and template @> any (select jsonb_array_elements(${JSON.stringify(door)}::text::jsonb))
   `.execute(tx.db);
 }

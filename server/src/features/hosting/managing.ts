@@ -43,7 +43,7 @@ export const edit = (context: Context, target: Target, sent: ActivityEdit, scope
     await applyEdit(held, sent);
     const shared = scope ? (Object.keys(sent) as EditableField[]) : [];
     await editSeries({ held, later: datesAfter(held, dates), before, shared });
-    if (becomesPrivate(before, held.activity)) await hideDoorOnAllDates(held, dates);
+    if (becomesPrivate(before, held.activity)) await hideDoorOnAllDates(held);
   });
 
 export const cancel = (context: Context, target: Target, reason: string, scope?: Scope) =>
