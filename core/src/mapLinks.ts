@@ -35,7 +35,12 @@ const KINDS: LinkKind[] = [
       `/maps/dir/.*!1d${LON}!2d${LAT}`,
     ],
     views: [`@${LAT},${LON}`, ...['ll', 'center', 'sll'].map(pairIn)],
-    words: ['/maps/place/(?!data=)([^/?@]+)', valueOf('(?:q|query|destination|daddr)')],
+    words: [
+      '/maps/place/(?!data=)([^/?@]+)',
+      // With a view, it is a search such as "coffee", and names no place.
+      '/maps/search/([^/?@]+)/?(?:\\?|$)',
+      valueOf('(?:q|query|destination|daddr)'),
+    ],
   },
   {
     is: host(String.raw`maps\.apple(?:\.com)?`),

@@ -31,10 +31,15 @@ const LONGEST = 4000;
 
 /** What people and apps write before a place, and is no part of its name. */
 const LEAD_IN =
-  /^(?:(?:let['’]?s |we )?meet(?: me| us)?(?: here| at|(?= ?:))|(?:i['’]?m |i am )?here|it['’]?s at|check out|(?:my|current|marked) location|dropped pin)\b/i;
+  /^(?:(?:(?:let['’]?s |we )?meet(?: me| us)?|see you)(?: here| at|(?= ?:))|(?:i['’]?m|i am) here|it['’]?s at|check out|(?:my|current|marked) location|dropped pin)\b/i;
+/** The same, but only on their own or before a colon: "Here East" is a name. */
+const LABEL = /^(?:here(?: it is)?|location|pin|map|link|or(?: else)?|and) ?(?:[:,!]|$)/i;
 
 const tidied = (text: string) =>
-  joinAddress(text.trim().replace(LEAD_IN, '')).replace(/^[\s:.,!?)>–—-]+|[\s:,(<–—-]+$/g, '');
+  joinAddress(text.trim().replace(LEAD_IN, '').replace(LABEL, '')).replace(
+    /^[\s:.,!?)>–—-]+|[\s:,(<–—-]+$/g,
+    '',
+  );
 
 function withWords(reading: PointReading, words = ''): PastedPoint {
   if (!words || 'problem' in reading) return reading;
@@ -56,12 +61,17 @@ function readWords(text: string): PastedPoint | null {
   const marked = around(PLUS_CODE, text) ?? around(COORDINATES_IN_TEXT, text);
   const point = marked && pointOfPlusCode(marked.found);
   const reading = point ? { point } : marked && readCoordinates(marked.found);
-  if (reading) return withWords(reading, marked?.before || marked?.after);
+  if (reading) return withWords(reading, joinAddress(marked?.before, marked?.after));
 
   const short = around(SHORT_PLUS_CODE, text);
   if (!short) return null;
   const { found, before, after } = short;
   return { shortCode: found.toUpperCase(), town: after || before, words: after && before };
+}
+
+function wordsBeside(read: PastedPoint) {
+  if ('point' in read) return read.words ?? read.name;
+  return 'shortCode' in read ? read.words : '';
 }
 
 function withoutPoint(text: string): PastedPoint {
@@ -80,13 +90,13 @@ export function readPastedPoint(pasted: string): PastedPoint | null {
   if (links.length === 0) return readWords(text);
 
   const read = links.map(readMapLink);
-  const between = text.split(LINKS);
+  const between = text.split(LINKS).filter(tidied);
   const inLinks = read.find(({ words }) => words)?.words;
-  const words = joinAddress(between.map(tidied).find(Boolean), inLinks);
+  const words = joinAddress(...between.map(tidied), inLinks);
   const inWords = readWords(between.join('\n')) ?? readWords(words);
-  const spoken = inWords ? '' : words;
+  const spoken = inWords ? wordsBeside(inWords) : words;
 
-  const code = pointOfPlusCode(PLUS_CODE.exec(links.join(' '))?.[0] ?? '');
+  const code = pointOfPlusCode(PLUS_CODE.exec(links.join(' ').replace(/%2B/gi, '+'))?.[0] ?? '');
   const pin = read.find(({ pin }) => pin)?.pin ?? (code && { point: code });
   if (pin) return withWords(pin, spoken);
   if (inWords) return inWords;

@@ -10,25 +10,34 @@ export interface PlaceWords {
   isHome: boolean;
 }
 
-const NUMBER = String.raw`\d+(?:[-/]\d+)? ?[a-z]?`;
+/** As in "nº 12", "No. 12" and "д. 7". */
+const NUMBER_MARK = String.raw`(?:n[. ]?[º°o]|nr|№|#|д|дом)[.:]? ?`;
+const NUMBER = String.raw`(?:${NUMBER_MARK})?\d+(?:[-/]\d+)?[ /]?(?:bis|ter|[a-zа-я])?`;
 const HOUSE_NUMBER = new RegExp(`^${NUMBER}$`, 'i');
 const NUMBERED = new RegExp(`^${NUMBER} | ${NUMBER}(?: |$)`, 'i');
 
-// These two are matched against folded text.
-const FLAT = /\b(flat|apt|apartment|floor|stock|og|etage|andar|piso|esq|dto|wohnung)\b/;
+// These two are matched against folded text between commas.
+const FLAT =
+  /(^| )(flat|apt|apto|apartment|floor|stock|og|etage|andar|piso|esq|dto|wohnung|кв)( |\d|$)|^\d+o( [a-z])?$/;
 const HOME = /\b(home|(my|our|s) (place|house|garden)|(mi|minha) casa|chez (moi|nous)|bei mir)\b/;
 
 const numbersIn = (text: string): string[] => foldForSearch(text).match(/\d+/g) ?? [];
 const hasNumber = (text: string) => numbersIn(text).length > 0;
 const isFlat = (part: string) => hasNumber(part) && FLAT.test(foldForSearch(part));
-const speaksOfHome = (text: string) => [FLAT, HOME].some((is) => is.test(foldForSearch(text)));
+const speaksOfHome = (text: string) =>
+  addressParts(text)
+    .map(foldForSearch)
+    .some((part) => FLAT.test(part) || HOME.test(part));
 
 /** "Café Aurora, Rua Nova 12" is a name and an address. "Rua Nova 12" is both. */
 export function typedWords(typed: string, town = ''): PlaceWords {
   const parts = addressParts(typed).reduce<string[]>((joined, part) => {
     // Spanish and Italian put a comma before the number, and French one after it.
     const last = joined.at(-1) ?? '';
-    const belongs = HOUSE_NUMBER.test(last) || (HOUSE_NUMBER.test(part) && !hasNumber(last));
+    const hasHouse = joined.slice(0, -1).some((earlier) => hasNumber(earlier) && !isFlat(earlier));
+    const belongs = HOUSE_NUMBER.test(last)
+      ? !hasHouse
+      : HOUSE_NUMBER.test(part) && !hasNumber(last);
     return belongs ? [...joined.slice(0, -1), `${last} ${part}`.trim()] : [...joined, part];
   }, []);
   const placeName = parts.find((part) => !isFlat(part)) ?? parts[0] ?? '';

@@ -1,5 +1,5 @@
 // What someone sends a friend before they meet strangers.
-import { joinAddress } from './address';
+import { placeLine } from './address';
 import type { Activity } from './contract/activities';
 import { endOf } from './lifecycle';
 import { isolated } from './text';
@@ -7,12 +7,11 @@ import { formatFixedStart } from './timeWords';
 
 /** Times name their zone, since the friend may be anywhere. The point finds a place without a street. */
 export function planInWords(activity: Activity) {
-  const { title, host, placeName, address, lat, lon, startAt, timezone } = activity;
-  const place = joinAddress(placeName, address);
+  const { title, host, lat, lon, startAt, timezone } = activity;
   return [
     `My plan: ${isolated(title)}`,
     `Host: ${isolated(host.displayName)}`,
-    `Place: ${isolated(place)} (${lat.toFixed(5)}, ${lon.toFixed(5)})`,
+    `Place: ${isolated(placeLine(activity))} (${lat.toFixed(5)}, ${lon.toFixed(5)})`,
     `Starts: ${formatFixedStart(startAt, timezone)}`,
     `Ends: ${formatFixedStart(endOf(activity), timezone)}`,
   ].join('\n');

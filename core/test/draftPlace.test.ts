@@ -11,6 +11,7 @@ import {
   placeOf,
   placePasted,
   placeTyped,
+  planInWords,
   quotesAddress,
   strayedKm,
   typedWords,
@@ -147,6 +148,14 @@ it.each([
   ['Flat 3, 12 Baker Street', '12 Baker Street', 'Flat 3, 12 Baker Street', true],
   ['Calle Mayor, 5', 'Calle Mayor 5', 'Calle Mayor 5', true],
   ['5, rue Cler', '5 rue Cler', '5 rue Cler', true],
+  ['Rua Nova, nº 12', 'Rua Nova nº 12', 'Rua Nova nº 12', true],
+  ['Rua Nova n.º12', 'Rua Nova n.º12', 'Rua Nova n.º12', true],
+  ['12bis rue Haute', '12bis rue Haute', '12bis rue Haute', true],
+  ['Via Roma, 12/A', 'Via Roma 12/A', 'Via Roma 12/A', true],
+  ['ул. Мира, д. 7а, кв. 12', 'ул. Мира д. 7а', 'ул. Мира д. 7а, кв. 12', true],
+  ['Rua Nova 12, 3B, Lisboa', 'Rua Nova 12', 'Rua Nova 12, 3B, Lisboa', true],
+  ['Dinner, Calle Mayor 5, 3º B', 'Dinner', 'Calle Mayor 5, 3º B', true],
+  ['Bar Sol, Rua 1º de Maio 3', 'Bar Sol', 'Rua 1º de Maio 3', false],
   ['улица Мира ٥', 'улица Мира ٥', 'улица Мира ٥', true],
 ])('%j is named %j', (typed, placeName, address, isHome) => {
   expect(typedWords(typed)).toEqual({ placeName, address, isHome });
@@ -161,6 +170,19 @@ it.each([
 ])('a result for %j keeps what the index lacks', (typed, place, unmatched, ...wanted) => {
   const { placeName, address, isHome } = foundWords({ ...place, unmatched }, typed);
   expect([placeName, address, isHome]).toEqual(wanted);
+});
+
+it('a plan sent to a friend has the place as its host wrote it', () => {
+  const place = { placeName: 'Km 1,5', address: 'Gate 2; ring twice' };
+  const plan = {
+    title: 'Run',
+    host: { displayName: 'Ana' },
+    startAt: '2030-01-15T19:00:00Z',
+    durationMin: 60,
+  };
+  expect(planInWords({ ...PARK, ...place, ...plan } as Partial<Activity> as Activity)).toContain(
+    'Place: Km 1,5, Gate 2; ring twice (',
+  );
 });
 
 describe('the address is for guests only', () => {

@@ -102,13 +102,31 @@ it.each([
   ['geo:0,0?q=38.7223,-9.1393(The%20park)', 'The park'],
   ['North gate: 38.7223, -9.1393', 'North gate'],
   ['Meet here: 38.7223, -9.1393', undefined],
+  ['Location: 38.7223, -9.1393', undefined],
+  ['See you at 38.7223, -9.1393', undefined],
+  ['Here East geo:38.7223,-9.1393', 'Here East'],
+  ['The gate https://short.example/x1 or geo:38.7223,-9.1393', 'The gate'],
+  ['Bar Sol\n38.7223, -9.1393\nhttps://maps.google.com/?q=38.7223,-9.1393', 'Bar Sol'],
   ['\u202A"Meet\u00A0here: <geo:38.7223,-9.1393>"', undefined],
   [`${GOOGLE}/place/38.7223,-9.1393`, undefined],
 ])('takes the name from %j', (text, name) => {
   expect(readPastedPoint(text)).toEqual({ point: LISBON, name });
 });
 
+it.each(['38.7223, -9.1393', 'geo:38.7223,-9.1393'])(
+  'keeps the words on both sides of %s',
+  (point) => {
+    expect(readPastedPoint(`Bar Sol ${point} second floor`)).toEqual({
+      point: LISBON,
+      name: 'Bar Sol',
+      words: 'Bar Sol, second floor',
+    });
+  },
+);
+
 it.each([
+  ['Bar Sol\nhttps://maps.app.goo.gl/x\nBeco Alto 3', 'Bar Sol, Beco Alto 3'],
+  [`${GOOGLE}/search/Bar+Sol/`, 'Bar Sol'],
   ['Bar Sol\r\nBeco Alto 3, Lisboa\r\nhttps://maps.app.goo.gl/x', 'Bar Sol, Beco Alto 3, Lisboa'],
   ['https://maps.apple.com/?address=Beco%20Alto%203&q=Bar%20Sol', 'Bar Sol, Beco Alto 3'],
   ['Bar Sol https://maps.apple.com/?address=Beco+Alto+3&q=Bar+Sol', 'Bar Sol, Beco Alto 3'],
@@ -124,6 +142,7 @@ it.each([
   '8FVC9G8F+6X',
   ' 8fvc9g8f+6x ',
   'https://plus.codes/8FVC9G8F+6X',
+  'https://plus.codes/8FVC9G8F%2B6X',
   `${GOOGLE}/place/8FVC9G8F%2B6X`,
 ])('reads the plus code in %j', (text) => {
   const [lat, lon] = [expect.closeTo(ZURICH.lat, 5), expect.closeTo(ZURICH.lon, 5)];
