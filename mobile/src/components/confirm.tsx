@@ -1,5 +1,6 @@
 // Asks before something that is hard to undo. Alert.alert would do nothing in a browser.
 import { Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { onSignOut } from '@/store/accountStorage';
 import { makeStyles, sizes, space } from '@/theme';
@@ -36,7 +37,9 @@ export function ConfirmHost() {
   const styles = useStyles();
   const { asked } = useAsked();
   const held = useJustChanged(asked);
+  const { top, bottom } = useSafeAreaInsets();
   if (!asked) return null;
+  const clearOfBars = { paddingTop: top + space.xl, paddingBottom: bottom + space.xl };
 
   return (
     <Modal
@@ -46,7 +49,7 @@ export function ConfirmHost() {
       aria-label={asked.title}
       onRequestClose={declineConfirm}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
+      <ScrollView style={styles.backdrop} contentContainerStyle={[styles.centre, clearOfBars]}>
         <Card style={styles.dialog}>
           <Text role="heading" variant="cardTitle">
             {asked.title}
