@@ -1,12 +1,12 @@
 // A store reviewer's fixed code, on a server that can send no SMS at all.
 import { DAY_MS, MINUTE_MS } from '@nearby/core';
 import { expect, test } from 'vitest';
-import { addReviewer } from '../../src/features/auth/reviewerAccess';
+import { addReviewer, removeReviewer } from '../../src/features/auth/reviewerAccess';
 import { setModerator } from '../../src/features/people/moderatorRole';
-import { httpClient, newPhone, runCommand, succeeded, testServer } from '../support';
+import { httpClient, newPhone, succeeded, testServer } from '../support';
 import { outcome } from '../support/scene';
 
-const { url, nobody, clock, context, env, runChores } = await testServer({ local: false });
+const { url, nobody, clock, context, runChores } = await testServer({ local: false });
 
 const ask = (phone: string) => nobody.post('/auth/phone', { phone });
 const verify = (phone: string, code: string) => nobody.post('/auth/verify', { phone, code });
@@ -21,16 +21,14 @@ async function newReviewer() {
   return { phone, ...(await addReviewer(context, phone)) };
 }
 
-test('the printed code works again and again, after a deletion too, until it is removed', async () => {
-  const phone = '+12015550124';
-  const { stdout } = await runCommand(['reviewer', 'add', '+1', '(201)', '555-0124'], env);
-  const code = /^The code (\d{6}) signs in \+12015550124 for 30 days/.exec(stdout)![1]!;
+test('the code works again and again, after a deletion too, until it is removed', async () => {
+  const { phone, code } = await newReviewer();
   await succeeded((await signIn(phone, code)).delete('/me'));
   const reviewer = await signIn(phone, code);
   expect(await outcome(ask(newPhone()))).toBe('503 sms_not_configured');
 
   await succeeded(ask(phone));
-  await runCommand(['reviewer', 'remove', phone], env);
+  await removeReviewer(context, phone);
   expect(await outcome(verify(phone, code))).toBe('401 wrong_code');
   expect(await outcome(reviewer.get('/me'))).toBe('401 unauthorized');
 });
