@@ -16,10 +16,7 @@ export function useBackButton(handler: (() => void) | undefined) {
 
   useEffect(() => {
     if (!active) return;
-    // The newest listener is asked first, and the navigator adds its own after the first screen's.
-    const subscribed = Promise.resolve().then(() =>
-      BackHandler.addEventListener('hardwareBackPress', handle),
-    );
-    return () => void subscribed.then((subscription) => subscription.remove());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handle);
+    return () => subscription.remove();
   }, [active, handle]);
 }

@@ -72,7 +72,11 @@ test('a link opens a closed app on what it saved, through a network that hangs a
 });
 
 if (onAndroid) {
-  const pressBack = () => act(async () => void DeviceEventEmitter.emit('hardwareBackPress'));
+  async function pressBack() {
+    // A screen is found before its effects have run.
+    await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+    act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
+  }
 
   test('Back in sign-in closes the sheet, returns to the number, and only then leaves', async () => {
     const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
