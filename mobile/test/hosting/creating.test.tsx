@@ -199,6 +199,21 @@ describe('the place', () => {
     expect(draftStore().getState().draft.point).toEqual(LISBON);
   });
 
+  it('takes a quarter for no town abroad, and offers no namesakes of the host’s town', async () => {
+    Object.assign(gps, { permission: 'granted', position: LISBON });
+    await openDraftAt('place', NO_PLACE);
+    await type('Search for a place', 'Rua Nova 12, Lisboa');
+    await screen.findByText('Lisbon, Portugal. Next, set its pin.');
+    expect(screen.queryByText('Elsewhere')).toBeNull();
+
+    await type('Search for a place', 'Rua Nova 12, Belém');
+    await screen.findByText('Elsewhere');
+    expect(screen.getByText(/Belém, Pará, Brazil/)).toBeOnTheScreen();
+    await tap(/^Use “Rua Nova 12”/);
+    await tap('I am there now');
+    await screen.findByDisplayValue('Rua Nova 12, Belém, Lisbon, Portugal');
+  });
+
   it('leads with the typed words in the host’s town, and puts far namesakes elsewhere', async () => {
     Object.assign(gps, { permission: 'granted', position: { lat: 51.51, lon: -0.13 } });
     await openDraftAt('place', NO_PLACE);

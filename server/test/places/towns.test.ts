@@ -117,6 +117,15 @@ describe('searching for a town', () => {
     expect([first?.placeName, first?.isElsewhere]).toEqual(wanted);
   });
 
+  test.each(['Victoria Park', '12 Houston St', '350 5th Ave'])(
+    'in New York, no town passes for the whole of "%s"',
+    async (q) => {
+      const places = await search(q, { lat: 40.75, lon: -73.98 });
+      expect(places[0]?.unmatched).toBeDefined();
+      expect(places.filter((place) => !place.isElsewhere && !place.unmatched)).toEqual([]);
+    },
+  );
+
   test('pages neither skip nor repeat', async () => {
     const query = { q: 'springfield', ...DALLAS, limit: 4 };
     const first = (await get('/places', query)).body;

@@ -113,7 +113,7 @@ function judge(search: Search, candidate: Candidate, { words, isMain }: Candidat
   const isFamous = isTown && name.isWhole && prominence >= WELL_KNOWN;
   const isNamed = unexplained
     ? claim?.isAfterComma || (isFamous && query.wordsIn(unexplained).some(hasDigit))
-    : isFamous || (isTown && explained !== name.taken);
+    : isFamous || (isTown && name.isWhole && explained !== name.taken);
   return { candidate, score, explained, unexplained, claim, isElsewhere: !isNear && !isNamed };
 }
 

@@ -15,7 +15,7 @@ export function postcodesBeside(query: Query, explained: number, name: number): 
     const rest = query.wordsIn(inPart & ~explained);
     const isCode = rest.every((word, at) => hasDigit(word) || (at > 0 && word.text.length === 2));
     const { length } = rest.map(({ text }) => text).join('');
-    if (isCode && length >= SHORTEST_POSTCODE) postcodes |= setOf(rest);
+    if (isCode && length >= SHORTEST_POSTCODE && !rest.some(isStreetWord)) postcodes |= setOf(rest);
   }
   return postcodes;
 }

@@ -21,10 +21,9 @@ const SYNONYMS = `st saint sankt, st street, ste sainte, ft fort, mt mount, rd r
 
 const JOINING_WORDS = new Set('the of at in and de du des da do dos das del di no nr'.split(' '));
 
-const STREET_WORDS = new Set(
-  `street st road rd avenue ave av lane drive way square park boulevard blvd bd place rue rua
-  avenida praca largo calle plaza via piazza strasse platz`.split(/\s+/),
-);
+const STREET_WORDS = String.raw`street st road rd avenue ave av lane drive way square park boulevard
+  blvd bd place rue rua avenida praca largo calle plaza via piazza strasse platz \d+(st|nd|rd|th)`;
+const STREET_WORD = new RegExp(`^(${STREET_WORDS.replace(/\s+/g, '|')})$`);
 
 export const wordsOf = (folded: string) => (folded ? folded.split(' ') : []);
 
@@ -35,7 +34,7 @@ export const hasDigit = ({ text }: Pick<QueryWord, 'text'>) => /\d/.test(text);
 
 export const isJoiningWord = ({ text }: QueryWord) => JOINING_WORDS.has(text);
 
-export const isStreetWord = ({ text }: QueryWord) => STREET_WORDS.has(text);
+export const isStreetWord = ({ text }: QueryWord) => STREET_WORD.test(text);
 
 /** "12 Avenue de" names nothing in particular. */
 export const saysSomething = (words: QueryWord[]) =>

@@ -61,11 +61,11 @@ function FoundRows({ place, places }: PlaceProps & { places: Place[] }) {
 }
 
 function TypedRow({ place: { suggestions, near, chooseTyped } }: PlaceProps) {
-  const { words, inNamedTown } = suggestions;
+  const { words, inNamedTown, mayNameFarTown } = suggestions;
   const ownTown = useQuery(placeAtQuery(near)).data?.town ?? '';
   const { placeName, address } = inNamedTown
     ? foundWords(inNamedTown, words)
-    : typedWords(words, ownTown);
+    : typedWords(words, mayNameFarTown ? '' : ownTown);
   const rest = afterName(placeName, address);
   return (
     <Row

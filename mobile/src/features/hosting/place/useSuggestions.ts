@@ -1,5 +1,5 @@
 // What the text in the search field leads to: a pasted point, places near and far, or itself.
-import { cleanLine, pointOfShortCode, readPastedPoint } from '@nearby/core';
+import { cleanLine, LIMITS, pointOfShortCode, readPastedPoint } from '@nearby/core';
 import type { PastedPin, Place, Point } from '@nearby/core';
 import { usePlaceSearch } from '@/data/usePlaceSearch';
 
@@ -8,6 +8,10 @@ const NEEDS_TOWN = 'A short plus code needs its town, as in PV57+2G Lisbon.';
 
 /** Search found only the town in which the words should be. */
 const isOnlyTown = ({ kind, unmatched }: Place) => kind === 'town' && unmatched !== undefined;
+
+/** The "Soho" or "Belém" of an address is far more often a quarter than a town abroad. */
+const isAtHand = ({ isElsewhere, distanceKm = 0 }: Place) =>
+  !isElsewhere && distanceKm <= LIMITS.radiusKm.default;
 
 export function useSuggestions(text: string, near: Point | undefined) {
   const pasted = readPastedPoint(text) ?? { search: cleanLine(text) };
@@ -27,8 +31,11 @@ export function useSuggestions(text: string, near: Point | undefined) {
   const places = words ? search.places : [];
   const here = places.filter(({ isElsewhere }) => !isElsewhere);
   const [best] = here;
-  const [town, ...namesakes] = here.filter(isOnlyTown);
-  const elsewhere = [...namesakes, ...places.filter(({ isElsewhere }) => isElsewhere)];
+  const town = places.filter(isOnlyTown).find(isAtHand);
+  // Beside the host's own town, its namesakes would read as addresses that were found there.
+  const elsewhere = places.filter((place) =>
+    isOnlyTown(place) ? place !== town && !(town && near) : place.isElsewhere,
+  );
   return {
     words,
     pin,
@@ -37,6 +44,7 @@ export function useSuggestions(text: string, near: Point | undefined) {
     elsewhere: elsewhere.slice(0, MOST_ELSEWHERE),
     /** Never from the answer to an earlier text, which would lack the last letters. */
     inNamedTown: search.searching || town?.unmatched === words ? undefined : town,
+    mayNameFarTown: elsewhere.some(isOnlyTown),
     leadsWithTyped: words !== '' && (!best || isOnlyTown(best)),
     error: search.error,
     retry: search.retry,
