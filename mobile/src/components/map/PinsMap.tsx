@@ -13,6 +13,8 @@ import { useCamera } from './useCamera';
 
 /** A tapped pin comes to rest this far above the middle, clear of the card that it opens. */
 const LIFT = 110;
+/** Left free above and below the framed area, for the credits and the count of pins. */
+const MARGIN = 75;
 
 interface Props {
   pins: readonly MapPin[];
@@ -32,7 +34,7 @@ export function PinsMap({ pins, area, here, selectedId, onSelect, onMoved, botto
   const { width, height } = useWindowDimensions();
   // Headers and tab bars take about a third of the window's height.
   const mapHeight = (height * 2) / 3;
-  const camera = useCamera(cameraOver(area, Math.min(width, mapHeight)));
+  const camera = useCamera(cameraOver(area, Math.min(width, mapHeight - 2 * MARGIN)));
   const index = useMemo(() => indexPins(pins), [pins]);
 
   function report(moved: Camera) {
