@@ -21,7 +21,7 @@ export function named<T>({ ids }: Cast, value: T): T {
 
 /** A profile is asked for once, so inside an activity its id is enough. */
 function withoutProfiles(key: string, value: { id: string } & { id: string }[]) {
-  if (key === 'host') return value.id;
+  if (key === 'host') return value?.id ?? null;
   return key === 'participants' ? value.map(({ id }) => id) : value;
 }
 

@@ -1,5 +1,6 @@
 // Three weeks in the life of a small server, acted out through the API.
 import { DAY_MS, HOUR_MS } from '@nearby/core';
+import { addReviewer } from '../../src/features/auth/reviewerAccess';
 import { AWKWARD_TEXT } from '../backup/story';
 import { httpClient, succeeded } from '../support/client';
 import { PROFILE } from '../support/people';
@@ -50,6 +51,7 @@ export async function actOutHistory(stage: Stage) {
   await review('quiz', ben, hana, 2, ['friendly']);
   await review('quiz', hana, ben, 5, ['fun']);
   await review('quiz', omar, rita, 2);
+  await succeeded(ben.post(`/activities/${stage.ids.quiz}/reviews`, { absent: [zoe.id] }));
   await review('hiddenAfterwards', rita, omar, 5);
 
   const details = { description: AWKWARD_TEXT, lat: 52.52 + 1e-13, photoUrl: await photo(hana) };
@@ -84,6 +86,13 @@ export async function actOutHistory(stage: Stage) {
   for (const gone of [deleted, deletedBlocked, deletedBarred]) await succeeded(gone.delete('/me'));
   await decide(barring, 'suspend');
 
+  await succeeded(ben.post('/alerts', { hostId: omar.id }));
+  await succeeded(ben.post('/alerts', { lat: 52.52, lon: 13.4, radiusKm: 5, q: 'Padel' }));
+  const atHome = { repeat: 'weekly', approval: true, placeVisibility: 'guests' } as const;
+  const weekly = await publish('weekly', onlooker, atHome, [hana, ben]);
+  await succeeded(onlooker.post(`${weekly}/participants/${hana.id}`));
+  await succeeded(onlooker.post(`${weekly}/messages`, { text: AWKWARD_TEXT }));
+
   const soon = { startAt: stage.clock.in(HOUR_MS) };
   await publish('underWay', zoe, { ...soon, durationMin: 240 }, [ben]);
   await publish('notYetSwept', omar, { ...soon, durationMin: 15 }, [hana]);
@@ -95,5 +104,6 @@ export async function actOutHistory(stage: Stage) {
   for (let tries = 0; tries < 5; tries++) {
     await nobody.post('/auth/verify', { phone: LOCKED_PHONE, code: '000000' });
   }
+  await addReviewer(stage.context, '+12015550197');
   await stage.importPlaces();
 }

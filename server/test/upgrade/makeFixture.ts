@@ -1,11 +1,12 @@
 // Records this release's data and answers, for later releases to open. It replaces no fixture.
 // Usage: node --import tsx server/test/upgrade/makeFixture.ts
+import { once } from 'node:events';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { backUp } from '../../src/app/backup/backUp';
-import { migrations } from '../../src/platform/db/migrations';
 import { createLog } from '../../src/platform/log';
 import { mediaFolder } from '../../src/model/media/mediaStore';
 import { startServer } from '../../src/app/server';
@@ -14,11 +15,16 @@ import project from '../../../package.json' with { type: 'json' };
 import { fakeClock } from '../support/clock';
 import { ask } from './answers';
 import { actOutHistory } from './history';
-import { FIXTURES, type Recording } from './releases';
+import { FIXTURES, migrationStatements, type Recording } from './releases';
 import { type Stage, stageOn } from './stage';
 
 const NEAR = 'lat=52.52&lon=13.405';
-const OWN_LISTS = ['/me/activities?when=upcoming', '/me/activities?when=past', '/blocks'];
+const OWN_LISTS = [
+  '/me/activities?when=upcoming',
+  '/me/activities?when=past',
+  '/blocks',
+  '/alerts',
+];
 const PLACES = ['cafe+zwiebel', 'probenstrasse+12a', 'probenstrasse', 'gull+park'];
 
 async function questionsFor({ people, ids }: Stage) {
@@ -35,10 +41,14 @@ async function questionsFor({ people, ids }: Stage) {
       ),
     ),
     ...users.map(({ id }) => `onlooker /users/<${nameOf(id)}>`),
-    ...activities.map(({ id, hostId }) => `${nameOf(hostId)} /activities/<${nameOf(id)}>`),
+    ...activities
+      .filter(({ id }) => nameOf(id))
+      .map(({ id, hostId }) => `${nameOf(hostId)} /activities/<${nameOf(id)}>`),
     ...[NEAR, `${NEAR}&sort=nearest`, 'scope=global'].map((q) => `onlooker /activities?${q}`),
     ...PLACES.map((q) => `onlooker /places?q=${q}&${NEAR}&limit=1`),
     'onlooker /places/reverse?lat=52.53&lon=13.42',
+    'hana /activities/<weekly>/messages',
+    'ben /activities/<weekly>',
     'rita /users/<zoe>',
     'zoe /activities/<restored>',
     'moderator /moderation/reports',
@@ -50,7 +60,13 @@ async function questionsFor({ people, ids }: Stage) {
 const fixture = path.join(FIXTURES, project.version);
 const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'nearby-fixture-'));
 const CACHE_DIR = 'node_modules/.cache/nearby';
-const settings = readSettings({ DATA_DIR, CACHE_DIR, PORT: '0' }, { local: true });
+const webhook = createServer((_request, response) => response.end()).unref();
+await once(webhook.listen(0, '127.0.0.1'), 'listening');
+const PUSH_WEBHOOK_URL = `http://127.0.0.1:${webhook.address().port}/`;
+const settings = readSettings(
+  { DATA_DIR, CACHE_DIR, PUSH_WEBHOOK_URL, PORT: '0' },
+  { local: true },
+);
 const [clock, log] = [fakeClock(), createLog('error')];
 
 const server = await startServer(settings, { clock, log, timers: false });
@@ -61,7 +77,7 @@ try {
   const recording: Recording = {
     now: clock.now().toISOString(),
     pglite: project.dependencies['@electric-sql/pglite'],
-    migrations,
+    migrations: migrationStatements,
     ids: stage.ids,
     people: stage.people,
     answers: await ask(server.url, stage, await questionsFor(stage)),

@@ -2,6 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { migrations } from '../../src/platform/db/migrations';
 import type { Answers, Cast } from './answers';
 
 export const FIXTURES = path.join(import.meta.dirname, 'fixtures');
@@ -12,6 +13,14 @@ export interface Recording extends Cast {
   migrations: Record<string, readonly string[]>;
   answers: Answers;
 }
+
+/** Steps that are functions only fill in rows, so these alone make the schema. */
+export const migrationStatements = Object.fromEntries(
+  Object.entries(migrations).map(([name, steps]) => [
+    name,
+    steps.filter((step) => typeof step === 'string'),
+  ]),
+);
 
 export const releases = readdirSync(FIXTURES)
   .flatMap((name) => /^(.*)\.json\.gz$/.exec(name)?.[1] ?? [])

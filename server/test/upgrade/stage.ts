@@ -36,6 +36,7 @@ export function stageOn(server: RunningServer, clock: ReturnType<typeof fakeCloc
 
   return {
     url,
+    context,
     clock,
     people,
     ids,

@@ -2,7 +2,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { restore } from '../../src/app/backup/restore';
 import type { Job } from '../../src/app/backup/storage';
-import { migrations } from '../../src/platform/db/migrations';
 import project from '../../../package.json' with { type: 'json' };
 import { jobOn } from '../backup/support';
 import { trySignIn } from '../safety/support';
@@ -12,7 +11,7 @@ import { inboxOf, outcome } from '../support/scene';
 import { ask, named } from './answers';
 import { LOCKED_PHONE, PENDING_PHONE } from './history';
 import { INTENDED_CHANGES } from './intendedChanges';
-import { type Release, releases } from './releases';
+import { migrationStatements, type Release, releases } from './releases';
 import { putInPlace, rowsLike, savedIn, sorted } from './rows';
 
 const WAYS = {
@@ -31,7 +30,7 @@ describe.each(releases)('release $version', (release) => {
 
   test('its migrations have not been edited, and still come first', () => {
     const released = Object.entries(release.migrations);
-    expect(Object.entries(migrations).slice(0, released.length)).toEqual(released);
+    expect(Object.entries(migrationStatements).slice(0, released.length)).toEqual(released);
   });
 
   test('PGlite is still of the minor version that can open its folders', () => {
