@@ -13,8 +13,9 @@ declare module '../platform/db/tables' {
       id: string;
       hostId: string;
       schedule: Schedule;
-      /** With the door, even where it is for guests only. Both are null once it has stopped. */
+      /** With the door, even where it is for guests only. Null once it has stopped. */
       template: Template | null;
+      /** Null once it has stopped and has no date left to invite anyone to. */
       renewAt: Date | null;
       /** Dates that ended by then have been counted, and their guests invited. */
       settledUntil: Date;
@@ -50,7 +51,7 @@ export async function stopSeries(
 ) {
   const stopped = await tx.db
     .updateTable('series')
-    .set({ template: null, renewAt: null, emptyDates: 0, waitsForRoom: false })
+    .set({ template: null, emptyDates: 0, waitsForRoom: false })
     .where((series) => series.and(which))
     .where('template', 'is not', null)
     .returning([

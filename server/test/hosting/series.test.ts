@@ -244,6 +244,16 @@ describe('a series ends', () => {
     expect(await pass(WEEK_MS)).toEqual([]);
   });
 
+  test('with a last date, to which the regulars are still invited', async () => {
+    const { host, guests, second, pass } = await weekly({ guests: 1 });
+    await succeeded(host.patch(onward(second), { repeat: null }));
+    expect(await pass(2 * DAY_MS)).toEqual(['01-14T19:00']);
+    expect(await entriesOf(guests[0], 'invited')).toMatchObject([{ activityId: second.id }]);
+    expect(await entriesOf(host, 'seriesStopped')).toEqual([]);
+    const own = db.selectFrom('series').select('renewAt').where('hostId', '=', host.id);
+    expect(await own.execute()).toEqual([{ renewAt: null }]);
+  });
+
   test('after three dates in a row without a guest, and tells its host', async () => {
     const { host, second, pass } = await weekly();
     await (await server.signUp()).post(`${pathOf(second)}/join`);

@@ -1,7 +1,16 @@
 // Keeps each series' next dates published. All of a host's series renew in one transaction, under
 // the lock on their account, so no crash and no second server can make a date twice or lose one.
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { datesDue, hasStarted, HOUR_MS, LIMITS, statusAt, toMs, usualDate } from '@nearby/core';
+import {
+  datesDue,
+  hasStarted,
+  HOUR_MS,
+  LIMITS,
+  statusAt,
+  toMs,
+  usualDate,
+  type Pattern,
+} from '@nearby/core';
 import type { NotNull } from 'kysely';
 import { upcomingHostedBy } from '../../model/activities/hostingLimit';
 import type { Context } from '../../model/context';
@@ -12,15 +21,14 @@ import { inviteGuestsOf } from './inviting';
 
 const BATCH_SIZE = 25;
 
-async function runningSeries({ tx, now }: Transaction, hostId: string) {
+async function unfinishedSeries({ tx, now }: Transaction, hostId: string) {
   const all = await tx.db
     .selectFrom('series')
     .selectAll()
     .where('hostId', '=', hostId)
-    .where('template', 'is not', null)
-    .$narrowType<{ template: NotNull }>()
+    .where('renewAt', 'is not', null)
     .execute();
-  const running = [];
+  const unfinished = [];
   for (const series of all) {
     const rows = await tx.db
       .selectFrom('activities')
@@ -45,12 +53,16 @@ async function runningSeries({ tx, now }: Transaction, hostId: string) {
       (run, date) => (date.joinedCount > 1 ? 0 : run + 1),
       series.emptyDates,
     );
-    running.push({ ...series, dates, justEnded, emptyDates });
+    unfinished.push({ ...series, dates, justEnded, emptyDates });
   }
-  return running;
+  return unfinished;
 }
 
-type Running = Awaited<ReturnType<typeof runningSeries>>[number];
+type Unfinished = Awaited<ReturnType<typeof unfinishedSeries>>[number];
+type Running = Unfinished & Pattern;
+
+const goesOn = (series: Unfinished): series is Running =>
+  series.template !== null && series.emptyDates < LIMITS.series.emptyDates;
 
 /** Soonest first, as far as the hosting limit allows. Answers when the next of the host's ends. */
 async function makeDueDates(within: Transaction, hostId: string, all: Running[]) {
@@ -74,7 +86,7 @@ async function makeDueDates(within: Transaction, hostId: string, all: Running[])
 
 const firstEnd = (dates: { endAt: Date }[]) => Math.min(...dates.map(({ endAt }) => toMs(endAt)));
 
-async function inviteRegulars({ context, tx, now }: Transaction, { dates, justEnded }: Running) {
+async function inviteRegulars({ context, tx, now }: Transaction, { dates, justEnded }: Unfinished) {
   const withGuests = justEnded.filter((date) => date.joinedCount > 1);
   const [next] = dates
     .filter((date) => date.isOn && !hasStarted(date, now))
@@ -99,19 +111,23 @@ async function saveProgress({ tx, now }: Transaction, series: Running, roomAtMs:
 
 const NOBODY_CAME = `Nobody joined the last ${LIMITS.series.emptyDates} dates`;
 
+/** Stops it, if nothing else has. The guests of its last dates are still invited to the next. */
+async function windDown(within: Transaction, { id, dates }: Unfinished) {
+  await stopSeries(within, { id }, NOBODY_CAME);
+  const on = dates.filter(({ isOn }) => isOn);
+  const renewAt = on.length > 1 ? new Date(firstEnd(on)) : null;
+  await within.tx.db.updateTable('series').set({ renewAt }).where('id', '=', id).execute();
+}
+
 /** The host's account must be held as `sole`. Call it after any change to what they host. */
 export async function renewSeriesOf(within: Transaction, hostId: string) {
-  const going: Running[] = [];
-  for (const series of await runningSeries(within, hostId)) {
-    if (series.emptyDates < LIMITS.series.emptyDates) going.push(series);
-    else await stopSeries(within, { id: series.id }, NOBODY_CAME);
-  }
-  if (going.length === 0) return;
+  const all = await unfinishedSeries(within, hostId);
+  if (all.length === 0) return;
 
-  const roomAtMs = await makeDueDates(within, hostId, going);
-  for (const series of going) {
+  const roomAtMs = await makeDueDates(within, hostId, all.filter(goesOn));
+  for (const series of all) {
     await inviteRegulars(within, series);
-    await saveProgress(within, series, roomAtMs);
+    await (goesOn(series) ? saveProgress(within, series, roomAtMs) : windDown(within, series));
   }
 }
 

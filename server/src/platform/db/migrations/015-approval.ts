@@ -9,7 +9,7 @@ export default [
     settled_until timestamptz not null,
     empty_dates smallint not null default 0,
     waits_for_room boolean not null default false,
-    constraint running_or_stopped check ((template is null) = (renew_at is null))
+    constraint running_is_renewed check (template is null or renew_at is not null)
   )`,
   `create index series_by_host on series (host_id)`,
   `create index series_to_renew on series (renew_at) where renew_at is not null`,
