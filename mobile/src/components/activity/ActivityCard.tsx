@@ -106,9 +106,7 @@ function CardLayout({ activity, day, compact, unmet, onOpen, action }: LayoutPro
           summary
         )}
         <View style={[styles.foot, isLarge && styles.wide]}>
-          <Pressable {...alsoOpens} style={styles.host}>
-            <CardHost host={activity.host} />
-          </Pressable>
+          <CardHost {...alsoOpens} activity={activity} />
           <View style={styles.action}>{action}</View>
         </View>
       </View>
@@ -155,7 +153,6 @@ const useStyles = makeStyles(({ colors }) => ({
     columnGap: space.xs,
   },
   wide: { paddingHorizontal: 14 },
-  host: { flexGrow: 1, flexShrink: 1 },
   action: { marginStart: 'auto', maxWidth: '100%' },
   bones: { padding: space.md, justifyContent: 'space-between' },
 }));

@@ -1,7 +1,13 @@
-// The parts of a card that only show something: its tile, its lines of text and its host.
+// The parts of a card, apart from its button: its tile, its lines of text and its host.
 import { CATEGORY_LABELS, type RestrictionKind } from '@nearby/core';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type PressableProps,
+} from 'react-native';
 import { categoryLooks, radii, sizes, space, useTheme } from '@/theme';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
@@ -80,21 +86,31 @@ export function CardLines({ activity, words, unmet, withTitle }: LinesProps) {
   );
 }
 
-export function CardHost({ host }: Pick<CardFacts, 'host'>) {
-  const hasRoom = useWindowDimensions().width >= sizes.narrowWindow;
+/** A long name is cut down to this before the button beside it takes a line of its own. */
+const leastHostWidth = (hasAvatar: boolean, isBrief: boolean) =>
+  (hasAvatar ? 29 : 0) + (isBrief ? 88 : 112);
+
+type HostProps = PressableProps & { activity: CardFacts };
+
+/** "Ask to join" is a wide button, and leaves room only for the brief badge. */
+export function CardHost({ activity: { host, approval }, ...pressable }: HostProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width >= sizes.narrowWindow;
+  const isBrief = !hasRoom || approval;
+  const flexBasis = leastHostWidth(hasRoom, isBrief) * fontScale;
   return (
-    <View style={styles.host}>
+    <Pressable {...pressable} style={[styles.host, styles.filling, { flexBasis }]}>
       {hasRoom && <Avatar person={host} size={24} />}
       <Text
         variant="chip"
         numberOfLines={1}
         aria-label={`Hosted by ${host.displayName}`}
-        style={styles.name}
+        style={styles.shrink}
       >
         {host.displayName}
       </Text>
-      <TrustBadge brief={!hasRoom} person={host} />
-    </View>
+      <TrustBadge brief={isBrief} person={host} />
+    </Pressable>
   );
 }
 
@@ -115,7 +131,7 @@ const styles = StyleSheet.create({
   apart: { justifyContent: 'space-between' },
   place: { flexDirection: 'row' },
   host: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: 5 },
-  name: { flexShrink: 1, maxWidth: 120 },
+  filling: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   whole: { flexShrink: 0 },
   struck: { textDecorationLine: 'line-through' },

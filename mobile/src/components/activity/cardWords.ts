@@ -23,7 +23,13 @@ export type CardFacts = Pictured &
   Restrictions &
   Pick<
     Activity,
-    'durationMin' | 'repeat' | 'timezone' | 'placeName' | 'placeVisibility' | 'distanceKm'
+    | 'durationMin'
+    | 'repeat'
+    | 'approval'
+    | 'timezone'
+    | 'placeName'
+    | 'placeVisibility'
+    | 'distanceKm'
   > & {
     hostMeetsRestrictions?: boolean;
     host: ComponentProps<typeof Avatar>['person'] & ComponentProps<typeof TrustBadge>['person'];
