@@ -27,7 +27,15 @@ const TARGETS = [
 ];
 
 const BUILD_SETTINGS = ['APP_VARIANT', 'SERVER_URL', 'MAPBOX_TOKEN', 'SENTRY_DSN'];
-const NOT_SOURCE = new Set(['.expo', 'android', 'dist', 'ios', 'node_modules', 'test']);
+const NOT_SOURCE = new Set([
+  '.expo',
+  'android',
+  'dist',
+  'generated',
+  'ios',
+  'node_modules',
+  'test',
+]);
 
 const filesIn = (folder: string, skip = new Set<string>()): string[] =>
   readdirSync(folder)

@@ -1,8 +1,6 @@
 // Each category's icon, and the gradient that stands in for a missing photo.
-import type Ionicons from '@expo/vector-icons/Ionicons';
 import { CATEGORY_GRADIENTS as GRADIENTS, type Category } from '@nearby/core';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
+import type { IconName } from './icons';
 
 export const categoryLooks: Record<Category, { icon: IconName; gradient: [string, string] }> = {
   sports: { icon: 'football', gradient: GRADIENTS.sports },

@@ -1,9 +1,9 @@
 // The trust score as a ring, in the colours of the badge that stands for it elsewhere.
 import { TRUST, trustLevel, type PublicUser, type TrustLevel } from '@nearby/core';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components';
 import { useTheme, type ColorName } from '@/theme';
+import { Circle, Svg } from './shapes';
 
 const SIZE = 94;
 const STROKE = 9;
@@ -35,10 +35,12 @@ export function TrustRing({ person }: { person: PublicUser }) {
       aria-label={`Trust score ${score} of ${TRUST.max}`}
       style={styles.ring}
     >
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-        <Circle {...circle} strokeOpacity={0.15} />
-        <Circle {...circle} strokeDasharray={[(LENGTH * score) / TRUST.max, LENGTH]} />
-      </Svg>
+      <View style={styles.drawing}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...circle} strokeOpacity={0.15} />
+          <Circle {...circle} strokeDasharray={`${(LENGTH * score) / TRUST.max} ${LENGTH}`} />
+        </Svg>
+      </View>
       <Text variant="display" maxFontSizeMultiplier={1.2}>
         {score}
       </Text>
