@@ -1,6 +1,7 @@
 // Each activity's thread, newest first. Its screen and the detail screen read this one copy.
 import type { Message } from '@nearby/core';
 import { infiniteQueryOptions } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { read } from '@/api/client';
 import { hasCode } from '@/api/errors';
 import { byCursor, itemsOf, withItems } from '@/api/paging';
@@ -38,6 +39,13 @@ export async function reloadThread(id: string) {
   const query = threadQuery(id);
   await queryClient.cancelQueries(query);
   if (queryClient.getQueryState(query.queryKey)) await queryClient.prefetchInfiniteQuery(query);
+}
+
+/** For a control that leads to unread messages, so that they open without a wait. */
+export function useThreadAhead(id: string | undefined) {
+  useEffect(() => {
+    if (id) void queryClient.prefetchInfiniteQuery(threadQuery(id));
+  }, [id]);
 }
 
 /** Those that have closed are dropped instead, or the device would keep them for good. */

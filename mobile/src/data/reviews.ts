@@ -1,6 +1,7 @@
 // An activity's review sheet, the activities that wait for one, and sending reviews.
 import type { Mark, ReviewBatch, ReviewSheet } from '@nearby/core';
 import { queryOptions } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { read } from '@/api/client';
 import { hasCode } from '@/api/errors';
 import { cachedUnder, queryClient, readAgain } from '@/api/queryClient';
@@ -19,6 +20,14 @@ export const reviewSheetQuery = (activityId: string) =>
     queryFn: () => readSheet(activityId),
     staleTime: 0,
   });
+
+/** For a control that leads to the sheet, so that it opens without a wait. */
+export function useSheetAhead(activityId: string | undefined) {
+  useEffect(() => {
+    if (!activityId) return;
+    void queryClient.prefetchQuery({ ...reviewSheetQuery(activityId), staleTime: Infinity });
+  }, [activityId]);
+}
 
 export const peopleOnSheets = () =>
   cachedUnder<ReviewSheet>(REVIEWS_KEY).flatMap(({ data }) => data.items);

@@ -7,7 +7,7 @@ import { useReader } from '@/device/clock';
 import { toAgenda } from '@/features/myActivities/agenda';
 import { tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
-import { spoil } from '../support/fakes/network';
+import { hang, spoil } from '../support/fakes/network';
 import { renderApp } from '../support/renderApp';
 import { join, newPerson, publish, publishEnded } from '../support/server';
 
@@ -68,6 +68,24 @@ test('the nudge counts past the first page, and opens the activity that closes f
   await screen.findByText('21 activities to review');
   await tap('Review');
   expect(app.getPathname()).toBe(`/activity/${first.id}/review`);
+});
+
+test('unread messages and the people to review open without waiting for an answer', async () => {
+  const [me, tom] = await Promise.all([newPerson(), newPerson({ displayName: 'Tom' })]);
+  await publishEnded(tom, [me]);
+  const picnic = await join(tom, await publish(me, { title: 'Picnic' }));
+  await tom.call('POST', `/activities/${picnic.id}/messages`, { text: 'I bring the bread' });
+  renderApp('/mine', { as: me });
+  await screen.findByText('1 activity to review');
+  await screen.findByLabelText('Unread messages in Picnic');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  spoil('GET', hang);
+  await tap('Review');
+  await screen.findByLabelText('Review of Tom');
+  await tap('Back');
+  await tap('Unread messages in Picnic');
+  await screen.findByText('I bring the bread');
 });
 
 test('every page of upcoming activities is read', async () => {

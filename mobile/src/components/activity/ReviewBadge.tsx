@@ -2,6 +2,7 @@
 import { reviewsCloseAt, type Activity } from '@nearby/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useSheetAhead } from '@/data/reviews';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii, sizes, space } from '@/theme';
 import { Icon } from '../Icon';
@@ -13,7 +14,9 @@ export function ReviewBadge({ activity }: { activity: Activity }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { now } = useReader();
-  if (!awaitsReviews(activity, now)) return null;
+  const isDue = awaitsReviews(activity, now);
+  useSheetAhead(isDue ? activity.id : undefined);
+  if (!isDue) return null;
   const left = timeLeft(reviewsCloseAt(activity), now);
 
   return (

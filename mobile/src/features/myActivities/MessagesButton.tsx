@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { IconButton } from '@/components';
 import { useUnreadEntryOf } from '@/data/inbox';
+import { useThreadAhead } from '@/data/messages';
 import { useReader } from '@/device/clock';
 import { makeStyles, radii } from '@/theme';
 
@@ -13,7 +14,9 @@ export function MessagesButton({ activity }: { activity: Activity }) {
   const { id, title, viewer } = activity;
   const isUnread = useUnreadEntryOf(id) !== undefined;
   const mayBeOpen = useReader(({ now }) => now < threadClosesAt(activity).getTime());
-  if (viewer.state !== 'joined' || !(mayBeOpen || isUnread)) return null;
+  const isJoined = viewer.state === 'joined';
+  useThreadAhead(isJoined && isUnread ? id : undefined);
+  if (!isJoined || !(mayBeOpen || isUnread)) return null;
 
   return (
     <View>

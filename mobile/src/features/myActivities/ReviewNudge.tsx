@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { Notice } from '@/components';
 import { timeLeft } from '@/components/activity/reviewWindow';
-import { waitingReviewsQuery } from '@/data/reviews';
+import { useSheetAhead, waitingReviewsQuery } from '@/data/reviews';
 import { useReader } from '@/device/clock';
 import { space } from '@/theme';
 
@@ -12,6 +12,7 @@ export function ReviewNudge() {
   const navigation = useNavigation();
   const { now } = useReader();
   const { next, activityCount = 0 } = useQuery(waitingReviewsQuery).data ?? {};
+  useSheetAhead(next?.activityId);
   if (!next || now >= toMs(next.closesAt)) return null;
 
   return (
