@@ -10,9 +10,12 @@ import { useReader } from '@/device/clock';
 import { useReading } from './useReading';
 import { useSending } from './useSending';
 
+/** A server that dies between saving a message and announcing it leaves the others’ sockets deaf. */
+const READ_AGAIN_MS = 20_000;
+
 export function useThread(id: string) {
   const { data: activity } = useActivity(id);
-  const thread = useInfiniteQuery(threadQuery(id));
+  const thread = useInfiniteQuery({ ...threadQuery(id), refetchInterval: READ_AGAIN_MS });
   const { data, error, isFetching, refetch } = thread;
   const now = useReader((reader) => reader.now);
   const online = useOnline();
