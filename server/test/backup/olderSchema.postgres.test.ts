@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { backUp } from '../../src/app/backup/backUp';
-import { appliedMigrations } from '../../src/app/backup/catalogue';
+import { appliedMigrations } from '../../src/platform/db/migrate';
 import { restore } from '../../src/app/backup/restore';
 import { withSource, withTarget } from '../../src/app/backup/storage';
 import { applyMigrations } from '../../src/platform/db/migrate';

@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import { HOUR_MS } from '@nearby/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { migrate } from '../../src/platform/db/migrate';
 import { freshStorage, startNode, serverWithOwnStorage } from '../support';
 
-const { signUp, publish, nobody, clock } = await serverWithOwnStorage();
+const { signUp, publish, nobody, clock, context } = await serverWithOwnStorage();
 
 test('with little room it refuses writes, says so, keeps reading, and recovers unaided', async () => {
   const host = await signUp();
@@ -24,6 +25,7 @@ test('with little room it refuses writes, says so, keeps reading, and recovers u
   for (const path of ['/me', '/me/activities', '/notifications', '/activities?scope=global']) {
     expect((await host.get(path)).status, path).toBe(200);
   }
+  await expect(migrate(context.database), 'as at a restart').resolves.toBeUndefined();
 
   disk.mockRestore();
   expect((await edit()).body.title).toBe('Renamed');

@@ -5,7 +5,8 @@ import path from 'node:path';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { folderMediaStore, mediaFolder } from '../../model/media/mediaStore';
-import { appliedMigrations, listSequences, listTables, prepareTransaction } from './catalogue';
+import { appliedMigrations } from '../../platform/db/migrate';
+import { listSequences, listTables, prepareTransaction } from './catalogue';
 import {
   type Entry,
   FORMAT,

@@ -33,14 +33,6 @@ export async function listSequences(db: Db) {
   return rows;
 }
 
-/** None in a database that Nearby has never opened. */
-export async function appliedMigrations(db: Db): Promise<string[]> {
-  const table = await sql`select where to_regclass('schema_migrations') is not null`.execute(db);
-  if (table.rows.length === 0) return [];
-  const names = sql<{ name: string }>`select name from schema_migrations order by name`;
-  return (await names.execute(db)).rows.map(({ name }) => name);
-}
-
 /** For this transaction: no time limits, and values as text that reads back exactly anywhere. */
 export async function prepareTransaction(db: Db): Promise<void> {
   const settings = {

@@ -2,8 +2,8 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { holdLock } from '../../platform/db/locks';
-import { applyMigrations } from '../../platform/db/migrate';
-import { appliedMigrations, listTables, prepareTransaction, type Table } from './catalogue';
+import { appliedMigrations, applyMigrations } from '../../platform/db/migrate';
+import { listTables, prepareTransaction, type Table } from './catalogue';
 import type { Manifest } from './format';
 import { dropIndexesAndForeignKeys } from './inBulk';
 

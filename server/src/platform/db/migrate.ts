@@ -4,12 +4,24 @@ import type { Database, Db } from './database';
 import { holdLock } from './locks';
 import { migrations } from './migrations';
 
-/** Runs those of the `wanted` migrations that have not run yet, in the caller's transaction. */
+/** None in a database that Nearby has never opened. */
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const table = await sql`select where to_regclass('schema_migrations') is not null`.execute(db);
+  if (table.rows.length === 0) return [];
+  const names = sql<{ name: string }>`select name from schema_migrations order by name`;
+  return (await names.execute(db)).rows.map(({ name }) => name);
+}
+
+/**
+ * Runs those of the `wanted` migrations that have not run yet, in the caller's transaction. With
+ * none to run it writes nothing, so a server also starts on a disk that is nearly full.
+ */
 export async function applyMigrations(db: Db, wanted = Object.keys(migrations)): Promise<void> {
   await holdLock(db, 'migrations');
-  await sql`create table if not exists schema_migrations (name text primary key)`.execute(db);
-  const { rows } = await sql<{ name: string }>`select name from schema_migrations`.execute(db);
-  const applied = new Set(rows.map(({ name }) => name));
+  const applied = new Set(await appliedMigrations(db));
+  if (applied.size === 0) {
+    await sql`create table if not exists schema_migrations (name text primary key)`.execute(db);
+  }
   if ([...applied].some((name) => !(name in migrations))) {
     throw new Error('This database was made by a newer release. Upgrade Nearby to open it.');
   }
