@@ -22,7 +22,7 @@ vi.setConfig({ testTimeout: 6000 * CASES });
 
 const { local, behindProxy, people, examples, errors, reset } = await world();
 
-// The document leaves out the two web apps' files.
+// The document leaves out the two web apps' files and the fixed pages.
 const file = {
   in: 'path',
   name: 'page',
@@ -31,6 +31,12 @@ const file = {
 };
 const page = { get: { parameters: [file] } };
 const pages: Paths = { '/app/{page}': page, '/console/{page}': page };
+for (const path of [
+  ...['/rules', '/privacy', '/delete-account'],
+  ...['/.well-known/apple-app-site-association', '/.well-known/assetlinks.json'],
+]) {
+  pages[path] = { get: {} };
+}
 const operations = operationsOf({
   ...(await local.nobody.get('/openapi.json')).body.paths,
   ...pages,

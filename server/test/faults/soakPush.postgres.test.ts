@@ -3,9 +3,11 @@ import { DAY_MS } from '@nearby/core';
 import { expect, test } from 'vitest';
 import { standInWebhook } from '../notifications/standInWebhook';
 import { activityBodyAt, freshStorage, signUpAt, succeeded } from '../support';
+import { ROUNDS } from './effort';
 import { serverProcesses } from './processes';
 
-const KILLS = 20;
+/** At least one for each of the webhook's moods. */
+const KILLS = Math.max(ROUNDS, 4);
 const { serve } = await serverProcesses();
 const webhook = await standInWebhook();
 

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { loadKeyedHash } from '../../src/model/accounts/hashes';
 import { mediaFolder } from '../../src/model/media/mediaStore';
-import { PROFILE, signUpAt, succeeded, testServer, type Person } from '../support';
+import { BERLIN, PROFILE, signUpAt, succeeded, testServer, type Person } from '../support';
 import { allPages, idsOf, inboxOf, inboxTypes, outcome, scene, signUpMany } from '../support/scene';
 import { appoint, newModerator, report, trySignIn, uploadPhoto } from './support';
 
@@ -119,6 +119,43 @@ test('only reports keep their phone, name or photos, and the scores they gave st
   expect(await placesHolding(traces)).toContain('reports');
   await passDays(1);
   expect(await placesHolding(traces)).toEqual([]);
+});
+
+test('a series, alerts, messages, marks and waiting pushes keep nothing of the account', async () => {
+  const { activity, path, host, guests } = await scene(server, { guests: 1 });
+  await succeeded(host.post(`${path}/messages`, { text: 'Marzipan' }));
+  clock.advance(DAY_MS + 2 * HOUR_MS);
+  await succeeded(host.post(`${path}/reviews`, { absent: [guests[0].id] }));
+  await server.publish(host, { repeat: 'weekly', description: 'Marzipan' });
+  await succeeded(host.post('/alerts', { ...BERLIN, q: 'Marzipan' }));
+  await succeeded(guests[0].post('/alerts', { hostId: host.id }));
+  const [{ id: notificationId }] = await inboxOf(host);
+  await db
+    .insertInto('pushes')
+    .values({ notificationId, attempts: 1, dueAt: clock.now() })
+    .execute();
+
+  const traces = ['Marzipan', notificationId];
+  expect(await placesHolding(traces)).toEqual([
+    'activities',
+    'alerts',
+    'messages',
+    'notifications',
+    'pushes',
+    'series',
+  ]);
+  await remove(host);
+  expect(await placesHolding(traces)).toEqual([]);
+  expect(await placesHolding([host.id])).toEqual([
+    'activities',
+    'former_numbers',
+    'messages',
+    'notifications',
+    'participations',
+    'series',
+    'users',
+  ]);
+  expect(await placesHolding([activity.id])).toContain('marks');
 });
 
 test('renaming oneself to the words of a report, then deleting, changes none of it', async () => {

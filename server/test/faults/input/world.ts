@@ -107,7 +107,15 @@ export async function world() {
     media: { ...folderMediaStore(await scratchFolder()), remove: async () => undefined },
     sms: { send: async () => undefined },
   };
-  const local = await serverWithOwnStorage({ ...shared, env: { WEB_DIR, CONSOLE_DIR: WEB_DIR } });
+  const local = await serverWithOwnStorage({
+    ...shared,
+    env: {
+      WEB_DIR,
+      CONSOLE_DIR: WEB_DIR,
+      IOS_APP_ID: 'ABCDE12345.com.example.meet',
+      ANDROID_CERT_SHA256: 'ab'.repeat(32),
+    },
+  });
   const behindProxy = await serverWithOwnStorage({
     ...shared,
     local: false,

@@ -1,13 +1,27 @@
 // Holds a server to the ledger, and settles each unanswered request as wholly saved or not at all.
-import type { ActivityDetail, Notification } from '@nearby/core';
+import type { Activity, ActivityDetail, Message, Notification } from '@nearby/core';
 import { expect } from 'vitest';
 import { httpClient, succeeded } from '../../support';
 import { idsOf } from '../../support/scene';
-import { descriptionOf, type Ledger, type Member, recordState, type Upcoming } from './ledger';
+import { descriptionOf, recordState } from './ledger';
+import type { Ledger, Member, Organiser, Upcoming } from './ledger';
 
 const reader = (url: string) => (person: Member, path: string) =>
   succeeded(httpClient(url, person.token).get(path));
 type Read = ReturnType<typeof reader>;
+
+async function wholeList<Item>(read: Read, person: Member, path: string) {
+  const items: Item[] = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await read(person, `${path}?limit=100&cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
+
+const wholeInbox = (read: Read, person: Member) =>
+  wholeList<Notification>(read, person, '/notifications');
 
 async function auditRoster(read: Read, activity: Upcoming) {
   const { host, regular, seats } = activity;
@@ -41,6 +55,25 @@ async function auditRoster(read: Read, activity: Upcoming) {
   if (waiting.length > 0) expect(shown.joinedCount, 'with people waiting').toBe(shown.spots);
 }
 
+async function auditThread(read: Read, { id, host, messages }: Upcoming) {
+  const thread = await wholeList<Message>(read, host, `/activities/${id}/messages`);
+  const texts = thread.map(({ text }) => text);
+  for (const [text, isSaved] of messages) {
+    if (isSaved || texts.includes(text)) messages.set(text, true);
+    else messages.delete(text);
+  }
+  expect(texts.sort(), 'messages').toEqual([...messages.keys()].sort());
+}
+
+async function auditSeries(read: Read, organiser: Organiser) {
+  const { host, follower, series, perhaps } = organiser;
+  const dates = (await wholeList<Activity>(read, host, '/me/activities')).filter((a) => a.repeat);
+  expect([series, perhaps], 'series, at two dates each').toContain(dates.length / 2);
+  Object.assign(organiser, { series: dates.length / 2, perhaps: undefined });
+  const matches = async () => (await wholeInbox(read, follower)).filter((n) => n.type === 'match');
+  await expect.poll(matches, { interval: 500 }).toHaveLength(organiser.series);
+}
+
 async function auditSheets(read: Read, { sheets }: Ledger, person: Member) {
   const { items: ended } = await read(person, '/me/activities?when=past&limit=100');
   for (const sheet of sheets.filter(({ reviewer }) => reviewer === person)) {
@@ -55,7 +88,9 @@ async function auditSheets(read: Read, { sheets }: Ledger, person: Member) {
 /** Worked out from the reviews alone, without the server's running totals. */
 function profileOf({ sheets }: Ledger, person: Member) {
   const received = sheets.flatMap(({ reviewer, written }) =>
-    written.filter(({ revieweeId }) => revieweeId === person.id).map((r) => ({ ...r, reviewer })),
+    written
+      .filter((r) => r.revieweeId === person.id && !r.isAbsent)
+      .map((r) => ({ ...r, reviewer })),
   );
   // Each reviewer works through their sheets in order, so their last review is the one that stands.
   const reviews = [...new Map(received.map((review) => [review.reviewer, review])).values()];
@@ -73,16 +108,6 @@ function profileOf({ sheets }: Ledger, person: Member) {
   };
 }
 
-async function wholeInbox(read: Read, person: Member) {
-  const entries: Notification[] = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await read(person, `/notifications?limit=100&cursor=${cursor}`);
-    entries.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return entries;
-}
-
 async function auditInbox(read: Read, { upcoming, sheets }: Ledger, person: Member) {
   const inbox = await wholeInbox(read, person);
   const expectEntries = (type: string, id: string, count: number) =>
@@ -91,10 +116,11 @@ async function auditInbox(read: Read, { upcoming, sheets }: Ledger, person: Memb
       `${type} notifications`,
     ).toBe(count);
 
-  for (const { id, host, regular, seats, edit } of upcoming) {
+  for (const { id, host, regular, seats, edit, messages } of upcoming) {
     const seat = seats.find(({ guest }) => guest === person);
     if (seat) expectEntries('promoted', id, seat.promotions);
     if (person === regular) expectEntries('edited', id, Math.min(edit.number, 5));
+    if (person === regular) expectEntries('message', id, Math.min(messages.size, 1));
     if (person === host) expectEntries('joined', id, 1 + seats.filter((s) => s.hasJoined).length);
   }
   for (const { reviewer, activityId } of sheets) {
@@ -108,6 +134,8 @@ export async function audit(url: string, ledger: Ledger) {
     Promise.all(ledger.people.map(check));
 
   await Promise.all(ledger.upcoming.map((activity) => auditRoster(read, activity)));
+  await Promise.all(ledger.upcoming.map((activity) => auditThread(read, activity)));
+  await Promise.all(ledger.organisers.map((organiser) => auditSeries(read, organiser)));
   await forEveryone((person) => auditSheets(read, ledger, person));
   await forEveryone(async (person) => {
     // The sweep may still be catching up.
@@ -118,13 +146,19 @@ export async function audit(url: string, ledger: Ledger) {
 }
 
 /** Fails if the soak never did one of the things that it is there to check. */
-export function summary({ upcoming, sheets }: Ledger) {
+export function summary({ upcoming, sheets, organisers }: Ledger) {
+  const verdicts = sheets.flatMap(({ written }) => written);
   const total = (counts: number[]) => counts.reduce((sum, count) => sum + count, 0);
   const done = {
     edits: total(upcoming.map(({ edit }) => edit.number)),
     promotions: total(upcoming.flatMap(({ seats }) => seats.map((seat) => seat.promotions))),
-    reviews: total(sheets.map(({ written }) => written.length)),
+    messages: total(upcoming.map(({ messages }) => messages.size)),
+    series: total(organisers.map(({ series }) => series)),
+    reviews: verdicts.filter(({ isAbsent }) => !isAbsent).length,
+    marks: verdicts.filter(({ isAbsent }) => isAbsent).length,
   };
   expect(Object.values(done)).not.toContain(0);
-  return `${done.edits} edits, ${done.promotions} promotions, ${done.reviews} reviews`;
+  return Object.entries(done)
+    .map(([what, count]) => `${count} ${what}`)
+    .join(', ');
 }

@@ -1,10 +1,11 @@
-// Everyone joins, leaves, waits, edits and reviews at once, and keeps the ledger as answers come.
-import { REVIEW_TAGS } from '@nearby/core';
+// Everyone joins, leaves, publishes, edits, writes and reviews at once, and keeps the ledger.
+import { randomUUID } from 'node:crypto';
+import { LIMITS, REVIEW_TAGS } from '@nearby/core';
 import { expect } from 'vitest';
-import { httpClient } from '../../support';
+import { activityBodyAt, httpClient } from '../../support';
 import { dice } from '../samples';
 import { descriptionOf, recordState } from './ledger';
-import type { Ledger, Member, Seat, Sheet, Upcoming } from './ledger';
+import type { Ledger, Member, Organiser, Seat, Sheet, Upcoming } from './ledger';
 
 /** The request may or may not have been saved. */
 class Unanswered extends Error {}
@@ -41,28 +42,53 @@ async function edit({ roll, write }: Turn, activity: Upcoming) {
   activity.perhaps = undefined;
 }
 
+async function say({ write }: Turn, { id, messages }: Upcoming) {
+  const text = randomUUID();
+  messages.set(text, false);
+  if (await write('POST', `/activities/${id}/messages`, { text })) messages.set(text, true);
+  else messages.delete(text);
+}
+
+async function startSeries({ write }: Turn, organiser: Organiser) {
+  organiser.perhaps = organiser.series + 1;
+  const body = activityBodyAt(new Date(), { repeat: 'weekly' });
+  if (await write('POST', '/activities', body)) organiser.series++;
+  organiser.perhaps = undefined;
+}
+
 async function review({ roll, write }: Turn, sheet: Sheet) {
-  const reviews = sheet.others
+  const verdicts = sheet.others
     .slice(sheet.written.length)
     .slice(0, 1 + roll(2))
-    .map((revieweeId) => ({ revieweeId, stars: 1 + roll(5), tags: [REVIEW_TAGS[roll(6)]!] }));
-  sheet.perhaps = reviews;
-  const saved = await write('POST', `/activities/${sheet.activityId}/reviews`, { reviews });
-  if (saved) sheet.written.push(...reviews);
+    .map((revieweeId) => ({
+      revieweeId,
+      stars: 1 + roll(5),
+      tags: [REVIEW_TAGS[roll(6)]!],
+      isAbsent: roll(4) === 0,
+    }));
+  sheet.perhaps = verdicts;
+  const saved = await write('POST', `/activities/${sheet.activityId}/reviews`, {
+    reviews: verdicts.flatMap(({ isAbsent, ...given }) => (isAbsent ? [] : [given])),
+    absent: verdicts.flatMap(({ isAbsent, revieweeId }) => (isAbsent ? [revieweeId] : [])),
+  });
+  if (saved) sheet.written.push(...verdicts);
   sheet.perhaps = undefined;
 }
 
-function takeTurn(turn: Turn, person: Member, { upcoming, sheets }: Ledger) {
+function takeTurn(turn: Turn, person: Member, { upcoming, sheets, organisers }: Ledger) {
   const sheet = sheets.find((s) => s.reviewer === person && s.written.length < s.others.length);
   if (sheet && turn.roll(5) === 0) return review(turn, sheet);
-  const hosted = upcoming.find(({ host }) => host === person);
-  if (hosted) return edit(turn, hosted);
-  const activity = upcoming[turn.roll(upcoming.length)]!;
-  return changeSeat(
-    turn,
-    activity,
-    activity.seats.find(({ guest }) => guest === person)!,
+  const organiser = organisers.find(
+    ({ host, series }) => host === person && series < LIMITS.alerts.matchesPerDay,
   );
+  if (organiser && turn.roll(25) === 0) return startSeries(turn, organiser);
+  const wantsToWrite = turn.roll(4) === 0;
+  const hosted = upcoming.find(({ host }) => host === person);
+  if (hosted) return (wantsToWrite ? say : edit)(turn, hosted);
+  const activity = upcoming[turn.roll(upcoming.length)]!;
+  const seat = activity.seats.find(({ guest }) => guest === person)!;
+  if (wantsToWrite && seat.state === 'joined') return say(turn, activity);
+  return changeSeat(turn, activity, seat);
 }
 
 interface Round {
@@ -84,11 +110,12 @@ export async function crowdUntilFault(ledger: Ledger, { urls, seed, faultAfter, 
       const client = httpClient(urls[roll(urls.length)]!, person.token);
       const answer = await client.request(method, path, body).catch(() => undefined);
       if (striking && (!answer || answer.status === 503)) throw new Unanswered();
+      if (answer?.body.error?.code === 'too_many_messages') return undefined;
       // 400 is an edit that asks for fewer spots than are taken.
       expect(answer, `${method} ${path}`).toMatchObject({
-        status: expect.toBeOneOf([200, 400, 409]),
+        status: expect.toBeOneOf([200, 201, 400, 409]),
       });
-      if (answer!.status !== 200) return undefined;
+      if (answer!.status >= 400) return undefined;
       if (++acknowledged === faultAfter) striking = fault();
       return answer!.body;
     };

@@ -31,21 +31,34 @@ export interface Upcoming {
   seats: Seat[];
   edit: { number: number; spots: number };
   perhaps?: Upcoming['edit'];
+  /** By its text, whether a message is known to be saved. */
+  messages: Map<string, boolean>;
 }
 
-/** One person's reviews for one activity that has ended. */
+/** Someone who starts weekly series, and the one person who has an alert for them. */
+export interface Organiser {
+  host: Member;
+  follower: Member;
+  series: number;
+  perhaps?: number;
+}
+
+type Verdict = Review & { isAbsent: boolean };
+
+/** One person's reviews and marks for one activity that has ended. */
 export interface Sheet {
   activityId: string;
   reviewer: Member;
   others: string[];
-  written: Review[];
-  perhaps?: Review[];
+  written: Verdict[];
+  perhaps?: Verdict[];
 }
 
 export interface Ledger {
   people: Member[];
   upcoming: Upcoming[];
   sheets: Sheet[];
+  organisers: Organiser[];
 }
 
 export const descriptionOf = ({ number }: Upcoming['edit']) => `Edit ${number}`;
@@ -62,7 +75,7 @@ export async function seedLedger(env: Record<string, string>, endedCount: number
   const clock = fakeClock(new Date(Date.now() - 2 * DAY_MS).toISOString());
   const server = await startTestServer({ env, clock });
   const people = await signUpMany(server, PEOPLE);
-  const ledger: Ledger = { people, upcoming: [], sheets: [] };
+  const ledger: Ledger = { people, upcoming: [], sheets: [], organisers: [] };
 
   for (const [index, host] of people.slice(0, UPCOMING).entries()) {
     const edit = { number: 0, spots: 5 };
@@ -73,7 +86,13 @@ export async function seedLedger(env: Record<string, string>, endedCount: number
     const seats = people
       .slice(UPCOMING)
       .map((guest) => ({ guest, state: 'none', promotions: 0, hasJoined: false }));
-    ledger.upcoming.push({ id, host, regular, seats, edit });
+    ledger.upcoming.push({ id, host, regular, seats, edit, messages: new Map() });
+  }
+
+  for (const [index, host] of people.slice(UPCOMING).entries()) {
+    const follower = people[index]!;
+    await succeeded(follower.post('/alerts', { hostId: host.id }));
+    ledger.organisers.push({ host, follower, series: 0 });
   }
 
   for (let index = 0; index < endedCount; index++) {
