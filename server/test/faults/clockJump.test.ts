@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { requestLimit } from '../../src/model/accounts/requestLimit';
 import { profileOf, rating, review } from '../reviews/support';
 import { newPhone, succeeded, testServer } from '../support';
+import { inboxTypes } from '../support/scene';
 
 const { signUp, publish, nobody, clock, context, runChores } = await testServer();
 
@@ -35,6 +36,19 @@ test('an activity that it completed is open again, and completes once at its rea
   expect(await inbox()).toMatchObject([{ type: 'reviewPrompt' }, { type: 'edited' }]);
   for (const person of [host, guest, late])
     expect((await profileOf(person)).activitiesAttended).toBe(1);
+});
+
+test('a request that it let lapse is open again, and lapses at the real start', async () => {
+  const [host, asker] = [await signUp(), await signUp()];
+  const { id } = await publish(host, { startAt: clock.in(23 * HOUR_MS), approval: true });
+  await succeeded(asker.post(`/activities/${id}/join`));
+  await whileAhead(runChores);
+  expect(await inboxTypes(asker)).toEqual(['declined']);
+  await runChores();
+  expect(await inboxTypes(asker)).toEqual([]);
+  clock.advance(23 * HOUR_MS);
+  await runChores();
+  expect(await inboxTypes(asker)).toEqual(['declined']);
 });
 
 test('codes and a lock that it dated keep nobody from signing in', async () => {

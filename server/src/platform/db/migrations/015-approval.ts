@@ -26,6 +26,7 @@ export default [
   `create unique index one_date_a_week on activities (series_id, series_week)
     where series_id is not null`,
   `create index requests_to_lapse on activities (start_at) where approval and not requests_lapsed`,
+  `create index lapsed_requests on activities (start_at) where requests_lapsed`,
 
   `alter table notifications drop constraint known_notification_type,
     add constraint known_notification_type check (type in ('edited', 'cancelled', 'joined',
