@@ -126,7 +126,8 @@ test('a series, alerts, messages, marks and waiting pushes keep nothing of the a
   await succeeded(host.post(`${path}/messages`, { text: 'Marzipan' }));
   clock.advance(DAY_MS + 2 * HOUR_MS);
   await succeeded(host.post(`${path}/reviews`, { absent: [guests[0].id] }));
-  await server.publish(host, { repeat: 'weekly', description: 'Marzipan' });
+  const photoUrl = await uploadPhoto(host);
+  await server.publish(host, { repeat: 'weekly', description: 'Marzipan', photoUrl });
   await succeeded(host.post('/alerts', { ...BERLIN, q: 'Marzipan' }));
   await succeeded(guests[0].post('/alerts', { hostId: host.id }));
   const [{ id: notificationId }] = await inboxOf(host);
@@ -135,10 +136,11 @@ test('a series, alerts, messages, marks and waiting pushes keep nothing of the a
     .values({ notificationId, attempts: 1, dueAt: clock.now() })
     .execute();
 
-  const traces = ['Marzipan', notificationId];
+  const traces = ['Marzipan', photoUrl, notificationId];
   expect(await placesHolding(traces)).toEqual([
     'activities',
     'alerts',
+    'media',
     'messages',
     'notifications',
     'pushes',
