@@ -2,29 +2,16 @@
 // refuse anything. Messages are not screened: moderators read only those that someone reports.
 import { randomUUID } from 'node:crypto';
 import { LIMITS, type NewReport, type ReportedContent } from '@nearby/core';
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 import type { Db } from '../platform/db/database';
+import { listedWordsIn } from './listedWords';
 import { activityContent, copyOf, profileContent, type ReportedPerson } from './reportedContent';
 import type { HeldActivity } from './roster/heldActivity';
-
-const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
-
-/** The list's own spellings, since a report's note outlives the person's words. */
-function listedWordsIn({ name, description, place }: ReportedContent) {
-  const visible = [name, description, place].join('\n').replace(/\p{Cf}/gu, '');
-  const words = matcher
-    .getAllMatches(visible, true)
-    .map(
-      (match) => englishDataset.getPayloadWithPhraseMetadata(match).phraseMetadata?.originalWord,
-    );
-  return [...new Set(words)];
-}
 
 type Target = Pick<NewReport, 'targetType' | 'targetId'> & { subjectId: string };
 
 /** The subject's account is held. A target has one open flag, and none for text already judged. */
 async function screen(db: Db, target: Target, content: ReportedContent, createdAt: Date) {
-  const words = listedWordsIn(content);
+  const words = listedWordsIn([content.name, content.description, content.place].join('\n'));
   if (words.length === 0) return;
 
   const { seenPhotoUrl, ...text } = copyOf(content);
@@ -37,6 +24,7 @@ async function screen(db: Db, target: Target, content: ReportedContent, createdA
     .executeTakeFirst();
   if (earlier) return;
 
+  // Not as the person wrote them, since a report's note outlives their words.
   const note = `May contain: ${words.join(', ')}`.slice(0, LIMITS.reportNote.max);
   const flag = { id: randomUUID(), isAutomatic: true, reason: 'other', note, createdAt } as const;
   await db

@@ -1,5 +1,6 @@
 // Text that the word filter flags is saved as it is, and comes before the moderators.
 import { expect, test } from 'vitest';
+import { listedWordsIn } from '../../src/model/listedWords';
 import { succeeded, testServer } from '../support';
 import { allPages, scene } from '../support/scene';
 import { newModerator, report } from './support';
@@ -23,6 +24,14 @@ test.each([
       person: { id: host.id },
     },
   ]);
+});
+
+test('a listed word counts with its endings and compounds, and not inside another word', () => {
+  const isFlagged = (text: string) => listedWordsIn(text).length > 0;
+  const harmless = 'cumin Fukuoka Anusha Harshit shiitake Penistone rapeseed Dickson Cummings';
+  const rude = 'fuckwit bullshit shitty assholes dickhead fuuuckkk faggot raped cocksucker a$$';
+  expect(harmless.split(' ').filter(isFlagged)).toEqual([]);
+  expect(rude.split(' ').filter((word) => !isFlagged(word))).toEqual([]);
 });
 
 test('harmless words, and what only guests may read, reach no moderator', async () => {
