@@ -1,7 +1,8 @@
 // Devices that end with their session and choose their topics, and pushes that wait for delivery.
 export default [
-  // A push token can be longer than a B-tree takes. Earlier tokens are not push tokens, so they get
-  // no topics.
+  // Earlier rows hold no push token and have no session to end with. An app registers as it starts.
+  `delete from devices`,
+  // A push token can be longer than a B-tree takes.
   `alter table devices drop constraint devices_pkey,
     alter token set not null,
     add session_hash text references sessions on delete cascade,
