@@ -73,6 +73,15 @@ test('in front, socket and repeated push show once, and nothing of a thread in s
   expect(shownBodies()).toHaveLength(2);
 });
 
+test('in front, news whose push is overdue shows all the same, and only once', async () => {
+  const { guest, id, cancel } = await hike();
+  await openApp('/settings', guest);
+  await cancel();
+  await waitFor(() => expect(shownBodies()).toEqual([CANCELLED]));
+  await deliver((await postsAbout(id, 1))[0]);
+  expect(shownBodies()).toEqual([CANCELLED]);
+});
+
 test('the server follows quick toggles and a new token, and a silent push moves the reminder', async () => {
   const { guest, id, moveTo } = await hike();
   await openApp('/settings', guest);

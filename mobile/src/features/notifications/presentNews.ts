@@ -38,38 +38,53 @@ async function makeRoomFor({ id, activityId }: Notification) {
   await useSeen.setState({ shownMessages: { ...shownMessages, [activityId]: id } });
 }
 
+const isSettled = (id: string) => useSeen.getState().settledIds.includes(id);
+
 async function isWanted({ id, type, activityId }: Subject) {
-  const [{ settledIds }, { notify }] = await Promise.all([hydrated(useSeen), readLocalSettings()]);
+  const [{ notify }] = await Promise.all([readLocalSettings(), hydrated(useSeen)]);
   const isInSight = type === 'message' && useThreadInSight.getState().activityId === activityId;
-  return !settledIds.includes(id) && !isInSight && notify[TOPIC_OF[type]];
+  return !isSettled(id) && !isInSight && notify[TOPIC_OF[type]];
 }
 
 const settle = (id: string) =>
   useSeen.setState(({ settledIds }) => ({ settledIds: [...settledIds, id].slice(-REMEMBERED) }));
 
-async function present(entry: Notification) {
+async function show(entry: Notification) {
   const { id, type, activityId, activityTitle: title, message: body } = entry;
+  if (type === 'message') await makeRoomFor(entry);
+  await showBanner({ id, type, activityId, title, body });
+}
+
+async function present(entry: Notification) {
+  const { id } = entry;
   const [{ ids }, wanted, pushed] = await Promise.all([
     hydrated(useSeen),
     isWanted(entry),
     getsPushes(),
   ]);
   if (ids.includes(id) || entry.userId !== useSession.getState().me?.id) return;
-  // The system shows pushes without telling the app, so a device that gets them shows nothing else.
+  // The system shows pushes without telling the app, so a device that gets them waits for them.
   if (!entry.read && wanted && !pushed) {
-    if (type === 'message') await makeRoomFor(entry);
-    await showBanner({ id, type, activityId, title, body });
+    await show(entry);
     settle(id);
   }
+  // A message that was read as it came needs no banner once its thread is closed.
+  if (!wanted && !isSettled(id)) settle(id);
   await remember([id]);
 }
 
 /** Not in turn: the system drops a push that is not decided on within 3 seconds. */
 export async function admitPush(subject: Subject) {
-  const wanted = await isWanted(subject);
+  const wanted = (await isWanted(subject)) && !isSettled(subject.id);
   settle(subject.id);
   return wanted;
 }
+
+/** Takes the place of a push that has not come, which is then no longer admitted. */
+export const presentOverdue = (entry: Notification) =>
+  inTurn(async () => {
+    if (await admitPush(entry)) await show(entry);
+  });
 
 /** For an entry that came through the socket. */
 export const presentEntry = (entry: Notification) => inTurn(() => present(entry));

@@ -14,8 +14,9 @@ import { startBackgroundSync } from '@/device/backgroundSync';
 import { screenPushes } from '@/device/notifications';
 import { toast } from '@/device/toast';
 import { checkPermission, offerNotifications } from './permission';
-import { admitPush, presentEntry, presentMissed } from './presentNews';
+import { admitPush, presentEntry, presentMissed, presentOverdue } from './presentNews';
 import { useBannerTaps } from './useBannerTaps';
+import { useOverduePushes } from './useOverduePushes';
 
 const reportUnshown = () => toast.error('A notification could not be shown. See your inbox.');
 
@@ -47,6 +48,7 @@ export function useNotifications() {
   useDeviceRegistration();
   useReadReceipts();
   useBannerTaps();
+  useOverduePushes((entry) => void presentOverdue(entry).catch(reportUnshown));
 
   const asksToBeTold = useUnderWay(saveAlert).length > 0;
   useEffect(() => {
