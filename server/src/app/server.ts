@@ -5,7 +5,7 @@ import { forgetOldCodes } from '../features/auth/codeLimits';
 import { removeExpiredReviewers } from '../features/auth/reviewerAccess';
 import { forgetSettledNumbers } from '../model/accounts/formerNumbers';
 import { forgetIdleSessions } from '../model/accounts/sessions';
-import { smsSenderFor } from '../platform/smsSender';
+import { createContext } from './createContext';
 import { answerTask } from './tasks/answerTasks';
 import { systemClock } from '../platform/clock';
 import type { Context } from '../model/context';
@@ -13,11 +13,8 @@ import { type OpenDatabase, openDatabase } from '../platform/db/openDatabase';
 import type { App } from '../platform/http/appType';
 import { createApp } from './http/app';
 import { createLog } from '../platform/log';
-import { folderMediaStore, mediaFolder } from '../model/media/mediaStore';
 import { removeUnusedPhotos } from '../model/media/photos';
-import { deliverPushes, webhookPushGateway } from '../features/notifications/pushWebhook';
-import { inboxWriter } from '../model/inbox/inboxWriter';
-import { localPushGateway } from '../model/inbox/pushGateway';
+import { deliverPushes } from '../features/notifications/pushWebhook';
 import { forgetDecidedCopies } from '../model/reportedContent';
 import { matchAlerts } from '../features/alerts/matching';
 import { renewSeries } from '../features/hosting/renewing';
@@ -98,18 +95,8 @@ export async function startServer(
     undoSteps.push(sockets.close);
 
     const { live, peers } = sockets;
-    const local = localPushGateway(live);
-    const context: Context = {
-      settings,
-      database,
-      clock,
-      log,
-      live,
-      peers,
-      sms: overrides.sms ?? smsSenderFor(settings, log),
-      media: overrides.media ?? folderMediaStore(mediaFolder(settings)),
-      inbox: inboxWriter(clock, settings.pushWebhookUrl ? webhookPushGateway(local) : local),
-    };
+    const { sms, media } = overrides;
+    const context = createContext({ settings, database, clock, log, live, peers, sms, media });
     if (!overrides.database) database.lock?.onConnection((socket) => answerTask(context, socket));
 
     const app = await createApp(context);

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 // The `nearby` command.
 import { Command } from 'commander';
+import { addAccountCommand } from './accountCommand';
 import { addBackupCommand } from './backupCommand';
 import { addModeratorCommand } from './moderatorCommand';
 import { addPlacesCommand } from './placesCommand';
@@ -11,6 +12,7 @@ const program = new Command('nearby').description('Runs and looks after a Nearby
 addServeCommand(program);
 addModeratorCommand(program);
 addReviewerCommand(program);
+addAccountCommand(program);
 addPlacesCommand(program);
 addBackupCommand(program);
 

@@ -1,6 +1,7 @@
 // Runs a task for a command: in the server if it holds the embedded database, else right here.
 import type { Socket } from 'node:net';
 import { createInterface } from 'node:readline';
+import type { Context } from '../../model/context';
 import { systemClock } from '../../platform/clock';
 import { prepareDataFolder } from '../../platform/dataFolder';
 import { connectToHolder } from '../../platform/db/folderLock';
@@ -30,15 +31,17 @@ async function askHolder(socket: Socket, request: object, { report }: RunOptions
 
 /** Opens the data in this process. A running server on the embedded database makes it refuse. */
 async function withOwnDatabase<T>(
-  work: (context: TaskContext) => Promise<T>,
+  work: (context: Context & TaskContext) => Promise<T>,
   { report = () => undefined, settings = readSettings(process.env) }: RunOptions,
 ): Promise<T> {
   const { openDatabase } = await import('../../platform/db/openDatabase');
+  const { contextWithoutApps } = await import('../createContext');
   const log = createLog('warn', process.stderr);
   const database = await openDatabase(settings, log);
   const { signal } = new AbortController();
   try {
-    return await work({ database, settings, clock: systemClock, log, report, signal });
+    const context = contextWithoutApps({ database, settings, clock: systemClock, log });
+    return await work({ ...context, report, signal });
   } finally {
     await database.close();
   }

@@ -3,7 +3,7 @@ import { forgetSignIns } from '../../model/accounts/signInRecords';
 import { lockedOut, signInRequired } from '../../model/accounts/sessions';
 import { eraseAlerts } from '../../model/alerts';
 import type { Context } from '../../model/context';
-import type { Db } from '../../platform/db/database';
+import type { Db, Tx } from '../../platform/db/database';
 import { releaseFutureSpots } from '../../model/roster/releaseSpots';
 import { stopSeries } from '../../model/series';
 import { erasePhotos } from '../../model/media/photos';
@@ -57,16 +57,36 @@ async function anonymise(db: Db, id: string) {
     .execute();
 }
 
+async function erase(context: Context, tx: Tx, userId: string, phone: string) {
+  await releaseFutureSpots(context, tx, userId);
+  await stopSeries({ context, tx }, { hostId: userId });
+  await eraseTexts(context, tx.db, userId);
+  await eraseMessages(context, tx, userId);
+  await anonymise(tx.db, userId);
+  await removeOwnRows(tx.db, userId);
+  await rememberNumber(tx.db, userId, phone, context.clock.now());
+  tx.afterCommit(() => context.live.disconnectUser(userId, 'deleted'));
+  await erasePhotos(tx.db, context.media, userId);
+}
+
 export const deleteAccount = (context: Context, userId: string) =>
+  context.database.transact(async (tx) =>
+    erase(context, tx, userId, await holdOwnAccount(context, tx.db, userId)),
+  );
+
+/** For someone who cannot sign in, as when suspended. Until confirmed, it only finds the account. */
+export const deleteOnRequest = (
+  context: Context,
+  { phone, isConfirmed }: { phone: string; isConfirmed: boolean },
+) =>
   context.database.transact(async (tx) => {
-    const phone = await holdOwnAccount(context, tx.db, userId);
-    await releaseFutureSpots(context, tx, userId);
-    await stopSeries({ context, tx }, { hostId: userId });
-    await eraseTexts(context, tx.db, userId);
-    await eraseMessages(context, tx, userId);
-    await anonymise(tx.db, userId);
-    await removeOwnRows(tx.db, userId);
-    await rememberNumber(tx.db, userId, phone, context.clock.now());
-    tx.afterCommit(() => context.live.disconnectUser(userId, 'deleted'));
-    await erasePhotos(tx.db, context.media, userId);
+    if (isConfirmed) await forgetSignIns(tx.db, phone);
+    const account = await tx.db
+      .selectFrom('users')
+      .select(['id', 'displayName'])
+      .where('phone', '=', phone)
+      .executeTakeFirst();
+    if (!account) throw new Error(`No account has the number ${phone}.`);
+    if (isConfirmed) await erase(context, tx, account.id, phone);
+    return account;
   });
