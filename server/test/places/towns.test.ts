@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { findTown } from '../../src/model/places/searchPlaces';
 import { areaAt, townAt } from '../../src/model/places/townAt';
 import { testServer } from '../support';
 import { placesFor } from './support';
@@ -175,6 +176,15 @@ test.each([
   [-16.8, -179.99, 'Near Labasa', 'Labasa, Northern, Fiji'],
 ])('the area of %d, %d is "%s"', async (lat, lon, placeName, address) => {
   expect(await areaAt(server.context, { lat, lon })).toEqual({ placeName, address });
+});
+
+test.each([
+  [' PORTO ', 'Porto, Portugal'],
+  ['Porto Alegre', 'Porto Alegre, Rio Grande do Sul, Brazil'],
+  ['Rio', 'Rio de Janeiro, Brazil'],
+  ['New York', NEW_YORK],
+])('the finished name "%s" means %s', async (name, address) => {
+  expect(await findTown(server.context.settings, name)).toMatchObject({ address });
 });
 
 test('map labels are the largest towns in the box, also across the 180th meridian', async () => {

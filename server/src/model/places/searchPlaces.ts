@@ -1,5 +1,5 @@
 // Place search: gathers a bounded number of towns and imported places, and scores them alike.
-import { haversineKm, type Place, type PlaceQuery } from '@nearby/core';
+import { foldForSearch, haversineKm, type Place, type PlaceQuery } from '@nearby/core';
 import type { Context } from '../context';
 import { findImported } from './imported/findImported';
 import { Query } from './query';
@@ -12,6 +12,7 @@ import { isStreetWord } from './words';
 const NAMESAKES = 4;
 /** A place that explains less than the best one is shown only within this much of its score. */
 const CLOSE_SECOND = 2;
+const AS_LIKELY = 0.5;
 /** A sight is often mapped twice, as a point and as its building; a stop, once for each side. */
 const SAME_PLACE_KM = { town: 0.2, venue: 0.1, address: 0.2, street: 1.5 };
 
@@ -60,5 +61,11 @@ export async function searchPlaces(
 export async function findTown(settings: Context['settings'], name: string) {
   const query = new Query(name);
   const candidates = findTowns(await loadTowns(settings), query);
-  return scoreAll({ query, towns: [] }, candidates)[0]?.candidate.describe();
+  const matches = scoreAll({ query, towns: [] }, candidates);
+  const likeliest = matches
+    .filter(({ score }) => score >= (matches[0]?.score ?? 0) - AS_LIKELY)
+    .map(({ candidate }) => candidate.describe());
+  // The scores allow for a name that is still being typed, but this one is finished.
+  const isNamed = ({ placeName }: Place) => foldForSearch(placeName) === foldForSearch(name);
+  return likeliest.find(isNamed) ?? likeliest[0];
 }
