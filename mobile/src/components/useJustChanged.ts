@@ -1,7 +1,7 @@
 // A button that appears where another was just tapped is `held`, or it would take the second tap.
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** Whether the value changed so lately that a tap may have been meant for what was there before. */
 export function useJustChanged(value: unknown) {

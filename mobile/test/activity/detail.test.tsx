@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { upcomingActivitiesQuery } from '@/data/myActivities';
-import { strayTap, tap } from '../support/actions';
+import { doubleTap, tap } from '../support/actions';
 import { setConnected } from '../support/fakes/netInfo';
 import { hang, requests, spoil } from '../support/fakes/network';
 import { getPathname, renderApp } from '../support/renderApp';
@@ -32,8 +32,7 @@ beforeEach(async () => {
 it('joins with one request however often Join is tapped, and leaves only once confirmed', async () => {
   const activity = await publish(host);
   open(activity, guest);
-  await Promise.all([tap('Join'), tap('Join')]);
-  await strayTap('Leave');
+  await doubleTap(() => Promise.all([tap('Join'), tap('Join')]), 'Leave');
   expect(screen.queryByText('Leave this activity?')).toBeNull();
   await screen.findByText('2 going');
   expect(requests('POST /activities/:id/join')).toHaveLength(1);

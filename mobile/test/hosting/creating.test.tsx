@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform, Share } from 'react-native';
 import { endSession } from '@/store/session';
-import { strayTap, tap, type } from '../support/actions';
+import { doubleTap, tap, type } from '../support/actions';
 import { clipboard } from '../support/fakes/clipboard';
 import { dialogs } from '../support/fakes/dateTimePicker';
 import { gps } from '../support/fakes/location';
@@ -140,8 +140,7 @@ it('warns of an overlap, and Android’s Back goes one step back', async () => {
 
 it('takes a double tap on Next no further than Spots', async () => {
   await openDraftAt('place');
-  await tap('Next');
-  await strayTap('Next');
+  await doubleTap(() => tap('Next'), 'Next');
   expect(screen.getByText('How many spots?')).toBeOnTheScreen();
 });
 
