@@ -111,7 +111,9 @@ test('settings outlast a reload, and a reminder shows in the page at the chosen 
   );
   await page.clock.install();
   await page.reload();
-  await expect(page.getByRole('switch', { checked: false })).toHaveCount(2);
+  const off = ['New guests', 'Review prompts', 'Private guest'];
+  for (const name of off) await expect(page.getByRole('switch', { name })).not.toBeChecked();
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(off.length);
   await page.getByRole('button', { name: /^About/ }).click();
   await expect(page.getByRole('link', { name: /OpenStreetMap.*ODbL/ })).toBeVisible();
   await page.waitForFunction(() => localStorage['nearby.account.reminders']?.includes('Sunrise'));
