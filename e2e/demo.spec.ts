@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { CATEGORIES, type Activity, type Page } from '@nearby/core';
 import { signInThroughScreens } from './steps/accounts';
 import { card } from './steps/discover';
@@ -13,24 +14,29 @@ import { call } from './support/api';
 import { expect, test } from './support/fixtures';
 
 const TOKYO = { lat: 35.68, lon: 139.69 };
+const READY = 'The demo account is';
 
 test('the demo account sees the samples from the other side of the world', async ({ openApp }) => {
   test.slow();
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'nearby-demo-'));
   const demo = spawn(
     process.execPath,
-    ['--import', 'tsx', 'server/src/app/demo/main.ts', 'Porto'],
+    ['--liftoff-only', '--import', 'tsx', 'server/src/app/demo/main.ts', 'Porto'],
     {
       env: { ...process.env, DATA_DIR, CACHE_DIR: 'node_modules/.cache/nearby', PORT: '0' },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
   const exited = once(demo, 'exit');
-  let printed = '';
-  demo.stdout.on('data', (text) => (printed += text));
 
   try {
-    await expect.poll(() => printed, { timeout: 90_000 }).toContain('The demo account is');
+    let printed = '';
+    for await (const line of createInterface(demo.stdout)) {
+      printed += `${line}\n`;
+      if (line.includes(READY)) break;
+    }
+    demo.stdout.resume();
+    expect(printed).toContain(READY);
     const [url] = printed.match(/http:\/\/127\.0\.0\.1:\d+/)!;
     const [phone] = printed.match(/\+\d{11}/)!;
     const page = await openApp({ server: { url }, at: TOKYO });
