@@ -37,8 +37,10 @@ function layoutFaults() {
 }
 
 async function seriousViolations(page: Page, runOnly?: string[]) {
+  // Left to itself, the builder sends and compiles a megabyte of axe twice for every run.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'void 0' : undefined;
   // These pages have no frames, and the legacy mode saves opening a second page for each run.
-  const axe = new AxeBuilder({ page })
+  const axe = new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'], runOnly });
   return (await axe.analyze()).violations

@@ -1,4 +1,4 @@
-// Making a moderator with the real command, and signing in to the console.
+// Making a moderator with the built command, and signing in to the console.
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
@@ -8,11 +8,9 @@ import { signInThroughScreens } from './accounts';
 import { press } from './hosting';
 
 export const changeRole = ({ dataDir }: TestServer, change: 'add' | 'remove', phone: string) =>
-  promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/app/cli/main.ts', 'moderator', change, phone],
-    { env: { ...process.env, DATA_DIR: dataDir, DATABASE_URL: undefined } },
-  );
+  promisify(execFile)(process.execPath, ['server/dist/nearby.js', 'moderator', change, phone], {
+    env: { ...process.env, DATA_DIR: dataDir, DATABASE_URL: undefined },
+  });
 
 export async function signInToConsole(page: Page, phone: string) {
   await signInThroughScreens(page, phone);
