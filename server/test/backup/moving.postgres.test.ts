@@ -3,7 +3,7 @@ import { freshStorage, runCommand, scratchFolder, startTestServer } from '../sup
 import { actOutStory } from './story';
 import { type Env, everythingIn, expectStoryToGoOn, newFile, withServerOn } from './support';
 
-const SAMPLE = '6 accounts, 4 activities and 2 photo files';
+const SAMPLE = '6 accounts, 6 activities and 2 photo files';
 
 async function move(from: Env, to: Env) {
   const file = await newFile();

@@ -117,7 +117,10 @@ test('after random reviews, marks, blocks and deletions at once, totals equal th
 
     const users = server.db.selectFrom('users').selectAll().where('id', 'in', idsOf(people));
     for (const user of await users.execute()) {
-      const stored = toPublicUser(user, server.clock.now());
+      const stored = toPublicUser(
+        { ...user, createdAt: user.createdAt.toISOString() },
+        server.clock.now(),
+      );
       const standing = reviews.filter(({ countsFor }) => countsFor === user.id);
       expect(stored).toMatchObject(expectedTotals(standing));
       if (user.status === 'deleted') continue;

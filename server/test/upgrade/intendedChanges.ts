@@ -37,10 +37,6 @@ export const INTENDED_CHANGES: Record<string, Change[]> = {
       rows: ({ places = [] }) => places.forEach((place) => delete place.terms),
     },
     {
-      why: 'Devices without a session would outlast their sign-out',
-      rows: ({ devices = [] }) => void devices.splice(0),
-    },
-    {
       why: 'A hidden title leaves the inboxes',
       answers(answers) {
         for (const activityId of ['<hidden>', '<hiddenAfterwards>']) {

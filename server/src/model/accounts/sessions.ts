@@ -125,4 +125,6 @@ export async function endedSessions({ database, clock }: Context, tokenHashes: s
 
 export async function forgetIdleSessions(db: Db, now: Date): Promise<void> {
   await db.deleteFrom('sessions').where('lastUsedAt', '<', idleLimit(now)).execute();
+  const unattached = db.deleteFrom('devices').where('sessionHash', 'is', null);
+  await unattached.where('registeredAt', '<', idleLimit(now)).execute();
 }
