@@ -4,7 +4,7 @@ import type { Server } from 'socket.io';
 import { batched } from './batched';
 
 /** Each sending is a database statement, so messages that come this close share one. */
-const GATHER_MS = 10;
+export const gatherMessages = () => sleep(10);
 
 /** Subscribes to a topic, and returns the function that sends its messages to the others. */
 export type Peers = <Args extends unknown[]>(
@@ -21,9 +21,8 @@ export function peersThrough(io: Server): Peers {
   io.on('peers', (messages: Message[]) => {
     for (const [topic, args] of messages) listeners.get(topic)?.(...args);
   });
-  const send = batched(
-    () => sleep(GATHER_MS),
-    (messages: Message[]) => io.serverSideEmit('peers', messages),
+  const send = batched(gatherMessages, (messages: Message[]) =>
+    io.serverSideEmit('peers', messages),
   );
   return (topic, onMessage) => {
     listeners.set(topic, onMessage as (...args: unknown[]) => void);

@@ -11,7 +11,7 @@ import { requestLimit } from '../../model/accounts/requestLimit';
 import type { Log } from '../../platform/log';
 import type { Settings } from '../../platform/settings';
 import { liveEventsOn, sessionRoom, type SocketServer, userRoom } from '../../model/liveEvents';
-import { noPeers, peersThrough } from '../../platform/peers';
+import { gatherMessages, noPeers, peersThrough } from '../../platform/peers';
 import { allowWatching } from './watching';
 
 function admitMembers(io: SocketServer, context: Context): void {
@@ -83,6 +83,7 @@ export async function createSockets(settings: Settings, log: Log) {
     },
 
     async close(): Promise<void> {
+      await gatherMessages();
       await io.sockets.adapter.close();
       await cluster?.close();
     },
