@@ -15,6 +15,7 @@ import { useBackButton } from '@/device/backButton';
 import { useDialogKeys } from '@/device/dialogKeys';
 import { makeStyles, radii, space } from '@/theme';
 import { useCoversApp } from './BehindSheets';
+import { easing } from './easing';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useFormScroll } from './useFormScroll';
@@ -89,7 +90,7 @@ function Panel(props: Props) {
       topInset={insets.top}
       // Left to follow the system's reduced motion, the sheet never opens.
       overrideReduceMotion={ReduceMotion.Never}
-      animationConfigs={{ duration }}
+      animationConfigs={{ duration, easing }}
       keyboardBlurBehavior="restore"
       // Otherwise the sheet takes a sideways drag from a slider.
       activeOffsetY={DRAG_SLOP}

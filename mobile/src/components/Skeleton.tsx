@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { makeStyles, space, useTheme } from '@/theme';
+import { easing } from './easing';
 
 interface Props {
   height: number;
@@ -19,7 +20,7 @@ export function Skeleton({ height, width = '100%', radius = space.sm }: Props) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: 800, easing }), -1, true));
   }, [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

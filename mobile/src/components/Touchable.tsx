@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { haptics } from '@/device/haptics';
+import { easing } from './easing';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -28,8 +29,8 @@ export function Touchable({ style, haptic, onPress, role = 'button', ...rest }: 
     <AnimatedPressable
       {...rest}
       role={role}
-      onPressIn={() => pressed.set(withTiming(1, { duration: 60 }))}
-      onPressOut={() => pressed.set(withTiming(0, { duration: 140 }))}
+      onPressIn={() => pressed.set(withTiming(1, { duration: 60, easing }))}
+      onPressOut={() => pressed.set(withTiming(0, { duration: 140, easing }))}
       onPress={() => {
         if (haptic) haptics.select();
         onPress?.();

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { Chip, Tag } from './Chip';
 export { ChipGroup, toggled } from './ChipGroup';
 export { confirm } from './confirm';
+export { easing } from './easing';
 export { EmptyState } from './EmptyState';
 export { Field, FieldError } from './Field';
 export { Header } from './Header';

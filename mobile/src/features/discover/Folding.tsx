@@ -1,6 +1,7 @@
 // Controls that lie over the top of a list. They slide away on scrolling down, and back on scrolling up.
 import { useRef, useState, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { easing } from '@/components';
 import { makeStyles } from '@/theme';
 
 /** Until they are measured, so that the first cards do not jump. */
@@ -35,7 +36,7 @@ export function Folding({ fold, children }: { fold: Fold; children: ReactNode })
   const styles = useStyles();
   const shift = fold.isFolded ? -fold.height : 0;
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(shift, { duration: 200 }) }],
+    transform: [{ translateY: withTiming(shift, { duration: 200, easing }) }],
   }));
   return (
     <Animated.View
