@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { LISBON_PLACES } from '../../src/app/demo/samplePlaces';
 import { addPlaces } from '../../src/model/places/imported/addPlaces';
 import { readExtract } from '../../src/model/places/osm/readExtract';
 import { runCommand, scratchFolder, serverWithOwnStorage } from '../support';
@@ -308,4 +309,16 @@ describe('a bad file is refused by its cause and changes nothing', () => {
     );
     expect([exitCode, stderr]).toEqual([1, expect.stringContaining('no.pbf does not exist')]);
   });
+});
+
+test('a famous city is elsewhere only beside a better match nearby', async () => {
+  const at = { lat: 38.7181, lon: -9.2009 };
+  const found = async () =>
+    (await search('Montes Claros', at)).map((place) => [place.placeName, place.isElsewhere]);
+  expect((await found())[0]).toEqual(['Montes Claros', undefined]);
+  await addPlaces(server.context, [LISBON_PLACES.viewpoint]);
+  expect((await found()).slice(0, 2)).toEqual([
+    ['Montes Claros viewpoint', undefined],
+    ['Montes Claros', true],
+  ]);
 });

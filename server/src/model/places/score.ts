@@ -25,6 +25,8 @@ export interface Match {
   score: number;
   explained: number;
   unexplained: number;
+  /** Near the person, or a town that they named. */
+  isNear: boolean;
   /** Far from the person and from any town or region that they named, and no famous city. */
   isElsewhere: boolean;
   /** For a town beside other words: what it costs a place to be somewhere else. */
@@ -114,7 +116,8 @@ function judge(search: Search, candidate: Candidate, { words, isMain }: Candidat
   const isNamed = unexplained
     ? claim?.isAfterComma || (isFamous && query.wordsIn(unexplained).some(hasDigit))
     : isFamous || (isTown && name.isWhole && explained !== name.taken);
-  return { candidate, score, explained, unexplained, claim, isElsewhere: !isNear && !isNamed };
+  const isElsewhere = !isNear && !isNamed;
+  return { candidate, score, explained, unexplained, claim, isNear, isElsewhere };
 }
 
 const bestFirst = (a: Match, b: Match) => b.score - a.score;

@@ -39,11 +39,15 @@ export async function searchPlaces(
 
   const matches = scoreAll({ query, near, towns }, candidates);
   const { score: bestScore = 0, unexplained: bestLeaves = 0 } = matches[0] ?? {};
+  const isAnsweredNearby = near !== undefined && !bestLeaves && matches[0]?.isNear;
   const places: Place[] = [];
-  for (const { candidate, score, unexplained, isElsewhere } of matches) {
+  for (const match of matches) {
+    const { candidate, score, unexplained, isNear } = match;
     const leavesMore = query.wordsIn(unexplained).length > query.wordsIn(bestLeaves).length;
     if (leavesMore && score < bestScore - CLOSE_SECOND) continue;
     const unmatched = query.textOf(unexplained) || undefined;
+    // Beside a better match nearby, even a famous city is only a namesake.
+    const isElsewhere = match.isElsewhere || (isAnsweredNearby && !isNear && !unexplained);
     const place = { ...candidate.describe(), unmatched, ...(isElsewhere && { isElsewhere }) };
     if (!places.some((other) => isSamePlace(place, other))) places.push(place);
     if (places.length === count) break;
