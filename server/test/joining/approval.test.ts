@@ -86,6 +86,13 @@ test('a declined person is told once, and cannot ask again', async () => {
   }
 });
 
+test('an answer marks the host’s entry for that request as read', async () => {
+  const { host, askers, letIn, decline } = await asked(3);
+  await letIn(askers[0]);
+  await decline(askers[2]);
+  expect((await inboxOf(host)).map(({ read }) => read)).toEqual([true, false, true]);
+});
+
 test('a refused admission gives the reason and changes nothing', async () => {
   const { path, activity, askers, letIn, read } = await asked(4, { spots: 2, languages: ['en'] });
   async function expectRefusal(person: (typeof askers)[number], refusal: string) {

@@ -2,7 +2,11 @@
 import { admissionRefusal, frozenRefusal, HOST_STAYS } from '@nearby/core';
 import { changeAsHost, refuseIf, type Target } from '../../model/activities/activityAccess';
 import type { Context } from '../../model/context';
-import { announceChange, warnBlockers } from '../../model/roster/announcements';
+import {
+  announceChange,
+  markRequestAnswered,
+  warnBlockers,
+} from '../../model/roster/announcements';
 import { giveUpSpot, markGone, stateOf, takeSpots } from '../../model/roster/participations';
 import { passOnSpots, peopleWaiting } from '../../model/roster/waitlist';
 import { notFound } from '../../platform/http/errors';
@@ -17,6 +21,7 @@ export const letIn = (context: Context, target: Target, personId: string) =>
     await takeSpots(held, [personId]);
     const detail = 'The host let you in. You are going.';
     await context.inbox.send(personId, { type: 'promoted', activityId: activity.id, detail }, tx);
+    await markRequestAnswered(held, personId);
     await warnBlockers(held, [personId]);
     await announceChange(held);
   });
@@ -36,6 +41,7 @@ export const removeParticipant = (context: Context, target: Target, guestId: str
       const type = state === 'waiting' && activity.approval ? 'declined' : 'removed';
       await context.inbox.send(guestId, { type, activityId: activity.id }, tx);
     }
+    if (state === 'waiting') await markRequestAnswered(held, guestId);
     if (state === 'joined') await passOnSpots(held, guestId);
     await announceChange(held, guestId);
   });

@@ -58,6 +58,24 @@ export async function tellHost(held: HeldActivity, type: RosterNews, guestIds: r
   await context.inbox.send(activity.hostId, news, tx);
 }
 
+/** Not for a request that is withdrawn, or asking and withdrawing could flood the host's inbox. */
+export async function markRequestAnswered(
+  { context, tx, activity }: HeldActivity,
+  guestId: string,
+) {
+  const marked = await tx.db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('userId', '=', activity.hostId)
+    .where('activityId', '=', activity.id)
+    .where('actorId', '=', guestId)
+    .where('type', '=', 'requested')
+    .where(sql<boolean>`not read`)
+    .returning('id')
+    .execute();
+  if (marked.length > 0) tx.afterCommit(() => context.live.inboxChanged(activity.hostId));
+}
+
 const findBlockers = statement<
   { activityId: string; guestIds: readonly string[] },
   { actorId: string; blockerIds: string[] }
