@@ -78,7 +78,7 @@ export function joinRefusal(activity: Joinable, person: Joiner, now: Instant): R
   if (frozen) return frozen;
   if (person.state === 'removed') {
     const message = activity.approval
-      ? 'The host did not accept you for this activity'
+      ? 'The host has left you off the guest list'
       : 'The host removed you from this activity';
     return { code: 'removed', message };
   }

@@ -100,7 +100,7 @@ it('asks to join, withdraws, asks again and learns the answer', async () => {
   await screen.findByText('You have asked to join');
 
   await host.call('DELETE', `/activities/${activity.id}/participants/${guest.id}`);
-  await screen.findByText('The host did not accept you for this activity');
+  await screen.findByText('The host has left you off the guest list');
   expect(screen.getByRole('button', { name: 'Ask to join' })).toBeDisabled();
 });
 
