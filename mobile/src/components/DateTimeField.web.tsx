@@ -13,7 +13,8 @@ const inputStyle: CSSProperties = {
   border: 0,
   outline: 0,
   background: 'none',
-  fontFamily: 'system-ui, sans-serif',
+  // What react-native-web gives all other text.
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
 export function DateTimeField({ mode, value, onChange, min, max, ...field }: DateTimeFieldProps) {

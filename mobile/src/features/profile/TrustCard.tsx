@@ -9,7 +9,9 @@ import { TrustExplainer } from './TrustExplainer';
 import { TrustRing } from './TrustRing';
 
 function evidenceInWords({ ratingAvg, reviewerCount, reviewedActivityCount }: PublicUser) {
-  const from = `${ratingAvg.toFixed(1)} stars from ${countOf(reviewerCount, 'person', 'people')}`;
+  // Large text wraps before this phrase, never inside it.
+  const people = `from ${countOf(reviewerCount, 'person', 'people')}`.replaceAll(' ', '\u00a0');
+  const from = `${ratingAvg.toFixed(1)} stars ${people}`;
   const at = countOf(reviewedActivityCount, 'activity', 'activities');
   return reviewedActivityCount > 0 ? `${from}\nat ${at}` : from;
 }
