@@ -45,7 +45,7 @@ if (!/^[1-9]\d*$/.test(buildNumber) || Number(buildNumber) > MAX_BUILD_NUMBER) {
   throw new Error(`BUILD_NUMBER must be from 1 to ${MAX_BUILD_NUMBER}, not "${buildNumber}".`);
 }
 
-const version = setting('APP_VERSION') ?? '0.1.0';
+const version = setting('APP_VERSION') ?? '0.2.0';
 if (!/^\d+(\.\d+){0,2}$/.test(version)) {
   throw new Error(`APP_VERSION must look like 1.2.0, unlike "${version}".`);
 }

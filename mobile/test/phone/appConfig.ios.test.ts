@@ -160,7 +160,7 @@ it('a development build has its own id, its settings, and plain HTTP to the netw
   const { ios, extra, infoPlist, entitlements, manifest } = development;
 
   expect(identityOf(development)).toEqual({
-    ios: ['app.nearby.meetup.dev', '0.1.0', '1'],
+    ios: ['app.nearby.meetup.dev', '0.2.0', '1'],
     android: ['app.nearby.meetup.dev', 1],
   });
   expect(entitlements).toEqual({});
