@@ -5,13 +5,22 @@ import { randomInt } from 'node:crypto';
 import { gps } from '../support/fakes/location';
 import { kmNorthOf, newPerson, publish } from '../support/server';
 
+/** The list recycles its cells, so their order in the tree is not their order on the screen. */
+const rowOf = (element): number =>
+  !element
+    ? 0
+    : element.props.item && 'index' in element.props
+      ? element.props.index
+      : rowOf(element.parent);
+
 export async function scene() {
   const here = { lat: randomInt(-6000, -4800) / 100, lon: randomInt(-17_000, 17_000) / 100 };
   const [host, me] = await Promise.all([newPerson(), newPerson()]);
   // Patches may overlap by chance; titles never do.
   const mark = ` #${randomInt(1e9)}`;
   const titled = (title: string) => title + mark;
-  const links = () => screen.queryAllByRole('link', { name: new RegExp(mark) });
+  const links = () =>
+    screen.queryAllByRole('link', { name: new RegExp(mark) }).sort((a, b) => rowOf(a) - rowOf(b));
 
   return {
     here,

@@ -10,7 +10,7 @@ import { setAppState } from '../support/fakes/appState';
 import { runBackgroundTasks } from '../support/fakes/backgroundTask';
 import { reloadStores } from '../support/fakes/memory';
 import { setConnected } from '../support/fakes/netInfo';
-import { bodies, holdNext, requests, spoil } from '../support/fakes/network';
+import { bodies, holdNext, refuse, requests, spoil } from '../support/fakes/network';
 import {
   changePushToken,
   notificationCentre,
@@ -68,6 +68,8 @@ test('in front, socket and repeated push show once, and nothing of a thread in s
 
   act(() => tapNotification(notificationCentre.tray.find(({ identifier }) => identifier === id)!));
   await waitFor(() => expect(getPathname()).toBe(`/activity/${id}/messages`));
+  // The server pushes nothing that it knows to be read.
+  spoil('POST /notifications/read', refuse(503, 'Try again.'));
   await host.call('POST', `/activities/${id}/messages`, { text: 'And a hat' });
   await deliver((await postsAbout(id, 3))[2]);
   expect(shownBodies()).toHaveLength(2);
