@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findTown } from '../../src/model/places/searchPlaces';
+import { findTown } from '../../src/app/demo/findTown';
 import { areaAt, townAt } from '../../src/model/places/townAt';
 import { testServer } from '../support';
 import { placesFor } from './support';

@@ -1,5 +1,5 @@
 // Place search: gathers a bounded number of towns and imported places, and scores them alike.
-import { foldForSearch, haversineKm, type Place, type PlaceQuery } from '@nearby/core';
+import { haversineKm, type Place, type PlaceQuery } from '@nearby/core';
 import type { Context } from '../context';
 import { findImported } from './imported/findImported';
 import { Query } from './query';
@@ -12,7 +12,6 @@ import { isStreetWord } from './words';
 const NAMESAKES = 4;
 /** A place that explains less than the best one is shown only within this much of its score. */
 const CLOSE_SECOND = 2;
-const AS_LIKELY = 0.5;
 /** A sight is often mapped twice, as a point and as its building; a stop, once for each side. */
 const SAME_PLACE_KM = { town: 0.2, venue: 0.1, address: 0.2, street: 1.5 };
 
@@ -59,17 +58,4 @@ export async function searchPlaces(
     isStreet && matches.every((match) => match.isElsewhere) && surroundingsOf(index, near);
   if (own) places.unshift({ ...own.city, unmatched: q });
   return places.slice(0, count).map((to) => ({ ...to, distanceKm: haversineKm(near, to) }));
-}
-
-/** The town that a name most likely means. It needs no database. */
-export async function findTown(settings: Context['settings'], name: string) {
-  const query = new Query(name);
-  const candidates = findTowns(await loadTowns(settings), query);
-  const matches = scoreAll({ query, towns: [] }, candidates);
-  const likeliest = matches
-    .filter(({ score }) => score >= (matches[0]?.score ?? 0) - AS_LIKELY)
-    .map(({ candidate }) => candidate.describe());
-  // The scores allow for a name that is still being typed, but this one is finished.
-  const isNamed = ({ placeName }: Place) => foldForSearch(placeName) === foldForSearch(name);
-  return likeliest.find(isNamed) ?? likeliest[0];
 }
